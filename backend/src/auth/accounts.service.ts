@@ -1,0 +1,85 @@
+import type { NewAccountInput, SignInInput, SignUpInput } from '@cantera/domain/accounts/inputs';
+import type { SessionReply } from '@cantera/domain/accounts/replies';
+import type { Wording } from '@cantera/domain/common/wording';
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Clock } from '../common/clock';
+import { Database } from '../common/database/database';
+import { newId } from '../common/ids';
+import { Problem } from '../common/problem';
+import { blankProfile, type ProfileBasics } from '../profiles/blank-profile';
+import { Profile } from '../profiles/entities/profile.entity';
+import { SearchIndex } from '../search/search-index';
+import type { User } from './entities/user.entity';
+import { Passwords } from './passwords';
+import { SessionsService } from './sessions.service';
+
+const TAKEN: Record<'email' | 'username', Wording> = {
+  email: { es: 'Ya hay una cuenta con este correo.', en: 'There is already an account with this e-mail.' },
+  username: { es: 'Este nombre de usuario ya está en uso.', en: 'This username is taken.' },
+};
+
+const taken = (field: keyof typeof TAKEN): Problem =>
+  new Problem(409, `${field}_taken`, TAKEN[field], { faults: { [field]: TAKEN[field] } });
+
+const wrongCredentials = (): Problem =>
+  new Problem(401, 'wrong_credentials', {
+    es: 'El correo o la contraseña no son correctos.',
+    en: 'The e-mail or the password is wrong.',
+  });
+
+@Injectable()
+export class AccountsService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly passwords: Passwords,
+    private readonly sessions: SessionsService,
+    private readonly searchIndex: SearchIndex,
+  ) {}
+
+  async signUp(input: SignUpInput): Promise<SessionReply> {
+    return this.sessions.start(await this.create(input));
+  }
+
+  async create(input: NewAccountInput & Omit<ProfileBasics, 'userId'>): Promise<SessionReply['user']> {
+    const { email, username } = input;
+    const id = newId();
+    const passwordHash = await this.passwords.hash(input.password);
+    await this.db.transaction(async () => {
+      const added = await this.db.run(sql`
+        INSERT INTO users (id, email, "passwordHash", "createdAt") VALUES (${id}, ${email}, ${passwordHash}, ${this.clock.now()})
+        ON CONFLICT DO NOTHING`);
+      if (!added) throw taken('email');
+      const profile = blankProfile({ ...input, userId: id });
+      await this.db.orm.createQueryBuilder().insert().into(Profile).values(profile).orIgnore().execute();
+      if (!(await this.db.orm.existsBy(Profile, { userId: id }))) throw taken('username');
+      await this.searchIndex.refresh(id);
+    });
+    return { id, username };
+  }
+
+  async signIn({ email, password }: SignInInput): Promise<SessionReply> {
+    const checked = await this.credentialsOf(email);
+    const matches = await this.passwords.matches(password, checked?.passwordHash);
+    if (!checked || !matches) throw wrongCredentials();
+    return this.db.transaction(async () => {
+      // Read again under the lock: the account may have been closed, or its password changed, during the hashing.
+      await this.db.lockAccounts(checked.id);
+      const user = await this.credentialsOf(email);
+      if (user?.passwordHash !== checked.passwordHash) throw wrongCredentials();
+      if (user.suspendedAt !== null) {
+        throw new Problem(403, 'suspended', {
+          es: 'Esta cuenta está suspendida.',
+          en: 'This account is suspended.',
+        });
+      }
+      return this.sessions.start({ id: user.id, username: user.username });
+    });
+  }
+
+  private credentialsOf(email: string): Promise<(User & { username: string }) | undefined> {
+    return this.db.one(sql`
+      SELECT u.*, p.username FROM users u JOIN profiles p ON p."userId" = u.id WHERE u.email = ${email} AND u."deletedAt" IS NULL`);
+  }
+}

@@ -1,0 +1,21 @@
+import { Module } from '@nestjs/common';
+import { JwtModule } from '@nestjs/jwt';
+import type { KeyObject } from 'node:crypto';
+import { SIGNING_KEY } from '../config/signing-key';
+import { AccessTokens } from './access-tokens';
+import { AccountsService } from './accounts.service';
+import { AuthController } from './auth.controller';
+import { Passwords } from './passwords';
+import { SessionsService } from './sessions.service';
+
+const services = [AccessTokens, AccountsService, Passwords, SessionsService];
+
+@Module({
+  imports: [
+    JwtModule.registerAsync({ inject: [SIGNING_KEY], useFactory: (secret: KeyObject) => ({ secret }) }),
+  ],
+  controllers: [AuthController],
+  providers: services,
+  exports: services,
+})
+export class AuthModule {}

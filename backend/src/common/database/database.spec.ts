@@ -1,0 +1,47 @@
+import { setImmediate } from 'node:timers/promises';
+import sql from 'sql-template-tag';
+import { times, useServer } from '../../../test/harness';
+import { Profile } from '../../profiles/entities/profile.entity';
+
+const server = useServer();
+const bioOf = async (userId: string) => (await server.db.orm.findOneByOrFail(Profile, { userId })).bio;
+
+test('the migrations build the schema that the entities describe', async () => {
+  const { upQueries } = await server.db.source.driver.createSchemaBuilder().log();
+  expect(upQueries.map(({ query }) => query)).toEqual([]);
+});
+
+test("one request's rollback cannot lose another's write", async () => {
+  const [loser, ...writers] = await times(21, () => server.player());
+  const { db } = server;
+  await times(20, async (index) => {
+    const doomed = db.transaction(async () => {
+      await db.orm.update(Profile, loser.id, { bio: 'rolled back' });
+      await setImmediate();
+      throw new Error('rollback');
+    });
+    const write = () => db.orm.update(Profile, writers[index].id, { bio: 'kept' });
+    await Promise.all([
+      expect(doomed).rejects.toThrow('rollback'),
+      setImmediate().then(index % 2 ? write : () => db.transaction(write)),
+    ]);
+  });
+  expect(await bioOf(loser.id)).toBeNull();
+  expect(await times(20, (index) => bioOf(writers[index].id))).toEqual(Array(20).fill('kept'));
+});
+
+test('a nested transaction is undone with the outer one, and its effects never run', async () => {
+  const { db } = server;
+  const { id } = await server.player();
+  const effect = jest.fn();
+  const outer = db.transaction(async () => {
+    await db.transaction(async () => {
+      await db.run(sql`UPDATE profiles SET bio = 'inner' WHERE "userId" = ${id}`);
+      db.afterCommit(effect);
+    });
+    throw new Error('rollback');
+  });
+  await expect(outer).rejects.toThrow('rollback');
+  expect(await bioOf(id)).toBeNull();
+  expect(effect).not.toHaveBeenCalled();
+});

@@ -1,0 +1,125 @@
+import { Logger, type OnApplicationShutdown } from '@nestjs/common';
+import { Mutex } from 'async-mutex';
+import { AsyncLocalStorage } from 'node:async_hooks';
+import sql, { type Sql } from 'sql-template-tag';
+import type { DataSource, EntityManager, QueryResult, QueryRunner } from 'typeorm';
+
+interface Transaction {
+  runner: QueryRunner;
+  open: boolean;
+  effects: (() => unknown)[];
+}
+
+/**
+ * The only door to the database. A transaction is ambient: whatever its work calls, in any service, joins it.
+ *
+ * TypeORM gives SQLite one shared connection, on which one request's rollback would swallow another's write.
+ * So there, one lock covers every transaction and every statement outside one.
+ */
+export class Database implements OnApplicationShutdown {
+  readonly isPostgres: boolean;
+  private readonly ambient = new AsyncLocalStorage<Transaction>();
+  private readonly sqliteLock = new Mutex();
+
+  constructor(readonly source: DataSource) {
+    this.isPostgres = source.options.type === 'postgres';
+    if (!this.isPostgres) this.lockSharedConnection();
+  }
+
+  /** For `insert`, `update`, `delete` and `find` on entities. Hot reads use `all` and `one`, which cost far less. */
+  get orm(): EntityManager {
+    return this.current?.runner.manager ?? this.source.manager;
+  }
+
+  /** Booleans come back as 0 and 1 from SQLite, and JSON columns as text: type rows with `RawRow`. */
+  async all<Row>(statement: Sql): Promise<Row[]> {
+    return (await this.execute(statement)).records as Row[];
+  }
+
+  async one<Row>(statement: Sql): Promise<Row | undefined> {
+    return (await this.all<Row>(statement))[0];
+  }
+
+  /** Gives the number of rows changed by a statement with no RETURNING. */
+  async run(statement: Sql): Promise<number> {
+    return (await this.execute(statement)).affected ?? 0;
+  }
+
+  /** Do no file or network I/O in `work`: on SQLite every other request waits for it. */
+  async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
+    if (this.current) return work();
+    const transaction: Transaction = { runner: this.source.createQueryRunner(), open: true, effects: [] };
+    const attempt = (): Promise<Result> =>
+      this.ambient.run(transaction, () => this.commit(transaction, work));
+    const result = await (this.isPostgres ? attempt() : this.sqliteLock.runExclusive(attempt));
+    for (const effect of transaction.effects) await runEffect(effect);
+    return result;
+  }
+
+  /** Runs `effect` once the current transaction has committed, or now if there is none. */
+  afterCommit(effect: () => unknown): void {
+    if (this.current) this.current.effects.push(effect);
+    else void runEffect(effect);
+  }
+
+  /** Makes transactions on the same accounts take turns. Call it before counting against a limit. */
+  async lockAccounts(...accountIds: string[]): Promise<void> {
+    if (!this.isPostgres) return;
+    // One order everywhere, so that two transactions never wait for each other.
+    for (const id of accountIds.toSorted())
+      await this.run(sql`SELECT 1 FROM users WHERE id = ${id} FOR NO KEY UPDATE`);
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.sqliteLock.runExclusive(() => this.source.destroy());
+  }
+
+  private get current(): Transaction | undefined {
+    const transaction = this.ambient.getStore();
+    return transaction?.open ? transaction : undefined;
+  }
+
+  private async commit<Result>(transaction: Transaction, work: () => Promise<Result>): Promise<Result> {
+    const { runner } = transaction;
+    try {
+      // IMMEDIATE waits for an operator's command in another process, instead of failing on the first write.
+      await runner.query(this.isPostgres ? 'BEGIN' : 'BEGIN IMMEDIATE');
+      const result = await work();
+      await runner.query('COMMIT');
+      return result;
+    } catch (error) {
+      // A lost connection or a full disk has rolled back already, and the first error is the one to report.
+      await runner.query('ROLLBACK').catch(() => undefined);
+      throw error;
+    } finally {
+      transaction.open = false;
+      await runner.release();
+    }
+  }
+
+  private async execute(statement: Sql): Promise<QueryResult> {
+    const joined = this.current?.runner;
+    const runner = joined ?? this.source.createQueryRunner();
+    try {
+      return await runner.query(this.isPostgres ? statement.text : statement.sql, statement.values, true);
+    } finally {
+      if (!joined) await runner.release();
+    }
+  }
+
+  private lockSharedConnection(): void {
+    const runner = this.source.createQueryRunner();
+    const query = runner.query.bind(runner) as (...args: unknown[]) => Promise<never>;
+    runner.query = (...args: unknown[]) =>
+      this.current ? query(...args) : this.sqliteLock.runExclusive(() => query(...args));
+  }
+}
+
+/** The write has committed, so a failed effect must not fail the request. */
+async function runEffect(effect: () => unknown): Promise<void> {
+  try {
+    await effect();
+  } catch (error) {
+    new Logger(Database.name).error(error);
+  }
+}

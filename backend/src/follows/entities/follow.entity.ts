@@ -1,0 +1,10 @@
+import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
+import { OfAccount } from '../../profiles/entities/profile.entity';
+
+@Entity('follows')
+@Index('follows_followee', ['followeeId', 'followerId'])
+export class Follow {
+  @PrimaryColumn('uuid') @OfAccount() followerId!: string;
+  @PrimaryColumn('uuid') @OfAccount() followeeId!: string;
+  @Column('bigint') createdAt!: number;
+}

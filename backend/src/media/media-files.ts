@@ -1,0 +1,47 @@
+import { Injectable } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
+import { open, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Config } from '../config/config';
+
+/** `received` is what the user sent; it is never served, and is removed once it has been cleaned. */
+const VARIANTS = ['received', 'full', 'thumbnail'] as const;
+export type Variant = (typeof VARIANTS)[number];
+
+export const mediaFolder = (dataDir: string): string => join(dataDir, 'media');
+
+@Injectable()
+export class MediaFiles {
+  readonly folder: string;
+
+  constructor(config: Config) {
+    this.folder = mediaFolder(config.dataDir);
+    mkdirSync(this.folder, { recursive: true });
+  }
+
+  nameOf(key: string, variant: Variant): string {
+    return `${key}.${variant}`;
+  }
+
+  pathOf(key: string, variant: Variant): string {
+    return join(this.folder, this.nameOf(key, variant));
+  }
+
+  /** The file appears whole and on disk, or not at all. */
+  async write(key: string, variant: Variant, writeTo: (path: string) => Promise<unknown>): Promise<void> {
+    const draft = join(this.folder, `${key}.${randomUUID()}.draft`);
+    try {
+      await writeTo(draft);
+      const file = await open(draft, 'r+');
+      await file.sync().finally(() => file.close());
+      await rename(draft, this.pathOf(key, variant));
+    } finally {
+      await rm(draft, { force: true });
+    }
+  }
+
+  async remove(key: string, variants: readonly Variant[] = VARIANTS): Promise<void> {
+    await Promise.all(variants.map((variant) => rm(this.pathOf(key, variant), { force: true })));
+  }
+}

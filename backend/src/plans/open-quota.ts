@@ -1,0 +1,56 @@
+import type { Wording } from '@cantera/domain/common/wording';
+import { FREE_MONTHLY_OPENS, type Usage } from '@cantera/domain/plans/limits';
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../common/database/database';
+import type { Viewer } from '../common/viewer';
+import type { Open, OpenKind } from './entities/open.entity';
+import { planLimit } from './plan-limit';
+
+const SPENT: Record<OpenKind, Wording> = {
+  profile: {
+    es: `Ya has abierto los ${FREE_MONTHLY_OPENS} perfiles gratuitos de este mes.`,
+    en: `You have opened this month's ${FREE_MONTHLY_OPENS} free profiles.`,
+  },
+  offer: {
+    es: `Ya has abierto las ${FREE_MONTHLY_OPENS} ofertas gratuitas de este mes.`,
+    en: `You have opened this month's ${FREE_MONTHLY_OPENS} free offers.`,
+  },
+};
+
+const monthOf = (viewer: Viewer): string => viewer.today.slice(0, 7);
+
+@Injectable()
+export class OpenQuota {
+  constructor(private readonly db: Database) {}
+
+  /** Counts a free account's open once a month, or refuses it with a 402. The caller decides what counts. */
+  async spend(viewer: Viewer, kind: OpenKind, targetId: string): Promise<void> {
+    if (viewer.plan !== 'free') return;
+    await this.db.transaction(async () => {
+      await this.db.lockAccounts(viewer.id);
+      const opens = (await this.opensOf(viewer)).filter((open) => open.kind === kind);
+      if (opens.some((open) => open.targetId === targetId)) return;
+      if (opens.length >= FREE_MONTHLY_OPENS) throw planLimit(`${kind}_opens`, SPENT[kind]);
+      await this.db.run(sql`
+        INSERT INTO opens ("userId", month, kind, "targetId") VALUES (${viewer.id}, ${monthOf(viewer)}, ${kind}, ${targetId})`);
+    });
+  }
+
+  async usageOf(viewer: Viewer): Promise<Usage> {
+    const opens = await this.opensOf(viewer);
+    const count = (kind: OpenKind): number => opens.filter((open) => open.kind === kind).length;
+    return {
+      month: monthOf(viewer),
+      profileOpens: count('profile'),
+      offerOpens: count('offer'),
+      openLimit: viewer.plan === 'free' ? FREE_MONTHLY_OPENS : null,
+    };
+  }
+
+  private opensOf(viewer: Viewer): Promise<Pick<Open, 'kind' | 'targetId'>[]> {
+    return this.db.all(
+      sql`SELECT kind, "targetId" FROM opens WHERE "userId" = ${viewer.id} AND month = ${monthOf(viewer)}`,
+    );
+  }
+}

@@ -1,0 +1,65 @@
+import type { PlainDate } from '@cantera/domain/common/replies';
+import type { CareerSummary } from '@cantera/domain/history/replies';
+import { ageOn } from '@cantera/domain/profiles/age';
+import type { Card, ProfileDetails } from '@cantera/domain/profiles/replies';
+import { columnsOf, type RawRow } from '../common/database/rows';
+import { mediaUrl, thumbnailUrl } from '../media/media-urls';
+import type { Profile } from './entities/profile.entity';
+
+const CARD_FIELDS = [
+  'userId',
+  'username',
+  'displayName',
+  'accountType',
+  'verified',
+  'photoKey',
+  'sport',
+  'country',
+  'region',
+  'positionCode',
+  'proRole',
+  'specialty',
+  'categoryCode',
+  'level',
+  'branch',
+  'available',
+  'birthDate',
+  'career',
+] as const;
+const DETAIL_FIELDS = [...CARD_FIELDS, 'bio', 'heightCm', 'dominantSide'] as const;
+
+export type CardRow = Pick<RawRow<Profile>, (typeof CARD_FIELDS)[number]>;
+export type DetailsRow = Pick<RawRow<Profile>, (typeof DETAIL_FIELDS)[number]>;
+
+/** Select lists for a `profiles` row aliased `p`. */
+export const CARD_COLUMNS = columnsOf('p', CARD_FIELDS);
+export const DETAIL_COLUMNS = columnsOf('p', DETAIL_FIELDS);
+
+/** Fields are named one by one, so that no private column of a wider row can reach a reply. */
+export function toCard(row: CardRow, today: PlainDate): Card {
+  return {
+    id: row.userId,
+    username: row.username,
+    displayName: row.displayName,
+    accountType: row.accountType,
+    verified: Boolean(row.verified),
+    photoUrl: row.photoKey && mediaUrl(row.photoKey),
+    thumbnailUrl: row.photoKey && thumbnailUrl(row.photoKey),
+    sport: row.sport,
+    country: row.country,
+    region: row.region,
+    positionCode: row.positionCode,
+    proRole: row.proRole,
+    specialty: row.specialty,
+    categoryCode: row.categoryCode,
+    level: row.level,
+    branch: row.branch,
+    available: Boolean(row.available),
+    age: row.birthDate ? ageOn(today, row.birthDate) : undefined,
+    career: row.career ? (JSON.parse(row.career) as CareerSummary) : undefined,
+  };
+}
+
+export function toDetails(row: DetailsRow, today: PlainDate): ProfileDetails {
+  return { ...toCard(row, today), bio: row.bio, heightCm: row.heightCm, dominantSide: row.dominantSide };
+}

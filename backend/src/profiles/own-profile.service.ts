@@ -1,0 +1,84 @@
+import { storedSpecialty } from '@cantera/domain/catalog/sports';
+import { pointOf, roughPoint } from '@cantera/domain/geography/distance';
+import type { NotificationType } from '@cantera/domain/notifications/types';
+import { profileChangeFaults } from '@cantera/domain/profiles/change-rules';
+import type { ProfileChanges } from '@cantera/domain/profiles/inputs';
+import type { OwnProfile } from '@cantera/domain/profiles/replies';
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { toInstantOrNull } from '../common/clock';
+import { Database } from '../common/database/database';
+import type { RawRow } from '../common/database/rows';
+import { found, refuseFaults } from '../common/problem';
+import type { Viewer } from '../common/viewer';
+import { Config } from '../config/config';
+import { keyOfMediaUrl } from '../media/media-urls';
+import { MediaClaims } from '../media/media-claims';
+import { OpenQuota } from '../plans/open-quota';
+import { SearchIndex } from '../search/search-index';
+import { toDetails } from './card-rows';
+import { Profile } from './entities/profile.entity';
+
+@Injectable()
+export class OwnProfileService {
+  constructor(
+    private readonly db: Database,
+    private readonly config: Config,
+    private readonly quota: OpenQuota,
+    private readonly media: MediaClaims,
+    private readonly searchIndex: SearchIndex,
+  ) {}
+
+  async read(viewer: Viewer): Promise<OwnProfile> {
+    const row = found(
+      await this.db.one<RawRow<Profile> & { email: string }>(sql`
+        SELECT p.*, u.email FROM profiles p JOIN users u ON u.id = p."userId" WHERE p."userId" = ${viewer.id}`),
+    );
+    return {
+      ...toDetails(row, viewer.today),
+      email: row.email,
+      birthDate: row.birthDate,
+      lat: row.lat,
+      lng: row.lng,
+      onboarded: row.region !== null || row.accountType === 'moderator',
+      plan: viewer.plan,
+      planRenewsAt: viewer.plan === 'free' ? null : toInstantOrNull(row.planRenewsAt),
+      usage: await this.quota.usageOf(viewer),
+      mutedNotifications: JSON.parse(row.mutedNotifications) as NotificationType[],
+    };
+  }
+
+  async change(viewer: Viewer, changes: ProfileChanges): Promise<OwnProfile> {
+    await this.db.transaction(async () => {
+      await this.db.lockAccounts(viewer.id);
+      const profile = found(await this.db.orm.findOneBy(Profile, { userId: viewer.id }));
+      refuseFaults(profileChangeFaults(profile, changes, viewer.today, this.config.minPlayerAge));
+      const { photoUrl, ...fields } = changes;
+      const photoKey = photoUrl === undefined ? profile.photoKey : await this.swapPhoto(profile, photoUrl);
+      await this.db.orm.update(Profile, viewer.id, { ...storedFields(profile, fields), photoKey });
+      await this.searchIndex.refresh(viewer.id);
+    });
+    return this.read(viewer);
+  }
+
+  private async swapPhoto({ userId, photoKey }: Profile, photoUrl: string | null): Promise<string | null> {
+    const newKey = photoUrl && keyOfMediaUrl(photoUrl);
+    if (newKey === photoKey) return photoKey;
+    if (newKey !== null) await this.media.claim(userId, 'photo', newKey, 'photoUrl');
+    if (photoKey) await this.media.discard(photoKey);
+    return newKey;
+  }
+}
+
+function storedFields(profile: Profile, fields: Omit<ProfileChanges, 'photoUrl'>): Partial<Profile> {
+  const { sport = profile.sport, country = profile.country, specialty, mutedNotifications } = fields;
+  const point = pointOf(fields);
+  return {
+    ...(sport !== profile.sport && { positionCode: null, categoryCode: null }),
+    ...(country !== profile.country && { categoryCode: null, lat: null, lng: null }),
+    ...fields,
+    ...(point && roughPoint(point)),
+    ...(specialty && { specialty: storedSpecialty(specialty) }),
+    ...(mutedNotifications && { mutedNotifications: [...new Set(mutedNotifications)] }),
+  };
+}

@@ -1,0 +1,52 @@
+import 'reflect-metadata';
+import { ConsoleLogger } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { millisecondsInHour } from 'date-fns/constants';
+import type { NextFunction, Request, Response } from 'express';
+import helmet from 'helmet';
+import { AppModule } from './app.module';
+import { Clock } from './common/clock';
+import { InputPipe } from './common/http/input.pipe';
+import { serveOpenApi } from './common/http/open-api';
+import { ProblemFilter } from './common/http/problem.filter';
+import { webApp } from './common/http/web-app';
+import { JSON_BODY_MB } from './common/to-problem';
+import type { Config } from './config/config';
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      // Picked files are shown and read through blob: addresses.
+      imgSrc: ["'self'", 'blob:', 'data:'],
+      mediaSrc: ["'self'", 'blob:'],
+      connectSrc: ["'self'", 'blob:', 'data:'],
+      fontSrc: ["'self'"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      // The app must load over plain http on a local network.
+      upgradeInsecureRequests: null,
+    },
+  },
+});
+
+function noStore(_request: Request, response: Response, next: NextFunction): void {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+export async function startServer(config: Config, clock = new Clock()): Promise<NestExpressApplication> {
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.with(config, clock), {
+    logger: new ConsoleLogger({ json: true, logLevels: ['fatal', 'error', 'warn'] }),
+    bodyParser: false,
+    abortOnError: false,
+  });
+  app.set('trust proxy', config.trustedProxies).set('etag', false);
+  app.use(securityHeaders, webApp(), noStore);
+  app.useBodyParser('json', { limit: `${JSON_BODY_MB}mb` });
+  app.setGlobalPrefix('api').useGlobalPipes(new InputPipe()).useGlobalFilters(new ProblemFilter());
+  serveOpenApi(app);
+  // Node's default of five minutes would cut a 200 MB video on a slow connection.
+  app.getHttpServer().requestTimeout = millisecondsInHour;
+  await (config.host ? app.listen(config.port, config.host) : app.listen(config.port));
+  return app;
+}

@@ -1,0 +1,5 @@
+export interface SessionReply {
+  accessToken: string;
+  refreshToken: string;
+  user: { id: string; username: string };
+}

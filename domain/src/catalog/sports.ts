@@ -1,0 +1,74 @@
+import type { Language } from '../common/wording';
+import { wordsOf } from '../common/words';
+import data from './data/sports.json';
+import type { Country, ProRole, Sport } from './enums';
+
+export interface CatalogTerm {
+  code: string;
+  es: string;
+  esMX?: string;
+  en: string;
+}
+
+export interface Category extends CatalogTerm {
+  country: Country;
+  kind: 'age' | 'league';
+  /** A league's usual age band. */
+  band?: string;
+}
+
+export interface Metric extends CatalogTerm {
+  unit: string;
+  min: number;
+  max: number;
+  decimals: number;
+}
+
+export interface SportCatalog extends CatalogTerm {
+  code: Sport;
+  positions: CatalogTerm[];
+  categories: Category[];
+  metrics: Metric[];
+}
+
+export const SPORT_CATALOGS = data.sports as SportCatalog[];
+export const SPECIALTIES: Record<ProRole, CatalogTerm[]> = data.specialties;
+
+const bySport = Object.fromEntries(SPORT_CATALOGS.map((sport) => [sport.code, sport])) as Record<
+  Sport,
+  SportCatalog
+>;
+const allSpecialties = Object.values(SPECIALTIES).flat();
+
+export const catalogOf = (sport: Sport): SportCatalog => bySport[sport];
+
+export const findTerm = <Term extends CatalogTerm>(
+  terms: Term[],
+  code: string | null | undefined,
+): Term | undefined => terms.find((term) => term.code === code);
+
+export function labelOf(term: CatalogTerm, language: Language, country?: Country): string {
+  return language === 'es' && country === 'MX' ? (term.esMX ?? term.es) : term[language];
+}
+
+export function categoriesOf(sport: Sport, country: Country): Category[] {
+  return catalogOf(sport).categories.filter((category) => category.country === country);
+}
+
+/** The codes that satisfy a wanted category: itself and, for an age band, the leagues of that band. */
+export function categoriesWithin(code: string, sport?: Sport | null): string[] {
+  const categories = (sport ? [catalogOf(sport)] : SPORT_CATALOGS).flatMap((catalog) => catalog.categories);
+  return [...new Set([code, ...categories.filter(({ band }) => band === code).map((league) => league.code)])];
+}
+
+export const findSpecialty = (code: string): CatalogTerm | undefined => findTerm(allSpecialties, code);
+
+/** A suggested specialty becomes its code, however it was typed; any other text stays as it is. */
+export function storedSpecialty(typed: string): string {
+  const key = (text: string): string => wordsOf(text).join(' ');
+  const wanted = key(typed);
+  return (
+    allSpecialties.find(({ code, es, en }) => [code, es, en].some((name) => key(name) === wanted))?.code ??
+    typed
+  );
+}

@@ -1,0 +1,5 @@
+import { Optional, Text } from './fields';
+
+export class PageQuery {
+  @Optional() @Text({ max: 400 }) cursor?: string | null;
+}

@@ -1,0 +1,11 @@
+export interface UploadTarget {
+  id: string;
+  /** A path on the API's host. PUT the bytes there with the bearer token. */
+  uploadUrl: string;
+}
+
+export interface StoredMedia {
+  key: string;
+  /** A path on the API's host. */
+  url: string;
+}

@@ -1,0 +1,34 @@
+export const NOTIFICATION_TYPES = [
+  'view',
+  'follow',
+  'mention',
+  'comment',
+  'application',
+  'status',
+  'message',
+  'confirmation',
+] as const;
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+/** What each type points at, and what else its line of text needs. */
+export type NotificationSubject =
+  /** `targetId` is the account that viewed or followed. */
+  | { type: 'view' | 'follow'; targetId: string; detail?: undefined }
+  /** `targetId` is the post. */
+  | { type: 'mention' | 'comment'; targetId: string; detail?: undefined }
+  /** `targetId` is the application. */
+  | { type: 'application'; targetId: string; detail: { offerId: string } }
+  /** `targetId` is the application. The club hears of a withdrawal, and the applicant of the rest. */
+  | {
+      type: 'status';
+      targetId: string;
+      detail: { offerId: string; status: 'submitted' | 'shortlisted' | 'rejected' | 'withdrawn' };
+    }
+  /** `targetId` is the conversation. */
+  | { type: 'message'; targetId: string; detail?: undefined }
+  /** `targetId` is the history entry. The club hears of `pending`, and the owner of the rest. */
+  | {
+      type: 'confirmation';
+      targetId: string;
+      detail: { confirmation: 'pending' | 'confirmed' | 'declined' | 'none' };
+    };

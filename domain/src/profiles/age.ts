@@ -1,0 +1,21 @@
+import { differenceInYears } from 'date-fns/differenceInYears';
+import type { PlainDate } from '../common/replies';
+
+export const ADULT_AGE = 18;
+
+// Noon keeps a daylight-saving change from moving the date.
+const atNoon = (date: PlainDate): Date => new Date(`${date}T12:00:00`);
+
+/** Someone born on 29 February has their birthday on 1 March in other years. */
+export function ageOn(today: PlainDate, birthDate: PlainDate): number {
+  return differenceInYears(atNoon(today), atNoon(birthDate));
+}
+
+/** The latest birth date of someone who is `age` or older today. It is for comparing, and may be a 29 February that never was. */
+export function bornBy(today: PlainDate, age: number): PlainDate {
+  return `${Number(today.slice(0, 4)) - age}${today.slice(4)}`;
+}
+
+export function isMinor(today: PlainDate, birthDate: PlainDate | null): boolean {
+  return birthDate !== null && ageOn(today, birthDate) < ADULT_AGE;
+}

@@ -1,0 +1,61 @@
+import type { AccountType, Branch, Country, DominantSide, Level, ProRole, Sport } from '../catalog/enums';
+import type { Instant, PlainDate } from '../common/replies';
+import type { CareerSummary, HistoryEntry, StatEntry } from '../history/replies';
+import type { NotificationType } from '../notifications/types';
+import type { Plan, Usage } from '../plans/limits';
+
+/** A person or club in a list. It holds nothing private, and showing it spends no open. */
+export interface Card {
+  id: string;
+  username: string;
+  displayName: string;
+  accountType: AccountType;
+  verified: boolean;
+  /** Paths on the API's host. */
+  photoUrl: string | null;
+  thumbnailUrl: string | null;
+  sport: Sport;
+  country: Country;
+  region: string | null;
+  positionCode: string | null;
+  proRole: ProRole | null;
+  /** A catalog code, or free text. */
+  specialty: string | null;
+  categoryCode: string | null;
+  level: Level | null;
+  branch: Branch | null;
+  available: boolean;
+  age?: number;
+  distanceKm?: number;
+  career?: CareerSummary;
+}
+
+export interface ProfileDetails extends Card {
+  bio: string | null;
+  heightCm: number | null;
+  dominantSide: DominantSide | null;
+}
+
+export interface ProfilePage extends ProfileDetails {
+  history: HistoryEntry[];
+  stats: StatEntry[];
+  following: boolean;
+  followerCount: number;
+  followingCount: number;
+}
+
+export interface OwnProfile extends ProfileDetails {
+  email: string;
+  birthDate: PlainDate | null;
+  lat: number | null;
+  lng: number | null;
+  /** True once the last onboarding step has set the region. */
+  onboarded: boolean;
+  /** The plan in force: a lapsed one reads as free. */
+  plan: Plan;
+  planRenewsAt: Instant | null;
+  usage: Usage;
+  mutedNotifications: NotificationType[];
+  /** A verified account's new name or birth date, while it waits for a moderator. */
+  pendingIdentity?: { displayName?: string; birthDate?: PlainDate };
+}

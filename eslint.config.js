@@ -1,0 +1,39 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const typescript = require('typescript-eslint');
+
+const TESTS = ['**/*.spec.{ts,tsx}', '**/test/**', 'e2e/**'];
+
+module.exports = defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '**/test-results', 'data']),
+  { files: ['mobile/**'], extends: [expo] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.recommended],
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['backend/src/**/*.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.property.name="save"]',
+          message:
+            "TypeORM's save() opens a transaction outside the database lock and loses writes. Use insert or update.",
+        },
+      ],
+    },
+  },
+  { files: ['**/*.js'], rules: { 'no-unused-vars': 'error' } },
+);
