@@ -35,5 +35,9 @@ module.exports = defineConfig(
       ],
     },
   },
-  { files: ['**/*.js'], rules: { 'no-unused-vars': 'error' } },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+    rules: { 'no-unused-vars': 'error' },
+  },
 );

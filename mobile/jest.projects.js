@@ -1,1 +1,13 @@
-module.exports = [];
+module.exports = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  rootDir: __dirname,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.spec.{ts,tsx}'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { configFile: `${__dirname}/babel.config.js`, caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+}));

@@ -1,0 +1,24 @@
+import type { Branch, Level, Role, Sport } from '../catalog/enums';
+
+export interface SearchFilters {
+  q?: string;
+  sport?: Sport;
+  role?: Role;
+  position?: string;
+  specialty?: string;
+  ageMin?: number;
+  ageMax?: number;
+  region?: string;
+  lat?: number;
+  lng?: number;
+  radiusKm?: number;
+  category?: string;
+  level?: Level;
+  branch?: Branch;
+  available?: boolean;
+  verified?: boolean;
+  federated?: boolean;
+  confirmed?: boolean;
+  hasTitle?: boolean;
+  playedAt?: string;
+}

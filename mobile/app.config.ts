@@ -1,0 +1,39 @@
+import type { ExpoConfig } from 'expo/config';
+
+const GROUND = '#0A0A0F';
+const IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.cantera';
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Cantera',
+  slug: 'cantera',
+  scheme: 'cantera',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: GROUND,
+  icon: './assets/images/icon.png',
+  locales: { es: './locales/es.json', en: './locales/en.json' },
+  ios: { bundleIdentifier: IDENTIFIER, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  android: {
+    package: IDENTIFIER,
+    adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: GROUND },
+  },
+  web: { output: 'single', favicon: './assets/images/favicon.png' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/images/mark.png', imageWidth: 96, backgroundColor: GROUND }],
+    ['expo-localization', { supportedLocales: ['es', 'en'] }],
+    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
+    ['react-native-maps', { iosGoogleMapsApiKey: mapsKey, androidGoogleMapsApiKey: mapsKey }],
+    'expo-font',
+    'expo-notifications',
+    'expo-secure-store',
+    'expo-video',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+  ],
+  extra: { hasMapsKey: Boolean(mapsKey) },
+};
+
+export default config;

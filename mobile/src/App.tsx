@@ -1,0 +1,48 @@
+import { focusManager } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { AppState, Platform, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FaultBoundary } from './components/layout/FaultBoundary';
+import { GestureRoot } from './components/layout/GestureRoot';
+import { Overlays } from './components/layout/Overlays';
+import { Root } from './navigation/Root';
+import { watchConnectivity } from './services/connectivity';
+import { useAccounts } from './store/accounts';
+import { COLUMN_WIDTH, FONT_FILES, palette } from './theme';
+
+function watchForeground(): () => void {
+  const subscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => subscription.remove();
+}
+
+export function App(): ReactElement {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const accountsLoaded = useSyncExternalStore(
+    useAccounts.persist.onFinishHydration,
+    useAccounts.persist.hasHydrated,
+  );
+  useEffect(() => watchConnectivity(), []);
+  useEffect(() => watchForeground(), []);
+  const ready = accountsLoaded && (fontsLoaded || fontError !== null || Platform.OS === 'web');
+
+  return (
+    <GestureRoot style={styles.page}>
+      <StatusBar style="light" />
+      <SafeAreaProvider>
+        <View role="main" style={styles.column}>
+          <FaultBoundary>{ready && <Root />}</FaultBoundary>
+          <Overlays />
+        </View>
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.ground },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+});

@@ -1,0 +1,57 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useDates } from '../../hooks/useDates';
+import { useLocale } from '../../hooks/useLocale';
+import { useCommonTexts } from '../../i18n/common';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import type { DateFieldProps } from './date-field-props';
+import { PickerBox } from './PickerBox';
+
+export function DateField({ value, onChange, startAt, ...field }: DateFieldProps): ReactElement {
+  const t = useCommonTexts();
+  const dates = useDates();
+  const { tag } = useLocale();
+  const [spinning, setSpinning] = useState<Date>();
+
+  const choose = (date: Date): void => {
+    setSpinning(undefined);
+    onChange(lightFormat(date, 'yyyy-MM-dd'));
+  };
+  const open = (): void => {
+    const start = value || startAt;
+    const date = start ? parseISO(start) : new Date();
+    if (Platform.OS === 'android')
+      DateTimePickerAndroid.open({ value: date, onValueChange: (_event, picked) => choose(picked) });
+    else setSpinning(date);
+  };
+
+  return (
+    <>
+      <PickerBox
+        {...field}
+        icon="calendar-outline"
+        shown={value ? dates.day(value) : undefined}
+        onPress={open}
+      />
+      {spinning && (
+        <Sheet
+          title={field.label}
+          onClose={() => setSpinning(undefined)}
+          footer={<Button label={t('done')} onPress={() => choose(spinning)} />}
+        >
+          <DateTimePicker
+            display="spinner"
+            themeVariant="dark"
+            locale={tag}
+            value={spinning}
+            onValueChange={(_event, picked) => setSpinning(picked)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { palette, space } from '../../theme';
+import { Column } from '../ui/Layout';
+import { Header, type HeaderProps } from './Header';
+import { OfflineBanner } from './OfflineBanner';
+
+interface Props extends Omit<HeaderProps, 'isTab'> {
+  children: ReactNode;
+  /** Scrolls and pads the children. Leave it off when they are a list. */
+  scroll?: boolean;
+  /** Stays in view at the bottom, above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** The frame of every screen: header, offline banner, safe areas and room for the keyboard. */
+export function Screen({ children, scroll, footer, ...header }: Props): ReactElement {
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, !isTab && { paddingBottom: bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Header {...header} isTab={isTab} />
+        <OfflineBanner />
+        {scroll ? (
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.padded}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palette.ground },
+  fill: { flex: 1 },
+  padded: { padding: space.md, paddingBottom: space.xl, gap: space.md },
+  footer: {
+    paddingHorizontal: space.md,
+    paddingVertical: 12,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: palette.hairline,
+  },
+});

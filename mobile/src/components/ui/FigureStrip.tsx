@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, space } from '../../theme';
+import { Panel } from './Panel';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Figure {
+  label: string;
+  value: string | number;
+  onPress?: () => void;
+}
+
+export function FigureStrip({ figures }: { figures: Figure[] }): ReactElement {
+  return (
+    <Panel gap="none" style={styles.strip}>
+      {figures.map(({ label, value, onPress }, index) => {
+        const Cell = onPress ? Touchable : View;
+        return (
+          <Cell key={label} {...(onPress && { onPress })} style={[styles.cell, index > 0 && styles.divided]}>
+            <Text variant="heading">{value}</Text>
+            <Text variant="caption" ink="muted" centered>
+              {label}
+            </Text>
+          </Cell>
+        );
+      })}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 12 },
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+  divided: { borderLeftWidth: 1, borderLeftColor: palette.hairline },
+});

@@ -1,0 +1,26 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { isRefusal } from '../../services/refusal';
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+
+type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch: () => unknown };
+
+/** Cached data outlives a network failure, but not a refusal: the thing may since have been hidden. */
+export const showableData = <Data,>({ data, error }: Query<Data>): Data | undefined =>
+  isRefusal(error) ? undefined : data;
+
+/** Draws a query's loading, offline and error states, and its data through `children`. */
+export function Loaded<Data>({
+  query,
+  children,
+}: {
+  query: Query<Data>;
+  children: (data: Data) => ReactNode;
+}): ReactNode {
+  const data = showableData(query);
+  if (data !== undefined) return children(data);
+  if (query.error || query.isPaused)
+    return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  return <Skeleton />;
+}

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCommonTexts } from '../../i18n/common';
+import { COLUMN_WIDTH, palette, radius, space } from '../../theme';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Stays in view above the scrolling content. */
+  toolbar?: ReactNode;
+  /** Stays in view below it. */
+  footer?: ReactNode;
+  /** For rows that run edge to edge. */
+  flush?: boolean;
+}
+
+/** A bottom sheet, open for as long as it is rendered. */
+export function Sheet({ title, onClose, children, toolbar, footer, flush }: Props): ReactElement {
+  const t = useCommonTexts();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.xl }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, { paddingBottom: bottom + space.md }]}>
+          <Row style={styles.header}>
+            <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton bare icon="close" label={t('close')} onPress={onClose} />
+          </Row>
+          {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.padded}>
+            {children}
+          </ScrollView>
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: palette.scrim },
+  sheet: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: palette.raised,
+  },
+  header: { padding: space.sm, paddingLeft: space.md },
+  title: { flex: 1 },
+  toolbar: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  padded: { paddingHorizontal: space.md, gap: space.md },
+  footer: { paddingHorizontal: space.md, paddingTop: space.md },
+});

@@ -1,0 +1,42 @@
+import type { Page } from '@cantera/domain/common/replies';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+export type Cursor = string | undefined;
+export type Pages<Item, Reply extends Page<Item> = Page<Item>> = UseInfiniteQueryResult<InfiniteData<Reply>>;
+
+type Options<Reply> = Partial<UseInfiniteQueryOptions<Reply, Error, InfiniteData<Reply>, QueryKey, Cursor>>;
+
+/** A list that the API gives as `{items, nextCursor}`. Show it with `PagedList`. */
+export function usePages<Reply extends Page<unknown>>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: Cursor) => Promise<Reply>,
+  options?: Options<Reply>,
+): UseInfiniteQueryResult<InfiniteData<Reply>> {
+  return useInfiniteQuery({
+    queryKey,
+    // A first page restored from the device has null for its cursor.
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: undefined as Cursor,
+    getNextPageParam: (last) => last.nextCursor,
+    ...options,
+  });
+}
+
+/** Changes the items of every cached list under a key, so that a tap shows before the server answers. */
+export function changeListed<Item>(
+  queries: QueryClient,
+  queryKey: QueryKey,
+  change: (items: Item[]) => Item[],
+): void {
+  queries.setQueriesData<InfiniteData<Page<Item>>>(
+    { queryKey },
+    (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: change(page.items) })) },
+  );
+}

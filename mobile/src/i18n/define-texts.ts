@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { i18n } from './setup';
+
+type KeyOf<Texts> = keyof Texts extends infer Key
+  ? Key extends `${infer Stem}_${'one' | 'other'}`
+    ? Stem
+    : Key
+  : never;
+
+export type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
+
+interface Catalogue<Spanish> {
+  es: Spanish;
+  /** Only the texts that Mexico words differently. */
+  mx?: Partial<Record<keyof NoInfer<Spanish>, string>>;
+  en: Record<keyof NoInfer<Spanish>, string>;
+}
+
+/** Registers an area's texts, which then load with its screens, and gives the hook that reads them. */
+export function defineTexts<Spanish extends Record<string, string>>(
+  area: string,
+  { es, mx = {}, en }: Catalogue<Spanish>,
+): () => Translate<KeyOf<Spanish>> {
+  i18n
+    .addResourceBundle('es', area, es)
+    .addResourceBundle('es-MX', area, mx)
+    .addResourceBundle('en', area, en);
+  return function useTexts() {
+    return useTranslation(area, { i18n }).t as unknown as Translate<KeyOf<Spanish>>;
+  };
+}

@@ -1,0 +1,39 @@
+import type { Country } from '@cantera/domain/catalog/enums';
+import type { Language } from '@cantera/domain/common/wording';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+
+/** Spain's other languages fall back to Spanish, and the rest of the world's to English. */
+export function deviceLanguage(): Language {
+  return ['es', 'ca', 'gl', 'eu'].includes(getLocales()[0].languageCode ?? '') ? 'es' : 'en';
+}
+
+export function deviceCountry(): Country {
+  return getLocales()[0].regionCode === 'MX' ? 'MX' : 'ES';
+}
+
+export const i18n = createInstance();
+void i18n.init({
+  lng: `${deviceLanguage()}-${deviceCountry()}`,
+  fallbackLng: 'es',
+  resources: {},
+  initAsync: false,
+  // React draws every value as text.
+  interpolation: { escapeValue: false },
+});
+
+export interface Locale {
+  language: Language;
+  country: Country;
+  /** For `Intl`, such as `es-MX`. */
+  tag: string;
+}
+
+export function currentLocale(): Locale {
+  const [language, country] = i18n.language.split('-') as [Language, Country];
+  return { language, country, tag: language === 'en' ? 'en-GB' : i18n.language };
+}
+
+export function setLocale(language: Language, country: Country): void {
+  if (i18n.language !== `${language}-${country}`) void i18n.changeLanguage(`${language}-${country}`);
+}

@@ -1,0 +1,71 @@
+import type { Country } from '@cantera/domain/catalog/enums';
+import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { Screen } from '../components/layout/Screen';
+import { Loaded } from '../components/ui/Loaded';
+import { MeContext, meQuery } from '../hooks/useMe';
+import { deviceCountry, deviceLanguage, setLocale } from '../i18n/setup';
+import { createQueryClient, persistenceFor } from '../services/query-cache';
+import { useAccounts } from '../store/accounts';
+import { usePreferences } from '../store/preferences';
+import { StageNavigator } from './StageNavigator';
+
+function useWordingOf(country: Country = deviceCountry()): void {
+  const language = usePreferences((preferences) => preferences.language) ?? deviceLanguage();
+  useLayoutEffect(() => {
+    setLocale(language, country);
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language, country]);
+}
+
+function Visitor(): ReactElement {
+  const [queries] = useState(createQueryClient);
+  useWordingOf();
+  return (
+    <QueryClientProvider client={queries}>
+      <StageNavigator stage="visitor" />
+    </QueryClientProvider>
+  );
+}
+
+function Member(): ReactElement {
+  const query = useQuery(meQuery);
+  const me = query.data;
+  useWordingOf(me?.country);
+  if (!me) {
+    return (
+      <Screen title="Cantera">
+        <Loaded query={query}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
+  return (
+    <MeContext value={me}>
+      <StageNavigator stage={me.onboarded ? 'member' : 'onboarding'} />
+    </MeContext>
+  );
+}
+
+/** Each account has a cache of its own, which goes when the account is switched away from. */
+function Account({ userId }: { userId: string }): ReactElement {
+  const [queries] = useState(createQueryClient);
+  const [persistence] = useState(() => persistenceFor(userId));
+  useEffect(() => () => queries.clear(), [queries]);
+  return (
+    // What was restored from the device is shown at once, but never taken as fresh.
+    <PersistQueryClientProvider
+      client={queries}
+      persistOptions={persistence}
+      onSuccess={() => void queries.invalidateQueries({ refetchType: 'none' })}
+    >
+      <Member />
+    </PersistQueryClientProvider>
+  );
+}
+
+export function Root(): ReactElement {
+  const activeId = useAccounts((accounts) => accounts.activeId);
+  return activeId ? <Account key={activeId} userId={activeId} /> : <Visitor />;
+}

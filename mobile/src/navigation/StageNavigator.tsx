@@ -1,0 +1,38 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
+import { palette } from '../theme';
+import { screenLayout } from './screen-layout';
+import { linkingFor, STAGES, type Stage } from './stages';
+
+const LiveConnection = lazy(() => import('../components/chat/LiveConnection'));
+
+const Stack = createNativeStackNavigator();
+
+const THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: palette.accent, background: palette.ground },
+};
+
+export function StageNavigator({ stage }: { stage: Stage }): ReactElement {
+  const linking = useMemo(() => linkingFor(stage), [stage]);
+  return (
+    <NavigationContainer key={stage} theme={THEME} linking={linking} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
+        {Object.entries(STAGES[stage]).map(([name, { screen }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={screen as ComponentType}
+            getId={({ params }) => JSON.stringify(params)}
+          />
+        ))}
+      </Stack.Navigator>
+      {stage === 'member' && (
+        <Suspense>
+          <LiveConnection />
+        </Suspense>
+      )}
+    </NavigationContainer>
+  );
+}

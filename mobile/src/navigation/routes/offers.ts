@@ -1,0 +1,21 @@
+import { onDemand, type RouteTable } from '../route-table';
+
+export type OfferParams = {
+  OfferDetail: { offerId: string };
+  OfferEditor: { offerId?: string } | undefined;
+  OfferApplications: { offerId: string };
+  MyApplications: undefined;
+};
+
+export const OFFER_ROUTES: RouteTable<OfferParams> = {
+  OfferDetail: onDemand('offers/:offerId', () => import('../../screens/Offers/OfferDetailScreen')),
+  OfferEditor: onDemand('offer-editor', () => import('../../screens/Offers/OfferEditorScreen')),
+  OfferApplications: onDemand(
+    'offers/:offerId/applications',
+    () => import('../../screens/Applications/OfferApplicationsScreen'),
+  ),
+  MyApplications: onDemand(
+    'my-applications',
+    () => import('../../screens/Applications/MyApplicationsScreen'),
+  ),
+};

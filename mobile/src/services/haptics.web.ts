@@ -1,0 +1,2 @@
+/** A page does not vibrate. */
+export function signalOutcome(_outcome: 'success' | 'error'): void {}

@@ -1,0 +1,30 @@
+import { create, type AxiosInstance } from 'axios';
+import { currentLocale } from '../i18n/setup';
+import { reportReachable } from './connectivity';
+import { isNetworkFailure } from './refusal';
+import { onServer } from './server-address';
+
+const TIMEOUT_MS = 20_000;
+
+export function createHttp(signal?: AbortSignal): AxiosInstance {
+  const http = create({ baseURL: onServer('/api'), timeout: TIMEOUT_MS });
+  http.interceptors.request.use((request) => {
+    request.headers.set('Accept-Language', currentLocale().tag);
+    request.signal ??= signal;
+    return request;
+  });
+  http.interceptors.response.use(
+    (response) => {
+      reportReachable(true);
+      return response;
+    },
+    (error: unknown) => {
+      if (isNetworkFailure(error)) reportReachable(false);
+      throw error;
+    },
+  );
+  return http;
+}
+
+/** For the routes that need no account. */
+export const visitorHttp = createHttp();

@@ -1,0 +1,24 @@
+import type { Point } from '@cantera/domain/geography/distance';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+
+const GIVE_UP_MS = 12_000;
+
+/** Null when permission is denied or no position can be had. Only `ask` may show the system's prompt. */
+export async function findDevice(permission: 'ask' | 'ifGranted'): Promise<Point | null> {
+  try {
+    const { granted } = await (permission === 'ask'
+      ? requestForegroundPermissionsAsync()
+      : getForegroundPermissionsAsync());
+    if (!granted) return null;
+    const giveUp = new Promise<null>((resolve) => setTimeout(resolve, GIVE_UP_MS, null));
+    const position = await Promise.race([getCurrentPositionAsync({ accuracy: Accuracy.Balanced }), giveUp]);
+    return position && { lat: position.coords.latitude, lng: position.coords.longitude };
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,8 @@
+/** Joins the parts that are there: "Portero · 21 años · Madrid". */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+export function initialsOf(name: string): string {
+  const initials = name.split(/[\s_]+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  return initials.slice(0, 2).join('').toUpperCase();
+}
