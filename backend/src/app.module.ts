@@ -24,6 +24,7 @@ import { AccessGuard } from './auth/access.guard';
 import type { Clock } from './common/clock';
 import { CommonModule } from './common/common.module';
 import { RateLimitGuard, rateLimitOptions } from './common/http/rate-limit.guard';
+import { Tallies } from './common/tallies';
 import type { Config } from './config/config';
 import { SharedModule } from './shared.module';
 
@@ -57,7 +58,10 @@ export class AppModule {
         CommonModule.with(config, clock),
         SharedModule,
         ScheduleModule.forRoot(),
-        ThrottlerModule.forRoot(rateLimitOptions(config)),
+        ThrottlerModule.forRootAsync({
+          inject: [Tallies],
+          useFactory: (tallies: Tallies) => rateLimitOptions(config, tallies),
+        }),
         ...FEATURES,
       ],
       // In this order, so that requests are counted by account.

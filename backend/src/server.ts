@@ -1,5 +1,4 @@
 import 'reflect-metadata';
-import { ConsoleLogger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { millisecondsInHour } from 'date-fns/constants';
@@ -11,6 +10,7 @@ import { InputPipe } from './common/http/input.pipe';
 import { serveOpenApi } from './common/http/open-api';
 import { ProblemFilter } from './common/http/problem.filter';
 import { webApp } from './common/http/web-app';
+import { JsonLogger } from './common/json-logger';
 import { JSON_BODY_MB } from './common/to-problem';
 import type { Config } from './config/config';
 
@@ -36,7 +36,7 @@ function noStore(_request: Request, response: Response, next: NextFunction): voi
 
 export async function startServer(config: Config, clock = new Clock()): Promise<NestExpressApplication> {
   const app = await NestFactory.create<NestExpressApplication>(AppModule.with(config, clock), {
-    logger: new ConsoleLogger({ json: true, logLevels: ['fatal', 'error', 'warn'] }),
+    logger: new JsonLogger(),
     bodyParser: false,
     abortOnError: false,
   });

@@ -3,7 +3,7 @@ import type { SessionReply } from '@cantera/domain/accounts/replies';
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
 import type { Request } from 'express';
 import { Public } from '../common/http/access';
-import { PerMinute } from '../common/http/rate-limit.guard';
+import { AlsoPerAddress, PerMinute } from '../common/http/rate-limit.guard';
 import { AccountsService } from './accounts.service';
 import { SessionsService } from './sessions.service';
 
@@ -30,6 +30,7 @@ export class AuthController {
   @Post('login')
   @HttpCode(200)
   @PerMinute(10, emailOf)
+  @AlsoPerAddress()
   signIn(@Body() input: SignInInput): Promise<SessionReply> {
     return this.accounts.signIn(input);
   }

@@ -10,6 +10,7 @@ import { Database } from '../common/database/database';
 import { newId } from '../common/ids';
 import { LiveEvents } from '../common/live-events';
 import { signedOut } from '../common/problem';
+import { Tallies } from '../common/tallies';
 import { SIGNING_KEY } from '../config/signing-key';
 import { AccessTokens } from './access-tokens';
 import { Session } from './entities/session.entity';
@@ -31,6 +32,7 @@ export class SessionsService {
     private readonly clock: Clock,
     private readonly accessTokens: AccessTokens,
     private readonly live: LiveEvents,
+    private readonly tallies: Tallies,
     @Inject(SIGNING_KEY) private readonly key: KeyObject,
   ) {}
 
@@ -77,7 +79,7 @@ export class SessionsService {
 
   @Cron(CronExpression.EVERY_DAY_AT_4AM)
   endExpired(): Promise<void> {
-    return this.endWhere(sql`"expiresAt" <= ${this.clock.now()}`);
+    return this.tallies.onOneServer('sessions', () => this.endWhere(sql`"expiresAt" <= ${this.clock.now()}`));
   }
 
   private async endWhere(condition: Sql): Promise<void> {

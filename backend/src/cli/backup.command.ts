@@ -1,3 +1,78 @@
+import type { MediaKind } from '@cantera/domain/media/limits';
+import Sqlite from 'better-sqlite3';
 import type { Command } from 'commander';
+import { existsSync } from 'node:fs';
+import { copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Config, OperatorError } from '../config/config';
+import { sqliteFile } from '../config/data-source';
+import { secretFile } from '../config/signing-key';
+import { mediaFolder } from '../media/media-files';
 
-export function addBackupCommands(_program: Command): void {}
+const TRIES = 3;
+
+function withSqlite<Result>(file: string, work: (sqlite: Sqlite.Database) => Result): Result {
+  const sqlite = new Sqlite(file, { readonly: true });
+  try {
+    return work(sqlite);
+  } finally {
+    sqlite.close();
+  }
+}
+
+function mediaNamedIn(snapshot: string): string[] {
+  return withSqlite(snapshot, (sqlite) =>
+    sqlite.prepare<[], { id: string; kind: MediaKind }>('SELECT id, kind FROM uploads WHERE ready').all(),
+  ).flatMap(({ id, kind }) => (kind === 'photo' ? [`${id}.full`, `${id}.thumbnail`] : [`${id}.full`]));
+}
+
+/** Copies the database, then the media that the copy names. Gives the files that had been deleted in between. */
+async function copyOnce(dataDir: string, target: string, snapshot: string): Promise<string[]> {
+  await rm(snapshot, { force: true });
+  withSqlite(sqliteFile(dataDir), (sqlite) => sqlite.prepare('VACUUM INTO ?').run(snapshot));
+  const missing: string[] = [];
+  for (const name of mediaNamedIn(snapshot)) {
+    const copy = join(mediaFolder(target), name);
+    if (existsSync(copy)) continue;
+    await copyFile(join(mediaFolder(dataDir), name), copy).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'ENOENT') throw error;
+      missing.push(name);
+    });
+  }
+  return missing;
+}
+
+async function backUp(target: string): Promise<void> {
+  const { dataDir, databaseUrl } = new Config(process.env);
+  if (databaseUrl)
+    throw new OperatorError(
+      'This install is on PostgreSQL. Back it up with pg_dump, and copy the media folder.',
+    );
+  if (!existsSync(sqliteFile(dataDir)))
+    throw new OperatorError(`There is no database in DATA_DIR ${dataDir}.`);
+  if (existsSync(target) && (await readdir(target)).length > 0)
+    throw new OperatorError(`${target} is not empty.`);
+  await mkdir(mediaFolder(target), { recursive: true, mode: 0o700 });
+
+  // The database gets its real name last, so that a backup cut short cannot pass for a whole one.
+  const snapshot = `${sqliteFile(target)}.partial`;
+  let missing = await copyOnce(dataDir, target, snapshot);
+  for (let tries = 1; missing.length > 0 && tries < TRIES; tries++)
+    missing = await copyOnce(dataDir, target, snapshot);
+  if (existsSync(secretFile(dataDir))) await copyFile(secretFile(dataDir), secretFile(target));
+  await rename(snapshot, sqliteFile(target));
+
+  if (missing.length > 0)
+    throw new OperatorError(`Backed up to ${target}, but the media folder lacks: ${missing.join(', ')}`);
+  console.log(
+    `Backed up to ${target}. To restore it, start the server with DATA_DIR set to a copy of that folder.`,
+  );
+}
+
+export function addBackupCommands(program: Command): void {
+  program
+    .command('backup')
+    .argument('<dir>', 'a new or empty folder')
+    .description('copy a SQLite install and its media, even while it runs')
+    .action(backUp);
+}

@@ -6,6 +6,7 @@ import { Clock } from './clock';
 import { Database } from './database/database';
 import { openDatabase } from './database/open-database';
 import { LiveEvents } from './live-events';
+import { Tallies } from './tallies';
 
 @Module({})
 export class CommonModule {
@@ -18,6 +19,7 @@ export class CommonModule {
       { provide: SIGNING_KEY, useFactory: () => loadSigningKey(config), inject: [Database] },
       LiveEvents,
       AccountLifecycle,
+      Tallies,
     ];
     return { module: CommonModule, global: true, providers, exports: providers };
   }

@@ -3,6 +3,11 @@ import { notFound, Problem } from './problem';
 
 export const JSON_BODY_MB = 1;
 
+// The codes of the system, SQLite and PostgreSQL. pg reports a lost connection by message alone.
+const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|SQLITE_IOERR_SHMSIZE|53100)$/;
+const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|SQLITE_BUSY|57P0\d|08\w{3}|53300)$/;
+const CONNECTION_LOST = /connection (terminated|error)|timeout exceeded|runner already released/i;
+
 function statusOf(error: unknown): unknown {
   return error instanceof HttpException ? error.getStatus() : (error as { status?: unknown } | null)?.status;
 }
@@ -24,7 +29,20 @@ export function toProblem(error: unknown): Problem {
       en: 'The request could not be read. Check its address, headers and JSON.',
     });
   }
-  new Logger('Fault').error(error instanceof Error ? error.stack : String(error));
+  new Logger('Fault').error(error);
+  const { code = '', message = '' } = error instanceof Error ? (error as NodeJS.ErrnoException) : {};
+  if (DISK_FULL.test(code)) {
+    return new Problem(507, 'storage_full', {
+      es: 'El servidor se ha quedado sin espacio y no se ha guardado nada. Inténtalo más tarde.',
+      en: 'The server has run out of space, and nothing was saved. Try again later.',
+    });
+  }
+  if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message)) {
+    return new Problem(503, 'unavailable', {
+      es: 'El servicio no está disponible en este momento. Inténtalo de nuevo en unos segundos.',
+      en: 'The service is not available right now. Try again in a few seconds.',
+    });
+  }
   return new Problem(500, 'server_fault', {
     es: 'Algo ha fallado en el servidor. Inténtalo de nuevo.',
     en: 'Something failed on the server. Try again.',

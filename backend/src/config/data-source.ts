@@ -1,9 +1,25 @@
 import type Sqlite from 'better-sqlite3';
 import { extname, join } from 'node:path';
+import { Client, type ClientConfig } from 'pg';
 import { DataSource } from 'typeorm';
 import type { Config } from './config';
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'cantera.sqlite');
+
+/** A dropped connection fails its query. Without a listener it would crash the process too. */
+export class SurvivingClient extends Client {
+  constructor(config?: string | ClientConfig) {
+    super(config);
+    this.on('error', () => undefined);
+  }
+}
+
+function prepareSqlite(sqlite: Sqlite.Database): void {
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  // Erased text is overwritten, instead of lingering in free pages.
+  sqlite.pragma('secure_delete = ON');
+}
 
 export function createDataSource(config: Config): DataSource {
   const extension = extname(__filename);
@@ -17,7 +33,11 @@ export function createDataSource(config: Config): DataSource {
       type: 'postgres',
       url: config.databaseUrl,
       poolSize: 10,
+      connectTimeoutMS: 15_000,
       parseInt8: true,
+      installExtensions: false,
+      // Every query here is short, and compiling one costs more than running it.
+      extra: { Client: SurvivingClient, options: '-c jit=off', idleTimeoutMillis: 300_000 },
     });
   }
   return new DataSource({
@@ -25,9 +45,6 @@ export function createDataSource(config: Config): DataSource {
     type: 'better-sqlite3',
     database: config.inMemory ? ':memory:' : sqliteFile(config.dataDir),
     statementCacheSize: 500,
-    prepareDatabase: (sqlite: Sqlite.Database) => {
-      sqlite.pragma('journal_mode = WAL');
-      sqlite.pragma('synchronous = FULL');
-    },
+    prepareDatabase: prepareSqlite,
   });
 }

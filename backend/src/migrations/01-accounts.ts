@@ -7,6 +7,10 @@ export class Accounts1800000000001 extends ForwardMigration {
     if (runner.dataSource.options.type === 'postgres') {
       await runner.query(`CREATE COLLATION IF NOT EXISTS "${BYTE_ORDER}" FROM "C"`);
     }
+    await createTable(runner, 'tallies', {
+      columns: { key: 'text', hits: 'integer', endsAt: 'bigint' },
+      primaryKey: ['key'],
+    });
     await createTable(runner, 'users', {
       columns: {
         id: 'uuid',

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { AsyncLocalStorage } from 'node:async_hooks';
 import sql, { type Sql } from 'sql-template-tag';
 import type { DataSource, EntityManager, QueryResult, QueryRunner } from 'typeorm';
+import { PreparedStatements } from './prepared-statements';
 
 interface Transaction {
   runner: QueryRunner;
@@ -20,6 +21,7 @@ export class Database implements OnApplicationShutdown {
   readonly isPostgres: boolean;
   private readonly ambient = new AsyncLocalStorage<Transaction>();
   private readonly sqliteLock = new Mutex();
+  private readonly statements = new PreparedStatements();
 
   constructor(readonly source: DataSource) {
     this.isPostgres = source.options.type === 'postgres';
@@ -101,7 +103,9 @@ export class Database implements OnApplicationShutdown {
     const joined = this.current?.runner;
     const runner = joined ?? this.source.createQueryRunner();
     try {
-      return await runner.query(this.isPostgres ? statement.text : statement.sql, statement.values, true);
+      // TypeORM hands its first argument to pg as it is, and pg takes a named statement there.
+      const query = this.isPostgres ? (this.statements.queryFor(statement.text) as string) : statement.sql;
+      return await runner.query(query, statement.values, true);
     } finally {
       if (!joined) await runner.release();
     }
