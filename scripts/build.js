@@ -10,8 +10,15 @@ process.chdir(path.join(__dirname, '..'));
 
 function run(command, options) {
   // NODE_ENV is fixed so that a caller's value changes neither what is installed nor what is built.
-  const env = { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  execSync(command, { stdio: 'inherit', env, ...options });
+  const env = {
+    ...process.env,
+    NODE_ENV: 'production',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    CANTERA_BUILDING: '1',
+  };
+  // Output goes to standard error, because callers of `npm pack` read the tarball's name from standard output.
+  execSync(command, { stdio: ['inherit', 2, 2], env, ...options });
 }
 
 function compile(workspace) {
@@ -66,11 +73,18 @@ function fingerprintOf(inputs) {
   return hash.digest('hex');
 }
 
+// npm runs `prepare` after an install, before packing, and when it installs this package from a git URL.
+if (process.env.npm_lifecycle_event === 'prepare') {
+  const hasTools = fs.existsSync('node_modules/typescript');
+  if (process.env.CANTERA_BUILDING || (!hasTools && process.env.npm_command !== 'pack')) process.exit(0);
+  if (hasTools) STEPS[0].make = () => {};
+}
+
 for (const { name, inputs, output, make } of STEPS) {
   const stamp = path.join(output, '.built-from');
   const fingerprint = fingerprintOf(inputs);
   if (!fs.existsSync(stamp) || fs.readFileSync(stamp, 'utf8') !== fingerprint) {
-    console.log(`Building: ${name}`);
+    console.error(`Building: ${name}`);
     try {
       make();
     } catch (error) {
