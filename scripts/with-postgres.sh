@@ -18,4 +18,8 @@ trap 'as_owner "$programs/pg_ctl" -D data -m immediate stop >/dev/null; rm -rf "
 as_owner "$programs/initdb" -D data -U postgres -A trust --locale=C.UTF-8 --locale-provider=icu --icu-locale=es >/dev/null
 as_owner "$programs/pg_ctl" -D data -l log -o "-p $port -k $folder -c listen_addresses=127.0.0.1 -c max_connections=200" start >/dev/null
 
-TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres" "$@"
+# The fault drill crashes and restarts the server with this command.
+restart="cd $folder && $programs/pg_ctl -D data -l log -m immediate restart"
+if [ "$(id -u)" = 0 ]; then restart="runuser -u postgres -- sh -c '$restart'"; fi
+
+TEST_POSTGRES_RESTART="$restart" TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres" "$@"

@@ -3,6 +3,7 @@ import type { AboutReply, CatalogReply } from '@cantera/domain/catalog/replies';
 import { SPECIALTIES, SPORT_CATALOGS } from '@cantera/domain/catalog/sports';
 import { Controller, Get } from '@nestjs/common';
 import { SkipThrottle } from '@nestjs/throttler';
+import { millisecondsInSecond } from 'date-fns/constants';
 import sql from 'sql-template-tag';
 import { Database } from '../common/database/database';
 import { Public } from '../common/http/access';
@@ -11,16 +12,21 @@ import { Config } from '../config/config';
 @Controller()
 @Public()
 export class SystemController {
+  private databaseAnsweredAt = -Infinity;
+
   constructor(
     private readonly db: Database,
     private readonly config: Config,
   ) {}
 
-  /** Ready means that the database answers. */
+  /** Ready means that the database has answered within the last second, so polling this route puts no load on it. */
   @Get('health')
   @SkipThrottle()
   async health(): Promise<{ status: 'ok' }> {
-    await this.db.one(sql`SELECT 1`);
+    if (performance.now() - this.databaseAnsweredAt > millisecondsInSecond) {
+      await this.db.one(sql`SELECT 1`);
+      this.databaseAnsweredAt = performance.now();
+    }
     return { status: 'ok' };
   }
 
