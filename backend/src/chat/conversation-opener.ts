@@ -10,13 +10,18 @@ export class ConversationOpener {
   constructor(private readonly db: Database) {}
 
   /** Makes or reuses the pair's conversation for an application, and gives its id. */
-  async forOffer(applicant: Viewer, clubId: string, offerId: string): Promise<string> {
-    const [firstId, secondId] = [applicant.id, clubId].sort();
+  forOffer(applicant: Viewer, clubId: string, offerId: string): Promise<string> {
+    return this.open(applicant, clubId, offerId);
+  }
+
+  /** The caller has checked that the viewer may start it. */
+  async open(viewer: Viewer, otherId: string, offerId: string | null = null): Promise<string> {
+    const [firstId, secondId] = [viewer.id, otherId].sort();
     const conversation = await this.db.one<{ id: string }>(sql`
-      INSERT INTO conversations (id, "firstId", "secondId", "offerId", "lastMessageAt")
-      VALUES (${newId()}, ${firstId}, ${secondId}, ${offerId}, ${applicant.now})
+      INSERT INTO conversations (id, "firstId", "secondId", "offerId", "lastMessageAt", "lastSequence", "firstUnread", "secondUnread")
+      VALUES (${newId()}, ${firstId}, ${secondId}, ${offerId}, ${viewer.now}, 0, 0, 0)
       ON CONFLICT ("firstId", "secondId") DO UPDATE
-        SET "offerId" = excluded."offerId", "lastMessageAt" = excluded."lastMessageAt"
+        SET "offerId" = COALESCE(excluded."offerId", conversations."offerId"), "lastMessageAt" = excluded."lastMessageAt"
       RETURNING id`);
     return found(conversation).id;
   }

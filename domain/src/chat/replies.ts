@@ -1,0 +1,53 @@
+import type { Instant } from '../common/replies';
+import type { Card } from '../profiles/replies';
+
+export interface Message {
+  id: string;
+  conversationId: string;
+  /** Null once the sender's account is deleted. */
+  senderId: string | null;
+  /** Its place in the conversation, from 1. Events can arrive out of order; this cannot. */
+  sequence: number;
+  clientId: string;
+  body: string;
+  createdAt: Instant;
+  /** Rises with each edit. */
+  editedAt: Instant | null;
+  readAt: Instant | null;
+}
+
+/** Less than a card, since it still shows across a block. */
+export type ChatPartner = Pick<
+  Card,
+  'id' | 'username' | 'displayName' | 'accountType' | 'verified' | 'thumbnailUrl'
+>;
+
+/** Enough to name the offer that a conversation came from, even a deleted one. */
+export interface ChatOffer {
+  id: string;
+  title: string | null;
+  deleted: boolean;
+}
+
+export interface Conversation {
+  id: string;
+  /** The other account's name, or "Deleted user". */
+  title: string;
+  /** Null once that account is deleted. */
+  other: ChatPartner | null;
+  /** False across a block, and when the other account is suspended or deleted. */
+  canWrite: boolean;
+  offerId: string | null;
+  offer: ChatOffer | null;
+  unreadCount: number;
+  lastMessage: Pick<Message, 'senderId' | 'body'> | null;
+  lastMessageAt: Instant;
+}
+
+/** The reader has read the other's messages up to a sequence. */
+export interface ReadReceipt {
+  conversationId: string;
+  readerId: string;
+  upToSequence: number;
+  readAt: Instant;
+}
