@@ -1,0 +1,19 @@
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { visibleTo } from '../blocks/visibility';
+
+// Fragments about a `conversations` row aliased `c`.
+
+export const hasMember = (accountId: string): Sql => sql`${accountId} IN (c."firstId", c."secondId")`;
+
+export const otherThan = (accountId: string): Sql =>
+  sql`CASE WHEN c."firstId" = ${accountId} THEN c."secondId" ELSE c."firstId" END`;
+
+/** No block parts the two, and the other account is neither suspended nor deleted. */
+export const isOpenTo = (accountId: string): Sql =>
+  sql`EXISTS (SELECT 1 FROM profiles peer WHERE peer."userId" = ${otherThan(accountId)} AND ${visibleTo(accountId, 'peer')})`;
+
+/** One statement for each column that can hold a member, so that each walks its own index. */
+export function onBothSides(select: (member: Sql, unread: Sql) => Sql): Sql {
+  const side = (name: string): Sql => select(raw(`c."${name}Id"`), raw(`c."${name}Unread"`));
+  return sql`SELECT * FROM (${side('first')}) AS low UNION ALL SELECT * FROM (${side('second')}) AS high`;
+}

@@ -1,0 +1,130 @@
+import type { MessageInput } from '@cantera/domain/chat/inputs';
+import type { Message, ReadReceipt } from '@cantera/domain/chat/replies';
+import type { Page } from '@cantera/domain/common/replies';
+import { Injectable } from '@nestjs/common';
+import sql, { empty } from 'sql-template-tag';
+import { toInstant, toInstantOrNull } from '../common/clock';
+import { Database } from '../common/database/database';
+import { newId } from '../common/ids';
+import { LiveEvents } from '../common/live-events';
+import { badCursor, PAGE_LIMIT, toPage } from '../common/paging';
+import { found, notAllowed, notFound, Problem } from '../common/problem';
+import type { Viewer } from '../common/viewer';
+import { Notifier } from '../notifications/notifier';
+import type { Message as MessageRow } from './entities/message.entity';
+import { hasMember, isOpenTo, otherThan } from './membership';
+
+const toMessage = (row: MessageRow): Message => ({
+  ...row,
+  createdAt: toInstant(row.createdAt),
+  editedAt: toInstantOrNull(row.editedAt),
+  readAt: toInstantOrNull(row.readAt),
+});
+
+@Injectable()
+export class MessagesService {
+  constructor(
+    private readonly db: Database,
+    private readonly live: LiveEvents,
+    private readonly notifier: Notifier,
+  ) {}
+
+  /** Newest first. The cursor is a sequence. */
+  async list(viewer: Viewer, conversationId: string, cursor?: string | null): Promise<Page<Message>> {
+    if (cursor && !/^\d{1,9}$/.test(cursor)) throw badCursor();
+    const { otherId } = found(
+      await this.db.one<{ otherId: string | null }>(sql`
+        SELECT u.id AS "otherId" FROM conversations c
+        LEFT JOIN users u ON u.id = ${otherThan(viewer.id)} AND u."deletedAt" IS NULL
+        WHERE c.id = ${conversationId} AND ${hasMember(viewer.id)}`),
+    );
+    const rows = await this.db.all<MessageRow>(sql`
+      SELECT * FROM messages WHERE "conversationId" = ${conversationId} ${cursor ? sql`AND sequence < ${Number(cursor)}` : empty}
+      ORDER BY sequence DESC ${PAGE_LIMIT}`);
+    const messages = rows.map((row) => ({ ...toMessage(row), senderId: row.senderId === viewer.id ? viewer.id : otherId }));
+    return toPage(messages, ({ sequence }) => String(sequence));
+  }
+
+  async send(viewer: Viewer, conversationId: string, input: MessageInput): Promise<Message> {
+    try {
+      return await this.db.transaction(() => this.append(viewer, conversationId, input));
+    } catch (error) {
+      if (!(error instanceof Problem) || !input.clientId) throw error;
+      // A resend gets its message even if the conversation has closed since.
+      const earlier = await this.db.one<MessageRow>(sql`
+        SELECT * FROM messages
+        WHERE "senderId" = ${viewer.id} AND "conversationId" = ${conversationId} AND "clientId" = ${input.clientId}`);
+      return toMessage(found(earlier));
+    }
+  }
+
+  /** One statement checks and writes, so an edit lands wholly before a read or is refused. */
+  async edit(viewer: Viewer, messageId: string, body: string): Promise<Message> {
+    const { senderId, otherId } = found(
+      await this.db.one<{ senderId: string; otherId: string }>(sql`
+        SELECT m."senderId", ${otherThan(viewer.id)} AS "otherId" FROM messages m JOIN conversations c ON c.id = m."conversationId"
+        WHERE m.id = ${messageId} AND ${hasMember(viewer.id)} AND ${isOpenTo(viewer.id)}`),
+    );
+    if (senderId !== viewer.id) throw notAllowed();
+    const row = await this.db.one<MessageRow>(sql`
+      UPDATE messages
+      SET body = ${body}, "editedAt" = CASE WHEN "editedAt" >= ${viewer.now} THEN "editedAt" + 1 ELSE ${viewer.now} END
+      WHERE id = ${messageId} AND "readAt" IS NULL RETURNING *`);
+    if (!row) {
+      throw new Problem(409, 'already_read', {
+        es: 'El mensaje ya se ha leído y no se puede editar.',
+        en: 'The message has been read and can no longer be edited.',
+      });
+    }
+    const message = toMessage(row);
+    for (const id of [otherId, viewer.id]) this.live.send(id, 'message.edited', message);
+    return message;
+  }
+
+  markRead(viewer: Viewer, conversationId: string, upTo?: number | null): Promise<ReadReceipt> {
+    return this.db.transaction(async () => {
+      // The conversation is locked before its messages, as in a send, so that the two never wait for each other.
+      const { otherId, lastSequence, isOpen } = found(
+        await this.db.one<{ otherId: string; lastSequence: number; isOpen: boolean | 0 | 1 }>(sql`
+          SELECT ${otherThan(viewer.id)} AS "otherId", c."lastSequence", ${isOpenTo(viewer.id)} AS "isOpen"
+          FROM conversations c WHERE c.id = ${conversationId} AND ${hasMember(viewer.id)}
+          ${this.db.isPostgres ? sql`FOR NO KEY UPDATE` : empty}`),
+      );
+      const upToSequence = Math.min(upTo ?? lastSequence, lastSequence);
+      const receipt = { conversationId, readerId: viewer.id, upToSequence, readAt: toInstant(viewer.now) };
+      const count = await this.db.run(sql`
+        UPDATE messages SET "readAt" = ${viewer.now}
+        WHERE "conversationId" = ${conversationId} AND "senderId" = ${otherId} AND "readAt" IS NULL AND sequence <= ${upToSequence}`);
+      if (count === 0) return receipt;
+      const unread = viewer.id < otherId ? sql`"firstUnread"` : sql`"secondUnread"`;
+      const conversation = await this.db.one<{ unread: number }>(
+        sql`UPDATE conversations SET ${unread} = ${unread} - ${count} WHERE id = ${conversationId} RETURNING ${unread} AS unread`,
+      );
+      if (conversation?.unread === 0) await this.notifier.markConversationRead(viewer.id, conversationId);
+      for (const id of isOpen ? [otherId, viewer.id] : [viewer.id]) this.live.send(id, 'message.read', receipt);
+      return receipt;
+    });
+  }
+
+  /** Throws for a repeated `clientId` too, so that the sequence and the count roll back. */
+  private async append(viewer: Viewer, conversationId: string, { body, clientId }: MessageInput): Promise<Message> {
+    const conversation = await this.db.one<{ firstId: string; secondId: string; lastSequence: number }>(sql`
+      UPDATE conversations AS c SET "lastSequence" = "lastSequence" + 1, "lastMessageAt" = ${viewer.now},
+        "firstUnread" = "firstUnread" + CASE WHEN "firstId" = ${viewer.id} THEN 0 ELSE 1 END,
+        "secondUnread" = "secondUnread" + CASE WHEN "secondId" = ${viewer.id} THEN 0 ELSE 1 END
+      WHERE c.id = ${conversationId} AND ${hasMember(viewer.id)} AND ${isOpenTo(viewer.id)}
+      RETURNING "firstId", "secondId", "lastSequence"`);
+    const { firstId, secondId, lastSequence } = found(conversation);
+    const id = newId();
+    const row = await this.db.one<MessageRow>(sql`
+      INSERT INTO messages (id, "conversationId", "senderId", sequence, "clientId", body, "createdAt")
+      VALUES (${id}, ${conversationId}, ${viewer.id}, ${lastSequence}, ${clientId ?? id}, ${body}, ${viewer.now})
+      ON CONFLICT ("senderId", "conversationId", "clientId") DO NOTHING RETURNING *`);
+    if (!row) throw notFound();
+    const message = toMessage(row);
+    const recipientId = firstId === viewer.id ? secondId : firstId;
+    for (const member of [recipientId, viewer.id]) this.live.send(member, 'message.new', message);
+    await this.notifier.send(viewer, recipientId, { type: 'message', targetId: conversationId });
+    return message;
+  }
+}

@@ -1,0 +1,48 @@
+import { Logger } from '@nestjs/common';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { Pool } from 'pg';
+import { SurvivingClient } from '../config/data-source';
+
+const CONNECT_TIMEOUT_MS = 15_000;
+
+/** Joins this server's Socket.IO to the others', over two connections: one to publish and one to listen. */
+export class PostgresLink {
+  readonly adapter: ReturnType<typeof createAdapter>;
+  private readonly publisher: Pool;
+  private listener: SurvivingClient | undefined;
+  private closed = false;
+
+  constructor(
+    private readonly url: string,
+    private readonly onRestored: () => void,
+  ) {
+    // With one connection, events leave in the order in which they were announced.
+    this.publisher = new Pool({ ...this.connection, Client: SurvivingClient, max: 1 }).on('error', () => undefined);
+    // The adapter never gives back a listener that was dropped, which would drain a real pool.
+    const pool = { query: this.publisher.query.bind(this.publisher), connect: () => this.listen() };
+    this.adapter = createAdapter(pool as unknown as Pool, {
+      errorHandler: (error) => this.closed || new Logger(PostgresLink.name).error(error),
+    });
+  }
+
+  async close(): Promise<void> {
+    this.closed = true;
+    await Promise.all([this.listener?.removeAllListeners('end').end(), this.publisher.end()]);
+  }
+
+  private get connection(): { connectionString: string; connectionTimeoutMillis: number; keepAlive: true } {
+    return { connectionString: this.url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
+  }
+
+  private async listen(): Promise<SurvivingClient> {
+    const isFirst = !this.listener;
+    const client = (this.listener = new SurvivingClient(this.connection));
+    const connected = await client.connect().then(() => true, () => false);
+    // The adapter tries again after any failure, even once closed, so then it gets no answer at all.
+    if (this.closed) return new Promise(() => undefined);
+    if (!connected) throw new Error('PostgreSQL is not reachable');
+    // Once the adapter has sent its LISTEN, which is the first query on this connection.
+    if (!isFirst) client.once('drain', this.onRestored);
+    return Object.assign(client, { release: () => undefined });
+  }
+}

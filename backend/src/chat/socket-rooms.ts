@@ -1,0 +1,47 @@
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import type { Server, Socket } from 'socket.io';
+import { LiveEvents, type LiveEvent } from '../common/live-events';
+import type { Viewer } from '../common/viewer';
+import { Config } from '../config/config';
+import { PostgresLink } from './postgres-link';
+
+/** Takes what the services announce to the sockets that it concerns, on this server and on the others. */
+@Injectable()
+export class SocketRooms implements OnApplicationShutdown {
+  private link: PostgresLink | undefined;
+
+  constructor(
+    private readonly config: Config,
+    private readonly live: LiveEvents,
+  ) {}
+
+  serve(server: Server): void {
+    if (this.config.databaseUrl) {
+      // Events were lost while the link was down. Dropped sockets come back, are checked again, and catch up.
+      const dropSockets = (): void => server.of('/').sockets.forEach((socket) => socket.conn.close());
+      this.link = new PostgresLink(this.config.databaseUrl, dropSockets);
+      server.adapter(this.link.adapter);
+    }
+    const deliver = ({ accountId, name, payload }: LiveEvent): void => void server.local.to(accountId).emit(name, payload);
+    const close = (sessionId: string): void => server.local.in(sessionId).disconnectSockets(true);
+
+    // A plain broadcast would make this server's own sockets wait for the database.
+    server.on('event', deliver).on('sessionEnded', close);
+    this.live.events.subscribe((event) => {
+      deliver(event);
+      if (this.link) server.serverSideEmit('event', event);
+    });
+    this.live.endedSessions.subscribe((sessionId) => {
+      close(sessionId);
+      if (this.link) server.serverSideEmit('sessionEnded', sessionId);
+    });
+  }
+
+  join(socket: Socket, { id, sessionId }: Pick<Viewer, 'id' | 'sessionId'>): void {
+    void socket.join([id, sessionId]);
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.link?.close();
+  }
+}

@@ -1,0 +1,68 @@
+import type { Page } from '@cantera/domain/common/replies';
+import {
+  MOST_COUNTED_NOTIFICATIONS,
+  PROFILE_VIEW_DAYS,
+  type Notification,
+} from '@cantera/domain/notifications/replies';
+import { Injectable } from '@nestjs/common';
+import { millisecondsInDay } from 'date-fns/constants';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import { visibleTo } from '../blocks/visibility';
+import { toInstant } from '../common/clock';
+import { Database } from '../common/database/database';
+import type { RawRow } from '../common/database/rows';
+import { newestFirst, toPage } from '../common/paging';
+import { found } from '../common/problem';
+import type { Viewer } from '../common/viewer';
+import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
+import type { Notification as StoredNotification } from './entities/notification.entity';
+
+type Row = Omit<RawRow<StoredNotification>, 'userId' | 'actorId'> & CardRow;
+
+/** The viewer's notifications from accounts that they can see, aliased `n`, with each actor as `p`. */
+const shownTo = ({ id }: Viewer): Sql =>
+  sql`FROM notifications n JOIN profiles p ON p."userId" = n."actorId" WHERE n."userId" = ${id} AND ${visibleTo(id, 'p')}`;
+
+function toNotification(row: Row, viewer: Viewer): Notification {
+  return {
+    id: row.id,
+    type: row.type,
+    targetId: row.targetId,
+    detail: row.detail ? JSON.parse(row.detail) : undefined,
+    read: Boolean(row.read),
+    createdAt: toInstant(row.createdAt),
+    actor: toCard(row, viewer.today),
+  };
+}
+
+@Injectable()
+export class NotificationsService {
+  constructor(private readonly db: Database) {}
+
+  async list(viewer: Viewer, cursor?: string | null): Promise<Page<Notification>> {
+    const rows = await this.db.all<Row>(sql`
+      SELECT n.id, n.type, n."targetId", n.detail, n.read, n."createdAt", ${CARD_COLUMNS}
+      ${shownTo(viewer)} ${newestFirst('n.id', cursor)}`);
+    return toPage(rows.map((row) => toNotification(row, viewer)), ({ id }) => id);
+  }
+
+  countUnread(viewer: Viewer): Promise<number> {
+    return this.count(sql`${shownTo(viewer)} AND n.read = FALSE LIMIT ${raw(String(MOST_COUNTED_NOTIFICATIONS))}`);
+  }
+
+  async markRead(viewer: Viewer, upToId?: string | null): Promise<void> {
+    await this.db.run(sql`
+      UPDATE notifications SET read = TRUE
+      WHERE "userId" = ${viewer.id} AND read = FALSE ${upToId ? sql`AND id <= ${upToId}` : empty}`);
+  }
+
+  countProfileViewers({ id, now }: Viewer): Promise<number> {
+    return this.count(sql`
+      FROM profile_views v JOIN profiles p ON p."userId" = v."viewerId"
+      WHERE v."viewedId" = ${id} AND v."viewedAt" > ${now - PROFILE_VIEW_DAYS * millisecondsInDay} AND ${visibleTo(id, 'p')}`);
+  }
+
+  private async count(rows: Sql): Promise<number> {
+    return found(await this.db.one<{ total: number }>(sql`SELECT COUNT(*) AS total FROM (SELECT 1 ${rows}) AS counted`)).total;
+  }
+}
