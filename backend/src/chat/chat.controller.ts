@@ -18,22 +18,38 @@ export class ChatController {
   ) {}
 
   @Get('conversations')
-  list(@SignedIn() viewer: Viewer, @ReplyLanguage() language: Language, @Query() { cursor }: PageQuery): Promise<Page<Conversation>> {
+  list(
+    @SignedIn() viewer: Viewer,
+    @ReplyLanguage() language: Language,
+    @Query() { cursor }: PageQuery,
+  ): Promise<Page<Conversation>> {
     return this.conversations.list(viewer, language, cursor);
   }
 
   @Post('conversations')
-  start(@SignedIn() viewer: Viewer, @ReplyLanguage() language: Language, @Body() { userId }: ConversationInput): Promise<Conversation> {
+  start(
+    @SignedIn() viewer: Viewer,
+    @ReplyLanguage() language: Language,
+    @Body() { userId }: ConversationInput,
+  ): Promise<Conversation> {
     return this.conversations.start(viewer, language, userId);
   }
 
   @Get('conversations/:id')
-  read(@SignedIn() viewer: Viewer, @ReplyLanguage() language: Language, @IdParam() id: string): Promise<Conversation> {
+  read(
+    @SignedIn() viewer: Viewer,
+    @ReplyLanguage() language: Language,
+    @IdParam() id: string,
+  ): Promise<Conversation> {
     return this.conversations.read(viewer, language, id);
   }
 
   @Get('conversations/:id/messages')
-  thread(@SignedIn() viewer: Viewer, @IdParam() id: string, @Query() { cursor }: PageQuery): Promise<Page<Message>> {
+  thread(
+    @SignedIn() viewer: Viewer,
+    @IdParam() id: string,
+    @Query() { cursor }: PageQuery,
+  ): Promise<Page<Message>> {
     return this.messages.list(viewer, id, cursor);
   }
 
@@ -44,7 +60,11 @@ export class ChatController {
 
   @Post('conversations/:id/read')
   @HttpCode(200)
-  markRead(@SignedIn() viewer: Viewer, @IdParam() id: string, @Body() { upToSequence }: ReadInput): Promise<ReadReceipt> {
+  markRead(
+    @SignedIn() viewer: Viewer,
+    @IdParam() id: string,
+    @Body() { upToSequence }: ReadInput,
+  ): Promise<ReadReceipt> {
     return this.messages.markRead(viewer, id, upToSequence);
   }
 

@@ -17,7 +17,8 @@ type Handlers = {
   [Name in keyof ClientEvents]: (viewer: Viewer, payload: unknown) => Promise<ClientEvents[Name]['reply']>;
 };
 
-const refusalFor = (socket: Socket, error: unknown): ErrorReply => toProblem(error).toReply(socketLanguage(socket));
+const refusalFor = (socket: Socket, error: unknown): ErrorReply =>
+  toProblem(error).toReply(socketLanguage(socket));
 
 /** Events are bound by hand: `@SubscribeMessage` would run the global guards, which expect an HTTP request. */
 @WebSocketGateway({ transports: ['websocket'], serveClient: false })
@@ -75,7 +76,8 @@ export class ChatGateway implements OnGatewayInit<Server> {
     // One event at a time, so that a burst of messages keeps its order.
     const turns = new Mutex();
     socket.onAny(async (name: unknown, ...rest: unknown[]) => {
-      const acknowledge = typeof rest.at(-1) === 'function' ? (rest.pop() as (reply: object) => void) : undefined;
+      const acknowledge =
+        typeof rest.at(-1) === 'function' ? (rest.pop() as (reply: object) => void) : undefined;
       const reply = await this.access
         .countEvent(socket.data.id)
         .then(() => turns.runExclusive(() => this.handle(socket, name, rest[0])))
@@ -85,7 +87,11 @@ export class ChatGateway implements OnGatewayInit<Server> {
     });
   }
 
-  private async handle(socket: Socket, name: unknown, payload: unknown): Promise<ClientEvents[keyof ClientEvents]['reply']> {
+  private async handle(
+    socket: Socket,
+    name: unknown,
+    payload: unknown,
+  ): Promise<ClientEvents[keyof ClientEvents]['reply']> {
     if (typeof name !== 'string' || !Object.hasOwn(this.handlers, name)) throw notFound();
     return this.handlers[name as keyof ClientEvents](await this.access.viewerOf(socket), payload);
   }

@@ -50,7 +50,9 @@ export class ConversationsService {
   /** Gives the pair's conversation, which is made if they have none. */
   async start(viewer: Viewer, language: Language, otherId: string): Promise<Conversation> {
     if (otherId === viewer.id)
-      throw invalid({ userId: { es: 'Elige una cuenta que no sea la tuya.', en: 'Choose an account other than your own.' } });
+      throw invalid({
+        userId: { es: 'Elige una cuenta que no sea la tuya.', en: 'Choose an account other than your own.' },
+      });
     const { age = ADULT_AGE } = await this.cards.one(viewer, otherId);
     const [firstId, secondId] = [viewer.id, otherId].sort();
     const existing = await this.db.one<{ id: string }>(
@@ -73,7 +75,11 @@ export class ConversationsService {
   /** A club that the minor applied to needs no check: applying opened their conversation. */
   private async checkMayApproachMinor(viewer: Viewer, minorId: string): Promise<void> {
     if (viewer.accountType === 'club' && viewer.verified) return;
-    if (await this.db.one(sql`SELECT 1 FROM follows WHERE "followerId" = ${minorId} AND "followeeId" = ${viewer.id}`))
+    if (
+      await this.db.one(
+        sql`SELECT 1 FROM follows WHERE "followerId" = ${minorId} AND "followeeId" = ${viewer.id}`,
+      )
+    )
       return;
     throw new Problem(403, 'minor_protected', {
       es: 'Es menor de edad. Solo pueden iniciar el chat las cuentas que sigue, los clubes a los que se ha presentado y los clubes verificados.',

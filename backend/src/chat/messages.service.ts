@@ -41,7 +41,10 @@ export class MessagesService {
     const rows = await this.db.all<MessageRow>(sql`
       SELECT * FROM messages WHERE "conversationId" = ${conversationId} ${cursor ? sql`AND sequence < ${Number(cursor)}` : empty}
       ORDER BY sequence DESC ${PAGE_LIMIT}`);
-    const messages = rows.map((row) => ({ ...toMessage(row), senderId: row.senderId === viewer.id ? viewer.id : otherId }));
+    const messages = rows.map((row) => ({
+      ...toMessage(row),
+      senderId: row.senderId === viewer.id ? viewer.id : otherId,
+    }));
     return toPage(messages, ({ sequence }) => String(sequence));
   }
 
@@ -101,13 +104,18 @@ export class MessagesService {
         sql`UPDATE conversations SET ${unread} = ${unread} - ${count} WHERE id = ${conversationId} RETURNING ${unread} AS unread`,
       );
       if (conversation?.unread === 0) await this.notifier.markConversationRead(viewer.id, conversationId);
-      for (const id of isOpen ? [otherId, viewer.id] : [viewer.id]) this.live.send(id, 'message.read', receipt);
+      for (const id of isOpen ? [otherId, viewer.id] : [viewer.id])
+        this.live.send(id, 'message.read', receipt);
       return receipt;
     });
   }
 
   /** Throws for a repeated `clientId` too, so that the sequence and the count roll back. */
-  private async append(viewer: Viewer, conversationId: string, { body, clientId }: MessageInput): Promise<Message> {
+  private async append(
+    viewer: Viewer,
+    conversationId: string,
+    { body, clientId }: MessageInput,
+  ): Promise<Message> {
     const conversation = await this.db.one<{ firstId: string; secondId: string; lastSequence: number }>(sql`
       UPDATE conversations AS c SET "lastSequence" = "lastSequence" + 1, "lastMessageAt" = ${viewer.now},
         "firstUnread" = "firstUnread" + CASE WHEN "firstId" = ${viewer.id} THEN 0 ELSE 1 END,

@@ -17,7 +17,10 @@ export class PostgresLink {
     private readonly onRestored: () => void,
   ) {
     // With one connection, events leave in the order in which they were announced.
-    this.publisher = new Pool({ ...this.connection, Client: SurvivingClient, max: 1 }).on('error', () => undefined);
+    this.publisher = new Pool({ ...this.connection, Client: SurvivingClient, max: 1 }).on(
+      'error',
+      () => undefined,
+    );
     // The adapter never gives back a listener that was dropped, which would drain a real pool.
     const pool = { query: this.publisher.query.bind(this.publisher), connect: () => this.listen() };
     this.adapter = createAdapter(pool as unknown as Pool, {
@@ -27,17 +30,25 @@ export class PostgresLink {
 
   async close(): Promise<void> {
     this.closed = true;
-    await Promise.all([this.listener?.removeAllListeners('end').end(), this.publisher.end()]);
+    await Promise.all([this.stopListening(), this.publisher.end()]);
   }
 
   private get connection(): { connectionString: string; connectionTimeoutMillis: number; keepAlive: true } {
     return { connectionString: this.url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
   }
 
+  private async stopListening(): Promise<void> {
+    await this.listener?.removeAllListeners('end').end();
+  }
+
   private async listen(): Promise<SurvivingClient> {
     const isFirst = !this.listener;
+    void this.stopListening();
     const client = (this.listener = new SurvivingClient(this.connection));
-    const connected = await client.connect().then(() => true, () => false);
+    const connected = await client.connect().then(
+      () => true,
+      () => false,
+    );
     // The adapter tries again after any failure, even once closed, so then it gets no answer at all.
     if (this.closed) return new Promise(() => undefined);
     if (!connected) throw new Error('PostgreSQL is not reachable');

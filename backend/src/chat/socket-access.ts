@@ -49,7 +49,11 @@ export class SocketAccess {
     if (!this.config.rateLimits) return;
     const window = minutes(1);
     const { isBlocked, timeToBlockExpire: seconds } = await this.counts.increment(
-      `socket ${accountId}`, window, EVENTS_PER_MINUTE, window, 'socket',
+      `socket ${accountId}`,
+      window,
+      EVENTS_PER_MINUTE,
+      window,
+      'socket',
     );
     if (!isBlocked) return;
     throw new Problem(429, 'too_fast', {

@@ -22,7 +22,8 @@ export class SocketRooms implements OnApplicationShutdown {
       this.link = new PostgresLink(this.config.databaseUrl, dropSockets);
       server.adapter(this.link.adapter);
     }
-    const deliver = ({ accountId, name, payload }: LiveEvent): void => void server.local.to(accountId).emit(name, payload);
+    const deliver = ({ accountId, name, payload }: LiveEvent): void =>
+      void server.local.to(accountId).emit(name, payload);
     const close = (sessionId: string): void => server.local.in(sessionId).disconnectSockets(true);
 
     // A plain broadcast would make this server's own sockets wait for the database.

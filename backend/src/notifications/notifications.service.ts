@@ -43,11 +43,16 @@ export class NotificationsService {
     const rows = await this.db.all<Row>(sql`
       SELECT n.id, n.type, n."targetId", n.detail, n.read, n."createdAt", ${CARD_COLUMNS}
       ${shownTo(viewer)} ${newestFirst('n.id', cursor)}`);
-    return toPage(rows.map((row) => toNotification(row, viewer)), ({ id }) => id);
+    return toPage(
+      rows.map((row) => toNotification(row, viewer)),
+      ({ id }) => id,
+    );
   }
 
   countUnread(viewer: Viewer): Promise<number> {
-    return this.count(sql`${shownTo(viewer)} AND n.read = FALSE LIMIT ${raw(String(MOST_COUNTED_NOTIFICATIONS))}`);
+    return this.count(
+      sql`${shownTo(viewer)} AND n.read = FALSE LIMIT ${raw(String(MOST_COUNTED_NOTIFICATIONS))}`,
+    );
   }
 
   async markRead(viewer: Viewer, upToId?: string | null): Promise<void> {
@@ -63,6 +68,8 @@ export class NotificationsService {
   }
 
   private async count(rows: Sql): Promise<number> {
-    return found(await this.db.one<{ total: number }>(sql`SELECT COUNT(*) AS total FROM (SELECT 1 ${rows}) AS counted`)).total;
+    return found(
+      await this.db.one<{ total: number }>(sql`SELECT COUNT(*) AS total FROM (SELECT 1 ${rows}) AS counted`),
+    ).total;
   }
 }
