@@ -1,6 +1,42 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { ConversationRow } from '../../components/chat/ConversationRow';
 import { Screen } from '../../components/layout/Screen';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { PagedList } from '../../components/ui/PagedList';
+import { useConversations } from '../../hooks/useConversations';
+import { useMe } from '../../hooks/useMe';
+import { useChatTexts } from '../../i18n/chat';
+import { useCommonTexts } from '../../i18n/common';
 
 export default function ChatsScreen(): ReactElement {
-  return <Screen title="Chats">{null}</Screen>;
+  const t = useChatTexts();
+  const common = useCommonTexts();
+  const navigation = useNavigation();
+  const isClub = useMe().accountType === 'club';
+  const query = useConversations();
+  const { refetch } = query;
+  // A block, a deletion or a new name changes the list, and no event tells of them.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  const action = {
+    label: common(isClub ? 'search' : 'offersTab'),
+    onPress: () => navigation.navigate('Tabs', { screen: isClub ? 'SearchTab' : 'Offers' }),
+  };
+  return (
+    <Screen title={common('chatsTab')} actions={<NotificationBell />}>
+      <PagedList
+        query={query}
+        renderItem={(conversation) => <ConversationRow conversation={conversation} />}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('emptyTitle')}
+            hint={t(isClub ? 'emptyClubHint' : 'emptyHint')}
+            action={action}
+          />
+        }
+      />
+    </Screen>
+  );
 }

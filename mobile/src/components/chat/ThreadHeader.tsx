@@ -1,0 +1,79 @@
+import type { ChatOffer, ChatPartner, Conversation } from '@cantera/domain/chat/replies';
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { refreshQueries } from '../../hooks/refresh-queries';
+import { useBlockAccount } from '../../hooks/useBlockAccount';
+import { CONVERSATIONS_KEY } from '../../hooks/useConversations';
+import { useChatTexts } from '../../i18n/chat';
+import { space } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { MenuButton } from '../ui/MenuButton';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { Row } from '../ui/Layout';
+import { PartnerAvatar, PartnerName } from './Partner';
+
+export function ThreadTitle({ conversation }: { conversation: Conversation }): ReactElement {
+  const navigation = useNavigation();
+  const { other, canWrite } = conversation;
+  const title = (
+    <Row>
+      <PartnerAvatar conversation={conversation} size={40} />
+      <PartnerName conversation={conversation} />
+    </Row>
+  );
+  if (!other || !canWrite) return title;
+  return (
+    <Touchable
+      role="link"
+      style={styles.title}
+      onPress={() => navigation.navigate('Profile', { username: other.username })}
+    >
+      {title}
+    </Touchable>
+  );
+}
+
+export function ThreadMenu({ other }: { other: ChatPartner }): ReactElement {
+  const t = useChatTexts();
+  const navigation = useNavigation();
+  const queries = useQueryClient();
+  const blockAccount = useBlockAccount();
+  const report = (): void => navigation.navigate('Report', { targetType: 'user', targetId: other.id });
+  async function block(): Promise<void> {
+    if (await blockAccount(other)) refreshQueries(queries, CONVERSATIONS_KEY);
+  }
+  return (
+    <MenuButton
+      title={other.displayName}
+      actions={[
+        { label: t('report'), icon: 'flag-outline', onPress: report },
+        { label: t('block'), icon: 'ban-outline', destructive: true, onPress: block },
+      ]}
+    />
+  );
+}
+
+export function ThreadOffer({ offer, reachable }: { offer: ChatOffer; reachable: boolean }): ReactElement {
+  const t = useChatTexts();
+  const navigation = useNavigation();
+  const opens = reachable && !offer.deleted;
+  return (
+    <ListRow
+      icon="megaphone-outline"
+      title={
+        <Text variant="label" numberOfLines={1}>
+          {offer.title ?? t('offer')}
+        </Text>
+      }
+      subtitle={t(offer.deleted ? 'offerDeleted' : 'fromOffer')}
+      trailing={opens && <Icon name="chevron-forward" ink="muted" label={t('seeOffer')} />}
+      onPress={opens ? () => navigation.navigate('OfferDetail', { offerId: offer.id }) : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ title: { justifyContent: 'center', paddingRight: space.sm } });

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+export interface HoldProps {
+  /** What holding does, for screen readers. */
+  hint: string;
+  onHold: () => void;
+  children: ReactElement;
+}

@@ -1,0 +1,46 @@
+import type { Notification } from '@cantera/domain/notifications/replies';
+import type { NotificationType } from '@cantera/domain/notifications/types';
+import type { ReactElement } from 'react';
+import { useDates } from '../../hooks/useDates';
+import { useNotificationText, useOpenNotification } from '../../hooks/useNotifications';
+import { useNotificationTexts } from '../../i18n/notifications';
+import { AccountName } from '../profile/AccountName';
+import { Avatar } from '../ui/Avatar';
+import { Icon, type IconName } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+
+const ICONS: Record<NotificationType, IconName> = {
+  view: 'eye-outline',
+  follow: 'person-add-outline',
+  mention: 'at',
+  comment: 'chatbox-outline',
+  application: 'document-text-outline',
+  status: 'clipboard-outline',
+  message: 'chatbubbles-outline',
+  confirmation: 'ribbon-outline',
+};
+
+export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
+  const t = useNotificationTexts();
+  const { ago } = useDates();
+  const textOf = useNotificationText();
+  const open = useOpenNotification();
+  const { actor, type, read, createdAt } = notification;
+  return (
+    <ListRow
+      unread={!read}
+      leading={<Avatar account={actor} />}
+      title={<AccountName account={actor} />}
+      trailing={
+        <Icon name={ICONS[type]} ink={read ? 'muted' : 'accentText'} label={read ? undefined : t('unread')} />
+      }
+      onPress={() => open(notification)}
+    >
+      <Text variant="small">{textOf(notification)}</Text>
+      <Text variant="caption" ink="muted">
+        {ago(createdAt)}
+      </Text>
+    </ListRow>
+  );
+}
