@@ -37,7 +37,7 @@ export function useConversation(id: string): UseQueryResult<Conversation> {
   });
 }
 
-export function useStartConversation(): UseMutationResult<Conversation, Error, string> {
+export function useStartConversation(): UseMutationResult<Conversation, unknown, string> {
   const queries = useQueryClient();
   return useMutation({
     mutationFn: startConversation,

@@ -1,7 +1,6 @@
 import type { Message } from '@cantera/domain/chat/replies';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 import { useAccounts } from '../store/accounts';
 import { backoff } from '../utils/backoff';
@@ -50,7 +49,9 @@ export class Outbox {
   async add(conversationId: string, body: string): Promise<void> {
     await this.loaded;
     const queuedAt = Math.max(Date.now(), (this.queue.getState().at(-1)?.queuedAt ?? 0) + 1);
-    await this.keep({ clientId: randomUUID(), conversationId, body, queuedAt });
+    // Not a UUID: browsers make those on https only.
+    const clientId = `${queuedAt}-${Math.random().toString(36).slice(2)}`;
+    await this.keep({ clientId, conversationId, body, queuedAt });
   }
 
   retry(message: QueuedMessage): Promise<void> {
