@@ -25,6 +25,12 @@ const READ = 'POST /conversations/chat/read';
 
 const callsTo = (route: string) => calls.filter((call) => call.route === route);
 
+function accept({ body }) {
+  const message = aMessage(1, body.body, body);
+  serve({ [THREAD]: page([message]) });
+  return message;
+}
+
 async function openThread(messages = [], conversation = aConversation()) {
   serve({
     'GET /conversations/chat': conversation,
@@ -49,8 +55,7 @@ async function write(body: string, button = 'Enviar') {
   await act(async () => fireEvent.press(screen.getByRole('button', { name: button })));
 }
 
-afterEach(async () => {
-  screen.unmount();
+afterEach(() => {
   switchAccount(null);
   resetSocketScript();
   focusManager.setFocused(undefined);
@@ -116,7 +121,7 @@ test('a send whose reply was lost goes again with the same clientId, and shows o
   serve({ [SEND]: NETWORK_FAILURE });
   await write('Hola');
   await screen.findByText('Sin conexión');
-  serve({ [SEND]: ({ body }) => aMessage(1, body.body, body) });
+  serve({ [SEND]: accept });
   await act(async () => reportReachable(true));
   await screen.findByLabelText('Enviado');
   const [, { clientId }] = socketScript.acknowledge.mock.calls[0];
@@ -133,7 +138,7 @@ test('a refused message stays with its reason, to be retried or discarded', asyn
     expect(screen.getAllByText('No se ha enviado. Ya no está disponible.')).toHaveLength(2),
   );
   await act(async () => fireEvent.press(screen.getAllByText('Descartar')[0]));
-  serve({ [SEND]: ({ body }) => aMessage(1, body.body, body) });
+  serve({ [SEND]: accept });
   fireEvent.press(screen.getByText('Reintentar'));
   await screen.findByLabelText('Enviado');
   expect([screen.queryByText('Uno') !== null, screen.queryByText('Dos') !== null]).toEqual([true, false]);
