@@ -8,7 +8,7 @@ import { Database } from '../common/database/database';
 import { newId } from '../common/ids';
 import { LiveEvents } from '../common/live-events';
 import { badCursor, PAGE_LIMIT, toPage } from '../common/paging';
-import { found, notAllowed, notFound, Problem } from '../common/problem';
+import { found, notAllowed, Problem } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { Notifier } from '../notifications/notifier';
 import type { Message as MessageRow } from './entities/message.entity';
@@ -20,6 +20,13 @@ const toMessage = (row: MessageRow): Message => ({
   editedAt: toInstantOrNull(row.editedAt),
   readAt: toInstantOrNull(row.readAt),
 });
+
+/** The same answer for a block, a closed account and a conversation that is not the sender's or does not exist. */
+const cannotSend = (): Problem =>
+  new Problem(404, 'not_found', {
+    es: 'Este chat ya no admite mensajes.',
+    en: 'This chat no longer takes messages.',
+  });
 
 @Injectable()
 export class MessagesService {
@@ -57,7 +64,8 @@ export class MessagesService {
       const earlier = await this.db.one<MessageRow>(sql`
         SELECT * FROM messages
         WHERE "senderId" = ${viewer.id} AND "conversationId" = ${conversationId} AND "clientId" = ${input.clientId}`);
-      return toMessage(found(earlier));
+      if (!earlier) throw error;
+      return toMessage(earlier);
     }
   }
 
@@ -122,13 +130,14 @@ export class MessagesService {
         "secondUnread" = "secondUnread" + CASE WHEN "secondId" = ${viewer.id} THEN 0 ELSE 1 END
       WHERE c.id = ${conversationId} AND ${hasMember(viewer.id)} AND ${isOpenTo(viewer.id)}
       RETURNING "firstId", "secondId", "lastSequence"`);
-    const { firstId, secondId, lastSequence } = found(conversation);
+    if (!conversation) throw cannotSend();
+    const { firstId, secondId, lastSequence } = conversation;
     const id = newId();
     const row = await this.db.one<MessageRow>(sql`
       INSERT INTO messages (id, "conversationId", "senderId", sequence, "clientId", body, "createdAt")
       VALUES (${id}, ${conversationId}, ${viewer.id}, ${lastSequence}, ${clientId ?? id}, ${body}, ${viewer.now})
       ON CONFLICT ("senderId", "conversationId", "clientId") DO NOTHING RETURNING *`);
-    if (!row) throw notFound();
+    if (!row) throw cannotSend();
     const message = toMessage(row);
     const recipientId = firstId === viewer.id ? secondId : firstId;
     for (const member of [recipientId, viewer.id]) this.live.send(member, 'message.new', message);

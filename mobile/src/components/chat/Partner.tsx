@@ -1,18 +1,26 @@
 import type { Conversation } from '@cantera/domain/chat/replies';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, radius } from '../../theme';
 import { AccountName } from '../profile/AccountName';
 import { Avatar } from '../ui/Avatar';
+import { Icon } from '../ui/Icon';
 
 // The other side of a conversation, which may be a deleted account.
 
 export function PartnerAvatar({
   conversation,
-  size,
+  size = 48,
 }: {
   conversation: Conversation;
   size?: number;
 }): ReactElement {
-  return <Avatar account={conversation.other ?? { displayName: '' }} size={size} />;
+  if (conversation.other) return <Avatar account={conversation.other} size={size} />;
+  return (
+    <View style={[styles.nobody, { width: size, height: size }]}>
+      <Icon name="person-outline" size={size / 2} ink="muted" />
+    </View>
+  );
 }
 
 export function PartnerName({
@@ -22,3 +30,12 @@ export function PartnerName({
 }): ReactElement {
   return <AccountName account={other ?? { displayName: title, verified: false }} />;
 }
+
+const styles = StyleSheet.create({
+  nobody: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: palette.tile,
+  },
+});
