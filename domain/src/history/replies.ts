@@ -1,23 +1,140 @@
 import type { Sport } from '../catalog/enums';
+import type { ErrorReply, Instant } from '../common/replies';
+import type { Card } from '../profiles/replies';
+import type { Confirmation, EntryKind, SpellType, TrophyResult } from './enums';
 
-export interface HistoryEntry {
-  id: string;
-  kind: 'club' | 'trophy';
-  name: string;
+export interface SeasonRange {
   season: string;
+  /** The last season, if it is not the first. */
   endSeason: string | null;
   current: boolean;
+}
+
+/** All that the owner states about a spell or a trophy. */
+export interface EntryFacts extends SeasonRange {
+  kind: EntryKind;
+  name: string;
   categoryCode: string | null;
   federated: boolean;
   sport: Sport;
   note: string | null;
-  spellType: 'team' | 'loan' | 'selection' | null;
+  spellType: SpellType | null;
+  /** A position code of the entry's sport, or a professional role. */
   role: string | null;
   clubId: string | null;
-  result: 'champion' | 'runner_up' | 'third' | 'promotion' | 'individual' | null;
+  result: TrophyResult | null;
+  /** Null while that spell is deleted. */
   spellId: string | null;
-  confirmation: 'none' | 'pending' | 'confirmed' | 'declined';
+}
+
+export type LinkedClub = Pick<Card, 'id' | 'username' | 'displayName' | 'verified'>;
+
+/** The reply of every route that writes one entry. A confirmed spell's `name` is the confirming club's own. */
+export interface HistoryEntry extends EntryFacts {
+  id: string;
+  confirmation: Confirmation;
+  /** The name of the club that confirmed it, which outlives that club's account. */
+  confirmedBy: string | null;
+  /** The account that `clubId` names, unless the viewer cannot see it. */
+  club: LinkedClub | null;
   version: number;
+}
+
+/** GET /me/history and PUT /me/history/order: every entry, in timeline order. */
+export interface HistoryList {
+  items: HistoryEntry[];
+}
+
+/** The 409 for a stale copy. `entry` is the current one. */
+export interface EntryConflict extends ErrorReply {
+  code: 'stale_entry' | 'entry_deleted';
+  entry: HistoryEntry;
+}
+
+export interface EntryVersion extends EntryFacts {
+  version: number;
+  savedAt: Instant;
+}
+
+/** GET /me/history/:id/versions: newest first, starting with what the entry says now. */
+export interface VersionList {
+  items: EntryVersion[];
+}
+
+export interface PastedEntry extends EntryFacts {
+  /** Trophies: the name of the club that it was won with, which ties it to that spell on saving. */
+  wonWith?: string;
+}
+
+interface PastedLine {
+  /** From 1. A line that holds several entries gives several rows. */
+  line: number;
+  text: string;
+}
+
+export interface EntryRow extends PastedLine {
+  entry: PastedEntry;
+  /** Already in the history, or earlier in the paste: saving will not add it again. */
+  duplicate?: true;
+}
+
+export interface ProblemRow<Message = string> extends PastedLine {
+  /** The cause and an example. */
+  problem: Message;
+  /** The field to mend. */
+  field: keyof EntryFacts;
+  /** What could be read. An unreadable season is left as typed, and a missing name or season is ''. */
+  draft: PastedEntry;
+}
+
+export type SkipReason = 'title' | 'header' | 'total';
+
+export interface SkippedRow extends PastedLine {
+  skipped: SkipReason;
+}
+
+export type PreviewRow<Message = string> = EntryRow | ProblemRow<Message> | SkippedRow;
+
+/** POST /me/history/import/preview. Every line with content has at least one row. */
+export interface PastePreview {
+  rows: PreviewRow[];
+}
+
+/** POST /me/history/import */
+export interface ImportResult {
+  added: number;
+}
+
+/** An item of GET /me/confirmations, newest request first. */
+export interface ConfirmationRequest extends HistoryEntry {
+  owner: Card;
+}
+
+/** An item of GET /clubs/:id/members: current members, then former ones. */
+export interface ClubMember extends Card {
+  current: boolean;
+  /** The spells that this club confirmed, newest first. */
+  spells: (SeasonRange & Pick<HistoryEntry, 'id' | 'role' | 'spellType'>)[];
+}
+
+/** `before` is null for an added entry, and `after` for a deleted one. */
+export interface AlertChange {
+  entryId: string;
+  before: EntryFacts | null;
+  after: EntryFacts | null;
+  at: Instant;
+}
+
+/** An item of GET /staff/history-alerts: verified accounts first, then oldest first. */
+export interface HistoryAlert {
+  id: string;
+  userId: string;
+  account: Card;
+  /** Oldest first. */
+  changes: AlertChange[];
+  /** Rises with each change that the alert gathers. */
+  version: number;
+  openedAt: Instant;
 }
 
 export interface CareerSummary {
@@ -36,4 +153,9 @@ export interface StatEntry {
   season: string;
   metricCode: string;
   value: number;
+}
+
+/** GET and PUT /me/stats: newest season first, and metrics in the catalog's order. */
+export interface StatList {
+  items: StatEntry[];
 }

@@ -1,0 +1,41 @@
+import { nameWordsOf } from '@cantera/domain/common/words';
+import { summariseCareer } from '@cantera/domain/history/career';
+import type { CareerSummary, EntryFacts } from '@cantera/domain/history/replies';
+import type { SpellWord } from './entities/spell-word.entity';
+import type { StoredEntry } from './entities/stored-entry.entity';
+
+type Placing = Pick<StoredEntry, 'id' | 'userId' | 'position' | 'savedAt'>;
+
+export function newEntryRow(facts: EntryFacts, placing: Placing): StoredEntry {
+  return {
+    ...facts,
+    ...placing,
+    confirmation: 'none',
+    confirmedBy: null,
+    askedAt: null,
+    version: 1,
+    factsVersion: 1,
+    deletedAt: null,
+  };
+}
+
+/** A confirmed spell shows, and is searched, under the confirming club's own name. */
+export const shownName = ({
+  kind,
+  name,
+  confirmedBy,
+}: Pick<StoredEntry, 'kind' | 'name' | 'confirmedBy'>): string =>
+  kind === 'club' ? (confirmedBy ?? name) : name;
+
+export function wordRowsOf(row: StoredEntry): SpellWord[] {
+  if (row.kind !== 'club' || row.deletedAt !== null) return [];
+  const { userId, id: entryId, federated } = row;
+  const confirmed = row.confirmation === 'confirmed';
+  return nameWordsOf(shownName(row)).map((word) => ({ userId, entryId, word, federated, confirmed }));
+}
+
+/** The value of `profiles.career`, from an account's rows in the order of their `position`. */
+export const careerOf = (rows: StoredEntry[]): CareerSummary | null =>
+  summariseCareer(
+    rows.filter(({ deletedAt }) => deletedAt === null).map((row) => ({ ...row, name: shownName(row) })),
+  );

@@ -1,0 +1,114 @@
+import { PRO_ROLES, type AccountType, type Sport } from '../catalog/enums';
+import { catalogOf, findTerm } from '../catalog/sports';
+import type { PlainDate } from '../common/replies';
+import type { Wording } from '../common/wording';
+import type { FieldFaults } from '../input/check';
+import type { EntryInput } from './inputs';
+import type { EntryFacts, SeasonRange } from './replies';
+import { SEASON_FAULTS, type SeasonFault } from './season-faults';
+import { checkRange, meansPresent, readOneSeason, readSeasons } from './season-reader';
+
+/** Whose entry is being read. The server's viewer fits. */
+export interface EntryOwner {
+  accountType: AccountType;
+  sport: Sport;
+  today: PlainDate;
+}
+
+export interface EntryReading {
+  /** Where a field is at fault, it holds what was typed. */
+  facts: EntryFacts;
+  /** Empty when the entry is valid. */
+  faults: FieldFaults;
+}
+
+const NOT_A_CATEGORY: Wording = {
+  es: 'No es una categoría de este deporte. Elige una de la lista o déjala vacía.',
+  en: 'This is not a category of this sport. Choose one from the list or leave it empty.',
+};
+const NOT_A_ROLE: Wording = {
+  es: 'No es una posición de este deporte ni un cargo técnico. Elige uno de la lista o déjalo vacío.',
+  en: 'This is neither a position of this sport nor a staff role. Choose one from the list or leave it empty.',
+};
+const TROPHIES_ONLY: Wording = {
+  es: 'Un club solo añade títulos, por ejemplo «Copa Federación 2023/24».',
+  en: 'A club adds only trophies, such as "Copa Federación 2023/24".',
+};
+const KIND_IS_FIXED: Wording = {
+  es: 'Una etapa no puede convertirse en título, ni al revés. Añade una entrada nueva.',
+  en: 'A spell cannot become a trophy, nor the reverse. Add a new entry.',
+};
+
+type RangeReading = SeasonRange | { field: 'season' | 'endSeason'; fault: SeasonFault };
+
+function readRange({ kind, season, endSeason, current }: EntryInput, today: PlainDate): RangeReading {
+  const start = (kind === 'trophy' ? readOneSeason : readSeasons)(season, today);
+  if (start.fault) return { field: 'season', fault: start.fault };
+  const saysPresent = Boolean(endSeason && meansPresent(endSeason));
+  const end = endSeason && !saysPresent ? readOneSeason(endSeason, today) : undefined;
+  if (end?.fault) return { field: 'endSeason', fault: end.fault };
+
+  const last = end?.season ?? start.endSeason;
+  const stillThere = start.current || saysPresent || Boolean(current);
+  if (kind === 'trophy' && (stillThere || (last && last !== start.season)))
+    return { field: 'season', fault: 'notSingle' };
+  if ((stillThere && last) || (start.endSeason && last !== start.endSeason))
+    return { field: 'endSeason', fault: 'twoEnds' };
+  const range = checkRange({ season: start.season, endSeason: last, current: stillThere }, today);
+  return range.fault ? { field: 'endSeason', fault: range.fault } : range;
+}
+
+/** Turns a checked input into what is stored: labels for seasons, defaults, and no field of the other kind. */
+export function readEntry(input: EntryInput, owner: EntryOwner): EntryReading {
+  const isSpell = input.kind === 'club';
+  const range = readRange(input, owner.today);
+  const facts: EntryFacts = {
+    kind: input.kind,
+    name: input.name.replace(/\s+/g, ' '),
+    ...('field' in range
+      ? { season: input.season, endSeason: input.endSeason ?? null, current: Boolean(input.current) }
+      : range),
+    categoryCode: input.categoryCode ?? null,
+    federated: Boolean(input.federated),
+    sport: input.sport ?? owner.sport,
+    note: input.note?.replace(/\r\n?/g, '\n') ?? null,
+    spellType: isSpell ? (input.spellType ?? 'team') : null,
+    role: isSpell ? (input.role ?? null) : null,
+    clubId: input.clubId ?? null,
+    result: isSpell ? null : (input.result ?? 'champion'),
+    spellId: isSpell ? null : (input.spellId ?? null),
+  };
+  const { categories, positions } = catalogOf(facts.sport);
+  const faults: FieldFaults = {};
+  if ('field' in range) faults[range.field] = SEASON_FAULTS[range.fault];
+  if (isSpell && owner.accountType === 'club') faults.kind = TROPHIES_ONLY;
+  if (facts.categoryCode && !findTerm(categories, facts.categoryCode)) faults.categoryCode = NOT_A_CATEGORY;
+  if (facts.role && !findTerm(positions, facts.role) && !PRO_ROLES.some((role) => role === facts.role))
+    faults.role = NOT_A_ROLE;
+  return { facts, faults };
+}
+
+/** Reads an entry as it would be after some changes. A new end, however it is given, replaces the old one. */
+export function readChanges(
+  entry: EntryFacts,
+  changes: Partial<EntryInput>,
+  owner: EntryOwner,
+): EntryReading {
+  const typed = changes.season ? readSeasons(changes.season, owner.today) : undefined;
+  const givesEnd =
+    changes.endSeason || changes.current || (typed && !typed.fault && (typed.endSeason || typed.current));
+  const { facts, faults } = readEntry(
+    {
+      ...entry,
+      ...(givesEnd && { endSeason: null, current: false }),
+      ...changes,
+      kind: entry.kind,
+      sport: changes.sport ?? entry.sport,
+    },
+    owner,
+  );
+  return {
+    facts,
+    faults: changes.kind && changes.kind !== entry.kind ? { ...faults, kind: KIND_IS_FIXED } : faults,
+  };
+}

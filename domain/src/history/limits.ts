@@ -1,0 +1,11 @@
+export const ENTRIES_MAX = 500;
+export const PASTE_MAX = 100_000;
+/** Lines with content in one paste: room for titles and totals around a full history. */
+export const PASTE_LINES_MAX = 2000;
+export const ENTRY_NOTE_MAX = 500;
+export const TYPED_SEASON_MAX = 80;
+/** Earlier versions kept of each entry. */
+export const VERSIONS_KEPT = 50;
+/** Deleted entries of each account that can still be brought back. */
+export const DELETED_KEPT = 100;
+export const STAT_SEASONS_MAX = 100;
