@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { BlocksController } from './blocks.controller';
+import { BlocksService } from './blocks.service';
 
-@Module({})
+@Module({ controllers: [BlocksController], providers: [BlocksService] })
 export class BlocksModule {}

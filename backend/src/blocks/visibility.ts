@@ -11,3 +11,13 @@ export function notBlocked(viewerId: string, accountColumn: string): Sql {
 export function visibleTo(viewerId: string, alias: string): Sql {
   return sql`${raw(alias)}.hidden = FALSE AND ${notBlocked(viewerId, `${alias}."userId"`)}`;
 }
+
+/**
+ * How many of `rows` (a FROM and a WHERE clause) name an account with no block between it and the viewer.
+ * It counts them all and takes away the viewer's few blocks, which is far quicker than testing each row.
+ */
+export function countNotBlocked(viewerId: string, rows: Sql, accountColumn: string): Sql {
+  return sql`((SELECT COUNT(*) ${rows}) - (SELECT COUNT(*) ${rows} AND ${raw(accountColumn)} IN (
+    SELECT "blockedId" FROM blocks WHERE "blockerId" = ${viewerId}
+    UNION ALL SELECT "blockerId" FROM blocks WHERE "blockedId" = ${viewerId})))`;
+}

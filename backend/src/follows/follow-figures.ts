@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { countNotBlocked } from '../blocks/visibility';
 
 export interface FollowFigures {
   following: boolean | 0 | 1;
@@ -11,8 +11,6 @@ export interface FollowFigures {
 export function followFigures(viewerId: string): Sql {
   return sql`
     EXISTS (SELECT 1 FROM follows f WHERE f."followerId" = ${viewerId} AND f."followeeId" = p."userId") AS following,
-    (SELECT COUNT(*) FROM follows f JOIN profiles other ON other."userId" = f."followerId"
-      WHERE f."followeeId" = p."userId" AND ${visibleTo(viewerId, 'other')}) AS "followerCount",
-    (SELECT COUNT(*) FROM follows f JOIN profiles other ON other."userId" = f."followeeId"
-      WHERE f."followerId" = p."userId" AND ${visibleTo(viewerId, 'other')}) AS "followingCount"`;
+    ${countNotBlocked(viewerId, sql`FROM follows f WHERE f."followeeId" = p."userId"`, 'f."followerId"')} AS "followerCount",
+    ${countNotBlocked(viewerId, sql`FROM follows f WHERE f."followerId" = p."userId"`, 'f."followeeId"')} AS "followingCount"`;
 }

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { FollowsController } from './follows.controller';
+import { FollowsService } from './follows.service';
 
-@Module({})
+@Module({ controllers: [FollowsController], providers: [FollowsService] })
 export class FollowsModule {}

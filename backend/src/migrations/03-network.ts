@@ -7,7 +7,10 @@ export class Network1800000000003 extends ForwardMigration {
       columns: { followerId: 'uuid', followeeId: 'uuid', createdAt: 'bigint' },
       primaryKey: ['followerId', 'followeeId'],
       references: { followerId: ACCOUNT, followeeId: ACCOUNT },
-      indexes: { follows_followee: { on: ['followeeId', 'followerId'] } },
+      indexes: {
+        follows_followee: { on: ['followeeId', 'createdAt', 'followerId'] },
+        follows_follower: { on: ['followerId', 'createdAt', 'followeeId'] },
+      },
     });
     await createTable(runner, 'blocks', {
       columns: { blockerId: 'uuid', blockedId: 'uuid', createdAt: 'bigint' },

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module';
+import { ContentRemoval } from './content-removal';
 
-@Module({})
+@Module({ imports: [MediaModule], providers: [ContentRemoval], exports: [ContentRemoval] })
 export class PostsModule {}

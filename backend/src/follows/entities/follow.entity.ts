@@ -2,7 +2,8 @@ import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 import { OfAccount } from '../../profiles/entities/profile.entity';
 
 @Entity('follows')
-@Index('follows_followee', ['followeeId', 'followerId'])
+@Index('follows_followee', ['followeeId', 'createdAt', 'followerId'])
+@Index('follows_follower', ['followerId', 'createdAt', 'followeeId'])
 export class Follow {
   @PrimaryColumn('uuid') @OfAccount() followerId!: string;
   @PrimaryColumn('uuid') @OfAccount() followeeId!: string;

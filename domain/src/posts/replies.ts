@@ -1,0 +1,37 @@
+import type { Instant } from '../common/replies';
+import type { Card } from '../profiles/replies';
+
+export type VideoStatus = 'none' | 'uploading' | 'ready' | 'failed';
+
+/** What posts and comments share. */
+export interface Writing {
+  id: string;
+  authorId: string;
+  author: Card;
+  text: string;
+  /** The ids of the mentioned accounts that the reader can see. */
+  mentions: string[];
+  /** Their usernames. Any other @text is plain text. */
+  mentionedUsernames: string[];
+  createdAt: Instant;
+}
+
+export interface Post extends Writing {
+  editedAt: Instant | null;
+  /** How long the reader could still edit it when the reply was made, so that no device's clock matters. */
+  editableForMs: number;
+  videoStatus: VideoStatus;
+  /** The video's fields are null until it is ready. The URL is a path on the API's host. */
+  videoKey: string | null;
+  videoUrl: string | null;
+  videoSeconds: number | null;
+  /** Width over height, as shown. */
+  videoAspectRatio: number | null;
+  liked: boolean;
+  likeCount: number;
+  commentCount: number;
+}
+
+export interface Comment extends Writing {
+  postId: string;
+}
