@@ -1,0 +1,80 @@
+import {
+  BRANCHES,
+  LEVELS,
+  SPORTS,
+  TARGET_ROLES,
+  type Branch,
+  type Level,
+  type Sport,
+  type TargetRole,
+} from '../catalog/enums';
+import { REGION_CODES } from '../catalog/regions';
+import type { PlainDate } from '../common/replies';
+import { RADIUS_KM } from '../geography/distance';
+import {
+  CalendarDate,
+  changesTo,
+  Decimal,
+  Latitude,
+  Longitude,
+  OneOf,
+  Optional,
+  Text,
+  Whole,
+} from '../input/fields';
+import { PageQuery } from '../input/page-query';
+import { CatalogCode } from '../profiles/inputs';
+import { NAME_MAX } from '../profiles/limits';
+import { APPLICATION_NOTE_MAX, OFFER_AGES, OFFER_TERMS_MAX, OFFER_TEXT_MAX, OFFER_TITLE_MAX } from './limits';
+import { APPLICATION_STATUSES, OFFER_SHELVES, type ApplicationStatus, type OfferShelf } from './statuses';
+
+export class OfferInput {
+  @Optional() @Text({ max: OFFER_TITLE_MAX }) title?: string | null;
+  @OneOf(SPORTS) sport!: Sport;
+  @OneOf(TARGET_ROLES) targetRole!: TargetRole;
+  @Optional() @CatalogCode() positionCode?: string | null;
+  @Optional() @Text({ max: NAME_MAX }) specialty?: string | null;
+  @Optional() @CatalogCode() categoryCode?: string | null;
+  @Optional() @OneOf(LEVELS) level?: Level | null;
+  @Optional() @OneOf(BRANCHES) branch?: Branch | null;
+  @Optional() @Whole(OFFER_AGES) ageMin?: number | null;
+  @Optional() @Whole(OFFER_AGES) ageMax?: number | null;
+  @Text({ max: OFFER_TEXT_MAX }) description!: string;
+  @Optional() @Text({ max: OFFER_TEXT_MAX }) requirements?: string | null;
+  @Optional() @Text({ max: OFFER_TERMS_MAX }) terms?: string | null;
+  @OneOf(REGION_CODES) region!: string;
+  @Latitude() lat!: number;
+  @Longitude() lng!: number;
+  @CalendarDate() closesAt!: PlainDate;
+}
+
+export class OfferChanges extends changesTo(OfferInput) {}
+
+export class OffersQuery extends PageQuery {
+  @Optional() @Latitude() lat?: number | null;
+  @Optional() @Longitude() lng?: number | null;
+  @Optional() @Decimal(RADIUS_KM) radiusKm?: number | null;
+  @Optional() @OneOf(REGION_CODES) region?: string | null;
+  @Optional() @OneOf(SPORTS) sport?: Sport | null;
+  @Optional() @OneOf(TARGET_ROLES) role?: TargetRole | null;
+  @Optional() @CatalogCode() position?: string | null;
+  @Optional() @CatalogCode() category?: string | null;
+  @Optional() @OneOf(LEVELS) level?: Level | null;
+  @Optional() @OneOf(BRANCHES) branch?: Branch | null;
+}
+
+export class ClubOffersQuery extends PageQuery {
+  @Optional() @OneOf(OFFER_SHELVES) status?: OfferShelf | null;
+}
+
+export class ApplicationInput {
+  @Optional() @Text({ max: APPLICATION_NOTE_MAX }) note?: string | null;
+}
+
+export class ApplicationChange {
+  @OneOf(APPLICATION_STATUSES) status!: ApplicationStatus;
+}
+
+export class ApplicationsQuery extends PageQuery {
+  @Optional() @OneOf(APPLICATION_STATUSES) status?: ApplicationStatus | null;
+}

@@ -1,0 +1,47 @@
+import { defineTexts } from './define-texts';
+
+export const useMapTexts = defineTexts('map', {
+  es: {
+    radius: 'Radio',
+    kilometres: '{{count}} km',
+    map: 'Mapa',
+    pickerMap: 'Mapa. Toca un punto, o muévelo con las flechas y pulsa Intro.',
+    chosenPlace: 'Lugar elegido',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+    unavailable: 'El mapa no está disponible.',
+    pickWithoutMap: 'El mapa no está disponible. Usa tu ubicación o la capital de la zona.',
+    useMyPosition: 'Mi ubicación',
+    useCapital: 'Capital de la zona',
+    noPosition: 'No se pudo obtener tu ubicación. Revisa el permiso en los ajustes.',
+    placedAt: 'Lugar elegido: {{lat}}, {{lng}}',
+    outlinesCredit:
+      'Límites de España: obra derivada de datos del Instituto Geográfico Nacional, CC BY 4.0 ign.es',
+    citiesCredit: 'Ciudades: GeoNames (geonames.org), CC BY 4.0, adaptado',
+    credits: 'Mapa: IGN, GeoNames, Natural Earth',
+    creditsTitle: 'Datos del mapa',
+    licence: 'Ver la licencia CC BY 4.0',
+  },
+  mx: { noPosition: 'No se pudo obtener tu ubicación. Revisa el permiso en la configuración.' },
+  en: {
+    radius: 'Radius',
+    kilometres: '{{count}} km',
+    map: 'Map',
+    pickerMap: 'Map. Tap a point, or move it with the arrow keys and press Enter.',
+    chosenPlace: 'Chosen place',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    unavailable: 'The map is not available.',
+    pickWithoutMap: "The map is not available. Use your position or the region's capital.",
+    useMyPosition: 'My position',
+    useCapital: "Region's capital",
+    noPosition: 'Your position could not be found. Check the permission in your settings.',
+    placedAt: 'Chosen place: {{lat}}, {{lng}}',
+    outlinesCredit:
+      'Boundaries of Spain: derived from data of the Instituto Geográfico Nacional, CC BY 4.0 ign.es',
+    citiesCredit: 'Cities: GeoNames (geonames.org), CC BY 4.0, adapted',
+    credits: 'Map: IGN, GeoNames, Natural Earth',
+    creditsTitle: 'Map data',
+    licence: 'See the CC BY 4.0 licence',
+  },
+});
