@@ -5,7 +5,7 @@ export interface Point {
 
 export const EARTH_RADIUS_KM = 6371;
 export const RADIUS_KM = { min: 5, max: 200 } as const;
-const GRID_CELLS_PER_DEGREE = 50;
+export const GRID_CELLS_PER_DEGREE = 50;
 
 export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 
