@@ -114,3 +114,16 @@ test('a notification arrives live and opens its thread, which scrolls back to th
   }).toPass({ timeout: 20_000 });
   expect((await ana.get('/me/unread')).body).toEqual({ messages: 0, notifications: 0 });
 });
+
+test('a chat outlives its access token', async ({ server, openApp }) => {
+  const { ana, club, path, messages } = await pair(server);
+  const page = await openApp(ana, path);
+  await expect(shown(page, 'Aún no hay mensajes')).toBeVisible();
+  await club.post(messages, { body: 'Antes' });
+  await expect(shown(page, 'Antes')).toBeVisible();
+  server.clock.advance(16 * 60_000);
+  await write(page, 'Sigo aquí');
+  await expect(page.getByRole('img', { name: 'Enviado' })).toBeVisible();
+  await club.post(messages, { body: 'Después' });
+  await expect(shown(page, 'Después')).toBeVisible();
+});
