@@ -1,26 +1,28 @@
-import type { ChatPartner, Conversation } from '@cantera/domain/chat/replies';
+import type { ChatOffer, ChatPartner, Conversation } from '@cantera/domain/chat/replies';
 import type { Language, Wording } from '@cantera/domain/common/wording';
 import sql, { type Sql } from 'sql-template-tag';
 import { toInstant } from '../common/clock';
 import type { RawRow } from '../common/database/rows';
 import { thumbnailUrl } from '../media/media-urls';
+import type { OfferRecord } from '../offers/entities/offer.entity';
 import type { Profile } from '../profiles/entities/profile.entity';
 import { isOpenTo, otherThan } from './membership';
 
 const DELETED_USER: Wording = { es: 'Usuario eliminado', en: 'Deleted user' };
 
 type PartnerColumns = 'username' | 'displayName' | 'accountType' | 'verified' | 'photoKey';
+type OfferColumns = 'title' | 'sport' | 'targetRole' | 'positionCode' | 'deletedAt';
 
-export interface ConversationRow extends Pick<RawRow<Profile>, PartnerColumns> {
+export interface ConversationRow
+  extends Pick<RawRow<Profile>, PartnerColumns>, Pick<OfferRecord, OfferColumns> {
   id: string;
   lastMessageAt: number;
   unreadCount: number;
   canWrite: boolean | 0 | 1;
   /** Null, with the partner's columns, once that account is deleted. */
   otherId: string | null;
+  /** Null, with the offer's columns, when there is none. */
   offerId: string | null;
-  offerTitle: string | null;
-  offerIsLive: boolean | 0 | 1;
   lastSenderId: string | null;
   lastBody: string | null;
 }
@@ -28,10 +30,10 @@ export interface ConversationRow extends Pick<RawRow<Profile>, PartnerColumns> {
 /** `conversations` is that table, or a subquery that picks rows of it. It is aliased `c`. */
 export function selectConversations(viewerId: string, conversations: Sql): Sql {
   return sql`
-    SELECT c.id, c."lastMessageAt", c."offerId", ${isOpenTo(viewerId)} AS "canWrite",
+    SELECT c.id, c."lastMessageAt", ${isOpenTo(viewerId)} AS "canWrite",
       CASE WHEN c."firstId" = ${viewerId} THEN c."firstUnread" ELSE c."secondUnread" END AS "unreadCount",
       u.id AS "otherId", p.username, p."displayName", p."accountType", p.verified, p."photoKey",
-      o.title AS "offerTitle", o.id IS NOT NULL AND o."deletedAt" IS NULL AS "offerIsLive",
+      o.id AS "offerId", o.title, o.sport, o."targetRole", o."positionCode", o."deletedAt",
       m."senderId" AS "lastSenderId", SUBSTR(m.body, 1, 200) AS "lastBody"
     FROM ${conversations} c
     LEFT JOIN users u ON u.id = ${otherThan(viewerId)} AND u."deletedAt" IS NULL
@@ -52,18 +54,31 @@ function toPartner(row: ConversationRow): ChatPartner | null {
   };
 }
 
+function toOffer({
+  offerId,
+  title,
+  sport,
+  targetRole,
+  positionCode,
+  deletedAt,
+}: ConversationRow): ChatOffer | null {
+  return offerId
+    ? { id: offerId, title, sport, targetRole, positionCode, deleted: deletedAt !== null }
+    : null;
+}
+
 export function toConversation(row: ConversationRow, viewerId: string, language: Language): Conversation {
   const other = toPartner(row);
   // A deleted club's offer would tell who it was.
-  const offerId = other && row.offerId;
+  const offer = other && toOffer(row);
   const senderId = other || row.lastSenderId === viewerId ? row.lastSenderId : null;
   return {
     id: row.id,
     title: other?.displayName ?? DELETED_USER[language],
     other,
     canWrite: Boolean(row.canWrite),
-    offerId,
-    offer: offerId === null ? null : { id: offerId, title: row.offerTitle, deleted: !row.offerIsLive },
+    offerId: offer?.id ?? null,
+    offer,
     unreadCount: row.canWrite ? row.unreadCount : 0,
     lastMessage: row.lastBody === null ? null : { senderId, body: row.lastBody },
     lastMessageAt: toInstant(row.lastMessageAt),

@@ -1,4 +1,5 @@
 import type { Instant } from '../common/replies';
+import type { OfferSummary } from '../offers/replies';
 import type { Card } from '../profiles/replies';
 
 export interface Message {
@@ -23,11 +24,10 @@ export type ChatPartner = Pick<
 >;
 
 /** Enough to name the offer that a conversation came from, even a deleted one. */
-export interface ChatOffer {
-  id: string;
-  title: string | null;
-  deleted: boolean;
-}
+export type ChatOffer = Pick<
+  OfferSummary,
+  'id' | 'title' | 'sport' | 'targetRole' | 'positionCode' | 'deleted'
+>;
 
 export interface Conversation {
   id: string;

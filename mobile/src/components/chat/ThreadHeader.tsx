@@ -5,8 +5,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { refreshQueries } from '../../hooks/refresh-queries';
 import { useBlockAccount } from '../../hooks/useBlockAccount';
+import { useCatalog } from '../../hooks/useCatalog';
 import { CONVERSATIONS_KEY } from '../../hooks/useConversations';
 import { useChatTexts } from '../../i18n/chat';
+import { useSportTexts } from '../../i18n/sport';
 import { space } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -60,13 +62,15 @@ export function ThreadMenu({ other }: { other: ChatPartner }): ReactElement {
 export function ThreadOffer({ offer, reachable }: { offer: ChatOffer; reachable: boolean }): ReactElement {
   const t = useChatTexts();
   const navigation = useNavigation();
+  const labels = useCatalog();
+  const sport = useSportTexts();
   const opens = reachable && !offer.deleted;
   return (
     <ListRow
       icon="megaphone-outline"
       title={
         <Text variant="label" numberOfLines={1}>
-          {offer.title ?? t('offer')}
+          {offer.title ?? labels.position(offer.sport, offer.positionCode) ?? sport(offer.targetRole)}
         </Text>
       }
       subtitle={t(offer.deleted ? 'offerDeleted' : 'fromOffer')}
