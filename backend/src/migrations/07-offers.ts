@@ -4,6 +4,7 @@ import { ACCOUNT, createTable, ForwardMigration } from './tables';
 export class Offers1800000000007 extends ForwardMigration {
   async up(runner: QueryRunner): Promise<void> {
     const where = "status = 'open'";
+    const filtered = ['endsAt', 'sport', 'targetRole', 'positionCode', 'categoryCode', 'level', 'branch'];
     await createTable(runner, 'offers', {
       columns: {
         id: 'uuid',
@@ -13,6 +14,10 @@ export class Offers1800000000007 extends ForwardMigration {
         region: 'text',
         lat: 'double precision',
         lng: 'double precision',
+        cell: 'integer?',
+        x: 'double precision',
+        y: 'double precision',
+        z: 'double precision',
         sport: 'text',
         targetRole: 'text',
         positionCode: 'text?',
@@ -35,8 +40,8 @@ export class Offers1800000000007 extends ForwardMigration {
       indexes: {
         offers_club: { on: ['clubId', 'id'] },
         offers_club_open: { on: ['clubId', 'endsAt'], where },
-        offers_region: { on: ['region', 'id'], where },
-        offers_place: { on: ['lat', 'lng'], where },
+        offers_region: { on: ['region', 'id', ...filtered], where },
+        offers_place: { on: ['cell', 'x', 'y', 'z', 'id', ...filtered] },
       },
     });
     await createTable(runner, 'applications', {

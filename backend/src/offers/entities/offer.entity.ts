@@ -4,12 +4,14 @@ import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 import { OfAccount } from '../../profiles/entities/profile.entity';
 
 const OPEN = { where: "status = 'open'" };
+/** Lists filter on these, and test them without leaving the index. */
+const FILTERED = ['endsAt', 'sport', 'targetRole', 'positionCode', 'categoryCode', 'level', 'branch'];
 
 @Entity('offers')
 @Index('offers_club', ['clubId', 'id'])
 @Index('offers_club_open', ['clubId', 'endsAt'], OPEN)
-@Index('offers_region', ['region', 'id'], OPEN)
-@Index('offers_place', ['lat', 'lng'], OPEN)
+@Index('offers_region', ['region', 'id', ...FILTERED], OPEN)
+@Index('offers_place', ['cell', 'x', 'y', 'z', 'id', ...FILTERED])
 export class OfferRecord {
   @PrimaryColumn('uuid') id!: string;
   @Column('uuid') @OfAccount() clubId!: string;
@@ -20,6 +22,11 @@ export class OfferRecord {
   @Column('text') region!: string;
   @Column('double precision') lat!: number;
   @Column('double precision') lng!: number;
+  /** Null unless the offer is open, which keeps it out of radius searches. */
+  @Column('integer', { nullable: true }) cell!: number | null;
+  @Column('double precision') x!: number;
+  @Column('double precision') y!: number;
+  @Column('double precision') z!: number;
   @Column('text') sport!: Sport;
   @Column('text') targetRole!: TargetRole;
   @Column('text', { nullable: true }) positionCode!: string | null;

@@ -1,0 +1,75 @@
+import type { Page } from '@cantera/domain/common/replies';
+import { ClubOffersQuery, OfferChanges, OfferInput, OffersQuery } from '@cantera/domain/offers/inputs';
+import type { ClubOffersPage, Offer, OfferCard } from '@cantera/domain/offers/replies';
+import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from '@nestjs/common';
+import { Allow, SignedIn } from '../common/http/access';
+import { IdParam } from '../common/http/params';
+import type { Viewer } from '../common/viewer';
+import { ClubOffersService } from './club-offers.service';
+import { OfferEditingService } from './offer-editing.service';
+import { OfferReadingService } from './offer-reading.service';
+
+@Controller()
+export class OffersController {
+  constructor(
+    private readonly reading: OfferReadingService,
+    private readonly editing: OfferEditingService,
+    private readonly clubOffers: ClubOffersService,
+  ) {}
+
+  @Get('offers')
+  list(@SignedIn() viewer: Viewer, @Query() query: OffersQuery): Promise<Page<OfferCard>> {
+    return this.reading.list(viewer, query);
+  }
+
+  @Get('offers/:id')
+  open(@SignedIn() viewer: Viewer, @IdParam() id: string): Promise<Offer> {
+    return this.reading.open(viewer, id);
+  }
+
+  @Get('me/offers')
+  @Allow('club')
+  listOwn(@SignedIn() club: Viewer, @Query() query: ClubOffersQuery): Promise<ClubOffersPage> {
+    return this.clubOffers.list(club, query);
+  }
+
+  @Post('offers')
+  @Allow('club')
+  async create(@SignedIn() club: Viewer, @Body() input: OfferInput): Promise<Offer> {
+    return this.reading.open(club, await this.editing.create(club, input));
+  }
+
+  @Patch('offers/:id')
+  @Allow('club')
+  async change(
+    @SignedIn() club: Viewer,
+    @IdParam() id: string,
+    @Body() changes: OfferChanges,
+  ): Promise<Offer> {
+    await this.editing.change(club, id, changes);
+    return this.reading.open(club, id);
+  }
+
+  @Post('offers/:id/publish')
+  @Allow('club')
+  @HttpCode(200)
+  async publish(@SignedIn() club: Viewer, @IdParam() id: string): Promise<Offer> {
+    await this.editing.publish(club, id);
+    return this.reading.open(club, id);
+  }
+
+  @Post('offers/:id/close')
+  @Allow('club')
+  @HttpCode(200)
+  async close(@SignedIn() club: Viewer, @IdParam() id: string): Promise<Offer> {
+    await this.editing.close(club, id);
+    return this.reading.open(club, id);
+  }
+
+  @Delete('offers/:id')
+  @Allow('club')
+  @HttpCode(204)
+  delete(@SignedIn() club: Viewer, @IdParam() id: string): Promise<void> {
+    return this.editing.delete(club, id);
+  }
+}
