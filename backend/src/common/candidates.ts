@@ -1,15 +1,15 @@
 import { PAGE_SIZE, type Page } from '@cantera/domain/common/replies';
 import { toPage } from './paging';
 
-/** A page, the row that tells whether another follows, and a few spare for those that `load` drops. */
-const FIRST_BATCH = PAGE_SIZE + 4;
-const LARGEST_BATCH = 1536;
+/** Asked for beyond what the page needs, since `load` may drop a few. */
+const SPARE = 3;
+const LARGEST_BATCH = 1000;
 
 export interface Candidate {
   id: string;
 }
 
-/** Gives the next candidates in order: `count` of them, or fewer at the end. */
+/** Gives the next candidates in order: at least `count`, unless they are the last. */
 export type NextCandidates<Found> = (count: number) => Promise<Found[]>;
 
 /** Reads whole rows by id, and leaves out those that fail a test too dear for an index walk. */
@@ -22,7 +22,10 @@ export async function fillPage<Found extends Candidate, Item>(
   cursorOf: (last: Found) => string,
 ): Promise<Page<{ candidate: Found; item: Item }>> {
   const kept: { candidate: Found; item: Item }[] = [];
-  for (let count = FIRST_BATCH; kept.length <= PAGE_SIZE; count = Math.min(count * 4, LARGEST_BATCH)) {
+  let tried = 0;
+  while (kept.length <= PAGE_SIZE) {
+    const triesPerItem = (tried + 1) / (kept.length + 1);
+    const count = Math.min(LARGEST_BATCH, Math.ceil((PAGE_SIZE + 1 + SPARE - kept.length) * triesPerItem));
     const candidates = await next(count);
     if (candidates.length === 0) break;
     const items = await load(candidates.map(({ id }) => id));
@@ -31,6 +34,7 @@ export async function fillPage<Found extends Candidate, Item>(
       if (item) kept.push({ candidate, item });
     }
     if (candidates.length < count) break;
+    tried += candidates.length;
   }
   return toPage(kept, ({ candidate }) => cursorOf(candidate));
 }

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { SearchController } from './search.controller';
+import { SearchService } from './search.service';
 
-@Module({})
+@Module({ controllers: [SearchController], providers: [SearchService] })
 export class SearchModule {}

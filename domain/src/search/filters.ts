@@ -22,3 +22,5 @@ export interface SearchFilters {
   hasTitle?: boolean;
   playedAt?: string;
 }
+
+export const SEARCH_AGES = { min: 0, max: 120 } as const;

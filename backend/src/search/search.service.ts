@@ -1,0 +1,86 @@
+import { USERNAME_PATTERN } from '@cantera/domain/accounts/username';
+import type { Page } from '@cantera/domain/common/replies';
+import { pointOf } from '@cantera/domain/geography/distance';
+import type { Card } from '@cantera/domain/profiles/replies';
+import type { SearchQuery } from '@cantera/domain/search/inputs';
+import { filtersOf, searchFaults } from '@cantera/domain/search/rules';
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { visibleTo } from '../blocks/visibility';
+import { fillPage, type LoadItems } from '../common/candidates';
+import { CursorSeal } from '../common/cursor-seal';
+import { Database } from '../common/database/database';
+import { isOneOf, opaque } from '../common/database/lists';
+import { Nearby } from '../common/nearby';
+import { refuseFaults } from '../common/problem';
+import type { Viewer } from '../common/viewer';
+import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
+import { Criteria } from './criteria';
+import { chooseWalk, type Step, type Walk } from './walks';
+
+/** The search tables only propose accounts. Each result is then checked against its profile, as it is now. */
+@Injectable()
+export class SearchService {
+  constructor(
+    private readonly db: Database,
+    private readonly nearby: Nearby,
+    private readonly cursors: CursorSeal,
+  ) {}
+
+  async search(viewer: Viewer, query: SearchQuery): Promise<Page<Card>> {
+    const filters = filtersOf(query);
+    refuseFaults(searchFaults(filters));
+    const criteria = new Criteria(filters, viewer.today);
+    const load: LoadItems<Card> = (ids) => this.matchingCards(viewer, criteria, ids);
+    const centre = pointOf(filters);
+    if (centre && filters.radiusKm) {
+      return this.nearby.page({
+        table: 'search_entries',
+        alias: 's',
+        idColumn: 'userId',
+        onGrid: true,
+        centre,
+        radiusKm: filters.radiusKm,
+        cursor: query.cursor,
+        where: criteria.sieve(),
+        load,
+      });
+    }
+    const walk = chooseWalk(criteria, Number(viewer.today.slice(0, 4)));
+    return this.walkPage(walk, await this.idOfUsername(criteria.username), query.cursor, load);
+  }
+
+  /** `firstId` leads the first page, and is left out wherever else the walk meets it. */
+  private async walkPage(
+    walk: Walk,
+    firstId: string | undefined,
+    cursor: string | null | undefined,
+    load: LoadItems<Card>,
+  ): Promise<Page<Card>> {
+    let after = cursor ? this.cursors.open<Step>(walk.name, cursor) : walk.start;
+    const ahead: Step[] = firstId && !cursor ? [{ ...walk.start, id: firstId }] : [];
+    const next = async (count: number): Promise<Step[]> => {
+      const steps = await this.db.all<Step>(sql`${walk.from(after)} LIMIT CAST(${count + 1} AS integer)`);
+      after = steps.at(-1) ?? after;
+      return [...ahead.splice(0), ...steps.filter(({ id }) => id !== firstId)];
+    };
+    const { items, nextCursor } = await fillPage(next, load, (last) => this.cursors.seal(walk.name, last));
+    return { items: items.map(({ item }) => item), nextCursor };
+  }
+
+  private async idOfUsername(username: string | undefined): Promise<string | undefined> {
+    if (!username || !USERNAME_PATTERN.test(username)) return undefined;
+    const row = await this.db.one<{ userId: string }>(
+      sql`SELECT "userId" FROM profiles WHERE username = ${username}`,
+    );
+    return row?.userId;
+  }
+
+  private async matchingCards(viewer: Viewer, criteria: Criteria, ids: string[]): Promise<Map<string, Card>> {
+    const rows = await this.db.all<CardRow>(sql`
+      SELECT ${CARD_COLUMNS} FROM profiles p
+      WHERE ${isOneOf(this.db, 'p."userId"', ids)} AND ${visibleTo(viewer.id, 'p')} AND ${opaque(criteria.history())}`);
+    const cards = rows.map((row) => toCard(row, viewer.today)).filter((card) => criteria.accepts(card));
+    return new Map(cards.map((card) => [card.id, card]));
+  }
+}

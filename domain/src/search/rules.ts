@@ -1,0 +1,27 @@
+import type { FieldFaults } from '../input/check';
+import type { SearchFilters } from './filters';
+import type { SearchQuery } from './inputs';
+
+export function filtersOf({ cursor: _cursor, ...fields }: SearchQuery): SearchFilters {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => (value ?? false) !== false));
+}
+
+/** What is wrong with filters that are each valid alone. */
+export function searchFaults({ ageMin, ageMax, lat, lng, radiusKm }: SearchFilters): FieldFaults {
+  const faults: FieldFaults = {};
+  if (ageMin !== undefined && ageMax !== undefined && ageMin > ageMax) {
+    faults.ageMax = {
+      es: 'La edad máxima no puede ser menor que la mínima.',
+      en: 'The maximum age cannot be below the minimum.',
+    };
+  }
+  if (radiusKm !== undefined || lat !== undefined || lng !== undefined) {
+    const noCentre = {
+      es: 'Para buscar por distancia hacen falta lat y lng.',
+      en: 'A search by distance needs both lat and lng.',
+    };
+    if (lat === undefined) faults.lat = noCentre;
+    if (lng === undefined) faults.lng = noCentre;
+  }
+  return faults;
+}
