@@ -39,3 +39,6 @@ export const careerOf = (rows: StoredEntry[]): CareerSummary | null =>
   summariseCareer(
     rows.filter(({ deletedAt }) => deletedAt === null).map((row) => ({ ...row, name: shownName(row) })),
   );
+
+/** The first free position after rows in the order of their `position`. */
+export const nextPosition = (rows: StoredEntry[]): number => (rows.at(-1)?.position ?? -1) + 1;

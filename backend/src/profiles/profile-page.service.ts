@@ -6,7 +6,9 @@ import { Database } from '../common/database/database';
 import { found } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { followFigures, type FollowFigures } from '../follows/follow-figures';
+import { HistoryStore } from '../history/history-store';
 import { OpenQuota } from '../plans/open-quota';
+import { StatsService } from '../stats/stats.service';
 import { DETAIL_COLUMNS, toDetails, type DetailsRow } from './card-rows';
 import { ProfileViews } from './profile-views';
 
@@ -16,6 +18,8 @@ export class ProfilePageService {
     private readonly db: Database,
     private readonly quota: OpenQuota,
     private readonly views: ProfileViews,
+    private readonly history: HistoryStore,
+    private readonly stats: StatsService,
   ) {}
 
   async open(viewer: Viewer, username: string): Promise<ProfilePage> {
@@ -25,13 +29,18 @@ export class ProfilePageService {
         FROM profiles p WHERE p.username = ${username} AND ${visibleTo(viewer.id, 'p')}`),
     );
     if (row.userId !== viewer.id && viewer.accountType !== 'moderator') await this.countVisit(viewer, row);
+    const [history, stats] = await Promise.all([
+      // An account with no career summary has no entries.
+      row.career ? this.history.timeline(viewer.id, row.userId) : [],
+      this.stats.of(row.userId),
+    ]);
     return {
       ...toDetails(row, viewer.today),
       following: Boolean(row.following),
       followerCount: row.followerCount,
       followingCount: row.followingCount,
-      history: [],
-      stats: [],
+      history,
+      stats,
     };
   }
 

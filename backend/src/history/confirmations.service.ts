@@ -1,0 +1,126 @@
+import type { Page } from '@cantera/domain/common/replies';
+import type { ConfirmationAnswer, ConfirmationsQuery } from '@cantera/domain/history/inputs';
+import type { ConfirmationRequest, HistoryEntry } from '@cantera/domain/history/replies';
+import { Injectable } from '@nestjs/common';
+import sql, { empty } from 'sql-template-tag';
+import { visibleTo } from '../blocks/visibility';
+import { AccountLifecycle } from '../common/account-lifecycle';
+import { Database } from '../common/database/database';
+import { PAGE_LIMIT, readRankedCursor, toPage, writeRankedCursor } from '../common/paging';
+import { found, invalid, Problem } from '../common/problem';
+import type { Viewer } from '../common/viewer';
+import { Notifier } from '../notifications/notifier';
+import { Cards } from '../profiles/cards';
+import { StoredEntry } from './entities/stored-entry.entity';
+import { selectEntries, toEntry, type EntryReadRow } from './entry-reads';
+import { HistoryStore } from './history-store';
+import { isLive, staleEntry } from './refusals';
+
+const NO_CLUB = {
+  es: 'Elige primero un club de Cantera para esta entrada.',
+  en: 'First choose a club on Cantera for this entry.',
+};
+
+const notVerified = (): Problem =>
+  new Problem(403, 'club_not_verified', {
+    es: 'Solo un club verificado puede confirmar. Pide la verificación desde tu perfil.',
+    en: 'Only a verified club can confirm. Request verification from your profile.',
+  });
+
+@Injectable()
+export class ConfirmationsService {
+  constructor(
+    private readonly db: Database,
+    private readonly store: HistoryStore,
+    private readonly cards: Cards,
+    private readonly notifier: Notifier,
+    lifecycle: AccountLifecycle,
+  ) {
+    lifecycle.on(['deleted', 'erasing'], (accountId) => this.dropRequestsTo(accountId));
+  }
+
+  /** Asking again while it is pending or confirmed changes nothing. */
+  ask(owner: Viewer, id: string): Promise<HistoryEntry> {
+    return this.store.write(owner.id, async (rows) => {
+      const row = found(rows.find((each) => each.id === id && isLive(each)));
+      if (!row.clubId) throw invalid({ clubId: NO_CLUB });
+      const club = await this.cards.one(owner, row.clubId);
+      if (row.confirmation === 'none' || row.confirmation === 'declined') {
+        await this.store.update(row, { confirmation: 'pending', askedAt: owner.now });
+        await this.notifier.send(owner, club.id, {
+          type: 'confirmation',
+          targetId: id,
+          detail: { confirmation: 'pending' },
+        });
+      }
+      return this.store.entry(owner.id, id);
+    });
+  }
+
+  async answer(
+    club: Viewer,
+    id: string,
+    { confirmation, version }: ConfirmationAnswer,
+  ): Promise<HistoryEntry> {
+    const { userId } = found(await this.db.orm.findOneBy(StoredEntry, { id, clubId: club.id }));
+    return this.store.write(userId, async (rows) => {
+      await this.cards.one(club, userId);
+      // A club learns of an entry only by being asked.
+      const row = found(
+        rows.find(
+          (each) => each.id === id && each.clubId === club.id && each.askedAt !== null && isLive(each),
+        ),
+      );
+      if (confirmation === 'confirmed' && !club.verified) throw notVerified();
+      if (confirmation === row.confirmation) return this.store.entry(club.id, id);
+      if (version && version !== row.version) throw staleEntry(await this.store.entry(club.id, id));
+
+      const confirmedBy =
+        confirmation === 'confirmed' ? (await this.cards.one(club, club.id)).displayName : null;
+      await this.store.update(row, {
+        confirmation,
+        confirmedBy,
+        ...(confirmation === 'none' && { askedAt: null }),
+      });
+      await this.notifier.send(club, userId, {
+        type: 'confirmation',
+        targetId: id,
+        detail: { confirmation },
+      });
+      return this.store.entry(club.id, id);
+    });
+  }
+
+  async queue(
+    club: Viewer,
+    { confirmation, cursor }: ConfirmationsQuery,
+  ): Promise<Page<ConfirmationRequest>> {
+    const after = cursor ? readRankedCursor(cursor) : undefined;
+    const rows = await this.db.all<EntryReadRow>(sql`
+      ${selectEntries(club.id)} JOIN profiles p ON p."userId" = e."userId"
+      WHERE e."clubId" = ${club.id} AND e.confirmation = ${confirmation ?? 'pending'} AND e."deletedAt" IS NULL
+        AND ${visibleTo(club.id, 'p')} ${after ? sql`AND (e."askedAt", e.id) < (${after.rank}, ${after.id})` : empty}
+      ORDER BY e."askedAt" DESC, e.id DESC ${PAGE_LIMIT}`);
+    const { items, nextCursor } = toPage(rows, ({ askedAt, id }) =>
+      writeRankedCursor({ rank: askedAt ?? 0, id }),
+    );
+    const owners = await this.cards.byId(
+      club,
+      items.map(({ userId }) => userId),
+    );
+    return {
+      nextCursor,
+      items: items.flatMap((row) => {
+        const owner = owners.get(row.userId);
+        return owner ? { ...toEntry(row), owner } : [];
+      }),
+    };
+  }
+
+  /** Nobody is left to answer them. What the club confirmed stays confirmed. */
+  private async dropRequestsTo(clubId: string): Promise<void> {
+    await this.db.run(sql`
+      UPDATE history_entries SET confirmation = 'none', "askedAt" = NULL, version = version + 1
+      WHERE "clubId" = ${clubId} AND confirmation = 'pending'`);
+  }
+}

@@ -1,0 +1,52 @@
+import { factsOf, FACT_FIELDS } from '@cantera/domain/history/changes';
+import type { HistoryEntry } from '@cantera/domain/history/replies';
+import sql, { type Sql } from 'sql-template-tag';
+import { visibleTo } from '../blocks/visibility';
+import { columnsOf, type RawRow } from '../common/database/rows';
+import type { StoredEntry } from './entities/stored-entry.entity';
+import { shownName } from './stored-rows';
+
+const FIELDS = ['id', 'userId', 'confirmation', 'confirmedBy', 'askedAt', 'version', ...FACT_FIELDS] as const;
+const COLUMNS = columnsOf(
+  'e',
+  FIELDS.filter((field) => field !== 'spellId'),
+);
+
+export type EntryReadRow = Pick<RawRow<StoredEntry>, (typeof FIELDS)[number]> & {
+  clubUsername: string | null;
+  clubName: string;
+  clubVerified: boolean | 0 | 1;
+};
+
+/** `SELECT … FROM` for entries, aliased `e`, as a viewer sees them: with no deleted spell and no hidden club. */
+export const selectEntries = (viewerId: string): Sql => sql`
+  SELECT ${COLUMNS}, spell.id AS "spellId",
+    club.username AS "clubUsername", club."displayName" AS "clubName", club.verified AS "clubVerified"
+  FROM history_entries e
+  LEFT JOIN history_entries spell ON spell.id = e."spellId" AND spell."deletedAt" IS NULL
+  LEFT JOIN profiles club ON club."userId" = e."clubId" AND ${visibleTo(viewerId, 'club')}`;
+
+export function toEntry(row: EntryReadRow): HistoryEntry {
+  const { id, clubId, clubUsername, confirmation, confirmedBy, version } = row;
+  return {
+    id,
+    ...factsOf({
+      ...row,
+      name: shownName(row),
+      current: Boolean(row.current),
+      federated: Boolean(row.federated),
+    }),
+    confirmation,
+    confirmedBy,
+    club:
+      clubId && clubUsername
+        ? {
+            id: clubId,
+            username: clubUsername,
+            displayName: row.clubName,
+            verified: Boolean(row.clubVerified),
+          }
+        : null,
+    version,
+  };
+}

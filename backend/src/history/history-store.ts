@@ -1,0 +1,76 @@
+import type { HistoryEntry } from '@cantera/domain/history/replies';
+import { inTimelineOrder } from '@cantera/domain/history/timeline';
+import { Injectable } from '@nestjs/common';
+import sql, { join } from 'sql-template-tag';
+import { visibleTo } from '../blocks/visibility';
+import { Database } from '../common/database/database';
+import { insertMany } from '../common/database/insert-many';
+import type { RawRow } from '../common/database/rows';
+import { found } from '../common/problem';
+import { Profile } from '../profiles/entities/profile.entity';
+import { SearchIndex } from '../search/search-index';
+import { SpellWord } from './entities/spell-word.entity';
+import { StoredEntry } from './entities/stored-entry.entity';
+import { selectEntries, toEntry, type EntryReadRow } from './entry-reads';
+import { careerOf, wordRowsOf } from './stored-rows';
+
+/** Reads and writes entries, and keeps what derives from them in step: search words and the career summary. */
+@Injectable()
+export class HistoryStore {
+  constructor(
+    private readonly db: Database,
+    private readonly searchIndex: SearchIndex,
+  ) {}
+
+  /** The caller has checked that the viewer may see this history. */
+  async timeline(viewerId: string, ownerId: string): Promise<HistoryEntry[]> {
+    const rows = await this.db.all<EntryReadRow>(sql`
+      ${selectEntries(viewerId)} WHERE e."userId" = ${ownerId} AND e."deletedAt" IS NULL ORDER BY e.position`);
+    return inTimelineOrder(rows.map(toEntry));
+  }
+
+  async entry(viewerId: string, id: string): Promise<HistoryEntry> {
+    return toEntry(
+      found(await this.db.one<EntryReadRow>(sql`${selectEntries(viewerId)} WHERE e.id = ${id}`)),
+    );
+  }
+
+  /** Those of the given accounts that an entry of the viewer's can link to. */
+  async linkableClubs(viewerId: string, ids: (string | null)[]): Promise<Set<string>> {
+    const wanted = [...new Set(ids)].filter((id) => id && id !== viewerId);
+    if (wanted.length === 0) return new Set();
+    const clubs = await this.db.all<{ userId: string }>(sql`
+      SELECT p."userId" FROM profiles p
+      WHERE p."userId" IN (${join(wanted)}) AND p."accountType" = 'club' AND ${visibleTo(viewerId, 'p')}`);
+    return new Set(clubs.map(({ userId }) => userId));
+  }
+
+  /** Every write goes through here. `work` gets all of the owner's rows, deleted ones too, with no rival writer. */
+  write<Result>(ownerId: string, work: (rows: StoredEntry[]) => Promise<Result>): Promise<Result> {
+    return this.db.transaction(async () => {
+      await this.db.lockAccounts(ownerId);
+      const result = await work(await this.rowsOf(ownerId));
+      await this.db.orm.update(Profile, ownerId, { career: careerOf(await this.rowsOf(ownerId)) });
+      await this.searchIndex.refresh(ownerId);
+      return result;
+    });
+  }
+
+  async insert(rows: StoredEntry[]): Promise<void> {
+    await insertMany(this.db, StoredEntry, rows);
+    await insertMany(this.db, SpellWord, rows.flatMap(wordRowsOf));
+  }
+
+  /** Raises the version. */
+  async update(row: StoredEntry, changes: Partial<StoredEntry>): Promise<void> {
+    await this.db.orm.update(StoredEntry, row.id, { ...changes, version: row.version + 1 });
+    await this.db.orm.delete(SpellWord, { userId: row.userId, entryId: row.id });
+    await insertMany(this.db, SpellWord, wordRowsOf({ ...row, ...changes }));
+  }
+
+  async rowsOf(ownerId: string): Promise<StoredEntry[]> {
+    const rows = await this.db.all<RawRow<StoredEntry>>(sql`
+      SELECT e.* FROM history_entries e WHERE e."userId" = ${ownerId} ORDER BY e.position`);
+    return rows.map((row) => ({ ...row, current: Boolean(row.current), federated: Boolean(row.federated) }));
+  }
+}

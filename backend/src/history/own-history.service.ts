@@ -1,0 +1,171 @@
+import { changedFields, dropsConfirmation, factsOf } from '@cantera/domain/history/changes';
+import { readChanges, readEntry } from '@cantera/domain/history/entry-rules';
+import type { EntryChanges, EntryInput, RestoreInput } from '@cantera/domain/history/inputs';
+import { DELETED_KEPT } from '@cantera/domain/history/limits';
+import type { EntryFacts, HistoryEntry } from '@cantera/domain/history/replies';
+import { ties } from '@cantera/domain/history/timeline';
+import type { FieldFaults } from '@cantera/domain/input/check';
+import { Injectable } from '@nestjs/common';
+import { Database } from '../common/database/database';
+import { newId } from '../common/ids';
+import { found, invalid, notFound, refuseFaults } from '../common/problem';
+import type { Viewer } from '../common/viewer';
+import { StoredEntry } from './entities/stored-entry.entity';
+import { EntryVersions } from './entry-versions';
+import { HistoryAlerts } from './history-alerts';
+import { HistoryStore } from './history-store';
+import { deletedEntry, isLive, linkFaults, refuseIfFull, staleEntry } from './refusals';
+import { newEntryRow, nextPosition } from './stored-rows';
+
+type Links = Partial<Pick<EntryFacts, 'clubId' | 'spellId'>>;
+
+const NOT_A_TIE = {
+  es: 'Solo se reordenan entradas distintas con las mismas temporadas.',
+  en: 'Only different entries with the same seasons can be reordered.',
+};
+
+@Injectable()
+export class OwnHistoryService {
+  constructor(
+    private readonly db: Database,
+    private readonly store: HistoryStore,
+    private readonly versions: EntryVersions,
+    private readonly alerts: HistoryAlerts,
+  ) {}
+
+  add(viewer: Viewer, input: EntryInput): Promise<HistoryEntry> {
+    const { facts, faults } = readEntry(input, viewer);
+    refuseFaults(faults);
+    return this.store.write(viewer.id, async (rows) => {
+      refuseIfFull(rows, 1);
+      refuseFaults(await this.faultsOfLinks(viewer, facts, rows));
+      const id = newId();
+      await this.store.insert([
+        newEntryRow(facts, { id, userId: viewer.id, position: nextPosition(rows), savedAt: viewer.now }),
+      ]);
+      await this.alerts.note(viewer, [{ entryId: id, before: null, after: facts }]);
+      return this.store.entry(viewer.id, id);
+    });
+  }
+
+  change(viewer: Viewer, id: string, { version, ...changes }: EntryChanges): Promise<HistoryEntry> {
+    return this.store.write(viewer.id, async (rows) => {
+      const row = await this.unchangedRow(viewer, rows, id, version);
+      if (!isLive(row)) throw notFound();
+      const before = factsOf(await this.store.entry(viewer.id, id));
+      const { facts, faults } = readChanges(before, changes, viewer);
+      refuseFaults({ ...faults, ...(await this.faultsOfLinks(viewer, newLinks(before, facts), rows)) });
+      if (changedFields(before, facts).length > 0) {
+        await this.store.update(row, await this.edited(viewer, row, before, facts));
+        await this.alerts.note(viewer, [{ entryId: id, before, after: facts }]);
+      }
+      return this.store.entry(viewer.id, id);
+    });
+  }
+
+  remove(viewer: Viewer, id: string, expectedVersion?: number | null): Promise<void> {
+    return this.store.write(viewer.id, async (rows) => {
+      if (!rows.some((row) => row.id === id && isLive(row))) throw notFound();
+      const row = await this.unchangedRow(viewer, rows, id, expectedVersion);
+      const before = factsOf(await this.store.entry(viewer.id, id));
+      await this.store.update(row, { deletedAt: viewer.now });
+      await this.alerts.note(viewer, [{ entryId: id, before, after: null }]);
+
+      const deleted = rows
+        .filter((other) => !isLive(other))
+        .sort((a, b) => (b.deletedAt ?? 0) - (a.deletedAt ?? 0));
+      for (const old of deleted.slice(DELETED_KEPT - 1)) await this.db.orm.delete(StoredEntry, old.id);
+    });
+  }
+
+  /** Undoes a delete, goes back to a version, or both. */
+  restore(viewer: Viewer, id: string, { version, expectedVersion }: RestoreInput): Promise<HistoryEntry> {
+    return this.store.write(viewer.id, async (rows) => {
+      const row = await this.unchangedRow(viewer, rows, id, expectedVersion);
+      if (!isLive(row)) refuseIfFull(rows, 1);
+      const before = factsOf(await this.store.entry(viewer.id, id));
+      const after = version ? await this.factsAt(viewer, row, version, before, rows) : before;
+      const isEdit = changedFields(before, after).length > 0;
+      if (isEdit || !isLive(row)) {
+        await this.store.update(row, {
+          ...(isEdit && (await this.edited(viewer, row, before, after))),
+          deletedAt: null,
+        });
+        await this.alerts.note(viewer, [{ entryId: id, before: isLive(row) ? before : null, after }]);
+      }
+      return this.store.entry(viewer.id, id);
+    });
+  }
+
+  /** The entries swap the positions that they hold. Their versions stay, since none says anything new. */
+  reorder(viewer: Viewer, ids: string[]): Promise<HistoryEntry[]> {
+    return this.store.write(viewer.id, async (rows) => {
+      const moved = ids.map((id) => found(rows.find((row) => row.id === id && isLive(row))));
+      if (new Set(ids).size < ids.length || moved.some((row) => !ties(row, moved[0] ?? row)))
+        throw invalid({ entries: NOT_A_TIE });
+      const positions = moved.map(({ position }) => position).sort((a, b) => a - b);
+      for (const [index, row] of moved.entries()) {
+        if (row.position !== positions[index])
+          await this.db.orm.update(StoredEntry, row.id, { position: positions[index] });
+      }
+      return this.store.timeline(viewer.id, viewer.id);
+    });
+  }
+
+  private async unchangedRow(
+    viewer: Viewer,
+    rows: StoredEntry[],
+    id: string,
+    expected?: number | null,
+  ): Promise<StoredEntry> {
+    const row = found(rows.find((each) => each.id === id));
+    if (!expected || expected === row.version) return row;
+    throw (isLive(row) ? staleEntry : deletedEntry)(await this.store.entry(viewer.id, id));
+  }
+
+  /** Keeps the old version, and gives the columns that the edit changes. */
+  private async edited(
+    viewer: Viewer,
+    row: StoredEntry,
+    before: EntryFacts,
+    after: EntryFacts,
+  ): Promise<Partial<StoredEntry>> {
+    await this.versions.keep(row, before);
+    return {
+      ...after,
+      // A tie to a deleted spell reads as none, and must outlive edits that leave it so.
+      spellId: after.spellId === before.spellId ? row.spellId : after.spellId,
+      ...(dropsConfirmation(before, after)
+        ? { confirmation: 'none', confirmedBy: null, askedAt: null }
+        : { name: row.name }),
+      factsVersion: row.version + 1,
+      savedAt: viewer.now,
+    };
+  }
+
+  /** What the entry said in a version, without links to a club or a spell that has gone since. */
+  private async factsAt(
+    viewer: Viewer,
+    row: StoredEntry,
+    version: number,
+    now: EntryFacts,
+    rows: StoredEntry[],
+  ): Promise<EntryFacts> {
+    if (version > row.version) throw notFound();
+    const facts = factsOf(
+      found((await this.versions.list(viewer.id, row.id)).find((saved) => saved.version <= version)),
+    );
+    const gone = await this.faultsOfLinks(viewer, newLinks(now, facts), rows);
+    return { ...facts, ...(gone.clubId && { clubId: null }), ...(gone.spellId && { spellId: null }) };
+  }
+
+  private async faultsOfLinks(viewer: Viewer, links: Links, rows: StoredEntry[]): Promise<FieldFaults> {
+    return linkFaults(links, await this.store.linkableClubs(viewer.id, [links.clubId ?? null]), rows);
+  }
+}
+
+/** A link that an entry already has is not checked again: a club that has left must not bar other edits. */
+const newLinks = (before: EntryFacts, { clubId, spellId }: EntryFacts): Links => ({
+  ...(clubId !== before.clubId && { clubId }),
+  ...(spellId !== before.spellId && { spellId }),
+});
