@@ -78,6 +78,20 @@ export class AccountsService {
     });
   }
 
+  /** For the operator. Gives false if no account has that e-mail. */
+  async resetPassword({ email, password }: SignInInput): Promise<boolean> {
+    const user = await this.credentialsOf(email);
+    if (user) await this.replacePassword(user.id, await this.passwords.hash(password));
+    return Boolean(user);
+  }
+
+  replacePassword(accountId: string, passwordHash: string, keptSessionId?: string): Promise<void> {
+    return this.db.transaction(async () => {
+      await this.db.run(sql`UPDATE users SET "passwordHash" = ${passwordHash} WHERE id = ${accountId}`);
+      await this.sessions.endAllOf(accountId, keptSessionId);
+    });
+  }
+
   private credentialsOf(email: string): Promise<(User & { username: string }) | undefined> {
     return this.db.one(sql`
       SELECT u.*, p.username FROM users u JOIN profiles p ON p."userId" = u.id WHERE u.email = ${email} AND u."deletedAt" IS NULL`);

@@ -16,6 +16,7 @@ import { keyOfMediaUrl } from '../media/media-urls';
 import { MediaClaims } from '../media/media-claims';
 import { OpenQuota } from '../plans/open-quota';
 import { SearchIndex } from '../search/search-index';
+import { IdentityChanges } from '../verification/identity-changes';
 import { toDetails } from './card-rows';
 import { Profile } from './entities/profile.entity';
 
@@ -27,6 +28,7 @@ export class OwnProfileService {
     private readonly quota: OpenQuota,
     private readonly media: MediaClaims,
     private readonly searchIndex: SearchIndex,
+    private readonly identityChanges: IdentityChanges,
   ) {}
 
   async read(viewer: Viewer): Promise<OwnProfile> {
@@ -45,6 +47,7 @@ export class OwnProfileService {
       planRenewsAt: viewer.plan === 'free' ? null : toInstantOrNull(row.planRenewsAt),
       usage: await this.quota.usageOf(viewer),
       mutedNotifications: JSON.parse(row.mutedNotifications) as NotificationType[],
+      pendingIdentity: row.verified ? await this.identityChanges.pendingOf(row) : undefined,
     };
   }
 
@@ -55,7 +58,13 @@ export class OwnProfileService {
       refuseFaults(profileChangeFaults(profile, changes, viewer.today, this.config.minPlayerAge));
       const { photoUrl, ...fields } = changes;
       const photoKey = photoUrl === undefined ? profile.photoKey : await this.swapPhoto(profile, photoUrl);
-      await this.db.orm.update(Profile, viewer.id, { ...storedFields(profile, fields), photoKey });
+      const { verified, displayName, birthDate } = profile;
+      if (verified) await this.identityChanges.ask(profile, fields, viewer.now);
+      await this.db.orm.update(Profile, viewer.id, {
+        ...storedFields(profile, fields),
+        ...(verified && { displayName, birthDate }),
+        photoKey,
+      });
       await this.searchIndex.refresh(viewer.id);
     });
     return this.read(viewer);

@@ -1,4 +1,14 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module';
+import { IdentityChanges } from './identity-changes';
+import { OwnVerificationService } from './own-verification.service';
+import { VerificationQueueService } from './verification-queue.service';
+import { VerificationController } from './verification.controller';
 
-@Module({})
+@Module({
+  imports: [MediaModule],
+  controllers: [VerificationController],
+  providers: [IdentityChanges, OwnVerificationService, VerificationQueueService],
+  exports: [IdentityChanges],
+})
 export class VerificationModule {}

@@ -47,3 +47,12 @@ export class SignInInput {
 export class RefreshTokenInput {
   @Text({ max: 200 }) refreshToken!: string;
 }
+
+export class PasswordChange {
+  @CurrentPassword() currentPassword!: string;
+  @NewPassword() newPassword!: string;
+}
+
+export class AccountDeletionInput {
+  @CurrentPassword() password!: string;
+}

@@ -1,0 +1,84 @@
+import { isMinor } from '@cantera/domain/profiles/age';
+import { Injectable, Logger, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import sql from 'sql-template-tag';
+import { AccountLifecycle } from '../common/account-lifecycle';
+import { Clock, dateIn } from '../common/clock';
+import { Database } from '../common/database/database';
+import { Tallies } from '../common/tallies';
+
+// Short of the promised 30 days and one day, so that the hourly job always gets there in time.
+const ADULT_WAIT = 29 * millisecondsInDay;
+const MINOR_WAIT = 22 * millisecondsInHour;
+
+/** Behind every region, so that no one counts as an adult before their birthday has come where they live. */
+const LAST_TIME_ZONE = 'America/Tijuana';
+
+interface DeletedAccount {
+  id: string;
+  deletedAt: number;
+  birthDate: string | null;
+}
+
+const waitOf = ({ deletedAt, birthDate }: DeletedAccount): number =>
+  isMinor(dateIn(LAST_TIME_ZONE, deletedAt), birthDate) ? MINOR_WAIT : ADULT_WAIT;
+
+/** Erases deleted accounts for good. Each has a transaction of its own, so several servers can run it at once. */
+@Injectable()
+export class AccountEraser implements OnApplicationBootstrap, OnModuleDestroy {
+  private readonly logger = new Logger(AccountEraser.name);
+  private running: Promise<void> = Promise.resolve();
+  private stopping = false;
+
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly lifecycle: AccountLifecycle,
+    private readonly tallies: Tallies,
+  ) {}
+
+  /** Catches up after downtime, without keeping the server from listening. */
+  onApplicationBootstrap(): void {
+    void this.eraseDue();
+  }
+
+  onModuleDestroy(): Promise<void> {
+    this.stopping = true;
+    return this.running;
+  }
+
+  @Cron(CronExpression.EVERY_HOUR)
+  onSchedule(): Promise<void> {
+    return this.tallies.onOneServer('erasure', () => this.eraseDue());
+  }
+
+  eraseDue(): Promise<void> {
+    this.running = this.running.then(() => this.sweep()).catch((error: unknown) => this.logger.error(error));
+    return this.running;
+  }
+
+  private async sweep(): Promise<void> {
+    const now = this.clock.now();
+    const deleted = await this.db.all<DeletedAccount>(sql`
+      SELECT u.id, u."deletedAt", p."birthDate" FROM users u JOIN profiles p ON p."userId" = u.id
+      WHERE u."deletedAt" <= ${now - MINOR_WAIT} ORDER BY u."deletedAt"`);
+    const due = deleted.filter((account) => account.deletedAt + waitOf(account) <= now);
+    for (const { id } of due) {
+      if (this.stopping) break;
+      // An account that fails is tried again next time, and must not hold up the rest.
+      await this.erase(id).catch((error: unknown) => this.logger.error(error));
+    }
+    // SQLite's write-ahead log still holds the pages as they were.
+    if (due.length > 0 && !this.db.isPostgres) await this.db.all(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
+  }
+
+  private erase(id: string): Promise<void> {
+    return this.db.transaction(async () => {
+      await this.db.lockAccounts(id);
+      if (!(await this.db.one(sql`SELECT 1 FROM users WHERE id = ${id}`))) return;
+      await this.lifecycle.enter('erasing', id);
+      await this.db.run(sql`DELETE FROM users WHERE id = ${id}`);
+    });
+  }
+}

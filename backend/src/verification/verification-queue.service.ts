@@ -1,0 +1,83 @@
+import type { Page } from '@cantera/domain/common/replies';
+import { decisionFaults, type VerificationDecision, type VerificationQuery } from '@cantera/domain/verification/inputs';
+import type { QueuedVerification } from '@cantera/domain/verification/replies';
+import { Injectable } from '@nestjs/common';
+import sql, { type Sql } from 'sql-template-tag';
+import { toInstantOrNull } from '../common/clock';
+import { Database } from '../common/database/database';
+import { newestFirst, toPage } from '../common/paging';
+import { found, refuseFaults } from '../common/problem';
+import type { Viewer } from '../common/viewer';
+import { MediaClaims } from '../media/media-claims';
+import { mediaUrl } from '../media/media-urls';
+import { alreadyDecided, usernameOf } from '../moderation/decisions';
+import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
+import { Profile } from '../profiles/entities/profile.entity';
+import { SearchIndex } from '../search/search-index';
+import { Verification } from './entities/verification.entity';
+import { IdentityChanges } from './identity-changes';
+import { toRequest } from './verification-rows';
+
+interface QueueRow extends Verification, CardRow {
+  askedName: string;
+  askedBirthDate: string | null;
+  decider: string | null;
+}
+
+@Injectable()
+export class VerificationQueueService {
+  constructor(
+    private readonly db: Database,
+    private readonly media: MediaClaims,
+    private readonly identityChanges: IdentityChanges,
+    private readonly searchIndex: SearchIndex,
+  ) {}
+
+  async list(viewer: Viewer, { status, cursor }: VerificationQuery): Promise<Page<QueuedVerification>> {
+    const items = await this.select(viewer, sql`v.status = ${status ?? 'pending'} ${newestFirst('v.id', cursor)}`);
+    return toPage(items, (item) => item.id);
+  }
+
+  decide(viewer: Viewer, id: string, decision: VerificationDecision): Promise<QueuedVerification> {
+    refuseFaults(decisionFaults(decision));
+    const { status, reason = null } = decision;
+    return this.db.transaction(async () => {
+      const request = found(await this.db.orm.findOneBy(Verification, { id }));
+      await this.db.lockAccounts(request.userId);
+      const decided = await this.db.run(sql`
+        UPDATE verifications
+        SET status = ${status}, reason = ${reason}, "docKey" = NULL, "decidedAt" = ${viewer.now}, "decidedBy" = ${viewer.id}
+        WHERE id = ${id} AND status = 'pending'`);
+      if (!decided) throw alreadyDecided();
+      if (request.docKey) await this.media.discard(request.docKey);
+      if (status === 'approved') await this.approve(request, viewer.now);
+      return found((await this.select(viewer, sql`v.id = ${id}`))[0]);
+    });
+  }
+
+  /** The badge goes to the identity in the request. One that the owner took while it waited goes back into the queue. */
+  private async approve(request: Verification, now: number): Promise<void> {
+    const { userId, kind, displayName, birthDate } = request;
+    const before = found(await this.db.orm.findOneBy(Profile, { userId }));
+    await this.db.orm.update(Profile, userId, { verified: true, displayName, birthDate });
+    if (kind === 'badge') await this.identityChanges.ask(request, before, now);
+    await this.searchIndex.refresh(userId);
+  }
+
+  private async select(viewer: Viewer, condition: Sql): Promise<QueuedVerification[]> {
+    const rows = await this.db.all<QueueRow>(sql`
+      SELECT ${CARD_COLUMNS}, v.id, v.kind, v.status, v."displayName" AS "askedName", v."birthDate" AS "askedBirthDate",
+        v."docKey", v."licenceNumber", v.reason, v."createdAt", v."decidedAt", ${usernameOf('v."decidedBy"')} AS decider
+      FROM verifications v JOIN profiles p ON p."userId" = v."userId" WHERE ${condition}`);
+    return rows.map((row) => ({
+      ...toRequest({ ...row, displayName: row.askedName, birthDate: row.askedBirthDate }),
+      userId: row.userId,
+      account: toCard(row, viewer.today),
+      current: { displayName: row.displayName, birthDate: row.birthDate },
+      docKey: row.docKey,
+      docUrl: row.docKey && mediaUrl(row.docKey),
+      decidedAt: toInstantOrNull(row.decidedAt),
+      decidedBy: row.decider,
+    }));
+  }
+}

@@ -1,0 +1,39 @@
+import type { Page } from '@cantera/domain/common/replies';
+import { VerificationDecision, VerificationInput, VerificationQuery } from '@cantera/domain/verification/inputs';
+import type { OwnVerification, QueuedVerification, VerificationRequest } from '@cantera/domain/verification/replies';
+import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Allow, SignedIn } from '../common/http/access';
+import { IdParam } from '../common/http/params';
+import type { Viewer } from '../common/viewer';
+import { OwnVerificationService } from './own-verification.service';
+import { VerificationQueueService } from './verification-queue.service';
+
+@Controller()
+export class VerificationController {
+  constructor(
+    private readonly own: OwnVerificationService,
+    private readonly queue: VerificationQueueService,
+  ) {}
+
+  @Get('me/verification')
+  read(@SignedIn() viewer: Viewer): Promise<OwnVerification> {
+    return this.own.read(viewer);
+  }
+
+  @Post('me/verification')
+  submit(@SignedIn() viewer: Viewer, @Body() input: VerificationInput): Promise<VerificationRequest> {
+    return this.own.submit(viewer, input);
+  }
+
+  @Get('staff/verifications')
+  @Allow('moderator')
+  list(@SignedIn() viewer: Viewer, @Query() query: VerificationQuery): Promise<Page<QueuedVerification>> {
+    return this.queue.list(viewer, query);
+  }
+
+  @Patch('staff/verifications/:id')
+  @Allow('moderator')
+  decide(@SignedIn() viewer: Viewer, @IdParam() id: string, @Body() decision: VerificationDecision): Promise<QueuedVerification> {
+    return this.queue.decide(viewer, id, decision);
+  }
+}
