@@ -19,7 +19,9 @@ export class AccountStanding {
   close(accountId: string, stage: 'suspended' | 'deleted', now: number): Promise<boolean> {
     const since = raw(`"${stage}At"`);
     return this.db.transaction(async () => {
-      const closed = await this.db.run(sql`UPDATE users SET ${since} = ${now} WHERE id = ${accountId} AND ${since} IS NULL`);
+      const closed = await this.db.run(
+        sql`UPDATE users SET ${since} = ${now} WHERE id = ${accountId} AND ${since} IS NULL`,
+      );
       if (!closed) return false;
       await this.updateHiding(accountId);
       await this.sessions.endAllOf(accountId);

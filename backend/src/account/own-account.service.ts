@@ -32,10 +32,17 @@ export class OwnAccountService {
   }
 
   delete(viewer: Viewer, { password }: AccountDeletionInput): Promise<void> {
-    return this.withPassword(viewer, password, 'password', () => this.standing.close(viewer.id, 'deleted', viewer.now));
+    return this.withPassword(viewer, password, 'password', () =>
+      this.standing.close(viewer.id, 'deleted', viewer.now),
+    );
   }
 
-  private async withPassword({ id }: Viewer, password: string, field: string, work: () => Promise<unknown>): Promise<void> {
+  private async withPassword(
+    { id }: Viewer,
+    password: string,
+    field: string,
+    work: () => Promise<unknown>,
+  ): Promise<void> {
     const passwordHash = (await this.db.orm.findOneBy(User, { id }))?.passwordHash;
     if (!(await this.passwords.matches(password, passwordHash))) throw wrongPassword(field);
     await this.db.transaction(async () => {

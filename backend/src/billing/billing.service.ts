@@ -39,20 +39,31 @@ export class BillingService {
       }
       const profile = found(await this.db.orm.findOneBy(Profile, { userId }));
       const inForce = planInForce(profile, viewer.now);
-      return { plan: inForce, planRenewsAt: inForce === 'free' ? null : toInstantOrNull(profile.planRenewsAt) };
+      return {
+        plan: inForce,
+        planRenewsAt: inForce === 'free' ? null : toInstantOrNull(profile.planRenewsAt),
+      };
     });
   }
 
   private async validate(viewer: Viewer, input: ReceiptInput): Promise<ValidPurchase> {
     if (!this.validator) {
-      throw new Problem(403, 'purchases_unavailable', { es: 'Las compras no están disponibles.', en: 'Sorry, purchases are not available.' });
+      throw new Problem(403, 'purchases_unavailable', {
+        es: 'Las compras no están disponibles.',
+        en: 'Sorry, purchases are not available.',
+      });
     }
     const purchase = await this.validator.validate(input, viewer.now);
     if (purchase?.plan !== input.planId || purchase.expiresAt <= viewer.now) {
       throw invalid({ receipt: { es: 'El recibo no es válido.', en: 'The receipt is not valid.' } });
     }
     if (!PLANS_ON_SALE[viewer.accountType].includes(purchase.plan)) {
-      throw invalid({ planId: { es: 'Este plan no es para tu tipo de cuenta.', en: 'This plan is not for your type of account.' } });
+      throw invalid({
+        planId: {
+          es: 'Este plan no es para tu tipo de cuenta.',
+          en: 'This plan is not for your type of account.',
+        },
+      });
     }
     return purchase;
   }

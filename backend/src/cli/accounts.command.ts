@@ -28,7 +28,9 @@ async function addModerator(email: string, username: string): Promise<void> {
   const input = parseInput(NewAccountInput, { email, username, password: await readPassword() });
   await withServices(async (services) => {
     // Every profile has a country and a sport, but no one sees a moderator's.
-    await services.get(AccountsService).create({ ...input, accountType: 'moderator', country: 'ES', sport: 'football' });
+    await services
+      .get(AccountsService)
+      .create({ ...input, accountType: 'moderator', country: 'ES', sport: 'football' });
   });
   console.log(`Added the moderator ${input.username}, who signs in as ${input.email}.`);
 }

@@ -7,8 +7,18 @@ export class Trust1800000000010 extends ForwardMigration {
   async up(runner: QueryRunner): Promise<void> {
     await createTable(runner, 'verifications', {
       columns: {
-        id: 'uuid', userId: 'uuid', kind: 'text', status: 'text', displayName: 'text', birthDate: 'text?',
-        docKey: 'uuid?', licenceNumber: 'text?', reason: 'text?', createdAt: 'bigint', decidedAt: 'bigint?', decidedBy: 'uuid?',
+        id: 'uuid',
+        userId: 'uuid',
+        kind: 'text',
+        status: 'text',
+        displayName: 'text',
+        birthDate: 'text?',
+        docKey: 'uuid?',
+        licenceNumber: 'text?',
+        reason: 'text?',
+        createdAt: 'bigint',
+        decidedAt: 'bigint?',
+        decidedBy: 'uuid?',
       },
       primaryKey: ['id'],
       references: { userId: ACCOUNT, decidedBy: OUTLIVED_ACCOUNT },
@@ -21,8 +31,18 @@ export class Trust1800000000010 extends ForwardMigration {
     });
     await createTable(runner, 'reports', {
       columns: {
-        id: 'uuid', reporterId: 'uuid?', accountId: 'uuid', targetType: 'text', targetId: 'uuid', status: 'text',
-        reason: 'text?', text: 'text?', createdAt: 'bigint', outcome: 'text?', decidedAt: 'bigint?', decidedBy: 'uuid?',
+        id: 'uuid',
+        reporterId: 'uuid?',
+        accountId: 'uuid',
+        targetType: 'text',
+        targetId: 'uuid',
+        status: 'text',
+        reason: 'text?',
+        text: 'text?',
+        createdAt: 'bigint',
+        outcome: 'text?',
+        decidedAt: 'bigint?',
+        decidedBy: 'uuid?',
       },
       primaryKey: ['id'],
       references: { reporterId: OUTLIVED_ACCOUNT, accountId: ACCOUNT, decidedBy: OUTLIVED_ACCOUNT },
@@ -35,7 +55,14 @@ export class Trust1800000000010 extends ForwardMigration {
       },
     });
     await createTable(runner, 'suspensions', {
-      columns: { id: 'uuid', accountId: 'uuid', suspendedAt: 'bigint', suspendedBy: 'uuid?', liftedAt: 'bigint?', liftedBy: 'uuid?' },
+      columns: {
+        id: 'uuid',
+        accountId: 'uuid',
+        suspendedAt: 'bigint',
+        suspendedBy: 'uuid?',
+        liftedAt: 'bigint?',
+        liftedBy: 'uuid?',
+      },
       primaryKey: ['id'],
       references: { accountId: ACCOUNT, suspendedBy: OUTLIVED_ACCOUNT, liftedBy: OUTLIVED_ACCOUNT },
       indexes: {

@@ -2,7 +2,10 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 import { Problem } from '../common/problem';
 
 export const alreadyDecided = (): Problem =>
-  new Problem(409, 'already_decided', { es: 'Este caso ya está resuelto.', en: 'This case has already been decided.' });
+  new Problem(409, 'already_decided', {
+    es: 'Este caso ya está resuelto.',
+    en: 'This case has already been decided.',
+  });
 
 /** For showing which moderator decided. `accountColumn` is a column such as `r."decidedBy"`. */
 export const usernameOf = (accountColumn: string): Sql =>

@@ -33,7 +33,11 @@ export class ModerationController {
 
   @Patch('staff/reports/:id')
   @Allow('moderator')
-  decide(@SignedIn() viewer: Viewer, @IdParam() id: string, @Body() decision: ReportDecision): Promise<QueuedReport> {
+  decide(
+    @SignedIn() viewer: Viewer,
+    @IdParam() id: string,
+    @Body() decision: ReportDecision,
+  ): Promise<QueuedReport> {
     return this.queue.decide(viewer, id, decision);
   }
 

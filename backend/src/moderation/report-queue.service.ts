@@ -32,7 +32,10 @@ export class ReportQueueService {
   ) {}
 
   async list(viewer: Viewer, { status, cursor }: ReportQuery): Promise<Page<QueuedReport>> {
-    const items = await this.select(viewer, sql`r.status = ${status ?? 'open'} ${newestFirst('r.id', cursor)}`);
+    const items = await this.select(
+      viewer,
+      sql`r.status = ${status ?? 'open'} ${newestFirst('r.id', cursor)}`,
+    );
     return toPage(items, (item) => item.id);
   }
 
@@ -57,7 +60,10 @@ export class ReportQueueService {
     if (targetType === 'post') return this.content.removePost(targetId);
     if (targetType === 'comment') return this.content.removeComment(targetId);
     throw invalid({
-      outcome: { es: 'Solo se puede retirar una publicación o un comentario.', en: 'Only a post or a comment can be removed.' },
+      outcome: {
+        es: 'Solo se puede retirar una publicación o un comentario.',
+        en: 'Only a post or a comment can be removed.',
+      },
     });
   }
 
@@ -70,7 +76,10 @@ export class ReportQueueService {
       LEFT JOIN uploads video ON video.id = post."videoKey" AND video.ready = TRUE AND p.hidden = FALSE
       LEFT JOIN comments c ON c.id = r."targetId"
       WHERE ${condition}`);
-    const reporters = await this.cards.evenIfHidden(viewer, rows.flatMap((row) => row.reporterId ?? []));
+    const reporters = await this.cards.evenIfHidden(
+      viewer,
+      rows.flatMap((row) => row.reporterId ?? []),
+    );
     return rows.map((row) => ({
       id: row.id,
       targetType: row.targetType,

@@ -39,7 +39,9 @@ export class SuspensionsService {
   }
 
   async inForce(viewer: Viewer, cursor?: string | null): Promise<Page<Suspension>> {
-    const rows = await this.db.all<CardRow & { id: string; suspendedAt: number; suspender: string | null }>(sql`
+    const rows = await this.db.all<
+      CardRow & { id: string; suspendedAt: number; suspender: string | null }
+    >(sql`
       SELECT s.id, s."suspendedAt", ${usernameOf('s."suspendedBy"')} AS suspender, ${CARD_COLUMNS}
       FROM suspensions s JOIN profiles p ON p."userId" = s."accountId"
       WHERE s."liftedAt" IS NULL ${newestFirst('s.id', cursor)}`);

@@ -27,7 +27,8 @@ export class IdentityChanges {
     const wanted = { displayName, birthDate };
     if (isSame(wanted, latest)) return;
     if (waiting) await this.db.orm.delete(Verification, waiting.id);
-    if (!isSame(wanted, profile)) await this.db.orm.insert(Verification, pendingRow(profile.userId, wanted, now));
+    if (!isSame(wanted, profile))
+      await this.db.orm.insert(Verification, pendingRow(profile.userId, wanted, now));
   }
 
   async pendingOf(profile: Holder): Promise<OwnProfile['pendingIdentity']> {

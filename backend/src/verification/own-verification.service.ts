@@ -31,10 +31,16 @@ export class OwnVerificationService {
       await this.db.lockAccounts(viewer.id);
       const profile = found(await this.db.orm.findOneBy(Profile, { userId: viewer.id, hidden: false }));
       if (profile.verified) {
-        throw new Problem(409, 'already_verified', { es: 'Tu cuenta ya está verificada.', en: 'Your account is already verified.' });
+        throw new Problem(409, 'already_verified', {
+          es: 'Tu cuenta ya está verificada.',
+          en: 'Your account is already verified.',
+        });
       }
       if (await this.db.orm.existsBy(Verification, { userId: viewer.id, status: 'pending' })) {
-        throw new Problem(409, 'verification_pending', { es: 'Ya tienes una solicitud en revisión.', en: 'You already have a request under review.' });
+        throw new Problem(409, 'verification_pending', {
+          es: 'Ya tienes una solicitud en revisión.',
+          en: 'You already have a request under review.',
+        });
       }
       await this.media.claim(viewer.id, 'id_document', input.docKey, 'docKey');
       const row = pendingRow(viewer.id, profile, viewer.now, input);

@@ -1,5 +1,9 @@
 import type { Page } from '@cantera/domain/common/replies';
-import { decisionFaults, type VerificationDecision, type VerificationQuery } from '@cantera/domain/verification/inputs';
+import {
+  decisionFaults,
+  type VerificationDecision,
+  type VerificationQuery,
+} from '@cantera/domain/verification/inputs';
 import type { QueuedVerification } from '@cantera/domain/verification/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
@@ -34,7 +38,10 @@ export class VerificationQueueService {
   ) {}
 
   async list(viewer: Viewer, { status, cursor }: VerificationQuery): Promise<Page<QueuedVerification>> {
-    const items = await this.select(viewer, sql`v.status = ${status ?? 'pending'} ${newestFirst('v.id', cursor)}`);
+    const items = await this.select(
+      viewer,
+      sql`v.status = ${status ?? 'pending'} ${newestFirst('v.id', cursor)}`,
+    );
     return toPage(items, (item) => item.id);
   }
 

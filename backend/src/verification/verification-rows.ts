@@ -3,7 +3,12 @@ import { toInstant } from '../common/clock';
 import { newId } from '../common/ids';
 import type { Verification } from './entities/verification.entity';
 
-export function pendingRow(userId: string, { displayName, birthDate }: Identity, now: number, evidence?: { docKey: string; licenceNumber: string }): Verification {
+export function pendingRow(
+  userId: string,
+  { displayName, birthDate }: Identity,
+  now: number,
+  evidence?: { docKey: string; licenceNumber: string },
+): Verification {
   return {
     id: newId(),
     userId,
@@ -22,5 +27,14 @@ export function pendingRow(userId: string, { displayName, birthDate }: Identity,
 
 export function toRequest(row: Verification): VerificationRequest {
   const { id, kind, status, displayName, birthDate, licenceNumber, reason } = row;
-  return { id, kind, status, displayName, birthDate, licenceNumber, reason, createdAt: toInstant(row.createdAt) };
+  return {
+    id,
+    kind,
+    status,
+    displayName,
+    birthDate,
+    licenceNumber,
+    reason,
+    createdAt: toInstant(row.createdAt),
+  };
 }

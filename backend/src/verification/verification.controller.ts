@@ -1,6 +1,14 @@
 import type { Page } from '@cantera/domain/common/replies';
-import { VerificationDecision, VerificationInput, VerificationQuery } from '@cantera/domain/verification/inputs';
-import type { OwnVerification, QueuedVerification, VerificationRequest } from '@cantera/domain/verification/replies';
+import {
+  VerificationDecision,
+  VerificationInput,
+  VerificationQuery,
+} from '@cantera/domain/verification/inputs';
+import type {
+  OwnVerification,
+  QueuedVerification,
+  VerificationRequest,
+} from '@cantera/domain/verification/replies';
 import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { Allow, SignedIn } from '../common/http/access';
 import { IdParam } from '../common/http/params';
@@ -33,7 +41,11 @@ export class VerificationController {
 
   @Patch('staff/verifications/:id')
   @Allow('moderator')
-  decide(@SignedIn() viewer: Viewer, @IdParam() id: string, @Body() decision: VerificationDecision): Promise<QueuedVerification> {
+  decide(
+    @SignedIn() viewer: Viewer,
+    @IdParam() id: string,
+    @Body() decision: VerificationDecision,
+  ): Promise<QueuedVerification> {
     return this.queue.decide(viewer, id, decision);
   }
 }
