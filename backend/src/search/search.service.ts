@@ -2,8 +2,9 @@ import { USERNAME_PATTERN } from '@cantera/domain/accounts/username';
 import type { Page } from '@cantera/domain/common/replies';
 import { pointOf } from '@cantera/domain/geography/distance';
 import type { Card } from '@cantera/domain/profiles/replies';
+import { withoutBlanks } from '@cantera/domain/search/editing';
 import type { SearchQuery } from '@cantera/domain/search/inputs';
-import { filtersOf, searchFaults } from '@cantera/domain/search/rules';
+import { searchFaults } from '@cantera/domain/search/rules';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { visibleTo } from '../blocks/visibility';
@@ -27,8 +28,8 @@ export class SearchService {
     private readonly cursors: CursorSeal,
   ) {}
 
-  async search(viewer: Viewer, query: SearchQuery): Promise<Page<Card>> {
-    const filters = filtersOf(query);
+  async search(viewer: Viewer, { cursor, ...fields }: SearchQuery): Promise<Page<Card>> {
+    const filters = withoutBlanks(fields);
     refuseFaults(searchFaults(filters));
     const criteria = new Criteria(filters, viewer.today);
     const load: LoadItems<Card> = (ids) => this.matchingCards(viewer, criteria, ids);
@@ -41,13 +42,13 @@ export class SearchService {
         onGrid: true,
         centre,
         radiusKm: filters.radiusKm,
-        cursor: query.cursor,
+        cursor,
         where: criteria.sieve(),
         load,
       });
     }
     const walk = chooseWalk(criteria, Number(viewer.today.slice(0, 4)));
-    return this.walkPage(walk, await this.idOfUsername(criteria.username), query.cursor, load);
+    return this.walkPage(walk, await this.idOfUsername(criteria.username), cursor, load);
   }
 
   /** `firstId` leads the first page, and is left out wherever else the walk meets it. */

@@ -1,10 +1,5 @@
 import type { FieldFaults } from '../input/check';
 import type { SearchFilters } from './filters';
-import type { SearchQuery } from './inputs';
-
-export function filtersOf({ cursor: _cursor, ...fields }: SearchQuery): SearchFilters {
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => (value ?? false) !== false));
-}
 
 /** What is wrong with filters that are each valid alone. */
 export function searchFaults({ ageMin, ageMax, lat, lng, radiusKm }: SearchFilters): FieldFaults {

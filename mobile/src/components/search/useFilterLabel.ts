@@ -1,0 +1,46 @@
+import type { FilterName } from '@cantera/domain/search/editing';
+import type { SearchFilters } from '@cantera/domain/search/filters';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useMe } from '../../hooks/useMe';
+import { useSearchTexts } from '../../i18n/search';
+import { useSportTexts } from '../../i18n/sport';
+
+/** An active filter in the reader's words, such as "18–22 años". */
+export function useFilterLabel(filters: SearchFilters): (name: FilterName) => string {
+  const t = useSearchTexts();
+  const sportText = useSportTexts();
+  const labels = useCatalog();
+  const me = useMe();
+  const { sport = me.sport, ageMin: min, ageMax: max, radiusKm = 0, playedAt = '' } = filters;
+
+  const ages = (): string => {
+    const values = { min: min ?? '', max: max ?? '' };
+    if (min === undefined) return t('agesUpTo', values);
+    return t(max === undefined ? 'agesFrom' : 'agesBetween', values);
+  };
+
+  return (name) => {
+    switch (name) {
+      case 'sport':
+        return labels.sport(sport);
+      case 'role':
+      case 'level':
+      case 'branch':
+        return sportText(filters[name] ?? name);
+      case 'position':
+      case 'category':
+        return labels[name](sport, filters[name]) ?? sportText(name);
+      case 'specialty':
+      case 'region':
+        return labels[name](filters[name]) ?? sportText(name);
+      case 'age':
+        return ages();
+      case 'radius':
+        return t('within', { count: radiusKm });
+      case 'playedAt':
+        return t('playedAtClub', { club: playedAt });
+      default:
+        return t(name);
+    }
+  };
+}
