@@ -18,13 +18,17 @@ export class MediaClaims {
     lifecycle.on(['erasing'], (accountId) => this.discardWhere(sql`"ownerId" = ${accountId}`));
   }
 
-  /** Refuses, as a fault of `field`, anything but the owner's own completed and unused upload of that kind. */
+  /**
+   * Refuses, as a fault of `field`, anything but the owner's own unused upload of that kind.
+   * Only a video can be claimed before it is complete, since its post exists while it uploads.
+   */
   async claim(ownerId: string, kind: MediaKind, key: string, field: string): Promise<void> {
     const claimed =
       isUUID(key, 'loose') &&
       (await this.db.run(sql`
         UPDATE uploads SET claimed = TRUE
-        WHERE id = ${key} AND "ownerId" = ${ownerId} AND kind = ${kind} AND ready = TRUE AND claimed = FALSE`));
+        WHERE id = ${key} AND "ownerId" = ${ownerId} AND kind = ${kind} AND claimed = FALSE
+          AND (ready = TRUE OR kind = 'video')`));
     if (!claimed)
       throw invalid({ [field]: { es: 'Vuelve a subir el archivo.', en: 'Upload the file again.' } });
   }

@@ -29,13 +29,18 @@ export class MediaFiles {
   }
 
   /** The file appears whole and on disk, or not at all. */
-  async write(key: string, variant: Variant, writeTo: (path: string) => Promise<unknown>): Promise<void> {
+  async write<Result>(
+    key: string,
+    variant: Variant,
+    writeTo: (path: string) => Promise<Result>,
+  ): Promise<Result> {
     const draft = join(this.folder, `${key}.${randomUUID()}.draft`);
     try {
-      await writeTo(draft);
+      const result = await writeTo(draft);
       const file = await open(draft, 'r+');
       await file.sync().finally(() => file.close());
       await rename(draft, this.pathOf(key, variant));
+      return result;
     } finally {
       await rm(draft, { force: true });
     }

@@ -2,18 +2,22 @@ import type { UploadInput } from '@cantera/domain/media/inputs';
 import { MAX_UPLOAD_MB, MEGABYTE, type MediaKind } from '@cantera/domain/media/limits';
 import type { StoredMedia, UploadTarget } from '@cantera/domain/media/replies';
 import { Injectable } from '@nestjs/common';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
-import { createWriteStream, existsSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { found, invalid, Problem } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { Upload } from './entities/upload.entity';
-import { CLEAN_IMAGE_TYPE, cleanImage, IMAGE_SIZES } from './images';
+import { MediaCleaner } from './media-cleaner';
 import { MediaFiles } from './media-files';
 import { mediaUrl } from './media-urls';
+
+/** An upload that makes no progress for this long has failed, though it can still be taken up again. */
+const PATIENCE_MS = 5 * millisecondsInMinute;
 
 function checkSize(kind: MediaKind, bytes: number): void {
   const limit = MAX_UPLOAD_MB[kind];
@@ -24,20 +28,16 @@ function checkSize(kind: MediaKind, bytes: number): void {
   });
 }
 
-/** Leaves the request open when it stops, so that the refusal still reaches the sender. */
-async function* withinLimit(kind: MediaKind, body: Readable): AsyncGenerator<Buffer> {
-  let bytes = 0;
-  for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
-    checkSize(kind, (bytes += chunk.length));
-    yield chunk;
-  }
-}
+const connectionCut = (): Problem =>
+  new Problem(400, 'upload_cut', { es: 'La subida se ha cortado.', en: 'The upload was cut short.' });
 
 @Injectable()
 export class UploadsService {
   constructor(
     private readonly db: Database,
+    private readonly clock: Clock,
     private readonly files: MediaFiles,
+    private readonly cleaner: MediaCleaner,
   ) {}
 
   async begin(viewer: Viewer, { kind, contentType, size }: UploadInput): Promise<UploadTarget> {
@@ -58,6 +58,7 @@ export class UploadsService {
       contentType,
       ready: false,
       claimed: false,
+      failsAt: viewer.now + PATIENCE_MS,
       createdAt: viewer.now,
     });
     return { id, uploadUrl: `${mediaUrl(id)}/content` };
@@ -70,39 +71,58 @@ export class UploadsService {
         es: 'Este archivo ya está subido.',
         en: 'This upload is already complete.',
       });
-    checkSize(kind, declaredBytes);
-    await this.files.write(id, 'received', (path) =>
-      pipeline(withinLimit(kind, body), createWriteStream(path)),
-    );
+    try {
+      checkSize(kind, declaredBytes);
+      await this.files.write(id, 'received', (path) =>
+        pipeline(this.watched(id, kind, body), createWriteStream(path)),
+      );
+    } catch (error) {
+      await this.failIn(0, id);
+      throw body.errored ? connectionCut() : error;
+    }
+    await this.dropLeftovers(id);
   }
 
   async complete(viewer: Viewer, id: string): Promise<StoredMedia> {
     const upload = await this.ownUpload(viewer, id);
-    if (!upload.ready) {
-      const contentType = await this.clean(upload);
-      await this.db.orm.update(Upload, id, { ready: true, contentType });
-      await this.files.remove(id, ['received']);
+    try {
+      if (!upload.ready)
+        await this.db.orm.update(Upload, id, { ...(await this.cleaner.clean(upload)), ready: true });
+    } catch (error) {
+      // A parallel call may have finished the job, and removed the file from under this one.
+      if (!(await this.ownUpload(viewer, id)).ready) {
+        await this.failIn(0, id);
+        throw error;
+      }
     }
+    found(await this.dropLeftovers(id));
     return { key: id, url: mediaUrl(id) };
   }
 
-  private async clean({ id, kind }: Upload): Promise<string> {
-    const received = this.files.pathOf(id, 'received');
-    if (!existsSync(received)) {
-      throw new Problem(409, 'upload_missing', {
-        es: 'El archivo no ha llegado. Vuelve a subirlo.',
-        en: 'The file has not arrived. Upload it again.',
-      });
+  /** Leaves the request open when it stops, so that the refusal still reaches the sender. */
+  private async *watched(id: string, kind: MediaKind, body: Readable): AsyncGenerator<Buffer> {
+    let bytes = 0;
+    let notedAt = 0;
+    for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+      checkSize(kind, (bytes += chunk.length));
+      if (this.clock.now() - notedAt > millisecondsInMinute) {
+        notedAt = this.clock.now();
+        await this.failIn(PATIENCE_MS, id);
+      }
+      yield chunk;
     }
-    const sizes =
-      kind === 'photo'
-        ? { full: IMAGE_SIZES.photo, thumbnail: IMAGE_SIZES.thumbnail }
-        : { full: IMAGE_SIZES.id_document };
-    for (const [variant, size] of Object.entries(sizes)) {
-      const image = await cleanImage(received, size);
-      await this.files.write(id, variant as keyof typeof sizes, (path) => writeFile(path, image));
-    }
-    return CLEAN_IMAGE_TYPE;
+  }
+
+  private async failIn(milliseconds: number, id: string): Promise<void> {
+    await this.db.orm.update(Upload, id, { failsAt: this.clock.now() + milliseconds });
+  }
+
+  /** The upload may have been completed or discarded while its file was being written. */
+  private async dropLeftovers(id: string): Promise<Upload | null> {
+    const upload = await this.db.orm.findOneBy(Upload, { id });
+    if (!upload) await this.files.remove(id);
+    else if (upload.ready) await this.files.remove(id, ['received']);
+    return upload;
   }
 
   private async ownUpload(viewer: Viewer, id: string): Promise<Upload> {

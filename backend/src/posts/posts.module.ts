@@ -1,6 +1,18 @@
 import { Module } from '@nestjs/common';
 import { MediaModule } from '../media/media.module';
+import { CommentsController } from './comments.controller';
+import { CommentsService } from './comments.service';
 import { ContentRemoval } from './content-removal';
+import { LikesService } from './likes.service';
+import { Mentions } from './mentions';
+import { PostReader } from './post-reader';
+import { PostsController } from './posts.controller';
+import { PostsService } from './posts.service';
 
-@Module({ imports: [MediaModule], providers: [ContentRemoval], exports: [ContentRemoval] })
+@Module({
+  imports: [MediaModule],
+  controllers: [PostsController, CommentsController],
+  providers: [CommentsService, ContentRemoval, LikesService, Mentions, PostReader, PostsService],
+  exports: [ContentRemoval],
+})
 export class PostsModule {}

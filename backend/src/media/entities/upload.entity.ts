@@ -14,5 +14,10 @@ export class Upload {
   @Column('boolean') ready!: boolean;
   /** In use by a profile, a post or a verification request. */
   @Column('boolean') claimed!: boolean;
+  /** An upload that is not ready counts as failed from this instant. Arriving bytes keep putting it off. */
+  @Column('bigint') failsAt!: number;
+  /** Of a ready video. */
+  @Column('double precision', { nullable: true }) seconds!: number | null;
+  @Column('double precision', { nullable: true }) aspectRatio!: number | null;
   @Column('bigint') createdAt!: number;
 }

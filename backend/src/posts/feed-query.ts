@@ -1,0 +1,36 @@
+import { PAGE_SIZE } from '@cantera/domain/common/replies';
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { newestFirst, PAGE_LIMIT } from '../common/paging';
+
+const LOWEST_ID = raw(`'00000000-0000-0000-0000-000000000000'`);
+const LAST_OF_PAGE = raw(`LIMIT 1 OFFSET ${PAGE_SIZE}`);
+
+/**
+ * The ids of a feed page, at the cost of one index seek for each followed account, however much they have posted.
+ * Only the authors with the newest posts can reach the page, and no post older than the last of those posts can.
+ */
+export function feedIds(viewerId: string, before: Sql): Sql {
+  return sql`
+    WITH heads AS MATERIALIZED (
+      SELECT author.id AS "authorId", (
+        SELECT post.id FROM posts post WHERE post."authorId" = author.id ${before} ORDER BY post.id DESC LIMIT 1
+      ) AS newest
+      FROM (
+        SELECT "followeeId" AS id FROM follows WHERE "followerId" = ${viewerId}
+        UNION ALL SELECT "userId" FROM profiles WHERE "userId" = ${viewerId}
+      ) author
+      ORDER BY newest DESC NULLS LAST ${PAGE_LIMIT}
+    ), cutoff AS MATERIALIZED (
+      SELECT COALESCE((SELECT newest FROM heads ORDER BY newest DESC NULLS LAST ${LAST_OF_PAGE}), ${LOWEST_ID}) AS id
+    ), spans AS MATERIALIZED (
+      SELECT heads."authorId", heads.newest, COALESCE((
+        SELECT post.id FROM posts post
+        WHERE post."authorId" = heads."authorId" AND post.id BETWEEN cutoff.id AND heads.newest
+        ORDER BY post.id DESC ${LAST_OF_PAGE}
+      ), cutoff.id) AS oldest
+      FROM heads CROSS JOIN cutoff WHERE heads.newest IS NOT NULL
+    )
+    SELECT post.id FROM spans CROSS JOIN posts post
+    WHERE post."authorId" = spans."authorId" AND post.id BETWEEN spans.oldest AND spans.newest
+    ${newestFirst('post.id', null)}`;
+}

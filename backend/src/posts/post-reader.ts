@@ -1,0 +1,116 @@
+import type { Page } from '@cantera/domain/common/replies';
+import { editWindowEnd } from '@cantera/domain/posts/limits';
+import type { Post, VideoStatus } from '@cantera/domain/posts/replies';
+import { Injectable } from '@nestjs/common';
+import { isUUID } from 'class-validator';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { countNotBlocked, visibleTo } from '../blocks/visibility';
+import { toInstant, toInstantOrNull } from '../common/clock';
+import { Database } from '../common/database/database';
+import type { RawRow } from '../common/database/rows';
+import { badCursor, newestFirst, toPage } from '../common/paging';
+import { found } from '../common/problem';
+import type { Viewer } from '../common/viewer';
+import type { Upload } from '../media/entities/upload.entity';
+import { mediaUrl } from '../media/media-urls';
+import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
+import { Cards } from '../profiles/cards';
+import type { Post as StoredPost } from './entities/post.entity';
+import { feedIds } from './feed-query';
+import { Mentions, type ShownMentions } from './mentions';
+
+type PostRow = CardRow &
+  Omit<RawRow<StoredPost>, 'authorId'> &
+  Pick<RawRow<Upload>, 'ready' | 'failsAt' | 'seconds' | 'aspectRatio'> &
+  Pick<Post, 'likeCount' | 'commentCount'> & { liked: boolean | 0 | 1; shown: boolean | 0 | 1 | null };
+
+function videoStatusOf({ videoKey, ready, failsAt }: PostRow, now: number): VideoStatus {
+  if (!videoKey) return 'none';
+  if (ready) return 'ready';
+  return now < failsAt ? 'uploading' : 'failed';
+}
+
+function toPost(viewer: Viewer, row: PostRow, mentions: ShownMentions): Post {
+  const videoKey = row.ready ? row.videoKey : null;
+  return {
+    id: row.id,
+    authorId: row.userId,
+    author: toCard(row, viewer.today),
+    text: row.text,
+    ...mentions,
+    createdAt: toInstant(row.createdAt),
+    editedAt: toInstantOrNull(row.editedAt),
+    editableForMs: row.userId === viewer.id ? Math.max(0, editWindowEnd(row.createdAt) - viewer.now) : 0,
+    videoStatus: videoStatusOf(row, viewer.now),
+    videoKey,
+    videoUrl: videoKey && mediaUrl(videoKey),
+    videoSeconds: row.seconds,
+    videoAspectRatio: row.aspectRatio,
+    liked: Boolean(row.liked),
+    likeCount: row.likeCount,
+    commentCount: row.commentCount,
+  };
+}
+
+@Injectable()
+export class PostReader {
+  constructor(
+    private readonly db: Database,
+    private readonly cards: Cards,
+    private readonly mentions: Mentions,
+  ) {}
+
+  async one(viewer: Viewer, id: string): Promise<Post> {
+    return found((await this.page(viewer, sql`SELECT id FROM posts WHERE id = ${id}`)).items[0]);
+  }
+
+  feed(viewer: Viewer, cursor?: string | null): Promise<Page<Post>> {
+    if (cursor && !isUUID(cursor, 'loose')) throw badCursor();
+    return this.page(viewer, feedIds(viewer.id, cursor ? sql`AND post.id < ${cursor}` : empty));
+  }
+
+  async postsBy(viewer: Viewer, accountId: string, cursor?: string | null): Promise<Page<Post>> {
+    await this.cards.one(viewer, accountId);
+    return this.page(
+      viewer,
+      sql`SELECT id FROM posts WHERE "authorId" = ${accountId} ${newestFirst('id', cursor)}`,
+    );
+  }
+
+  async highlightsBy(viewer: Viewer, accountId: string, cursor?: string | null): Promise<Page<Post>> {
+    await this.cards.one(viewer, accountId);
+    return this.page(
+      viewer,
+      sql`SELECT post.id FROM posts post JOIN uploads video ON video.id = post."videoKey"
+        WHERE post."authorId" = ${accountId} AND post."videoKey" IS NOT NULL AND video.ready = TRUE
+        ${newestFirst('post.id', cursor)}`,
+    );
+  }
+
+  /** For a transaction that adds to a post: answers 404 if it is hidden, and keeps it from being deleted meanwhile. */
+  async holdAndGetAuthor(viewer: Viewer, id: string): Promise<string> {
+    const row = await this.db.one<{ authorId: string }>(sql`
+      SELECT post."authorId" FROM posts post JOIN profiles p ON p."userId" = post."authorId"
+      WHERE post.id = ${id} AND ${visibleTo(viewer.id, 'p')} ${this.db.isPostgres ? sql`FOR KEY SHARE OF post` : empty}`);
+    return found(row).authorId;
+  }
+
+  /** A post with no text is its author's alone until its video is ready. CROSS JOIN fixes SQLite's join order. */
+  private async page(viewer: Viewer, ids: Sql): Promise<Page<Post>> {
+    const rows = await this.db.all<PostRow>(sql`
+      SELECT post.id, post.text, post.mentions, post."videoKey", post."createdAt", post."editedAt", ${CARD_COLUMNS},
+        video.ready, video."failsAt", video.seconds, video."aspectRatio",
+        (${visibleTo(viewer.id, 'p')} AND (post.text <> '' OR video.ready OR p."userId" = ${viewer.id})) AS shown,
+        EXISTS (SELECT 1 FROM likes l WHERE l."postId" = post.id AND l."userId" = ${viewer.id}) AS liked,
+        ${countNotBlocked(viewer.id, sql`FROM likes l WHERE l."postId" = post.id`, 'l."userId"')} AS "likeCount",
+        (SELECT COUNT(*) FROM comments c JOIN profiles writer ON writer."userId" = c."authorId"
+          WHERE c."postId" = post.id AND ${visibleTo(viewer.id, 'writer')}) AS "commentCount"
+      FROM (${ids}) picked CROSS JOIN posts post CROSS JOIN profiles p LEFT JOIN uploads video ON video.id = post."videoKey"
+      WHERE post.id = picked.id AND p."userId" = post."authorId"
+      ORDER BY post.id DESC`);
+    const { items, nextCursor } = toPage(rows, (row) => row.id);
+    const shown = items.filter((row) => row.shown);
+    const mentionsOf = await this.mentions.shownTo(viewer, shown);
+    return { items: shown.map((row) => toPost(viewer, row, mentionsOf(row))), nextCursor };
+  }
+}
