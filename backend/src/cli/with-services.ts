@@ -5,13 +5,14 @@ import { Clock } from '../common/clock';
 import { Config } from '../config/config';
 
 /** Runs an operator's command on the server's own services, without listening. */
-export async function withServices(
-  work: (services: INestApplicationContext) => Promise<void>,
-): Promise<void> {
-  const module = AppModule.with(new Config(process.env), new Clock());
+export async function withServices<Result>(
+  work: (services: INestApplicationContext) => Promise<Result>,
+  config = new Config(process.env),
+): Promise<Result> {
+  const module = AppModule.with(config, new Clock());
   const services = await NestFactory.createApplicationContext(module, { logger: false, abortOnError: false });
   try {
-    await work(services);
+    return await work(services);
   } finally {
     await services.close();
   }

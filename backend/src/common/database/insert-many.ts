@@ -1,9 +1,8 @@
-import sql, { join, raw, type Value } from 'sql-template-tag';
+import { Sql, type Value } from 'sql-template-tag';
 import type { EntityTarget, ObjectLiteral } from 'typeorm';
 import type { Database } from './database';
 
-// Both engines refuse a statement with more than about 32,000 parameters.
-const PARAMETERS_PER_STATEMENT = 4000;
+const PARAMETERS_PER_STATEMENT = 1000;
 
 /** Inserts whole rows in batches. TypeORM's own `insert` slows badly past a few dozen rows. */
 export async function insertMany<Entity extends ObjectLiteral>(
@@ -12,16 +11,21 @@ export async function insertMany<Entity extends ObjectLiteral>(
   rows: NoInfer<Entity>[],
 ): Promise<void> {
   const { tableName, columns } = db.source.getMetadata(entity);
-  const target = raw(`"${tableName}" (${columns.map(({ databaseName }) => `"${databaseName}"`).join(', ')})`);
-  const valuesOf = (row: Entity): Value[] =>
-    columns.map(
-      (column) => db.source.driver.preparePersistentValue(row[column.propertyName], column) as Value,
-    );
+  const opening = `INSERT INTO "${tableName}" (${columns.map(({ databaseName }) => `"${databaseName}"`).join(', ')}) VALUES (`;
   const batchSize = Math.floor(PARAMETERS_PER_STATEMENT / columns.length);
   await db.transaction(async () => {
     for (let start = 0; start < rows.length; start += batchSize) {
-      const tuples = rows.slice(start, start + batchSize).map((row) => sql`(${join(valuesOf(row))})`);
-      await db.run(sql`INSERT INTO ${target} VALUES ${join(tuples)}`);
+      const values: Value[] = [];
+      for (const row of rows.slice(start, start + batchSize)) {
+        for (const { propertyName, type } of columns) {
+          const value = row[propertyName] as Value;
+          values.push(type === 'simple-json' && value !== null ? JSON.stringify(value) : value);
+        }
+      }
+      const separators = values.map((_, index) =>
+        index === 0 ? opening : index % columns.length ? ',' : '),(',
+      );
+      await db.run(new Sql([...separators, ')'], values));
     }
   });
 }
