@@ -5,7 +5,7 @@ import { startsWith } from '../common/database/word-prefix';
 
 export type HistoryFilters = Pick<SearchFilters, 'federated' | 'confirmed' | 'hasTitle' | 'playedAt'>;
 
-/** Each is `FROM … h WHERE …` over rows with a "userId". Constants are literals, to match the partial indexes. */
+/** Each is `FROM … h WHERE …` over rows with a "userId". */
 function sources({ federated, confirmed, hasTitle, playedAt }: HistoryFilters): Sql[] {
   const entries = (...conditions: string[]): Sql =>
     raw(`FROM history_entries h WHERE ${conditions.join(' AND ')} AND h."deletedAt" IS NULL`);
@@ -22,10 +22,9 @@ function sources({ federated, confirmed, hasTitle, playedAt }: HistoryFilters): 
 }
 
 function spellsNamed(name: string, { federated, confirmed }: HistoryFilters): Sql {
-  // The longest word is likely the rarest, so the index is walked by that one.
-  const [longest, ...others] = wordsOf(name).sort((a, b) => b.length - a.length);
+  const [first, ...others] = wordsOf(name);
   const conditions = [
-    longest ? startsWith('h.word', longest) : sql`FALSE`,
+    first ? startsWith('h.word', first) : sql`FALSE`,
     ...(federated ? [sql`h.federated = TRUE`] : []),
     ...(confirmed ? [sql`h.confirmed = TRUE`] : []),
     ...others.map(
@@ -41,12 +40,4 @@ export function historyConditions(filters: HistoryFilters, alias: string): Sql[]
   return sources(filters).map(
     (source) => sql`EXISTS (SELECT 1 ${source} AND h."userId" = ${raw(alias)}."userId")`,
   );
-}
-
-/**
- * The same tests as `SELECT "userId"` index walks, which may repeat an account.
- * When one is short, a search does better to start from it than to test every profile.
- */
-export function historyCandidates(filters: HistoryFilters): Sql[] {
-  return sources(filters).map((source) => sql`SELECT h."userId" ${source}`);
 }

@@ -39,9 +39,6 @@ export class History1800000000008 extends ForwardMigration {
           on: ['clubId', 'current', 'userId'],
           where: `confirmation = 'confirmed' AND kind = 'club' AND "deletedAt" IS NULL`,
         },
-        history_federated: { on: ['userId'], where: 'federated = TRUE AND "deletedAt" IS NULL' },
-        history_confirmed: { on: ['userId'], where: `confirmation = 'confirmed' AND "deletedAt" IS NULL` },
-        history_titles: { on: ['userId'], where: `result = 'champion' AND "deletedAt" IS NULL` },
       },
     });
     await createTable(runner, 'history_versions', {
@@ -53,7 +50,6 @@ export class History1800000000008 extends ForwardMigration {
       columns: { userId: 'uuid', entryId: 'uuid', word: 'word', federated: 'boolean', confirmed: 'boolean' },
       primaryKey: ['userId', 'entryId', 'word'],
       references: { userId: ACCOUNT },
-      indexes: { history_words_word: { on: ['word', 'federated', 'confirmed', 'userId', 'entryId'] } },
     });
     await createTable(runner, 'history_alerts', {
       columns: {

@@ -1,10 +1,9 @@
-import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
 import { BYTE_ORDER } from '../../common/database/word-prefix';
 import { OfAccount } from '../../profiles/entities/profile.entity';
 
 /** One word of the name that a spell is searched under, with the marks that must match the same spell. */
 @Entity('history_words')
-@Index('history_words_word', ['word', 'federated', 'confirmed', 'userId', 'entryId'])
 export class SpellWord {
   @PrimaryColumn('uuid') @OfAccount() userId!: string;
   @PrimaryColumn('uuid') entryId!: string;

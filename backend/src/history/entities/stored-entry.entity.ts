@@ -9,9 +9,6 @@ import { OfAccount, Profile } from '../../profiles/entities/profile.entity';
 @Index('history_members', ['clubId', 'current', 'userId'], {
   where: `confirmation = 'confirmed' AND kind = 'club' AND "deletedAt" IS NULL`,
 })
-@Index('history_federated', ['userId'], { where: 'federated = TRUE AND "deletedAt" IS NULL' })
-@Index('history_confirmed', ['userId'], { where: `confirmation = 'confirmed' AND "deletedAt" IS NULL` })
-@Index('history_titles', ['userId'], { where: `result = 'champion' AND "deletedAt" IS NULL` })
 export class StoredEntry {
   @PrimaryColumn('uuid') id!: string;
   @Column('uuid') @OfAccount() userId!: string;

@@ -25,8 +25,8 @@ function withoutYearsOfNames(text: string, lists: SeasonList[]): SeasonList[] {
     const leadsWord = /^ \p{L}/u.test(after);
     if (followsWord && leadsWord) return false;
     // Between two names, a year is the season of one of them.
-    if (followsWord) return hasContent(after) || (index === lists.length - 1 && /[,;]/.test(before));
-    return !(leadsWord && !hasContent(before) && !/[,;]/.test(after) && (index > 0 || lists.length === 2));
+    if (followsWord) return hasContent(after) || (index === lists.length - 1 && /[,;|]/.test(before));
+    return !(leadsWord && !hasContent(before) && !/[,;|]/.test(after) && (index > 0 || lists.length === 2));
   });
   return kept.length > 0 ? kept : lists;
 }

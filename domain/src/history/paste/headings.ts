@@ -10,8 +10,9 @@ export interface Section {
 }
 
 const MINE = '(?:(?:mis?|my|otros|other) )?';
+// Years may follow a title, but not its free words: "Premios del Deporte 2019" is an entry.
 const OF_SOMEONE =
-  '(?: (?:deportiv[oa]s?|profesional(?:es)?|futbolistic[oa]|como|as|de|del|en|of|y|and|\\d{4})(?: .*)?)?';
+  '(?: (?:deportiv[oa]s?|profesional(?:es)?|futbolistic[oa]|como|as|de|del|en|of|y|and)(?: \\D*)?| [\\d ]+)?';
 
 const titleNamed = lookUp({
   individual: `${MINE}(?:(?:distinciones|premios|titulos|logros|reconocimientos) individuales|distinciones|individual(?:es| awards| honou?rs)?)`,
@@ -19,7 +20,7 @@ const titleNamed = lookUp({
   selections: `${MINE}(?:seleccion(?: nacional)?|selecciones(?: nacionales)?|(?:carrera|trayectoria) internacional|international career|national teams?)`,
   loans: `${MINE}(?:cesiones|prestamos|loans)`,
   clubs: `${MINE}(?:(?:clubes|clubs|equipos|teams|trayectoria|historial|carrera|experiencia|(?:(?:youth|senior|club|playing|managerial|coaching|sports?) )?(?:career|history|experience)(?: history| statistics)?)(?: anteriores| managed)?${OF_SOMEONE}|categorias inferiores|fuerzas basicas)`,
-  document: `${MINE}(?:cv|curriculum|resume|informe|report|export(?:ed|ado)?|generado|generated|fuente|source|actualizado|updated|estadisticas)(?: .*)?|sep|hola|hello`,
+  document: `${MINE}(?:cv|curriculum|resume|informe|report|export(?:ed|ado)?|generado|generated|actualizado|updated|estadisticas)(?: .*)?|sep|hola|hello`,
   subheading:
     'club|(?:inter)?nacional(?:es)?|international|domestic|como (?:jugadora?|entrenadora?)|player|manager',
 });
@@ -38,8 +39,10 @@ export function sectionNamed(text: string, current: Section): Section | undefine
   return title && (SECTIONS[title] ?? { kind: current.kind });
 }
 
-export const isTotal = lookUp({
-  total: '(?:(?:career|club|gran|grand) )?(?:sub)?total(?:es|s)?(?: (?!fc|cf)\\D*)?(?: [\\d ]+)?|suma',
+/** `likely` is a total only in a row with no season, since a club may be called "Total Fútbol". */
+export const totalNamed = lookUp({
+  sure: '(?:(?:career|club|gran|grand) )?(?:sub)?total(?:es|s)?(?: (?:club|carrera|general|en (?:su|la) carrera))?|suma',
+  likely: '(?:sub)?total(?:es|s)? .*',
 });
 
 export const columnNamed = lookUp({

@@ -7,7 +7,7 @@ import { ENTRIES_MAX, ENTRY_NOTE_MAX, PASTE_LINES_MAX } from '../limits';
 import type { EntryFacts, PastedEntry, PreviewRow, SkipReason } from '../replies';
 import { SEASON_FAULTS } from '../season-faults';
 import { readFreeLine, readLooseCells } from './free-line';
-import { isTotal, sectionNamed, type Section } from './headings';
+import { sectionNamed, totalNamed, type Section } from './headings';
 import { fieldsOf } from './meaning';
 import { cellsOf, delimiterOf, recordsOf, type PasteRecord } from './records';
 import { findSeasons } from './season-finder';
@@ -19,12 +19,22 @@ export type PasteRow = PreviewRow<Wording>;
 
 /** No pattern runs on a longer cell, which keeps the cost of a paste linear. */
 const CELL_MAX = 2 * ENTRY_NOTE_MAX + 2;
+const CELLS_MAX = 60;
+const PIECES_MAX = 12;
 /** How many lines of any text count as a title when the first header follows them. */
 const TITLE_LINES_MAX = 5;
 
 interface Line extends PasteRecord {
   section: Section;
   says: Statement[] | SkipReason;
+}
+
+function isTotal(cells: string[]): boolean {
+  const totals = cells.slice(0, 2).map(totalNamed);
+  return (
+    totals.includes('sure') ||
+    (totals.includes('likely') && cells.every((cell) => findSeasons(cell).length === 0))
+  );
 }
 
 /** Reads records in order, since a title or a header changes what the following ones mean. */
@@ -45,7 +55,7 @@ class LineReader {
   private statementsOf(text: string): Line['says'] {
     const delimiter = delimiterOf(text, this.table?.delimiter);
     const rawCells = cellsOf(text, delimiter);
-    if (rawCells.some((cell) => cell.length > CELL_MAX))
+    if (rawCells.some((cell, index) => cell.length > CELL_MAX || (index >= CELLS_MAX && cell)))
       return [{ seasons: [], fields: {}, pieces: [], doubt: DOUBTS.tooLong }];
     const cells = rawCells.map(plain);
     const filled = cells.filter(hasContent);
@@ -57,13 +67,7 @@ class LineReader {
       return 'header';
     }
     if (filled.length === 0) return 'title';
-    const hasSeason = (): boolean => cells.some((cell) => findSeasons(cell).length > 0);
-    if (
-      !this.table?.isExport &&
-      filled.slice(0, 2).some(isTotal) &&
-      (isTotal(filled[0] ?? '') || !hasSeason())
-    )
-      return 'total';
+    if (!this.table?.isExport && isTotal(filled)) return 'total';
     if (filled.length === 1 && this.opensSection(withoutBullet(filled[0] ?? ''))) return 'title';
     if (this.table && delimiter === this.table.delimiter)
       return readTableRow(this.table, rawCells, this.owner);
@@ -153,7 +157,7 @@ function rowOf({ line, text }: Line, raw: object, doubt: Doubt | undefined, owne
     ...(facts.kind === 'trophy' && input.wonWith && { wonWith: input.wonWith }),
   };
   if (input.endSeason && /[?¿]/.test(input.endSeason)) faults.endSeason = SEASON_FAULTS.unknownEnd;
-  const [field, cause] = Object.entries({ ...faults, ...fieldFaults, ...faults })[0] ?? [];
+  const [field, cause] = Object.entries(faults).concat(Object.entries(fieldFaults))[0] ?? [];
   const problem = doubt ?? (name ? cause && { field: field as keyof EntryFacts, cause } : DOUBTS.noName);
   return problem
     ? { line, text, problem: problem.cause, field: problem.field, draft: entry }
@@ -163,9 +167,11 @@ function rowOf({ line, text }: Line, raw: object, doubt: Doubt | undefined, owne
 function rowsOf(line: Line, owner: PasteOwner): PasteRow[] {
   if (typeof line.says === 'string') return [{ line: line.line, text: line.text, skipped: line.says }];
   return line.says.flatMap((statement) => {
-    const fields = fieldsOf(statement, line.section, owner);
+    const pieces = statement.pieces.slice(0, PIECES_MAX);
+    const doubt = pieces.length < statement.pieces.length ? DOUBTS.tooLong : statement.doubt;
+    const fields = fieldsOf({ ...statement, pieces }, line.section, owner);
     const seasons = statement.seasons.length > 0 ? statement.seasons : [''];
-    return seasons.map((season) => rowOf(line, { ...fields, season }, statement.doubt, owner));
+    return seasons.map((season) => rowOf(line, { ...fields, season }, doubt, owner));
   });
 }
 

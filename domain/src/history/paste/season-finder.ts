@@ -12,12 +12,14 @@ const YEAR = '(?:1[89]|2[01])\\d\\d';
 const MORE = `(?:[/-]\\d{1,4}| ?[/-] ?(?:\\d{4}|\\d\\d(?! ?(?:${FIGURE_WORDS})\\b))|\\.\\d\\d(?:\\.\\d{2,4})?)(?!\\d)`;
 const NUMBERS = `(?:${YEAR}(?!\\d)|(?<![-/\\d])\\d\\d?(?=[/-]\\d\\d|[/.-]\\d\\d?[/.-]\\d))(?:${MORE}){0,5}`;
 const ONE = [
-  `(?:${TOURNAMENT_WORDS})(?: de |[ .-]{0,2})(?:\\d{4}|\\d\\d)(?:${MORE})?`,
+  // In "Copa de Verano 2019" the season is only the year.
+  `(?<!(?:de|copa|liga|trofeo) (?=verano|invierno))(?:${TOURNAMENT_WORDS})(?: de |[ .-]{0,2})(?:\\d{4}|\\d\\d)(?:${MORE})?`,
   // "1º de Mayo 2010" is a club and a year, but "mayo 2010" is a date.
   `(?<!\\d[oº°]? de |primero de |del )(?:${MONTH_WORDS})\\.?(?: de | |-)(?:${YEAR}|(?<=-)\\d\\d)(?:${MORE}){0,5}`,
   `[ac]?${NUMBERS}(?: (?:${TOURNAMENT_WORDS})\\b(?! ?\\d))?`,
 ].join('|');
-const LEAD = `(?:(?:desde|since|from|a partir del?|del?|en|in) )?(?:(?:el|la|las|the) )?(?:(?:${FILLER_WORDS})[.:]? )?`;
+// "Jugadora del año 2019" keeps its last words.
+const LEAD = `(?!del ano)(?<!del (?=ano))(?:(?:desde|since|from|a partir del?|del?|en|in) )?(?:(?:el|la|las|the) )?(?:(?:${FILLER_WORDS})[.:]? )?`;
 const UNTIL = `(?: ?[-/→] ?| (?:${UNTIL_WORDS}) )`;
 const END = [
   `${UNTIL}${LEAD}(?:${ONE})`,

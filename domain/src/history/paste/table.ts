@@ -29,9 +29,10 @@ export interface Table {
 const SEASON_COLUMNS: ColumnName[] = ['season', 'from', 'date'];
 
 export function readHeader(cells: string[], delimiter: string, above: Section): Table | undefined {
+  if (cells.some((cell) => findSeasons(cell).length > 0)) return undefined;
   const columns = cells.map((cell) => columnNamed(cell.replace(/(?<=\p{L} ?)\(.*/u, '')));
   const known = new Set(columns.filter(Boolean)).size;
-  if (known < 2 || cells.some((cell) => findSeasons(cell).length > 0)) return undefined;
+  if (known < 2) return undefined;
   const has = (...names: ColumnName[]): boolean => names.some((name) => columns.includes(name));
   const listsTrophies =
     has('trophy', 'award') ||
@@ -85,7 +86,14 @@ export function readTableRow(table: Table, rawCells: string[], owner: PasteOwner
   if (isTrophy) fields.wonWith = cell('club', 'selection') || undefined;
   else table.lastName = cell('club') || table.lastName;
 
-  const notes = [table.isExport ? unguarded(raw('note')) : raw('note').trim()];
+  const notes = [
+    table.isExport
+      ? unguarded(raw('note'))
+      : raw('note')
+          .normalize('NFC')
+          .replace(/[^\S\n]+/g, ' ')
+          .trim(),
+  ];
   readSeasonEnd(statement, cell('to'), cell('current'), columns.includes('from'));
   readMarks(statement, cell, notes);
   const sport = fields.sport ?? owner.sport;

@@ -50,9 +50,9 @@ export const resultNamed = lookUp<TrophyResult>({
 /** What a name alone says about an entry. */
 export const nameSuggests = lookUp({
   individual:
-    '(?:.* )?(?:mvp|pichichi|zamora de .+|trofeo zamora|maxim[oa] (?:golead|anotad)ora?|mejor (?:jugadora?|porter[oa]|entrenadora?)|(?:bota|balon|guante) de oro|top scorer|golden (?:boot|ball|glove)|(?:player|team) of the|best player|once ideal|campeona? de goleo)(?: .*)?',
+    '(?:.* )?(?:mvp|pichichi|zamora de .+|trofeo zamora|maxim[oa] (?:golead|anotad)ora?|mejor (?:jugadora?|porter[oa]|entrenadora?)|(?:bota|balon|guante) de oro|top scorer|golden (?:boot|ball|glove)|(?:player|team) of the|best player|premios?|once ideal|del ano|campeona? de goleo)(?: .*)?',
   trophy:
-    '(?:copa|supercopa|recopa|trofeo|campeonato|torneo|eurocopa|mundial) .+|copa|liga|.+ (?:cup|trophy|championship|champions league)',
+    '(?!.*\\b(?:fc|cf|cd|ud|sd|cb)\\b)(?:copa|supercopa|recopa|liga|trofeo|campeonato|torneo|eurocopa|mundial)(?: .+)?|.+ (?:cup|trophy|championship|champions league)',
   selection: 'seleccion .+|.+ national (?:\\w+ )?team(?: .+)?|(?:espana|spain|mexico) (?:sub|u) ?\\d\\d',
   country:
     'espana|spain|mexico|portugal|francia|france|italia|italy|alemania|germany|inglaterra|england|argentina|brasil|brazil|chile|colombia|uruguay|andorra|estados unidos|united states|usa|esp|mex',
