@@ -64,7 +64,7 @@ export class HistoryImportService {
   }
 
   /** All or nothing. Gives the number of entries that were not there yet. */
-  save(viewer: Viewer, inputs: ImportedEntry[]): Promise<number> {
+  addAll(viewer: Viewer, inputs: ImportedEntry[]): Promise<number> {
     const readings = inputs.map((input) => ({ ...readEntry(input, viewer), wonWith: input.wonWith }));
     return this.store.write(viewer.id, async (rows) => {
       const clubs = await this.store.linkableClubs(

@@ -73,7 +73,7 @@ export class HistoryController {
 
   @Post('import')
   async import(@SignedIn() viewer: Viewer, @Body() { entries }: ImportInput): Promise<ImportResult> {
-    return { added: await this.imports.save(viewer, entries) };
+    return { added: await this.imports.addAll(viewer, entries) };
   }
 
   @Get('export')
