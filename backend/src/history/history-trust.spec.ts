@@ -1,9 +1,9 @@
-import sql, { join } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { everyPage, times, useServer, type Actor } from '../../test/harness';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { ConfirmedNames } from './confirmed-names';
 import { StoredAlert } from './entities/stored-alert.entity';
-import { historyConditions, type HistoryFilters } from './history-filters';
+import type { HistoryFilters } from './history-filters';
 
 const server = useServer();
 
@@ -25,11 +25,7 @@ const confirmed = async (owner: Actor, club: Actor, fields: object = {}) =>
   (await answer(club, (await asked(owner, club, fields)).id, 'confirmed').expect(200)).body;
 
 const matches = async ({ id }: Actor, filters: HistoryFilters) =>
-  Boolean(
-    await server.db.one(
-      sql`SELECT 1 FROM profiles p WHERE p."userId" = ${id} AND ${join(historyConditions(filters, 'p'), ' AND ')}`,
-    ),
-  );
+  (await everyPage(await server.player(), '/search', filters)).some((card) => card.id === id);
 
 const heard = async ({ id }: Actor) =>
   (
@@ -237,4 +233,12 @@ test('federated changes gather in one alert an account, verified accounts first'
   });
   await verified.post(`/me/history/${id}/restore`).expect(200);
   expect(await alerts()).toMatchObject([{ changes: [{ before: null }] }, { id: second.id }]);
+});
+
+test('past its opens, a free club gets neither history nor stats', async () => {
+  const [club, owner] = await Promise.all([server.club(), server.player()]);
+  await add(owner);
+  await times(10, async () => club.get(`/profiles/${(await server.player()).username}`).expect(200));
+  const { body } = await club.get(`/profiles/${owner.username}`).expect(402);
+  expect([body.history, body.stats]).toEqual([undefined, undefined]);
 });

@@ -52,6 +52,7 @@ export const columnNamed = lookUp({
   to: 'hasta|a|fin|final|baja|salida|to|end|until|(?:ano|fecha|temporada) (?:de )?(?:fin|final|baja)|(?:end|last) (?:year|season|date)|ultima temporada',
   date: 'fecha|date',
   club: 'club(?:es|s)?|equipos?|teams?|entidad|institucion|club equipo|equipo club|nombre del (?:club|equipo)|(?:club|team) name|nuevo club|joined|squad',
+  leftClub: 'ultimo club|club anterior|left',
   selection: 'seleccion|national team',
   name: 'nombre|name',
   trophy: 'titulos?|trofeos?|palmares|logros?|titles?|troph(?:y|ies)|honou?rs?|achievements?',

@@ -188,7 +188,7 @@ test.each([
   [
     'a transfer site',
     'Temporada\tCompetición\tClub\tPJ\n22/23\tTercera Federación\tRío Añil\t30\nTemporada\tFecha\tÚltimo club\tNuevo club\tCoste\n23/24\t01/07/2023\tRío Añil\tPeñón\tCesión',
-    ['header', 'Río Añil | 2022/23 | tercera_federacion', 'header', 'Peñón | 2023/24 | loan'],
+    ['header', 'Río Añil | 2022/23 | tercera_federacion', 'header', 'mend season: Peñón'],
   ],
   [
     'a Markdown table',

@@ -94,7 +94,12 @@ export function readTableRow(table: Table, rawCells: string[], owner: PasteOwner
           .replace(/[^\S\n]+/g, ' ')
           .trim(),
   ];
-  readSeasonEnd(statement, cell('to'), cell('current'), columns.includes('from'));
+  readSeasonEnd(
+    statement,
+    cell('to'),
+    cell('current'),
+    columns.includes('from') || columns.includes('leftClub'),
+  );
   readMarks(statement, cell, notes);
   const sport = fields.sport ?? owner.sport;
   const category =
@@ -119,11 +124,11 @@ export function readTableRow(table: Table, rawCells: string[], owner: PasteOwner
   return [statement];
 }
 
-function readSeasonEnd(statement: Statement, end: string, current: string, hasFromColumn: boolean): void {
+function readSeasonEnd(statement: Statement, end: string, current: string, givesOnlyStart: boolean): void {
   if (answerNamed(current) === 'yes') statement.fields.current = true;
   if (hasContent(end) || /[?¿]/.test(end)) statement.fields.endSeason = end;
-  // Beside "Desde", an empty "Hasta" may mean still there, one season or forgotten.
-  else if (hasFromColumn && !statement.fields.current && statement.seasons[0])
+  // Beside "Desde", an empty "Hasta" may mean still there, one season or forgotten. A transfer has no end either.
+  else if (givesOnlyStart && !statement.fields.current && statement.seasons[0])
     statement.seasons = [`${statement.seasons[0]}-?`];
 }
 
