@@ -6,6 +6,8 @@ import {
   FilePathSource,
   FilePathTarget,
   Input,
+  Logging,
+  LogLevel,
   MATROSKA,
   MP4,
   Mp4OutputFormat,
@@ -27,6 +29,9 @@ const SPARE_SECONDS = 0.5;
 /** Every packet is indexed in memory. This allows 90 s at 400 frames a second. */
 const MAX_PACKETS = 36_000;
 const BUFFER_BYTES = 1024 * 1024;
+
+// Its warnings are about users' files, and would break up the JSON log.
+Logging.level = LogLevel.Silent;
 
 export interface VideoFacts {
   contentType: string;

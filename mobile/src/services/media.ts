@@ -3,8 +3,11 @@ import type { StoredMedia, UploadTarget } from '@cantera/domain/media/replies';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  VideoExportPreset,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { api } from './api';
 import { onServer } from './server-address';
 import { activeClient } from './session';
 
@@ -18,26 +21,53 @@ export async function pickImage(): Promise<ImagePickerAsset | undefined> {
   return assets?.[0];
 }
 
+export interface PickedVideo extends ImagePickerAsset {
+  seconds: number;
+}
+
+export async function pickVideo(): Promise<PickedVideo | undefined> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'videos',
+    // An iPhone records HEVC, which not every browser plays.
+    videoExportPreset: VideoExportPreset.H264_1920x1080,
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+  const asset = assets?.[0];
+  if (!asset) return undefined;
+  // Phones give milliseconds. Browsers give seconds, or Infinity for a recording with no index.
+  const seconds = (asset.duration ?? 0) / (Platform.OS === 'web' ? 1 : 1000);
+  return { ...asset, seconds: Number.isFinite(seconds) ? seconds : 0 };
+}
+
+export async function beginUpload(kind: MediaKind, asset: ImagePickerAsset): Promise<UploadTarget> {
+  const contentType = asset.mimeType || (kind === 'video' ? 'video/mp4' : 'image/jpeg');
+  // Android may not know the size. The server counts the bytes anyway.
+  return api.post('/media/uploads', { kind, contentType, size: asset.fileSize || 1 });
+}
+
+export async function finishUpload(
+  target: UploadTarget,
+  asset: ImagePickerAsset,
+  onProgress?: (fraction: number) => void,
+): Promise<StoredMedia> {
+  const { http } = activeClient();
+  await http.put(onServer(target.uploadUrl), asset.file ?? { uri: asset.uri }, {
+    // Android refuses a `{uri}` body that has no type.
+    headers: { 'Content-Type': 'application/octet-stream' },
+    // React Native reads a `{uri}` body from disk, if axios does not turn it into JSON first.
+    transformRequest: (body: unknown) => body,
+    timeout: 0,
+    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+  });
+  // Videos take turns to be checked, so this can outlast the usual timeout.
+  return (await http.post<StoredMedia>(`/media/${target.id}/complete`, undefined, { timeout: 0 })).data;
+}
+
 /** Makes the three upload calls. */
 export async function uploadMedia(
   kind: MediaKind,
   asset: ImagePickerAsset,
   onProgress?: (fraction: number) => void,
 ): Promise<StoredMedia> {
-  const { http } = activeClient();
-  const contentType = asset.mimeType ?? 'image/jpeg';
-  // Android may not know the size. The server counts the bytes anyway.
-  const { data: target } = await http.post<UploadTarget>('/media/uploads', {
-    kind,
-    contentType,
-    size: asset.fileSize || 1,
-  });
-  await http.put(onServer(target.uploadUrl), asset.file ?? { uri: asset.uri }, {
-    headers: { 'Content-Type': contentType },
-    // React Native streams a `{uri}` body from disk, if axios does not turn it into JSON first.
-    transformRequest: (body: unknown) => body,
-    timeout: 0,
-    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
-  });
-  return (await http.post<StoredMedia>(`/media/${target.id}/complete`)).data;
+  return finishUpload(await beginUpload(kind, asset), asset, onProgress);
 }

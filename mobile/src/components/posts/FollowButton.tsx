@@ -1,6 +1,15 @@
 import type { ProfilePage } from '@cantera/domain/profiles/replies';
 import type { ReactElement } from 'react';
+import { useToggleFollow } from '../../hooks/useFollows';
+import { usePostTexts } from '../../i18n/posts';
+import { Button } from '../ui/Button';
 
-export function FollowButton(_props: { profile: ProfilePage }): ReactElement | null {
-  return null;
+export function FollowButton({ profile }: { profile: ProfilePage }): ReactElement {
+  const t = usePostTexts();
+  const toggle = useToggleFollow(profile);
+  return profile.following ? (
+    <Button compact grow variant="secondary" icon="checkmark" label={t('following')} onPress={toggle} />
+  ) : (
+    <Button compact grow variant="outline" icon="person-add-outline" label={t('follow')} onPress={toggle} />
+  );
 }

@@ -1,6 +1,46 @@
+import type { Card } from '@cantera/domain/profiles/replies';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
+import { AccountName } from '../../components/profile/AccountName';
+import { Avatar } from '../../components/ui/Avatar';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListRow } from '../../components/ui/ListRow';
+import { PagedList } from '../../components/ui/PagedList';
+import { useBlockedAccounts, useSetBlocked } from '../../hooks/useBlockAccount';
+import { usePostTexts } from '../../i18n/posts';
+
+function BlockedRow({ card }: { card: Card }): ReactElement {
+  const t = usePostTexts();
+  const unblock = useSetBlocked(false);
+  return (
+    <ListRow
+      leading={<Avatar account={card} />}
+      title={<AccountName account={card} />}
+      subtitle={`@${card.username}`}
+      action={
+        <Button
+          compact
+          variant="secondary"
+          label={t('unblock')}
+          aria-label={t('unblockName', { name: card.displayName })}
+          busy={unblock.isPending}
+          onPress={() => unblock.mutate(card.id)}
+        />
+      }
+    />
+  );
+}
 
 export default function BlockedAccountsScreen(): ReactElement {
-  return <Screen title="BlockedAccounts">{null}</Screen>;
+  const t = usePostTexts();
+  return (
+    <Screen title={t('blockedAccounts')}>
+      <PagedList
+        query={useBlockedAccounts()}
+        renderItem={(card) => <BlockedRow card={card} />}
+        empty={<EmptyState icon="ban-outline" title={t('noBlocked')} hint={t('noBlockedHint')} />}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,37 @@
+import type { CommentInput } from '@cantera/domain/posts/inputs';
+import type { Comment } from '@cantera/domain/posts/replies';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { addComment, deleteComment, fetchComments } from '../services/posts';
+import { useErrorToast } from './useErrorMessage';
+import { usePages, type Pages } from './usePages';
+import { changeCachedPost, POSTS_KEY } from './usePosts';
+
+const commentsKey = (postId: string): string[] => [...POSTS_KEY, 'comments', postId];
+
+export const useComments = (postId: string): Pages<Comment> =>
+  usePages(commentsKey(postId), (cursor) => fetchComments(postId, cursor), { staleTime: 0 });
+
+function useRecount(postId: string): (by: number) => Promise<void> {
+  const queries = useQueryClient();
+  return (by) => {
+    changeCachedPost(queries, postId, (post) => ({ ...post, commentCount: post.commentCount + by }));
+    return queries.invalidateQueries({ queryKey: commentsKey(postId) });
+  };
+}
+
+export function useAddComment(postId: string): (input: CommentInput) => Promise<void> {
+  const recount = useRecount(postId);
+  return async (input) => {
+    await addComment(postId, input);
+    void recount(1);
+  };
+}
+
+export function useDeleteComment({ id, postId }: Comment): () => void {
+  const recount = useRecount(postId);
+  return useMutation({
+    mutationFn: () => deleteComment(id),
+    onSuccess: () => recount(-1),
+    onError: useErrorToast(),
+  }).mutate;
+}

@@ -1,0 +1,97 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import {
+  deletePost,
+  fetchAccountPosts,
+  fetchFeed,
+  fetchPost,
+  setLiked,
+  type ShownPost,
+} from '../services/posts';
+import { KEPT_OFFLINE } from '../services/query-cache';
+import { useErrorToast } from './useErrorMessage';
+import { changeListed, usePages, type Pages } from './usePages';
+
+export const POSTS_KEY = ['posts'];
+export const POST_LISTS_KEY = [...POSTS_KEY, 'lists'];
+const postKey = (id: string): string[] => [...POSTS_KEY, 'one', id];
+
+export const useFeed = (): Pages<ShownPost> => usePages([...POST_LISTS_KEY, 'feed'], fetchFeed, KEPT_OFFLINE);
+
+export const useAccountPosts = (userId: string, list: 'posts' | 'highlights'): Pages<ShownPost> =>
+  usePages(
+    [...POST_LISTS_KEY, list, userId],
+    (cursor) => fetchAccountPosts(userId, list, cursor),
+    KEPT_OFFLINE,
+  );
+
+export const usePost = (id: string): UseQueryResult<ShownPost> =>
+  useQuery({ queryKey: postKey(id), queryFn: () => fetchPost(id), staleTime: 0 });
+
+/** Lets a post's own screen open at once from a list, and offline too. */
+export const rememberPost = (queries: QueryClient, post: ShownPost): void =>
+  void queries.setQueryData(postKey(post.id), post);
+
+export function changeCachedPost(
+  queries: QueryClient,
+  id: string,
+  change: (post: ShownPost) => ShownPost,
+): void {
+  changeListed<ShownPost>(queries, POST_LISTS_KEY, (posts) =>
+    posts.map((post) => (post.id === id ? change(post) : post)),
+  );
+  queries.setQueryData<ShownPost>(postKey(id), (post) => post && change(post));
+}
+
+export function useToggleLike({ id, liked }: ShownPost): () => void {
+  const queries = useQueryClient();
+  const toastError = useErrorToast();
+  const show = (liked: boolean): void =>
+    changeCachedPost(queries, id, (post) => ({
+      ...post,
+      liked,
+      likeCount: post.likeCount + Number(liked) - Number(post.liked),
+    }));
+  const { mutate } = useMutation({
+    // Quick taps reach the server in order.
+    scope: { id: `like ${id}` },
+    mutationFn: (next: boolean) => setLiked(id, next),
+    onMutate: show,
+    // A read that was under way may have put the old state back.
+    onSuccess: (_reply, next) => queries.isMutating() === 1 && show(next),
+    onError: (error, next) => {
+      show(!next);
+      toastError(error);
+    },
+  });
+  return () => mutate(!liked);
+}
+
+export function useDeletePost(id: string, onDeleted?: () => void): () => void {
+  const queries = useQueryClient();
+  return useMutation({
+    mutationFn: () => deletePost(id),
+    onSuccess: () => {
+      changeListed<ShownPost>(queries, POST_LISTS_KEY, (posts) => posts.filter((post) => post.id !== id));
+      onDeleted?.();
+    },
+    onError: useErrorToast(),
+  }).mutate;
+}
+
+/** Turns false when the window ends, even on an open screen. */
+export function useEditable({ editableUntil }: ShownPost): boolean {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    if (editableUntil <= now) return;
+    const timer = setTimeout(() => setNow(Date.now()), editableUntil - Date.now());
+    return () => clearTimeout(timer);
+  }, [editableUntil, now]);
+  return now < editableUntil;
+}

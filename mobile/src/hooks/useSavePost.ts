@@ -1,0 +1,25 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { beginUpload, type PickedVideo } from '../services/media';
+import { changePost, publishPost, type ShownPost } from '../services/posts';
+import { changeCachedPost, POST_LISTS_KEY, rememberPost } from './usePosts';
+import { useSendVideo } from './usePostVideo';
+
+/** A new video, the one that the post already has, or none. */
+export type DraftVideo = PickedVideo | 'kept' | null;
+
+/** Publishes a post, or changes the one given. It resolves once the post exists, while a new video is still on its way. */
+export function useSavePost(postId?: string): (text: string | null, video: DraftVideo) => Promise<ShownPost> {
+  const queries = useQueryClient();
+  const sendVideo = useSendVideo();
+  return async (text, video) => {
+    const picked = video === 'kept' ? null : video;
+    const target = picked && (await beginUpload('video', picked));
+    const input = { text, uploadId: video === 'kept' ? undefined : (target?.id ?? null) };
+    const post = await (postId ? changePost(postId, input) : publishPost(input));
+    rememberPost(queries, post);
+    changeCachedPost(queries, post.id, () => post);
+    void queries.invalidateQueries({ queryKey: POST_LISTS_KEY });
+    if (picked && target) void sendVideo(post.id, picked, target);
+    return post;
+  };
+}
