@@ -4,10 +4,13 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Screen } from '../components/layout/Screen';
+import { Button } from '../components/ui/Button';
 import { Loaded } from '../components/ui/Loaded';
 import { MeContext, meQuery } from '../hooks/useMe';
 import { deviceCountry, deviceLanguage, setLocale } from '../i18n/setup';
+import { useSwitcherTexts } from '../i18n/switcher';
 import { createQueryClient, persistenceFor } from '../services/query-cache';
+import { describeAccount, switchAccount } from '../services/session';
 import { useAccounts } from '../store/accounts';
 import { usePreferences } from '../store/preferences';
 import { StageNavigator } from './StageNavigator';
@@ -31,19 +34,25 @@ function Visitor(): ReactElement {
 }
 
 function Member(): ReactElement {
+  const t = useSwitcherTexts();
   const query = useQuery(meQuery);
   const me = query.data;
   useWordingOf(me?.country);
+  useEffect(() => me && describeAccount(me), [me]);
   if (!me) {
+    const wayOut = (query.isError || query.isPaused) && (
+      <Button variant="secondary" label={t('switchAccount')} onPress={() => switchAccount(null)} />
+    );
     return (
-      <Screen title="Cantera">
+      <Screen title="Cantera" footer={wayOut}>
         <Loaded query={query}>{() => null}</Loaded>
       </Screen>
     );
   }
+  const stage = me.onboarded ? 'member' : 'onboarding';
   return (
     <MeContext value={me}>
-      <StageNavigator stage={me.onboarded ? 'member' : 'onboarding'} />
+      <StageNavigator key={stage} stage={stage} />
     </MeContext>
   );
 }

@@ -2,6 +2,8 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
 import { palette } from '../theme';
+import { useLanding } from './landing';
+import { ScreenPreloader } from './ScreenPreloader';
 import { screenLayout } from './screen-layout';
 import { linkingFor, STAGES, type Stage } from './stages';
 
@@ -14,10 +16,12 @@ const THEME: Theme = {
   colors: { ...DarkTheme.colors, primary: palette.accent, background: palette.ground },
 };
 
+/** Give it a new key for each stage. */
 export function StageNavigator({ stage }: { stage: Stage }): ReactElement {
   const linking = useMemo(() => linkingFor(stage), [stage]);
+  const landing = useLanding(stage);
   return (
-    <NavigationContainer key={stage} theme={THEME} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer initialState={landing} theme={THEME} linking={linking} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         {Object.entries(STAGES[stage]).map(([name, { screen }]) => (
           <Stack.Screen
@@ -31,6 +35,7 @@ export function StageNavigator({ stage }: { stage: Stage }): ReactElement {
       {stage === 'member' && (
         <Suspense>
           <LiveConnection />
+          <ScreenPreloader />
         </Suspense>
       )}
     </NavigationContainer>

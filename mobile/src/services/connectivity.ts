@@ -1,7 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
-import { isNetworkFailure } from './refusal';
 import { onServer } from './server-address';
 
 const PROBE_INTERVAL_MS = 3000;
@@ -19,7 +18,7 @@ export function reportReachable(reachable: boolean): void {
 export function probeServer(): void {
   axios.get(HEALTH_URL, { timeout: 2 * PROBE_INTERVAL_MS }).then(
     () => reportReachable(true),
-    (error: unknown) => reportReachable(!isNetworkFailure(error)),
+    () => reportReachable(false),
   );
 }
 

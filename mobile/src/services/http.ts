@@ -1,10 +1,14 @@
-import { create, type AxiosInstance } from 'axios';
+import { create, isAxiosError, type AxiosInstance } from 'axios';
 import { currentLocale } from '../i18n/setup';
 import { reportReachable } from './connectivity';
-import { isNetworkFailure } from './refusal';
+import { isNetworkFailure, replyOf } from './refusal';
 import { onServer } from './server-address';
 
 const TIMEOUT_MS = 20_000;
+
+/** A proxy answering for a server that is down. */
+const isGatewayFailure = (error: unknown): boolean =>
+  isAxiosError(error) && [502, 503, 504].includes(error.response?.status ?? 0) && !replyOf(error);
 
 export function createHttp(signal?: AbortSignal): AxiosInstance {
   const http = create({ baseURL: onServer('/api'), timeout: TIMEOUT_MS });
@@ -19,7 +23,7 @@ export function createHttp(signal?: AbortSignal): AxiosInstance {
       return response;
     },
     (error: unknown) => {
-      if (isNetworkFailure(error)) reportReachable(false);
+      if (isNetworkFailure(error) || isGatewayFailure(error)) reportReachable(false);
       throw error;
     },
   );

@@ -5,6 +5,7 @@ import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-cl
 import { millisecondsInDay } from 'date-fns/constants';
 import { useAccounts } from '../store/accounts';
 import { accountKey } from './account-storage';
+import { packCache } from './pack-cache';
 import { isRefusal } from './refusal';
 
 const KEPT_FOR_MS = 7 * millisecondsInDay;
@@ -35,8 +36,10 @@ export function persistenceFor(userId: string): Omit<PersistQueryClientOptions, 
     },
   };
   return {
-    persister: createAsyncStoragePersister({ storage, key: queryCacheKey(userId) }),
+    persister: createAsyncStoragePersister({ storage, key: queryCacheKey(userId), serialize: packCache }),
     maxAge: KEPT_FOR_MS,
+    // Otherwise what is restored but not shown within five minutes would be dropped.
+    hydrateOptions: { defaultOptions: { queries: { gcTime: KEPT_FOR_MS } } },
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: ({ meta, state }) =>

@@ -1,3 +1,4 @@
+import type { OwnProfile } from '@cantera/domain/profiles/replies';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -8,6 +9,8 @@ export const MAX_SAVED_ACCOUNTS = 5;
 export interface SavedAccount {
   userId: string;
   username: string;
+  /** Enough to list it and to fill in its sign-in, once it has loaded. */
+  details?: Pick<OwnProfile, 'email' | 'displayName' | 'accountType' | 'verified' | 'thumbnailUrl'>;
   /** The server has ended its session, so it must sign in again. */
   expired?: boolean;
 }
@@ -16,6 +19,8 @@ interface Accounts {
   saved: SavedAccount[];
   /** Null shows the sign-in screens, whether or not accounts are saved. */
   activeId: string | null;
+  /** The expired account that the sign-in screens open on. */
+  returningId?: string;
 }
 
 /** Change it through `services/session`, which keeps tokens and caches in step. */
@@ -23,5 +28,8 @@ export const useAccounts = create<Accounts>()(
   persist((): Accounts => ({ saved: [], activeId: null }), {
     name: 'cantera.accounts',
     storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ saved, activeId }) => ({ saved, activeId }),
   }),
 );
+
+export const isFull = ({ saved }: Accounts): boolean => saved.length >= MAX_SAVED_ACCOUNTS;

@@ -2,7 +2,8 @@ import { onDemand, type RouteTable } from '../route-table';
 
 export type VisitorParams = {
   Welcome: undefined;
-  SignIn: undefined;
+  /** With the saved account whose session has ended, if that is why it is shown. */
+  SignIn: { userId?: string } | undefined;
   SignUp: undefined;
 };
 

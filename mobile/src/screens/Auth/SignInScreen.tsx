@@ -1,6 +1,63 @@
-import type { ReactElement } from 'react';
+import { SignInInput } from '@cantera/domain/accounts/inputs';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { EmailField, PasswordField } from '../../components/accounts/CredentialFields';
+import { DeviceFullNotice } from '../../components/accounts/DeviceFullNotice';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
+import { useAbout } from '../../hooks/useAbout';
+import { useForm } from '../../hooks/useForm';
+import { useAuthTexts } from '../../i18n/auth';
+import type { ScreenProps } from '../../navigation/types';
+import { signIn } from '../../services/session';
+import { isFull, useAccounts } from '../../store/accounts';
 
-export default function SignInScreen(): ReactElement {
-  return <Screen title="SignIn">{null}</Screen>;
+export default function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
+  const t = useAuthTexts();
+  const returning = useAccounts(({ saved }) => saved.find(({ userId }) => userId === route.params?.userId));
+  const full = useAccounts(isFull);
+  const contactEmail = useAbout().data?.contactEmail;
+  const password = useRef<TextInput>(null);
+  const form = useForm({
+    inputClass: SignInInput,
+    initialValues: { email: returning?.details?.email ?? '', password: '' },
+    onSubmit: signIn,
+  });
+
+  if (full && !returning) {
+    return (
+      <Screen scroll title={t('signIn')}>
+        <DeviceFullNotice />
+      </Screen>
+    );
+  }
+  return (
+    <Screen scroll title={t('signIn')}>
+      {returning && <Notice tone="warning" message={t('sessionEnded', { username: returning.username })} />}
+      <EmailField
+        {...form.field('email')}
+        readOnly={full && returning?.details !== undefined}
+        onSubmitEditing={() => password.current?.focus()}
+      />
+      <PasswordField
+        {...form.field('password')}
+        ref={password}
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label={t('signIn')} />
+      {!returning && (
+        <Button variant="ghost" label={t('noAccount')} onPress={() => navigation.replace('SignUp')} />
+      )}
+      {contactEmail && (
+        <Text selectable centered variant="small" ink="muted">
+          {t('forgotten', { email: contactEmail })}
+        </Text>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,42 @@
+import type { ProfileDetails } from '@cantera/domain/profiles/replies';
+import type { ReactElement } from 'react';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useCommonTexts } from '../../i18n/common';
+import { useSportTexts } from '../../i18n/sport';
+import { dotted } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
+import { Column, Row } from '../ui/Layout';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { AccountName } from './AccountName';
+
+export function ProfileHeader({ profile }: { profile: ProfileDetails }): ReactElement {
+  const terms = useSportTexts();
+  const common = useCommonTexts();
+  const labels = useCatalog();
+  const { age, bio, verified } = profile;
+  const available = profile.available && profile.accountType !== 'club';
+  return (
+    <>
+      <Row gap="md">
+        <Avatar account={profile} size={88} />
+        <Column grow gap="xs">
+          <AccountName account={profile} variant="title" lines={3} />
+          <Text variant="label" ink="accentText">
+            {dotted(labels.occupation(profile), age !== undefined && terms('years', { count: age }))}
+          </Text>
+          <Text variant="small" ink="muted">
+            {dotted(`@${profile.username}`, labels.region(profile.region))}
+          </Text>
+        </Column>
+      </Row>
+      {(available || verified) && (
+        <Row wrap>
+          {available && <Tag tone="success" icon="flash" label={terms('available')} />}
+          {verified && <Tag tone="info" icon="shield-checkmark" label={common('verified')} />}
+        </Row>
+      )}
+      {bio && <Text selectable>{bio}</Text>}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { defineTexts } from './define-texts';
+
+export const useLegalTexts = defineTexts('legal', {
+  es: {
+    meetingPoint: 'Solo un punto de encuentro',
+    meetingPointText:
+      'Cantera pone en contacto a jugadores, profesionales y clubes. No representa a nadie, no cobra comisión y no es parte de ningún acuerdo. Tampoco garantiza una prueba ni un fichaje.',
+    account: 'Tu cuenta',
+    accountText:
+      'Da datos ciertos y publica solo lo que tengas derecho a publicar. Lo que publicas sigue siendo tuyo; nos permites guardarlo y mostrarlo en la aplicación. La insignia de verificación indica que moderación revisó un documento de identidad y un número de licencia, no que responda por esa cuenta.',
+    conduct: 'Convivencia',
+    conductText:
+      'No se permiten el acoso, la suplantación, los engaños ni el contenido ilegal. Puedes bloquear y denunciar. Moderación puede retirar contenido y suspender cuentas.',
+    plans: 'Planes',
+    plansText:
+      'La aplicación es gratuita, con un límite mensual de ofertas o perfiles abiertos. Los planes de pago lo quitan, y se compran y cancelan en la tienda de aplicaciones.',
+    minors: 'Menores',
+    minorsText:
+      'Profesionales y clubes deben ser mayores de edad. Un chat con un menor solo pueden empezarlo el propio menor, un club al que se haya presentado, una cuenta a la que siga o un club verificado.',
+    minimumAge: 'La edad mínima de un jugador es de {{ES}} años en España y de {{MX}} en México.',
+    stored: 'Qué guardamos',
+    storedText:
+      'Tu correo, una huella de tu contraseña, tu perfil y trayectoria, tus publicaciones, mensajes y candidaturas, a quién sigues o bloqueas, tus denuncias, tu plan y los perfiles y ofertas que abres. Sirven para que la aplicación funcione. Los mensajes no llevan cifrado de extremo a extremo.',
+    shown: 'Qué ven los demás',
+    shownText:
+      'Quien tiene cuenta ve tu perfil, tu trayectoria y tus publicaciones, con tu edad y tu provincia o estado. Ningún otro miembro ve tu correo, tu fecha de nacimiento ni tus coordenadas. Si un club abre tu perfil, te avisamos.',
+    place: 'Ubicación, fotos y documentos',
+    placeText:
+      'La ubicación es opcional y se redondea a unos 2 km antes de guardarla; los demás solo ven una distancia. Quitamos los datos de ubicación de fotos y vídeos. Solo moderación ve un documento de identidad, que se borra al resolver la solicitud. En el móvil, los mapas son de Google.',
+    deletion: 'Eliminar tu cuenta',
+    deletionText:
+      'Puedes corregir tus datos en tu perfil y eliminar la cuenta en Ajustes. Se oculta al momento, y su contenido y sus archivos se borran en un máximo de 30 días, o de un día si eres menor.',
+    contact: 'Contacto',
+    contactText: 'Para consultas, o para ejercer tus derechos sobre tus datos, escribe a {{email}}.',
+    noContact: 'Quien gestiona este servidor no ha publicado una dirección de contacto.',
+  },
+  mx: {
+    conductText:
+      'No se permiten el acoso, la suplantación, los engaños ni el contenido ilegal. Puedes bloquear y reportar. Moderación puede retirar contenido y suspender cuentas.',
+    plansText:
+      'La aplicación es gratuita, con un límite mensual de vacantes o perfiles abiertos. Los planes de pago lo quitan, y se compran y cancelan en la tienda de aplicaciones.',
+    storedText:
+      'Tu correo, una huella de tu contraseña, tu perfil y trayectoria, tus publicaciones, mensajes y solicitudes, a quién sigues o bloqueas, tus reportes, tu plan y los perfiles y vacantes que abres. Sirven para que la aplicación funcione. Los mensajes no llevan cifrado de extremo a extremo.',
+    placeText:
+      'La ubicación es opcional y se redondea a unos 2 km antes de guardarla; los demás solo ven una distancia. Quitamos los datos de ubicación de fotos y videos. Solo moderación ve un documento de identidad, que se borra al resolver la solicitud. En el celular, los mapas son de Google.',
+  },
+  en: {
+    meetingPoint: 'A meeting point only',
+    meetingPointText:
+      'Cantera puts players, professionals and clubs in touch. It represents no one, takes no commission and is no party to any agreement. Nor does it promise a trial or a signing.',
+    account: 'Your account',
+    accountText:
+      'Give true details, and post only what you have the right to post. What you post stays yours; you let us store it and show it in the app. The verified badge means that a moderator checked an identity document and a licence number, not that we vouch for the account.',
+    conduct: 'Conduct',
+    conductText:
+      'Harassment, impersonation, fraud and illegal content are not allowed. You can block and report. Moderators may remove content and suspend accounts.',
+    plans: 'Plans',
+    plansText:
+      'The app is free, with a monthly limit on the offers or profiles that you open. Paid plans lift it, and are bought and cancelled in the app store.',
+    minors: 'Minors',
+    minorsText:
+      'Professionals and clubs must be adults. A chat with someone under 18 can be started only by that person, a club they applied to, an account they follow, or a verified club.',
+    minimumAge: 'A player must be at least {{ES}} in Spain and {{MX}} in Mexico.',
+    stored: 'What we store',
+    storedText:
+      'Your e-mail, a hash of your password, your profile and career, your posts, messages and applications, whom you follow or block, your reports, your plan, and the profiles and offers that you open. They are used to run the app. Messages are not end-to-end encrypted.',
+    shown: 'What others see',
+    shownText:
+      'Anyone with an account sees your profile, career and posts, with your age and your province or state. No other member sees your e-mail, birth date or coordinates. When a club opens your profile, we tell you.',
+    place: 'Location, photos and documents',
+    placeText:
+      'Location is optional, and is rounded to about 2 km before it is stored; others see only a distance. We strip location data from photos and videos. Only moderators see an identity document, which is erased once the request is decided. On a phone, the maps are Google’s.',
+    deletion: 'Deleting your account',
+    deletionText:
+      'You can correct your details in your profile, and delete the account in Settings. It is hidden at once, and its content and files are erased within 30 days, or within one day if you are a minor.',
+    contact: 'Contact',
+    contactText: 'For questions, or to use your rights over your data, write to {{email}}.',
+    noContact: 'The operator of this server has not published a contact address.',
+  },
+});

@@ -1,0 +1,37 @@
+import { defineTexts } from './define-texts';
+
+export const useOnboardingTexts = defineTexts('onboarding', {
+  es: {
+    step: 'Paso {{step}} de {{steps}}',
+    identity: 'Preséntate',
+    identityHint: 'Tu nombre y tu foto son lo primero que ven los demás.',
+    player: '¿Cómo juegas?',
+    playerHint: 'Los clubes buscan por posición, edad, categoría y nivel.',
+    professional: '¿A qué te dedicas?',
+    professionalHint: 'Los clubes buscan por rol y especialidad.',
+    club: 'Tu club',
+    clubHint: 'Así aparecerá en las búsquedas y en tus ofertas.',
+    area: '¿Dónde estás?',
+    areaHint: 'Para acercarte a los clubes y a la gente de tu zona.',
+    next: 'Continuar',
+    finish: 'Empezar',
+    finishWithoutPlace: 'Empezar sin ubicación',
+  },
+  mx: { clubHint: 'Así aparecerá en las búsquedas y en tus vacantes.' },
+  en: {
+    step: 'Step {{step}} of {{steps}}',
+    identity: 'Introduce yourself',
+    identityHint: 'Your name and photo are what others see first.',
+    player: 'How do you play?',
+    playerHint: 'Clubs search by position, age, category and level.',
+    professional: 'What do you do?',
+    professionalHint: 'Clubs search by role and specialty.',
+    club: 'Your club',
+    clubHint: 'This is how it will show in searches and on your offers.',
+    area: 'Where are you?',
+    areaHint: 'To bring you closer to the clubs and people around you.',
+    next: 'Continue',
+    finish: 'Get started',
+    finishWithoutPlace: 'Start without location',
+  },
+});

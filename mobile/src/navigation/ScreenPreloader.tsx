@@ -1,0 +1,4 @@
+/** A phone has every screen's code already. */
+export function ScreenPreloader(): null {
+  return null;
+}
