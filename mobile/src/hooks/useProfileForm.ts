@@ -10,10 +10,14 @@ import { useForm, type Form } from './useForm';
 import { useChangeProfile, useMe } from './useMe';
 import { usePhotoUpload, type PhotoUpload } from './usePhotoUpload';
 
-type Choice = 'sport' | 'country' | 'region' | 'positionCode' | 'proRole' | 'categoryCode' | 'level' | 'branch';
+type Choice =
+  'sport' | 'country' | 'region' | 'positionCode' | 'proRole' | 'categoryCode' | 'level' | 'branch';
 type Typed = 'displayName' | 'bio' | 'birthDate' | 'specialty' | 'heightCm';
 
-type Draft = { [Name in Choice | 'dominantSide' | 'photoUrl']: OwnProfile[Name] | null } & Record<Typed, string> & {
+type Draft = { [Name in Choice | 'dominantSide' | 'photoUrl']: OwnProfile[Name] | null } & Record<
+  Typed,
+  string
+> & {
     available: boolean;
     place: Point | null;
   };
@@ -57,7 +61,8 @@ export function useProfileForm(names: ProfileFieldName[], onSaved?: (me: OwnProf
 
   const faultsOf = (changes: ProfileChanges, { positionCode }: Partial<Draft>): FieldFaults => ({
     // Until the age limits have loaded, the server alone applies these rules.
-    ...(minPlayerAge && profileChangeFaults(me, changes, lightFormat(new Date(), 'yyyy-MM-dd'), minPlayerAge)),
+    ...(minPlayerAge &&
+      profileChangeFaults(me, changes, lightFormat(new Date(), 'yyyy-MM-dd'), minPlayerAge)),
     ...(positionCode === null && required.includes('positionCode') && { positionCode: NOT_AN_OPTION }),
   });
   const save = async (input: ProfileChanges, { place }: Partial<Draft>): Promise<void> => {
@@ -74,7 +79,9 @@ export function useProfileForm(names: ProfileFieldName[], onSaved?: (me: OwnProf
 
   const form = useForm<ProfileChanges, Partial<Draft>>({
     inputClass: ProfileChanges,
-    initialValues: Object.fromEntries(names.flatMap((name) => (isLeftOut(name) ? [] : [[name, draft[name]]]))),
+    initialValues: Object.fromEntries(
+      names.flatMap((name) => (isLeftOut(name) ? [] : [[name, draft[name]]])),
+    ),
     moreFaults: faultsOf,
     onSubmit: save,
   });

@@ -41,8 +41,10 @@ export const useProfileTexts = defineTexts('profile', {
     noLocation: 'No tenemos permiso o no se pudo obtener tu ubicación. Puedes seguir sin ella.',
     career: 'Trayectoria y títulos',
     requestVerification: 'Solicitar verificación',
-    pendingIdentity: 'Moderación está revisando este cambio: {{changes}}. Hasta entonces se muestra el dato anterior.',
-    identityReviewed: 'Tu cuenta está verificada: un cambio de nombre o de fecha de nacimiento pasa antes por moderación.',
+    pendingIdentity:
+      'Moderación está revisando este cambio: {{changes}}. Hasta entonces se muestra el dato anterior.',
+    identityReviewed:
+      'Tu cuenta está verificada: un cambio de nombre o de fecha de nacimiento pasa antes por moderación.',
     saved: 'Perfil guardado',
     savedPending: 'Guardado. El nuevo nombre o fecha espera a moderación.',
   },

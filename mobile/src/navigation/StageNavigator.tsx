@@ -21,7 +21,12 @@ export function StageNavigator({ stage }: { stage: Stage }): ReactElement {
   const linking = useMemo(() => linkingFor(stage), [stage]);
   const landing = useLanding(stage);
   return (
-    <NavigationContainer initialState={landing} theme={THEME} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      initialState={landing}
+      theme={THEME}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         {Object.entries(STAGES[stage]).map(([name, { screen }]) => (
           <Stack.Screen

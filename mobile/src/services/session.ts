@@ -75,7 +75,14 @@ export async function signUp(input: SignUpInput): Promise<void> {
   await beginSession((await visitorHttp.post<SessionReply>('/auth/signup', input)).data);
 }
 
-export function describeAccount({ id, email, displayName, accountType, verified, thumbnailUrl }: OwnProfile): void {
+export function describeAccount({
+  id,
+  email,
+  displayName,
+  accountType,
+  verified,
+  thumbnailUrl,
+}: OwnProfile): void {
   changeSaved(id, { details: { email, displayName, accountType, verified, thumbnailUrl } });
 }
 

@@ -15,7 +15,12 @@ export function LeaveMenu(): ReactElement {
       title={`@${username}`}
       actions={[
         { label: t('switchAccount'), icon: 'swap-horizontal', onPress: () => switchAccount(null) },
-        { label: t('signOut'), icon: 'log-out-outline', destructive: true, onPress: () => void signOut({ userId: id, username }) },
+        {
+          label: t('signOut'),
+          icon: 'log-out-outline',
+          destructive: true,
+          onPress: () => void signOut({ userId: id, username }),
+        },
       ]}
     />
   );

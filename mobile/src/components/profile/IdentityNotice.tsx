@@ -11,6 +11,7 @@ export function IdentityNotice(): ReactElement | null {
   const dates = useDates();
   const { verified, pendingIdentity: { displayName, birthDate } = {} } = useMe();
   const changes = dotted(displayName, birthDate && dates.day(birthDate));
-  if (changes) return <Notice tone="warning" icon="time-outline" message={t('pendingIdentity', { changes })} />;
+  if (changes)
+    return <Notice tone="warning" icon="time-outline" message={t('pendingIdentity', { changes })} />;
   return verified ? <Notice message={t('identityReviewed')} /> : null;
 }

@@ -12,11 +12,30 @@ export function OwnActions(): ReactElement {
   return (
     <Column gap="sm">
       <Row>
-        <Button compact grow icon="create-outline" label={t('edit')} onPress={() => navigation.navigate('ProfileEdit')} />
-        <Button compact grow variant="secondary" icon="star-outline" label={t('myPlan')} onPress={() => navigation.navigate('Subscription')} />
+        <Button
+          compact
+          grow
+          icon="create-outline"
+          label={t('edit')}
+          onPress={() => navigation.navigate('ProfileEdit')}
+        />
+        <Button
+          compact
+          grow
+          variant="secondary"
+          icon="star-outline"
+          label={t('myPlan')}
+          onPress={() => navigation.navigate('Subscription')}
+        />
       </Row>
       {accountType !== 'club' && (
-        <Button compact variant="secondary" icon="paper-plane-outline" label={t('myApplications')} onPress={() => navigation.navigate('MyApplications')} />
+        <Button
+          compact
+          variant="secondary"
+          icon="paper-plane-outline"
+          label={t('myApplications')}
+          onPress={() => navigation.navigate('MyApplications')}
+        />
       )}
     </Column>
   );

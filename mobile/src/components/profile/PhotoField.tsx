@@ -17,7 +17,10 @@ export function PhotoField({ form }: { form: ProfileForm }): ReactElement {
   return (
     <Column gap="sm">
       <Row gap="md">
-        <Avatar size={96} account={{ accountType, photoUrl, displayName: form.values.displayName || username }} />
+        <Avatar
+          size={96}
+          account={{ accountType, photoUrl, displayName: form.values.displayName || username }}
+        />
         <Column grow gap="xs">
           <Button
             compact

@@ -39,7 +39,13 @@ export function PlaceField({ value, onChange, region }: Props): ReactElement {
         />
         {region && mapOpen && <PlacePicker key={region} region={region} value={value} onChange={choose} />}
         {region && !mapOpen && (
-          <Button compact variant="secondary" icon="map-outline" label={t('pickOnMap')} onPress={() => setMapOpen(true)} />
+          <Button
+            compact
+            variant="secondary"
+            icon="map-outline"
+            label={t('pickOnMap')}
+            onPress={() => setMapOpen(true)}
+          />
         )}
         {value && <Button compact variant="ghost" label={t('removePlace')} onPress={() => onChange(null)} />}
       </Column>

@@ -16,7 +16,13 @@ import { PhotoField } from './PhotoField';
 import { PlaceField } from './PlaceField';
 
 /** The named fields of a profile form, in the order given. */
-export function ProfileFields({ form, names }: { form: ProfileForm; names: ProfileFieldName[] }): ReactElement {
+export function ProfileFields({
+  form,
+  names,
+}: {
+  form: ProfileForm;
+  names: ProfileFieldName[];
+}): ReactElement {
   const t = useProfileTexts();
   const terms = useSportTexts();
   const options = useCatalogOptions();
@@ -26,7 +32,10 @@ export function ProfileFields({ form, names }: { form: ProfileForm; names: Profi
   const country = values.country ?? me.country;
   const isClub = me.accountType === 'club';
 
-  const text = (name: 'displayName' | 'bio' | 'birthDate' | 'heightCm') => ({ ...field(name), value: values[name] ?? '' });
+  const text = (name: 'displayName' | 'bio' | 'birthDate' | 'heightCm') => ({
+    ...field(name),
+    value: values[name] ?? '',
+  });
   /** A choice that empties the fields that depend on it. */
   const resetting = <Name extends ProfileFieldName>(name: Name, dependents: ProfileFieldName[]) => ({
     ...field(name),
@@ -59,7 +68,12 @@ export function ProfileFields({ form, names }: { form: ProfileForm; names: Profi
       />
     ),
     available: (
-      <SwitchField label={terms('available')} hint={t('availableHint')} {...field('available')} value={values.available ?? false} />
+      <SwitchField
+        label={terms('available')}
+        hint={t('availableHint')}
+        {...field('available')}
+        value={values.available ?? false}
+      />
     ),
     sport: (
       <SelectField
@@ -78,9 +92,16 @@ export function ProfileFields({ form, names }: { form: ProfileForm; names: Profi
       />
     ),
     proRole: <ChoiceField label={terms('role')} options={options.roles(PRO_ROLES)} {...field('proRole')} />,
-    specialty: <SpecialtyField optional label={terms('specialty')} role={values.proRole} {...field('specialty')} />,
+    specialty: (
+      <SpecialtyField optional label={terms('specialty')} role={values.proRole} {...field('specialty')} />
+    ),
     categoryCode: (
-      <SelectField optional label={terms('category')} options={options.categories(sport, country)} {...field('categoryCode')} />
+      <SelectField
+        optional
+        label={terms('category')}
+        options={options.categories(sport, country)}
+        {...field('categoryCode')}
+      />
     ),
     level: <ChoiceField optional label={terms('level')} options={options.levels} {...field('level')} />,
     branch: <ChoiceField optional label={terms('branch')} options={options.branches} {...field('branch')} />,
@@ -94,10 +115,26 @@ export function ProfileFields({ form, names }: { form: ProfileForm; names: Profi
       />
     ),
     country: (
-      <ChoiceField label={terms('country')} options={options.countries} {...resetting('country', ['region', 'categoryCode', 'place'])} />
+      <ChoiceField
+        label={terms('country')}
+        options={options.countries}
+        {...resetting('country', ['region', 'categoryCode', 'place'])}
+      />
     ),
-    region: <SelectField label={terms('region')} options={options.regions(country)} {...resetting('region', ['place'])} />,
-    place: <PlaceField region={me.onboarded ? values.region : null} value={values.place ?? null} onChange={field('place').onChange} />,
+    region: (
+      <SelectField
+        label={terms('region')}
+        options={options.regions(country)}
+        {...resetting('region', ['place'])}
+      />
+    ),
+    place: (
+      <PlaceField
+        region={me.onboarded ? values.region : null}
+        value={values.place ?? null}
+        onChange={field('place').onChange}
+      />
+    ),
   };
   return (
     <>

@@ -39,7 +39,11 @@ export function ProfileView({ profile }: { profile: ProfilePage }): ReactElement
       {me.accountType === 'club' && profile.accountType !== 'club' && <OpensLeft />}
       <FigureStrip
         figures={[
-          { label: t('followers', { count: profile.followerCount }), value: profile.followerCount, onPress: opening('followers') },
+          {
+            label: t('followers', { count: profile.followerCount }),
+            value: profile.followerCount,
+            onPress: opening('followers'),
+          },
           { label: t('following'), value: profile.followingCount, onPress: opening('following') },
         ]}
       />

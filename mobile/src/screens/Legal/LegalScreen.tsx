@@ -30,7 +30,9 @@ export default function LegalScreen({ route }: ScreenProps<'Legal'>): ReactEleme
       <Panel gap="sm" title={t('contact')}>
         <Loaded query={about}>
           {({ contactEmail }) => (
-            <Text selectable>{contactEmail ? t('contactText', { email: contactEmail }) : t('noContact')}</Text>
+            <Text selectable>
+              {contactEmail ? t('contactText', { email: contactEmail }) : t('noContact')}
+            </Text>
           )}
         </Loaded>
       </Panel>

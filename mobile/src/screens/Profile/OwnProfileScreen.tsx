@@ -17,8 +17,16 @@ export default function OwnProfileScreen(): ReactElement {
   const query = useProfile(useMe().username);
   const actions = (
     <>
-      <IconButton icon="people-outline" label={switcher('switchAccount')} onPress={() => navigation.navigate('AccountSwitcher')} />
-      <IconButton icon="settings-outline" label={t('settings')} onPress={() => navigation.navigate('Settings')} />
+      <IconButton
+        icon="people-outline"
+        label={switcher('switchAccount')}
+        onPress={() => navigation.navigate('AccountSwitcher')}
+      />
+      <IconButton
+        icon="settings-outline"
+        label={t('settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
       <NotificationBell />
     </>
   );

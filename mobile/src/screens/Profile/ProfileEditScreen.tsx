@@ -38,10 +38,19 @@ export default function ProfileEditScreen({ navigation }: ScreenProps<'ProfileEd
   useLeaveGuard(form.unsaved || uploading);
 
   return (
-    <Screen scroll title={t('edit')} footer={<SubmitButton form={form} label={common('save')} disabled={uploading} />}>
+    <Screen
+      scroll
+      title={t('edit')}
+      footer={<SubmitButton form={form} label={common('save')} disabled={uploading} />}
+    >
       <IdentityNotice />
       <ProfileFields form={form} names={about} />
-      <Button variant="secondary" icon="trophy-outline" label={t('career')} onPress={() => navigation.navigate('HistoryEditor')} />
+      <Button
+        variant="secondary"
+        icon="trophy-outline"
+        label={t('career')}
+        onPress={() => navigation.navigate('HistoryEditor')}
+      />
       {!verified && (
         <Button
           variant="secondary"

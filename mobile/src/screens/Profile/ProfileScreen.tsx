@@ -13,7 +13,9 @@ export default function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactE
   const me = useMe();
   const query = useProfile(route.params.username);
   const shown = showableData(query);
-  const menu = shown && shown.id !== me.id && me.accountType !== 'moderator' && <ProfileMenu profile={shown} />;
+  const menu = shown && shown.id !== me.id && me.accountType !== 'moderator' && (
+    <ProfileMenu profile={shown} />
+  );
   return (
     <Screen title={t('title')} actions={menu}>
       <Loaded query={query}>{(profile) => <ProfileView profile={profile} />}</Loaded>

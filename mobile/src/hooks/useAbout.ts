@@ -1,0 +1,8 @@
+import type { AboutReply } from '@cantera/domain/catalog/replies';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { fetchAbout } from '../services/about';
+
+/** The operator's settings. They need no account. */
+export function useAbout(): UseQueryResult<AboutReply> {
+  return useQuery({ queryKey: ['about'], queryFn: fetchAbout, staleTime: Infinity });
+}
