@@ -11,7 +11,7 @@ let awaitingSignIn: InitialState | undefined;
 function stateOfLink(url: string, stage: Stage): InitialState | undefined {
   const { prefixes, config } = linkingFor(stage);
   const prefix = prefixes.find((start) => url.startsWith(start));
-  return prefix ? getStateFromPath(url.slice(prefix.length).split('#')[0], config) : undefined;
+  return prefix ? getStateFromPath(url.slice(prefix.length).replace(/#.*/, ''), config) : undefined;
 }
 
 function holdLink(url: string | null): void {
@@ -19,7 +19,7 @@ function holdLink(url: string | null): void {
 }
 
 function landingOf(stage: Stage): InitialState | undefined {
-  const home = { name: Object.keys(STAGES[stage])[0] };
+  const home = { name: Object.keys(STAGES[stage])[0] as string };
   const { returningId } = useAccounts.getState();
   if (stage === 'visitor' && returningId)
     return { routes: [home, { name: 'SignIn', params: { userId: returningId } }] };

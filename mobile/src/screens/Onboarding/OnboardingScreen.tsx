@@ -36,7 +36,7 @@ export default function OnboardingScreen(): ReactElement {
   const t = useOnboardingTexts();
   // A moderator is never onboarded.
   const accountType = useMe().accountType as SignUpAccountType;
-  const [index, setIndex] = useState(0);
+  const [index, setIndex] = useState<0 | 1 | 2>(0);
 
   // All three forms live here, so that going back a step loses nothing.
   const area = useProfileForm(FIELDS.area);
@@ -52,7 +52,7 @@ export default function OnboardingScreen(): ReactElement {
   ] as const;
   const { topic, form, action } = steps[index];
 
-  const back = index > 0 ? () => setIndex(index - 1) : undefined;
+  const back = index > 0 ? () => setIndex(index === 2 ? 1 : 0) : undefined;
   useAndroidBack(back);
   const title = t('step', { step: index + 1, steps: steps.length });
 
