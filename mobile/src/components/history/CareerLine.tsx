@@ -1,7 +1,32 @@
 import type { Card } from '@cantera/domain/profiles/replies';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCareerTexts } from '../../i18n/career';
+import { dotted } from '../../utils/text';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { MARKS } from './Marks';
 
 /** The summary of a career on a card. */
-export function CareerLine(_props: { card: Card }): ReactElement | null {
-  return null;
+export function CareerLine({ card: { career } }: { card: Card }): ReactElement | null {
+  const t = useCareerTexts();
+  if (!career) return null;
+  const { currentClub, clubs, trophies, since } = career;
+  const mark = career.confirmed ? 'confirmed' : career.federated ? 'federated' : 'declared';
+  return (
+    <Row gap="xs" style={styles.line}>
+      <Icon name={MARKS[mark].icon} size={16} ink={MARKS[mark].ink} label={t(mark)} />
+      <Text variant="caption" numberOfLines={2} style={styles.text}>
+        {dotted(
+          currentClub,
+          clubs > 0 && `${clubs} ${t('clubs', { count: clubs })}`,
+          trophies > 0 && `${trophies} ${t('trophies', { count: trophies })}`,
+          since !== null && `${t('since')} ${since}`,
+        )}
+      </Text>
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({ line: { alignItems: 'flex-start', paddingTop: 2 }, text: { flex: 1 } });

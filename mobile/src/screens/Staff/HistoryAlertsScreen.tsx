@@ -1,6 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { AlertCard } from '../../components/history/AlertCard';
 import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { PagedList } from '../../components/ui/PagedList';
+import { useAlerts } from '../../hooks/useHistoryReview';
+import { useCommonTexts } from '../../i18n/common';
+import { useReviewTexts } from '../../i18n/history-review';
 
 export default function HistoryAlertsScreen(): ReactElement {
-  return <Screen title="HistoryAlerts">{null}</Screen>;
+  const t = useReviewTexts();
+  const common = useCommonTexts();
+  const navigation = useNavigation();
+  const alerts = useAlerts();
+  return (
+    <Screen title={common('alertsTab')} actions={<IconButton icon="settings-outline" label={t('settings')} onPress={() => navigation.navigate('Settings')} />}>
+      <PagedList spaced query={alerts} renderItem={(alert) => <AlertCard alert={alert} />}
+        empty={<EmptyState icon="checkmark-done" title={t('noAlerts')} hint={t('noAlertsHint')} />} />
+    </Screen>
+  );
 }

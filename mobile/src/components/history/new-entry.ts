@@ -1,0 +1,32 @@
+import type { EntryKind } from '@cantera/domain/history/enums';
+import type { HistoryEntry } from '@cantera/domain/history/replies';
+import { halfOf, seasonAfter, seasonFormsOf, seasonOn, spanOf } from '@cantera/domain/history/seasons';
+import type { OwnProfile } from '@cantera/domain/profiles/replies';
+import type { EntryValues } from '../../hooks/useEntryForm';
+
+interface Start {
+  kind: EntryKind;
+  /** The spell that a trophy is added to. */
+  spellId?: string;
+  entries: HistoryEntry[];
+  me: OwnProfile;
+  today: string;
+}
+
+/** A new spell starts where the last one ended, and a new trophy in its spell's last season. */
+export function newEntryValues({ kind, spellId, entries, me, today }: Start): EntryValues {
+  const blank: EntryValues = {
+    kind, name: '', season: seasonOn(today, seasonFormsOf(me.sport, me.country)[0]), endSeason: '', current: false,
+    categoryCode: null, federated: false, sport: me.sport, note: '', spellType: 'team', role: null, clubId: null, club: null, result: 'champion', spellId: null,
+  };
+  if (kind === 'club') {
+    const last = entries.find(({ spellType }) => spellType === 'team');
+    const season = last ? seasonAfter(last, today) : blank.season;
+    return { ...blank, season, current: spanOf(season).to >= halfOf(today) };
+  }
+  const spell = entries.find(({ id }) => id === spellId);
+  if (!spell) return blank;
+  const { sport, categoryCode, club } = spell;
+  const season = spell.current ? seasonAfter(spell, today) : (spell.endSeason ?? spell.season);
+  return { ...blank, season, sport, categoryCode, club, clubId: club?.id ?? null, spellId: spell.id };
+}

@@ -1,0 +1,56 @@
+import type { EntryOwner } from '@cantera/domain/history/entry-rules';
+import type { HistoryEntry, HistoryList, StatList } from '@cantera/domain/history/replies';
+import { inTimelineOrder } from '@cantera/domain/history/timeline';
+import { queryOptions, useQueryClient } from '@tanstack/react-query';
+import { lightFormat } from 'date-fns/lightFormat';
+import { fetchHistory, fetchStats } from '../services/history';
+import { KEPT_OFFLINE } from '../services/query-cache';
+import { refreshQueries } from './refresh-queries';
+import { PROFILES_KEY, useMe } from './useMe';
+
+export const HISTORY_KEY = ['history'];
+
+export const historyQuery = queryOptions({ queryKey: [...HISTORY_KEY, 'entries'], queryFn: fetchHistory, ...KEPT_OFFLINE });
+
+export const statsQuery = queryOptions({ queryKey: [...HISTORY_KEY, 'stats'], queryFn: fetchStats, ...KEPT_OFFLINE });
+
+export function useEntryOwner(): EntryOwner {
+  const { accountType, sport } = useMe();
+  return { accountType, sport, today: lightFormat(new Date(), 'yyyy-MM-dd') };
+}
+
+interface HistoryCache {
+  refresh: () => void;
+  put: (entry: HistoryEntry) => void;
+  remove: (entry: HistoryEntry) => void;
+  putAll: (list: HistoryList) => void;
+  putStats: (list: StatList) => void;
+}
+
+/** Shows what the server has just accepted, then reloads the history and the own profile. */
+export function useHistoryCache(): HistoryCache {
+  const queries = useQueryClient();
+  const { username } = useMe();
+  const refresh = (): void => {
+    refreshQueries(queries, HISTORY_KEY, [...PROFILES_KEY, username]);
+    // A new spell starts from this list, so it is reloaded even when no screen shows it.
+    void queries.refetchQueries({ queryKey: historyQuery.queryKey, type: 'inactive' });
+  };
+  const change = (changed: (items: HistoryEntry[]) => HistoryEntry[]): void => {
+    queries.setQueryData(historyQuery.queryKey, (list) => list && { items: inTimelineOrder(changed(list.items)) });
+    refresh();
+  };
+  return {
+    refresh,
+    put: (entry) =>
+      change((items) =>
+        items.some(({ id }) => id === entry.id) ? items.map((item) => (item.id === entry.id ? entry : item)) : [...items, entry],
+      ),
+    remove: (entry) => change((items) => items.filter(({ id }) => id !== entry.id)),
+    putAll: (list) => change(() => list.items),
+    putStats: (list) => {
+      queries.setQueryData(statsQuery.queryKey, list);
+      refresh();
+    },
+  };
+}

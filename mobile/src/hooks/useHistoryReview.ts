@@ -1,0 +1,52 @@
+import type { ClubAnswer, Confirmation } from '@cantera/domain/history/enums';
+import type { ClubMember, ConfirmationRequest, HistoryAlert } from '@cantera/domain/history/replies';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useReviewTexts } from '../i18n/history-review';
+import { answerRequest, closeAlert, fetchAlerts, fetchMembers, fetchRequests } from '../services/history-review';
+import { showToast } from '../store/overlays';
+import { refreshQueries } from './refresh-queries';
+import { useErrorToast } from './useErrorMessage';
+import { HISTORY_KEY } from './useHistory';
+import { PROFILES_KEY } from './useMe';
+import { changeListed, usePages, type Pages } from './usePages';
+
+const REQUESTS_KEY = [...HISTORY_KEY, 'requests'];
+const ALERTS_KEY = [...HISTORY_KEY, 'alerts'];
+
+const without = (id: string) => (items: { id: string }[]) => items.filter((item) => item.id !== id);
+
+export const useRequests = (confirmation: Confirmation): Pages<ConfirmationRequest> =>
+  usePages([...REQUESTS_KEY, confirmation], (cursor) => fetchRequests(confirmation, cursor), { staleTime: 0 });
+
+export const useMembers = (clubId: string): Pages<ClubMember> =>
+  usePages([...HISTORY_KEY, 'members', clubId], (cursor) => fetchMembers(clubId, cursor));
+
+export const useAlerts = (): Pages<HistoryAlert> => usePages(ALERTS_KEY, fetchAlerts, { staleTime: 0 });
+
+export function useAnswer(request: ConfirmationRequest): UseMutationResult<unknown, Error, ClubAnswer> {
+  const t = useReviewTexts();
+  const queries = useQueryClient();
+  return useMutation({
+    mutationFn: (answer: ClubAnswer) => answerRequest(request, answer),
+    onSuccess: (_, answer) => {
+      changeListed(queries, REQUESTS_KEY, without(request.id));
+      showToast({ message: t(`answered-${answer}`) });
+    },
+    onError: useErrorToast(),
+    onSettled: () => refreshQueries(queries, HISTORY_KEY, [...PROFILES_KEY, request.owner.username]),
+  });
+}
+
+export function useCloseAlert(alert: HistoryAlert): UseMutationResult<void, Error, void> {
+  const t = useReviewTexts();
+  const queries = useQueryClient();
+  return useMutation({
+    mutationFn: () => closeAlert(alert),
+    onSuccess: () => {
+      changeListed(queries, ALERTS_KEY, without(alert.id));
+      showToast({ message: t('alertClosed') });
+    },
+    onError: useErrorToast(),
+    onSettled: () => refreshQueries(queries, ALERTS_KEY),
+  });
+}

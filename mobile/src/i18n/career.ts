@@ -1,0 +1,45 @@
+import { defineTexts } from './define-texts';
+
+/** How a career reads, wherever it is shown. Enum values are under the API's own codes. */
+export const useCareerTexts = defineTexts('career', {
+  es: {
+    career: 'Trayectoria', cabinet: 'Palmarés', present: 'hoy', currentClub: 'Club actual',
+    clubs_one: 'club', clubs_other: 'clubes', trophies_one: 'título', trophies_other: 'títulos', since: 'desde',
+    team: 'Equipo', loan: 'Cesión', selection: 'Selección',
+    champion: 'Campeón', runner_up: 'Subcampeón', third: 'Tercer puesto', promotion: 'Ascenso', individual: 'Premio individual',
+    declared: 'Declarado', federated: 'Federado', confirmed: 'Confirmado', confirmedBy: 'Confirmado por {{club}}',
+    pending: 'Esperando al club', declined: 'El club no lo confirmó',
+    declaredMeaning: 'Lo dice este perfil.', federatedMeaning: 'Con ficha federativa, según este perfil.', confirmedMeaning: 'Lo confirma un club verificado.',
+    stats: 'Estadísticas', showMore: 'Ver más ({{count}})',
+    currentMembers: 'Miembros actuales', formerMembers: 'Antiguos miembros', moreMembers: 'Ver más miembros',
+    editCareer: 'Editar trayectoria', editCabinet: 'Editar palmarés',
+    addClub: 'Añadir club', addNextClub: 'Añadir siguiente club', addTrophy: 'Añadir título', paste: 'Pegar lista', confirmations: 'Confirmaciones',
+    emptyCareer: 'Tu trayectoria, en un minuto',
+    emptyCareerHint: 'Pégala desde una hoja de cálculo, una web o tu currículum, o añade tus clubes uno a uno.',
+    emptyCabinet: 'Llena la vitrina', emptyCabinetHint: 'Añade los títulos del club, o pégalos todos de una vez.',
+    nothingYet: 'Este perfil aún no muestra su trayectoria.',
+  },
+  mx: {
+    loan: 'Préstamo', third: 'Tercer lugar', federatedMeaning: 'Con registro federativo, según este perfil.',
+    addClub: 'Agregar club', addNextClub: 'Agregar siguiente club', addTrophy: 'Agregar título',
+    emptyCareerHint: 'Pégala desde una hoja de cálculo, una web o tu currículum, o agrega tus clubes uno por uno.',
+    emptyCabinetHint: 'Agrega los títulos del club, o pégalos todos de una vez.',
+  },
+  en: {
+    career: 'Career', cabinet: 'Trophy cabinet', present: 'now', currentClub: 'Current club',
+    clubs_one: 'club', clubs_other: 'clubs', trophies_one: 'trophy', trophies_other: 'trophies', since: 'since',
+    team: 'Team', loan: 'Loan', selection: 'Selection',
+    champion: 'Champion', runner_up: 'Runner-up', third: 'Third place', promotion: 'Promotion', individual: 'Individual award',
+    declared: 'Declared', federated: 'Federated', confirmed: 'Confirmed', confirmedBy: 'Confirmed by {{club}}',
+    pending: 'Waiting for the club', declined: 'The club did not confirm it',
+    declaredMeaning: 'This profile says so.', federatedMeaning: 'With a federation licence, says this profile.', confirmedMeaning: 'A verified club confirms it.',
+    stats: 'Stats', showMore: 'Show more ({{count}})',
+    currentMembers: 'Current members', formerMembers: 'Former members', moreMembers: 'Show more members',
+    editCareer: 'Edit career', editCabinet: 'Edit trophy cabinet',
+    addClub: 'Add club', addNextClub: 'Add next club', addTrophy: 'Add trophy', paste: 'Paste a list', confirmations: 'Confirmations',
+    emptyCareer: 'Your career, in a minute',
+    emptyCareerHint: 'Paste it from a spreadsheet, a web page or your CV, or add your clubs one by one.',
+    emptyCabinet: 'Fill the cabinet', emptyCabinetHint: "Add the club's trophies, or paste them all at once.",
+    nothingYet: 'This profile shows no career yet.',
+  },
+});

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import type { PasteDraft, ReviewRow } from '../../components/history/paste-rows';
+import { PasteReview } from '../../components/history/PasteReview';
+import { PasteText } from '../../components/history/PasteText';
+import { Screen } from '../../components/layout/Screen';
+import { useKeptDraft, type KeptDraft } from '../../hooks/useKeptDraft';
+import { useEditorTexts } from '../../i18n/history-editor';
+
+function PasteSteps({ found, keep }: KeptDraft<PasteDraft>): ReactElement {
+  const navigation = useNavigation();
+  const [paste, setPaste] = useState<PasteDraft>(found ?? { text: '' });
+  useEffect(() => keep(paste.text ? paste : null), [keep, paste]);
+
+  const type = useCallback((text: string) => setPaste({ text }), []);
+  const changeRow = useCallback(
+    (index: number, change: (row: ReviewRow) => ReviewRow) =>
+      setPaste(({ text, rows }) => ({ text, rows: rows?.map((row, at) => (at === index ? change(row) : row)) })),
+    [],
+  );
+  if (!paste.rows) return <PasteText text={paste.text} onType={type} onRead={(text, rows) => setPaste({ text, rows })} />;
+  return (
+    <PasteReview rows={paste.rows} onChangeRow={changeRow} onBackToText={() => type(paste.text)}
+      onSaved={() => {
+        keep(null);
+        navigation.goBack();
+      }}
+    />
+  );
+}
+
+export default function HistoryPasteScreen(): ReactElement {
+  const t = useEditorTexts();
+  const draft = useKeptDraft<PasteDraft>('history.paste');
+  return draft ? <PasteSteps {...draft} /> : <Screen title={t('pasteTitle')}>{null}</Screen>;
+}

@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { EntryEditor, type EntryDraft } from '../../components/history/EntryEditor';
+import { newEntryValues } from '../../components/history/new-entry';
+import { WaitingScreen } from '../../components/history/WaitingScreen';
+import { historyQuery, useEntryOwner } from '../../hooks/useHistory';
+import { useKeptDraft } from '../../hooks/useKeptDraft';
+import { useMe } from '../../hooks/useMe';
+import { useCareerTexts } from '../../i18n/career';
+import type { ScreenProps } from '../../navigation/types';
+
+export default function NewEntryScreen({ route: { params } }: ScreenProps<'NewEntry'>): ReactElement {
+  const t = useCareerTexts();
+  const me = useMe();
+  const { today } = useEntryOwner();
+  const kind = params.kind === 'club' && me.accountType !== 'club' ? 'club' : 'trophy';
+  const { spellId } = params;
+  const history = useQuery(historyQuery);
+  const draft = useKeptDraft<EntryDraft>(`history.new.${spellId ?? kind}`);
+  const title = t(kind === 'club' ? 'addClub' : 'addTrophy');
+  const entries = history.data?.items;
+  if (!draft || !entries) return <WaitingScreen title={title} query={history} />;
+  return <EntryEditor title={title} draft={draft} entries={entries} fresh={{ values: newEntryValues({ kind, spellId, entries, me, today }) }} />;
+}
