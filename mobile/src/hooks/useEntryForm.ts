@@ -27,7 +27,10 @@ export const valuesOf = (entry: EntryFacts & { club?: LinkedClub | null }): Entr
   club: entry.club ?? null,
 });
 
-export function useEntryForm(initialValues: EntryValues, onSubmit: (facts: EntryFacts) => Promise<unknown>): EntryForm {
+export function useEntryForm(
+  initialValues: EntryValues,
+  onSubmit: (facts: EntryFacts) => Promise<unknown>,
+): EntryForm {
   const owner = useEntryOwner();
 
   function spread(values: EntryValues): EntryValues {
@@ -39,7 +42,10 @@ export function useEntryForm(initialValues: EntryValues, onSubmit: (facts: Entry
 
   function read(values: EntryValues): EntryReading {
     const { name, endSeason, note, ...rest } = spread(values);
-    return readEntry({ ...rest, name: name.trim(), endSeason: endSeason.trim() || null, note: note.trim() || null }, owner);
+    return readEntry(
+      { ...rest, name: name.trim(), endSeason: endSeason.trim() || null, note: note.trim() || null },
+      owner,
+    );
   }
 
   const form = useForm({

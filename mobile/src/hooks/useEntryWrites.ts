@@ -84,7 +84,10 @@ export function useEntryWrites(onSettled?: () => void): EntryWrites {
     warningFor,
     change: async (entry, after, send) => {
       const hint = warningFor(entry, after);
-      if (!hint || (await askToConfirm({ title: t('dropsTitle'), hint, confirmLabel: t('goAhead'), destructive: true })))
+      if (
+        !hint ||
+        (await askToConfirm({ title: t('dropsTitle'), hint, confirmLabel: t('goAhead'), destructive: true }))
+      )
         await write(entry, after, send);
     },
     remove: (entry) => void write(entry, null, sendDelete).catch(showError),

@@ -10,9 +10,17 @@ import { PROFILES_KEY, useMe } from './useMe';
 
 export const HISTORY_KEY = ['history'];
 
-export const historyQuery = queryOptions({ queryKey: [...HISTORY_KEY, 'entries'], queryFn: fetchHistory, ...KEPT_OFFLINE });
+export const historyQuery = queryOptions({
+  queryKey: [...HISTORY_KEY, 'entries'],
+  queryFn: fetchHistory,
+  ...KEPT_OFFLINE,
+});
 
-export const statsQuery = queryOptions({ queryKey: [...HISTORY_KEY, 'stats'], queryFn: fetchStats, ...KEPT_OFFLINE });
+export const statsQuery = queryOptions({
+  queryKey: [...HISTORY_KEY, 'stats'],
+  queryFn: fetchStats,
+  ...KEPT_OFFLINE,
+});
 
 export function useEntryOwner(): EntryOwner {
   const { accountType, sport } = useMe();
@@ -37,14 +45,19 @@ export function useHistoryCache(): HistoryCache {
     void queries.refetchQueries({ queryKey: historyQuery.queryKey, type: 'inactive' });
   };
   const change = (changed: (items: HistoryEntry[]) => HistoryEntry[]): void => {
-    queries.setQueryData(historyQuery.queryKey, (list) => list && { items: inTimelineOrder(changed(list.items)) });
+    queries.setQueryData(
+      historyQuery.queryKey,
+      (list) => list && { items: inTimelineOrder(changed(list.items)) },
+    );
     refresh();
   };
   return {
     refresh,
     put: (entry) =>
       change((items) =>
-        items.some(({ id }) => id === entry.id) ? items.map((item) => (item.id === entry.id ? entry : item)) : [...items, entry],
+        items.some(({ id }) => id === entry.id)
+          ? items.map((item) => (item.id === entry.id ? entry : item))
+          : [...items, entry],
       ),
     remove: (entry) => change((items) => items.filter(({ id }) => id !== entry.id)),
     putAll: (list) => change(() => list.items),

@@ -1,8 +1,19 @@
 import type { ClubAnswer, Confirmation } from '@cantera/domain/history/enums';
-import type { ClubMember, ConfirmationRequest, HistoryAlert } from '@cantera/domain/history/replies';
+import type {
+  ClubMember,
+  ConfirmationRequest,
+  HistoryAlert,
+  HistoryEntry,
+} from '@cantera/domain/history/replies';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useReviewTexts } from '../i18n/history-review';
-import { answerRequest, closeAlert, fetchAlerts, fetchMembers, fetchRequests } from '../services/history-review';
+import {
+  answerRequest,
+  closeAlert,
+  fetchAlerts,
+  fetchMembers,
+  fetchRequests,
+} from '../services/history-review';
 import { showToast } from '../store/overlays';
 import { refreshQueries } from './refresh-queries';
 import { useErrorToast } from './useErrorMessage';
@@ -16,14 +27,18 @@ const ALERTS_KEY = [...HISTORY_KEY, 'alerts'];
 const without = (id: string) => (items: { id: string }[]) => items.filter((item) => item.id !== id);
 
 export const useRequests = (confirmation: Confirmation): Pages<ConfirmationRequest> =>
-  usePages([...REQUESTS_KEY, confirmation], (cursor) => fetchRequests(confirmation, cursor), { staleTime: 0 });
+  usePages([...REQUESTS_KEY, confirmation], (cursor) => fetchRequests(confirmation, cursor), {
+    staleTime: 0,
+  });
 
 export const useMembers = (clubId: string): Pages<ClubMember> =>
   usePages([...HISTORY_KEY, 'members', clubId], (cursor) => fetchMembers(clubId, cursor));
 
 export const useAlerts = (): Pages<HistoryAlert> => usePages(ALERTS_KEY, fetchAlerts, { staleTime: 0 });
 
-export function useAnswer(request: ConfirmationRequest): UseMutationResult<unknown, Error, ClubAnswer> {
+export function useAnswer(
+  request: ConfirmationRequest,
+): UseMutationResult<HistoryEntry, unknown, ClubAnswer> {
   const t = useReviewTexts();
   const queries = useQueryClient();
   return useMutation({
@@ -37,7 +52,7 @@ export function useAnswer(request: ConfirmationRequest): UseMutationResult<unkno
   });
 }
 
-export function useCloseAlert(alert: HistoryAlert): UseMutationResult<void, Error, void> {
+export function useCloseAlert(alert: HistoryAlert): UseMutationResult<void, unknown, void> {
   const t = useReviewTexts();
   const queries = useQueryClient();
   return useMutation({

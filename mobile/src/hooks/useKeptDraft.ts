@@ -24,7 +24,8 @@ export function useKeptDraft<Value>(name: string): KeptDraft<Value> | undefined 
 
   const keep = useCallback(
     (value: Value | null) => {
-      const write = value === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, JSON.stringify(value));
+      const write =
+        value === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, JSON.stringify(value));
       // A full disk must not stop the typing: the screen still holds the text.
       write.catch(() => undefined);
     },

@@ -1,6 +1,16 @@
 import type { Page } from '@cantera/domain/common/replies';
 import type { SeasonStatsInput } from '@cantera/domain/history/inputs';
-import type { EntryConflict, EntryFacts, HistoryEntry, HistoryList, ImportResult, PastedEntry, PastePreview, StatList, VersionList } from '@cantera/domain/history/replies';
+import type {
+  EntryConflict,
+  EntryFacts,
+  HistoryEntry,
+  HistoryList,
+  ImportResult,
+  PastedEntry,
+  PastePreview,
+  StatList,
+  VersionList,
+} from '@cantera/domain/history/replies';
 import type { Card } from '@cantera/domain/profiles/replies';
 import { api } from './api';
 import { replyOf } from './refusal';
@@ -25,11 +35,14 @@ export const fetchVersions = (id: string): Promise<VersionList> => api.get(`/me/
 export const reorderEntries = (entries: HistoryEntry[]): Promise<HistoryList> =>
   api.put('/me/history/order', { entries: entries.map(({ id }) => ({ id })) });
 
-export const requestConfirmation = (id: string): Promise<HistoryEntry> => api.post(`/me/history/${id}/confirmation`);
+export const requestConfirmation = (id: string): Promise<HistoryEntry> =>
+  api.post(`/me/history/${id}/confirmation`);
 
-export const previewPaste = (text: string): Promise<PastePreview> => api.post('/me/history/import/preview', { text });
+export const previewPaste = (text: string): Promise<PastePreview> =>
+  api.post('/me/history/import/preview', { text });
 
-export const importEntries = (entries: PastedEntry[]): Promise<ImportResult> => api.post('/me/history/import', { entries });
+export const importEntries = (entries: PastedEntry[]): Promise<ImportResult> =>
+  api.post('/me/history/import', { entries });
 
 export const fetchHistoryCsv = (): Promise<string> => api.get('/me/history/export');
 

@@ -21,10 +21,20 @@ function Change({ change: { before, after, at } }: { change: AlertChange }): Rea
   return (
     <Column gap="sm">
       <Row>
-        {only ? <Tag tone={after ? 'success' : 'error'} label={t(after ? 'entryAdded' : 'entryDeleted')} /> : <Tag tone="warning" label={t('entryChanged')} />}
-        <Text variant="caption" ink="muted">{dates.ago(at)}</Text>
+        {only ? (
+          <Tag tone={after ? 'success' : 'error'} label={t(after ? 'entryAdded' : 'entryDeleted')} />
+        ) : (
+          <Tag tone="warning" label={t('entryChanged')} />
+        )}
+        <Text variant="caption" ink="muted">
+          {dates.ago(at)}
+        </Text>
       </Row>
-      {only ? <EntrySummary entry={only} /> : <FactChanges left={before} right={after} titles={[fields('before'), fields('after')]} />}
+      {only ? (
+        <EntrySummary entry={only} />
+      ) : (
+        <FactChanges left={before} right={after} titles={[fields('before'), fields('after')]} />
+      )}
     </Column>
   );
 }
@@ -37,7 +47,14 @@ export function AlertCard({ alert }: { alert: HistoryAlert }): ReactElement {
       <ShownInSteps items={alert.changes} first={5}>
         {(changes) => changes.map((change, index) => <Change key={index} change={change} />)}
       </ShownInSteps>
-      <Button compact variant="secondary" icon="checkmark" label={t('closeAlert')} busy={close.isPending} onPress={() => close.mutate()} />
+      <Button
+        compact
+        variant="secondary"
+        icon="checkmark"
+        label={t('closeAlert')}
+        busy={close.isPending}
+        onPress={() => close.mutate()}
+      />
     </AccountPanel>
   );
 }

@@ -34,7 +34,11 @@ function PersonCareer({ profile: { history, stats, sport }, own }: Props): React
   return (
     <Column>
       <Panel title={t('career')} action={own && history.length > 0 && <EditButton label={t('editCareer')} />}>
-        {lines.length === 0 && <Text variant="small" ink="muted">{t(own ? 'emptyCareerHint' : 'nothingYet')}</Text>}
+        {lines.length === 0 && (
+          <Text variant="small" ink="muted">
+            {t(own ? 'emptyCareerHint' : 'nothingYet')}
+          </Text>
+        )}
         <CareerFigures entries={history} />
         {own && <CareerShortcuts />}
         {lines.length > 0 && (
@@ -44,8 +48,16 @@ function PersonCareer({ profile: { history, stats, sport }, own }: Props): React
                 {shown.map((line) => {
                   const club = line.entry?.kind === 'club' && line.entry.club;
                   return (
-                    <TimelineRow key={line.id} line={line} profileSport={sport} own={own} last={line === lines.at(-1)}
-                      onPress={club ? () => navigation.navigate('Profile', { username: club.username }) : undefined} />
+                    <TimelineRow
+                      key={line.id}
+                      line={line}
+                      profileSport={sport}
+                      own={own}
+                      last={line === lines.at(-1)}
+                      onPress={
+                        club ? () => navigation.navigate('Profile', { username: club.username }) : undefined
+                      }
+                    />
                   );
                 })}
               </View>
@@ -70,7 +82,13 @@ function ClubCareer({ profile: { id, history }, own }: Props): ReactElement {
     <Column>
       {(filled || own) && (
         <Panel title={t('cabinet')} action={own && filled && <EditButton label={t('editCabinet')} />}>
-          {filled ? <TrophyCabinet notes entries={history} /> : <Text variant="small" ink="muted">{t('emptyCabinetHint')}</Text>}
+          {filled ? (
+            <TrophyCabinet notes entries={history} />
+          ) : (
+            <Text variant="small" ink="muted">
+              {t('emptyCabinetHint')}
+            </Text>
+          )}
           {own && <CareerShortcuts />}
           {filled && <MarksLegend />}
         </Panel>

@@ -13,7 +13,14 @@ function QueueShortcut(): ReactElement {
   const first = useRequests('pending').data?.pages[0];
   const waiting = first?.items.length ? ` (${first.items.length}${first.nextCursor ? '+' : ''})` : '';
   return (
-    <Button compact variant={waiting ? 'outline' : 'secondary'} icon="shield-checkmark-outline" label={t('confirmations') + waiting} style={styles.shortcut} onPress={() => navigation.navigate('ConfirmationQueue')} />
+    <Button
+      compact
+      variant={waiting ? 'outline' : 'secondary'}
+      icon="shield-checkmark-outline"
+      label={t('confirmations') + waiting}
+      style={styles.shortcut}
+      onPress={() => navigation.navigate('ConfirmationQueue')}
+    />
   );
 }
 
@@ -25,10 +32,36 @@ export function CareerShortcuts(): ReactElement {
   const look = { compact: true, variant: 'secondary', style: styles.shortcut } as const;
   return (
     <Row wrap>
-      {!isClub && <Button {...look} icon="add" label={t('addClub')} onPress={() => navigation.navigate('NewEntry', { kind: 'club' })} />}
-      <Button {...look} icon="trophy-outline" label={t('addTrophy')} onPress={() => navigation.navigate('NewEntry', { kind: 'trophy' })} />
-      <Button {...look} icon="clipboard-outline" label={t('paste')} onPress={() => navigation.navigate('HistoryPaste')} />
-      {isClub ? <QueueShortcut /> : <Button {...look} icon="stats-chart-outline" label={t('stats')} onPress={() => navigation.navigate('Stats')} />}
+      {!isClub && (
+        <Button
+          {...look}
+          icon="add"
+          label={t('addClub')}
+          onPress={() => navigation.navigate('NewEntry', { kind: 'club' })}
+        />
+      )}
+      <Button
+        {...look}
+        icon="trophy-outline"
+        label={t('addTrophy')}
+        onPress={() => navigation.navigate('NewEntry', { kind: 'trophy' })}
+      />
+      <Button
+        {...look}
+        icon="clipboard-outline"
+        label={t('paste')}
+        onPress={() => navigation.navigate('HistoryPaste')}
+      />
+      {isClub ? (
+        <QueueShortcut />
+      ) : (
+        <Button
+          {...look}
+          icon="stats-chart-outline"
+          label={t('stats')}
+          onPress={() => navigation.navigate('Stats')}
+        />
+      )}
     </Row>
   );
 }

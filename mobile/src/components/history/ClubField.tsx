@@ -50,14 +50,22 @@ export function ClubField({ linked, onLink, ...field }: Props): ReactElement {
       {(linked || clubs.length > 0) && (
         <View style={styles.clubs}>
           {linked && (
-            <ListRow icon="link" title={<AccountName account={linked} />} subtitle={t('linked')}
-              action={<IconButton bare icon="close" label={t('unlink')} onPress={() => onLink(null)} />} />
+            <ListRow
+              icon="link"
+              title={<AccountName account={linked} />}
+              subtitle={t('linked')}
+              action={<IconButton bare icon="close" label={t('unlink')} onPress={() => onLink(null)} />}
+            />
           )}
           {clubs.map((club) => (
-            <ListRow key={club.id} leading={<Avatar account={club} size={36} />} title={<AccountName account={club} />}
+            <ListRow
+              key={club.id}
+              leading={<Avatar account={club} size={36} />}
+              title={<AccountName account={club} />}
               subtitle={dotted(labels.sport(club.sport), labels.region(club.region), `@${club.username}`)}
               trailing={<Icon name="link" ink="accentText" label={t('linkTo', { club: club.displayName })} />}
-              onPress={() => onLink(club)} />
+              onPress={() => onLink(club)}
+            />
           ))}
         </View>
       )}
@@ -65,4 +73,6 @@ export function ClubField({ linked, onLink, ...field }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ clubs: { overflow: 'hidden', borderRadius: radius.md, backgroundColor: palette.panel } });
+const styles = StyleSheet.create({
+  clubs: { overflow: 'hidden', borderRadius: radius.md, backgroundColor: palette.panel },
+});

@@ -24,13 +24,22 @@ export function ClubMembers({ clubId }: { clubId: string }): ReactElement {
         <Panel key={title} title={title} gap="xs">
           <View style={styles.rows}>
             {listed.map((member) => (
-              <AccountRow key={member.id} card={member} subtitle={member.spells.map(wording.seasons).join(', ')} />
+              <AccountRow
+                key={member.id}
+                card={member}
+                subtitle={member.spells.map(wording.seasons).join(', ')}
+              />
             ))}
           </View>
         </Panel>
       ))}
       {query.hasNextPage && (
-        <Button variant="secondary" label={t('moreMembers')} busy={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />
+        <Button
+          variant="secondary"
+          label={t('moreMembers')}
+          busy={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
       )}
     </>
   );

@@ -17,12 +17,18 @@ export function ConflictSheet({ conflict }: { conflict: OpenConflict | undefined
       onClose={conflict.close}
       footer={
         <>
-          <Button variant={mine ? 'primary' : 'danger'} label={t(mine ? 'keepMine' : 'deleteAnyway')} onPress={conflict.keepMine} />
+          <Button
+            variant={mine ? 'primary' : 'danger'}
+            label={t(mine ? 'keepMine' : 'deleteAnyway')}
+            onPress={conflict.keepMine}
+          />
           <Button variant="secondary" label={t('keepTheirs')} onPress={conflict.keepTheirs} />
         </>
       }
     >
-      <Text variant="small" ink="muted">{t('conflictHint')}</Text>
+      <Text variant="small" ink="muted">
+        {t('conflictHint')}
+      </Text>
       <FactChanges left={theirs} right={mine} titles={[t('theirs'), t('mine')]} />
       <Notice tone="warning" message={conflict.warning} />
     </Sheet>

@@ -24,7 +24,16 @@ function AskButton({ entry, club }: { entry: HistoryEntry; club: string }): Reac
     },
     onError: useErrorToast(),
   });
-  return <Button compact variant="secondary" icon="shield-checkmark-outline" label={t('ask', { club })} busy={ask.isPending} onPress={() => ask.mutate()} />;
+  return (
+    <Button
+      compact
+      variant="secondary"
+      icon="shield-checkmark-outline"
+      label={t('ask', { club })}
+      busy={ask.isPending}
+      onPress={() => ask.mutate()}
+    />
+  );
 }
 
 interface Props {
@@ -38,10 +47,27 @@ export const EditableRow = memo(function EditableRow({ line, last, onMenu }: Pro
   const navigation = useNavigation();
   const { id, entry } = line;
   return (
-    <TimelineRow own line={line} last={last} profileSport={useMe().sport} onPress={() => navigation.navigate('EditEntry', { id })}
-      action={entry && <IconButton bare icon="ellipsis-horizontal" ink="muted" label={t('optionsOf', { name: entry.name })} onPress={() => onMenu(id)} />}
+    <TimelineRow
+      own
+      line={line}
+      last={last}
+      profileSport={useMe().sport}
+      onPress={() => navigation.navigate('EditEntry', { id })}
+      action={
+        entry && (
+          <IconButton
+            bare
+            icon="ellipsis-horizontal"
+            ink="muted"
+            label={t('optionsOf', { name: entry.name })}
+            onPress={() => onMenu(id)}
+          />
+        )
+      }
     >
-      {entry?.club && (entry.confirmation === 'none' || entry.confirmation === 'declined') && <AskButton entry={entry} club={entry.club.displayName} />}
+      {entry?.club && (entry.confirmation === 'none' || entry.confirmation === 'declined') && (
+        <AskButton entry={entry} club={entry.club.displayName} />
+      )}
     </TimelineRow>
   );
 });

@@ -21,7 +21,8 @@ const EMBLEMS: Record<TrophyResult | 'loan' | 'selection' | 'stats', [IconName, 
 /** A crest with a club's initials, or the icon of a trophy, loan or selection. Without an entry it stands for stats. */
 export function Emblem({ entry, size = 40 }: { entry?: EntryFacts; size?: number }): ReactElement {
   const type = entry?.result ?? entry?.spellType ?? 'stats';
-  const [icon, tone]: [IconName | null, Tone] = type === 'team' ? [null, entry?.current ? 'accent' : 'neutral'] : EMBLEMS[type];
+  const [icon, tone]: [IconName | null, Tone] =
+    type === 'team' ? [null, entry?.current ? 'accent' : 'neutral'] : EMBLEMS[type];
   const { ink, tint } = TONES[tone];
   const shape = { width: size, height: size, borderRadius: size * (entry?.kind === 'trophy' ? 0.5 : 0.28) };
   return (

@@ -34,7 +34,13 @@ interface Props {
   entries: HistoryEntry[];
 }
 
-function EntryFormScreen({ title, fresh, draft: { found, keep }, entries, onDiscard }: Props & { onDiscard: () => void }): ReactElement {
+function EntryFormScreen({
+  title,
+  fresh,
+  draft: { found, keep },
+  entries,
+  onDiscard,
+}: Props & { onDiscard: () => void }): ReactElement {
   const t = useEditorTexts();
   const common = useCommonTexts();
   const fields = useEntryTexts();
@@ -55,7 +61,9 @@ function EntryFormScreen({ title, fresh, draft: { found, keep }, entries, onDisc
   };
   const writes = useEntryWrites(finish);
   const form = useEntryForm(initialValues, (facts) =>
-    entry ? writes.change(entry, facts, (current) => changeEntry(current, facts).then(saved)) : addEntry(facts).then(saved).then(finish),
+    entry
+      ? writes.change(entry, facts, (current) => changeEntry(current, facts).then(saved))
+      : addEntry(facts).then(saved).then(finish),
   );
 
   const { values, reading } = form;
@@ -65,8 +73,19 @@ function EntryFormScreen({ title, fresh, draft: { found, keep }, entries, onDisc
   }, [values, initialValues, entry, found, keep]);
 
   return (
-    <Screen scroll title={title}
-      actions={entry && <IconButton icon="trash-outline" ink="error" label={common('delete')} onPress={() => writes.remove(entry)} />}
+    <Screen
+      scroll
+      title={title}
+      actions={
+        entry && (
+          <IconButton
+            icon="trash-outline"
+            ink="error"
+            label={common('delete')}
+            onPress={() => writes.remove(entry)}
+          />
+        )
+      }
       footer={
         <>
           <Notice tone="warning" message={entry && writes.warningFor(entry, reading.facts)} />
@@ -80,7 +99,9 @@ function EntryFormScreen({ title, fresh, draft: { found, keep }, entries, onDisc
         </Notice>
       )}
       <EntryFields form={form} autoFocus={!entry} spells={entries.filter(({ kind }) => kind === 'club')} />
-      {alertsModerators(entry ?? null, reading.facts, verified) && <Notice message={fields('federatedNotice')} />}
+      {alertsModerators(entry ?? null, reading.facts, verified) && (
+        <Notice message={fields('federatedNotice')} />
+      )}
       <ConflictSheet conflict={writes.conflict} />
     </Screen>
   );
@@ -89,5 +110,12 @@ function EntryFormScreen({ title, fresh, draft: { found, keep }, entries, onDisc
 /** The screen that adds or changes one entry. What is typed stays on the device until it is saved or discarded. */
 export function EntryEditor({ draft, ...props }: Props): ReactElement {
   const [discarded, setDiscarded] = useState(false);
-  return <EntryFormScreen {...props} key={String(discarded)} draft={discarded ? { ...draft, found: null } : draft} onDiscard={() => setDiscarded(true)} />;
+  return (
+    <EntryFormScreen
+      {...props}
+      key={String(discarded)}
+      draft={discarded ? { ...draft, found: null } : draft}
+      onDiscard={() => setDiscarded(true)}
+    />
+  );
 }

@@ -30,12 +30,29 @@ function SpellFields({ form, autoFocus }: Props): ReactElement {
   const { club, name, sport } = form.values;
   return (
     <>
-      <ClubField label={t('club')} placeholder={t('clubExample')} autoFocus={autoFocus} {...form.field('name')}
-        error={form.field('name').error ?? form.field('clubId').error} linked={club}
-        onLink={(linked) => form.change({ club: linked, clubId: linked?.id ?? null, name: linked?.displayName ?? name })} />
+      <ClubField
+        label={t('club')}
+        placeholder={t('clubExample')}
+        autoFocus={autoFocus}
+        {...form.field('name')}
+        error={form.field('name').error ?? form.field('clubId').error}
+        linked={club}
+        onLink={(linked) =>
+          form.change({ club: linked, clubId: linked?.id ?? null, name: linked?.displayName ?? name })
+        }
+      />
       <SpellSeasons form={form} />
-      <ChoiceField label={t('spellType')} options={SPELL_TYPES.map((value) => ({ value, label: career(value) }))} {...form.field('spellType')} />
-      <SelectField optional label={t('role')} options={[...options.positions(sport), ...options.roles(PRO_ROLES)]} {...form.field('role')} />
+      <ChoiceField
+        label={t('spellType')}
+        options={SPELL_TYPES.map((value) => ({ value, label: career(value) }))}
+        {...form.field('spellType')}
+      />
+      <SelectField
+        optional
+        label={t('role')}
+        options={[...options.positions(sport), ...options.roles(PRO_ROLES)]}
+        {...form.field('role')}
+      />
     </>
   );
 }
@@ -52,15 +69,42 @@ function TrophyFields({ form, spells = [], autoFocus }: Props): ReactElement {
   };
   return (
     <>
-      <TextField label={t('trophy')} placeholder={t('trophyExample')} autoFocus={autoFocus} {...form.field('name')} />
+      <TextField
+        label={t('trophy')}
+        placeholder={t('trophyExample')}
+        autoFocus={autoFocus}
+        {...form.field('name')}
+      />
       <SeasonBox label={t('season')} like={form.values.season} {...form.field('season')} />
-      <ChoiceField label={t('result')} options={TROPHY_RESULTS.map((value) => ({ value, label: career(value) }))} {...form.field('result')} />
+      <ChoiceField
+        label={t('result')}
+        options={TROPHY_RESULTS.map((value) => ({ value, label: career(value) }))}
+        {...form.field('result')}
+      />
       {spells.length > 0 && (
-        <SelectField optional label={t('spell')} options={spells.map((spell) => ({ value: spell.id, label: spell.name, hint: wording.seasons(spell) }))} {...form.field('spellId')} onChange={tieTo} />
+        <SelectField
+          optional
+          label={t('spell')}
+          options={spells.map((spell) => ({
+            value: spell.id,
+            label: spell.name,
+            hint: wording.seasons(spell),
+          }))}
+          {...form.field('spellId')}
+          onChange={tieTo}
+        />
       )}
       {!isClub && (
-        <ClubField optional label={t('linkedClub')} placeholder={t('searchClub')} value={search} onChange={setSearch} error={form.field('clubId').error}
-          linked={form.values.club} onLink={(club) => form.change({ club, clubId: club?.id ?? null })} />
+        <ClubField
+          optional
+          label={t('linkedClub')}
+          placeholder={t('searchClub')}
+          value={search}
+          onChange={setSearch}
+          error={form.field('clubId').error}
+          linked={form.values.club}
+          onLink={(club) => form.change({ club, clubId: club?.id ?? null })}
+        />
       )}
     </>
   );
@@ -74,11 +118,18 @@ export function EntryFields(props: Props): ReactElement {
   const { country } = useMe();
   const { kind, sport } = form.values;
   const local = options.categories(sport, country);
-  const abroad = options.categories(sport).filter(({ value }) => !local.some((category) => category.value === value));
+  const abroad = options
+    .categories(sport)
+    .filter(({ value }) => !local.some((category) => category.value === value));
   return (
     <>
       {kind === 'club' ? <SpellFields {...props} /> : <TrophyFields {...props} />}
-      <SelectField optional label={t('category')} options={[...local, ...abroad]} {...form.field('categoryCode')} />
+      <SelectField
+        optional
+        label={t('category')}
+        options={[...local, ...abroad]}
+        {...form.field('categoryCode')}
+      />
       <SwitchField label={t('federated')} hint={t('federatedHint')} {...form.field('federated')} />
       <TextField optional multiline label={t('note')} {...form.field('note')} />
     </>

@@ -35,14 +35,30 @@ export function EntryMenu({ entry, tied, onDelete, onClose }: Props): ReactEleme
   };
   const edit = (): void => navigation.navigate('EditEntry', { id });
   return (
-    <MenuSheet title={entry.name} onClose={onClose}
+    <MenuSheet
+      title={entry.name}
+      onClose={onClose}
       actions={[
         { label: common('edit'), icon: 'pencil-outline', onPress: edit },
-        entry.kind === 'club' && { label: career('addTrophy'), icon: 'trophy-outline', onPress: () => navigation.navigate('NewEntry', { kind: 'trophy', spellId: id }) },
-        !isClub && !entry.clubId && entry.confirmation !== 'confirmed' && { label: t('linkToAsk'), icon: 'link', onPress: edit },
+        entry.kind === 'club' && {
+          label: career('addTrophy'),
+          icon: 'trophy-outline',
+          onPress: () => navigation.navigate('NewEntry', { kind: 'trophy', spellId: id }),
+        },
+        !isClub &&
+          !entry.clubId &&
+          entry.confirmation !== 'confirmed' && { label: t('linkToAsk'), icon: 'link', onPress: edit },
         place > 0 && { label: t('moveUp'), icon: 'arrow-up', onPress: () => moveTo(place - 1) },
-        place < tied.length - 1 && { label: t('moveDown'), icon: 'arrow-down', onPress: () => moveTo(place + 1) },
-        { label: t('versions'), icon: 'time-outline', onPress: () => navigation.navigate('EntryVersions', { id }) },
+        place < tied.length - 1 && {
+          label: t('moveDown'),
+          icon: 'arrow-down',
+          onPress: () => moveTo(place + 1),
+        },
+        {
+          label: t('versions'),
+          icon: 'time-outline',
+          onPress: () => navigation.navigate('EntryVersions', { id }),
+        },
         { label: common('delete'), icon: 'trash-outline', destructive: true, onPress: onDelete },
       ]}
     />

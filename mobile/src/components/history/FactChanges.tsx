@@ -46,16 +46,24 @@ export function FactChanges({ left, right, titles }: Props): ReactElement {
 
   const side = (entry: EntryFacts | null, title: string, ink: 'text' | 'accentText'): ReactElement => (
     <Column grow gap="sm" role="group" aria-label={title} style={styles.side}>
-      <Text variant="tag" ink={ink}>{title}</Text>
+      <Text variant="tag" ink={ink}>
+        {title}
+      </Text>
       {entry ? (
         rows.map(({ label, show, differs }) => (
           <Column key={label} gap="none">
-            <Text variant="caption" ink="muted">{label}</Text>
-            <Text variant={differs ? 'label' : 'small'} ink={differs ? ink : 'muted'}>{show(entry) ?? '—'}</Text>
+            <Text variant="caption" ink="muted">
+              {label}
+            </Text>
+            <Text variant={differs ? 'label' : 'small'} ink={differs ? ink : 'muted'}>
+              {show(entry) ?? '—'}
+            </Text>
           </Column>
         ))
       ) : (
-        <Text variant="label" ink="error">{t('deleted')}</Text>
+        <Text variant="label" ink="error">
+          {t('deleted')}
+        </Text>
       )}
     </Column>
   );

@@ -21,7 +21,9 @@ function Mark({ mark, label }: { mark: keyof typeof MARKS; label: string }): Rea
   return (
     <Row gap="xs" style={styles.shrink}>
       <Icon name={icon} size={14} ink={ink} />
-      <Text variant="tag" ink={ink} style={styles.shrink}>{label}</Text>
+      <Text variant="tag" ink={ink} style={styles.shrink}>
+        {label}
+      </Text>
     </Row>
   );
 }
@@ -34,10 +36,14 @@ export function Marks({ entry, own }: { entry: ShownEntry; own?: boolean }): Rea
   const namesClub = entry.kind === 'trophy' && confirmedBy;
   return (
     <Row wrap style={styles.marks}>
-      {confirmed && <Mark mark="confirmed" label={namesClub ? t('confirmedBy', { club: confirmedBy }) : t('confirmed')} />}
+      {confirmed && (
+        <Mark mark="confirmed" label={namesClub ? t('confirmedBy', { club: confirmedBy }) : t('confirmed')} />
+      )}
       {federated && <Mark mark="federated" label={t('federated')} />}
       {!confirmed && !federated && <Mark mark="declared" label={t('declared')} />}
-      {own && (confirmation === 'pending' || confirmation === 'declined') && <Mark mark={confirmation} label={t(confirmation)} />}
+      {own && (confirmation === 'pending' || confirmation === 'declined') && (
+        <Mark mark={confirmation} label={t(confirmation)} />
+      )}
     </Row>
   );
 }

@@ -27,12 +27,22 @@ interface Props {
   onClose: () => void;
 }
 
-function MendForm({ row, entry, onMended, onClose, draft: { found, keep } }: Props & { draft: KeptDraft<MendDraft> }): ReactElement {
+function MendForm({
+  row,
+  entry,
+  onMended,
+  onClose,
+  draft: { found, keep },
+}: Props & { draft: KeptDraft<MendDraft> }): ReactElement {
   const t = useEditorTexts();
   const fields = useEntryTexts();
   const common = useCommonTexts();
   const source = JSON.stringify(row);
-  const asRead = { ...valuesOf(entry), spellType: entry.spellType ?? 'team', result: entry.result ?? 'champion' };
+  const asRead = {
+    ...valuesOf(entry),
+    spellType: entry.spellType ?? 'team',
+    result: entry.result ?? 'champion',
+  };
   const form = useEntryForm(found?.source === source ? found.values : asRead, async (facts) => {
     keep(null);
     onMended({ ...facts, ...(facts.kind === 'trophy' && { wonWith: entry.wonWith }) });
@@ -42,11 +52,24 @@ function MendForm({ row, entry, onMended, onClose, draft: { found, keep } }: Pro
 
   const kind = form.field('kind');
   return (
-    <Sheet title={t('mendLine', { count: row.line })} onClose={onClose} footer={<SubmitButton form={form} label={common('done')} />}>
-      <Notice tone={'problem' in row ? 'warning' : 'neutral'} icon="clipboard-outline" message={row.text.replace(/\s+/g, ' ')}>
+    <Sheet
+      title={t('mendLine', { count: row.line })}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={common('done')} />}
+    >
+      <Notice
+        tone={'problem' in row ? 'warning' : 'neutral'}
+        icon="clipboard-outline"
+        message={row.text.replace(/\s+/g, ' ')}
+      >
         {'problem' in row && <Text variant="label">{row.problem}</Text>}
       </Notice>
-      <ChoiceField label={fields('kind')} options={ENTRY_KINDS.map((value) => ({ value, label: fields(value) }))} {...kind} onChange={(chosen) => chosen && kind.onChange(chosen)} />
+      <ChoiceField
+        label={fields('kind')}
+        options={ENTRY_KINDS.map((value) => ({ value, label: fields(value) }))}
+        {...kind}
+        onChange={(chosen) => chosen && kind.onChange(chosen)}
+      />
       <EntryFields form={form} />
     </Sheet>
   );

@@ -42,7 +42,10 @@ export function PasteReview({ rows, onChangeRow, onBackToText, onSaved }: Props)
       onSaved();
     },
   });
-  const toggle = useCallback((index: number) => onChangeRow(index, (row) => ({ ...row, dropped: !row.dropped })), [onChangeRow]);
+  const toggle = useCallback(
+    (index: number) => onChangeRow(index, (row) => ({ ...row, dropped: !row.dropped })),
+    [onChangeRow],
+  );
 
   async function backToText(): Promise<void> {
     const question = { title: t('loseMends'), hint: t('loseMendsHint'), confirmLabel: t('backToText') };
@@ -50,14 +53,30 @@ export function PasteReview({ rows, onChangeRow, onBackToText, onSaved }: Props)
   }
 
   function mainAction(): ReactElement {
-    if (faulty > 0) return <Button label={t('mendNext', { count: faulty })} onPress={() => setMending(rows.findIndex(needsMending))} />;
-    if (entries.length > 0) return <Button label={t('saveAll', { count: entries.length })} busy={save.isPending} onPress={() => save.mutate()} />;
+    if (faulty > 0)
+      return (
+        <Button
+          label={t('mendNext', { count: faulty })}
+          onPress={() => setMending(rows.findIndex(needsMending))}
+        />
+      );
+    if (entries.length > 0)
+      return (
+        <Button
+          label={t('saveAll', { count: entries.length })}
+          busy={save.isPending}
+          onPress={() => save.mutate()}
+        />
+      );
     return <Notice message={t('nothingNew')} />;
   }
 
   return (
-    <Screen title={t('reviewTitle')}
-      actions={<IconButton icon="document-text-outline" label={t('backToText')} onPress={() => void backToText()} />}
+    <Screen
+      title={t('reviewTitle')}
+      actions={
+        <IconButton icon="document-text-outline" label={t('backToText')} onPress={() => void backToText()} />
+      }
       footer={
         <>
           <Notice tone="error" message={save.error ? messageOf(save.error) : undefined} />
@@ -65,20 +84,30 @@ export function PasteReview({ rows, onChangeRow, onBackToText, onSaved }: Props)
         </>
       }
     >
-      <FlatList data={rows} windowSize={5} maxToRenderPerBatch={5}
-        renderItem={({ item, index }) => <PasteRow row={item} index={index} onMend={setMending} onToggle={toggle} />}
+      <FlatList
+        data={rows}
+        windowSize={5}
+        maxToRenderPerBatch={5}
+        renderItem={({ item, index }) => (
+          <PasteRow row={item} index={index} onMend={setMending} onToggle={toggle} />
+        )}
         ListHeaderComponent={
           <View style={styles.counts}>
-            <FigureStrip figures={[
-              { label: t('toAdd'), value: entries.length },
-              { label: t('toMend'), value: faulty },
-              { label: t('leftOut'), value: rows.length - entries.length - faulty },
-            ]} />
+            <FigureStrip
+              figures={[
+                { label: t('toAdd'), value: entries.length },
+                { label: t('toMend'), value: faulty },
+                { label: t('leftOut'), value: rows.length - entries.length - faulty },
+              ]}
+            />
           </View>
         }
       />
       {openEntry && (
-        <MendSheet row={openRow} entry={openEntry} onClose={() => setMending(-1)}
+        <MendSheet
+          row={openRow}
+          entry={openEntry}
+          onClose={() => setMending(-1)}
           onMended={(entry) => {
             onChangeRow(mending, ({ line, text }) => ({ line, text, entry, mended: true }));
             setMending(-1);

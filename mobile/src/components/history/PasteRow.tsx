@@ -33,33 +33,62 @@ export const PasteRow = memo(function PasteRow({ row, index, onMend, onToggle }:
           <>
             <Emblem entry={row.entry} size={36} />
             <EntrySummary entry={row.entry}>
-              {row.entry.wonWith && <Text variant="caption" ink="muted">{row.entry.wonWith}</Text>}
+              {row.entry.wonWith && (
+                <Text variant="caption" ink="muted">
+                  {row.entry.wonWith}
+                </Text>
+              )}
               {row.entry.federated && <Marks entry={row.entry} />}
             </EntrySummary>
           </>
         ) : (
           <>
             <View style={styles.sign}>
-              <Icon name={leftOut ? 'remove-circle-outline' : 'alert-circle'} size={24} ink={leftOut ? 'muted' : 'error'} />
+              <Icon
+                name={leftOut ? 'remove-circle-outline' : 'alert-circle'}
+                size={24}
+                ink={leftOut ? 'muted' : 'error'}
+              />
             </View>
             <Column grow gap="none">
-              <Text variant={leftOut ? 'small' : 'strong'} ink={leftOut ? 'muted' : 'text'} numberOfLines={2}>{row.text.replace(/\s+/g, ' ')}</Text>
+              <Text variant={leftOut ? 'small' : 'strong'} ink={leftOut ? 'muted' : 'text'} numberOfLines={2}>
+                {row.text.replace(/\s+/g, ' ')}
+              </Text>
               {'problem' in row && !leftOut && <Text variant="small">{row.problem}</Text>}
-              <Text variant="tag" ink={leftOut ? 'muted' : 'accentText'}>{leftOut ? dotted(t('line', line), t(leftOut)) : t('mendLine', line)}</Text>
+              <Text variant="tag" ink={leftOut ? 'muted' : 'accentText'}>
+                {leftOut ? dotted(t('line', line), t(leftOut)) : t('mendLine', line)}
+              </Text>
             </Column>
           </>
         )}
       </Body>
       {(!leftOut || row.dropped) && (
-        <IconButton bare ink="muted" icon={row.dropped ? 'arrow-undo' : 'close'} label={t(row.dropped ? 'bringBack' : 'drop', line)} onPress={() => onToggle(index)} />
+        <IconButton
+          bare
+          ink="muted"
+          icon={row.dropped ? 'arrow-undo' : 'close'}
+          label={t(row.dropped ? 'bringBack' : 'drop', line)}
+          onPress={() => onToggle(index)}
+        />
       )}
     </Row>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { paddingRight: space.sm, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: palette.hairline },
+  row: {
+    paddingRight: space.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: palette.hairline,
+  },
   faulty: { backgroundColor: palette.errorTint },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: space.md, paddingVertical: 10 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: space.md,
+    paddingVertical: 10,
+  },
   sign: { width: 36, alignItems: 'center' },
 });

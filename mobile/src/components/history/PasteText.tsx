@@ -40,8 +40,20 @@ export function PasteText({ text, onType, onRead }: Props): ReactElement {
   return (
     <Screen scroll title={t('pasteTitle')} footer={<SubmitButton form={form} label={t('review')} />}>
       <Text ink="muted">{t('pasteHint')}</Text>
-      <Button variant="outline" icon="clipboard-outline" label={t('fromClipboard')} onPress={() => void pasteClipboard()} />
-      <TextField multiline autoCorrect={false} label={t('pasteLabel')} placeholder={t(isClub ? 'cabinetExample' : 'pasteExample')} style={styles.box} {...form.field('text')} />
+      <Button
+        variant="outline"
+        icon="clipboard-outline"
+        label={t('fromClipboard')}
+        onPress={() => void pasteClipboard()}
+      />
+      <TextField
+        multiline
+        autoCorrect={false}
+        label={t('pasteLabel')}
+        placeholder={t(isClub ? 'cabinetExample' : 'pasteExample')}
+        style={styles.box}
+        {...form.field('text')}
+      />
     </Screen>
   );
 }

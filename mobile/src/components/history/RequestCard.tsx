@@ -21,7 +21,10 @@ export function RequestCard({ request }: { request: ConfirmationRequest }): Reac
 
   async function takeBack(): Promise<void> {
     const hint = t('takeBackHint', { name: owner.displayName });
-    if (await askToConfirm({ title: t('takeBackTitle'), hint, confirmLabel: t('takeBack'), destructive: true })) answer.mutate('none');
+    if (
+      await askToConfirm({ title: t('takeBackTitle'), hint, confirmLabel: t('takeBack'), destructive: true })
+    )
+      answer.mutate('none');
   }
   return (
     <AccountPanel card={owner}>
@@ -31,14 +34,41 @@ export function RequestCard({ request }: { request: ConfirmationRequest }): Reac
           <Marks entry={request} />
         </EntrySummary>
       </Row>
-      {renames && <Text variant="small" ink="muted">{t('shownAs', { club: me.displayName })}</Text>}
+      {renames && (
+        <Text variant="small" ink="muted">
+          {t('shownAs', { club: me.displayName })}
+        </Text>
+      )}
       {confirmation === 'pending' && (
         <Row>
-          <Button grow compact variant="secondary" label={t('decline')} disabled={answer.isPending} onPress={() => answer.mutate('declined')} />
-          <Button grow compact variant="success" icon="shield-checkmark" label={t('confirm')} disabled={answer.isPending || !me.verified} onPress={() => answer.mutate('confirmed')} />
+          <Button
+            grow
+            compact
+            variant="secondary"
+            label={t('decline')}
+            disabled={answer.isPending}
+            onPress={() => answer.mutate('declined')}
+          />
+          <Button
+            grow
+            compact
+            variant="success"
+            icon="shield-checkmark"
+            label={t('confirm')}
+            disabled={answer.isPending || !me.verified}
+            onPress={() => answer.mutate('confirmed')}
+          />
         </Row>
       )}
-      {confirmation === 'confirmed' && <Button compact variant="secondary" label={t('takeBack')} busy={answer.isPending} onPress={() => void takeBack()} />}
+      {confirmation === 'confirmed' && (
+        <Button
+          compact
+          variant="secondary"
+          label={t('takeBack')}
+          busy={answer.isPending}
+          onPress={() => void takeBack()}
+        />
+      )}
     </AccountPanel>
   );
 }

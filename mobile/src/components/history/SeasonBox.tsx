@@ -24,21 +24,35 @@ interface Props {
   like?: string;
 }
 
-function SeasonSheet({ label, value, like, onChange, onClose }: Props & { onClose: () => void }): ReactElement {
+function SeasonSheet({
+  label,
+  value,
+  like,
+  onChange,
+  onClose,
+}: Props & { onClose: () => void }): ReactElement {
   const t = useEntryTexts();
   const { sport, country } = useMe();
   const { today } = useEntryOwner();
   const forms = seasonFormsOf(sport, country);
   const [form, setForm] = useState(forms.find((offered) => like && offered === formOf(like)) ?? forms[0]);
   const formChoice = (
-    <ChoiceField label={t('seasonForm')} options={forms.map((offered) => ({ value: offered, label: t(offered) }))} value={form} onChange={(chosen) => chosen && setForm(chosen)} />
+    <ChoiceField
+      label={t('seasonForm')}
+      options={forms.map((offered) => ({ value: offered, label: t(offered) }))}
+      value={form}
+      onChange={(chosen) => chosen && setForm(chosen)}
+    />
   );
   return (
     <Sheet title={label} onClose={onClose} toolbar={formChoice}>
       <Row wrap role="radiogroup" aria-label={t('seasons')} style={styles.seasons}>
         {seasonOptions(form, today).map((season) => (
           <View key={season} style={form === 'tournament' ? styles.half : styles.third}>
-            <Chip role="radio" label={season} selected={season === value}
+            <Chip
+              role="radio"
+              label={season}
+              selected={season === value}
               onPress={() => {
                 onChange(season);
                 onClose();
@@ -62,8 +76,24 @@ export function SeasonBox(props: Props): ReactElement {
   };
   return (
     <Field label={label} error={error} hint={hint}>
-      <TextBox label={label} value={value} onChange={onChange} placeholder={placeholder} invalid={invalid || Boolean(error)} autoCorrect={false} selectTextOnFocus
-        trailing={<IconButton bare icon="calendar-outline" ink="accentText" label={t('pickSeason', { field: label })} onPress={pick} />} />
+      <TextBox
+        label={label}
+        value={value}
+        onChange={onChange}
+        placeholder={placeholder}
+        invalid={invalid || Boolean(error)}
+        autoCorrect={false}
+        selectTextOnFocus
+        trailing={
+          <IconButton
+            bare
+            icon="calendar-outline"
+            ink="accentText"
+            label={t('pickSeason', { field: label })}
+            onPress={pick}
+          />
+        }
+      />
       {picking && <SeasonSheet {...props} onClose={() => setPicking(false)} />}
     </Field>
   );

@@ -10,13 +10,21 @@ import { Text } from '../ui/Text';
 import type { StatSeason } from './timeline-rows';
 
 /** One season's stats. `namesSport` is for a sport other than the profile's. */
-export function SeasonFigures({ season, namesSport }: { season: StatSeason; namesSport?: boolean }): ReactElement {
+export function SeasonFigures({
+  season,
+  namesSport,
+}: {
+  season: StatSeason;
+  namesSport?: boolean;
+}): ReactElement {
   const labels = useCatalog();
   const { tag } = useLocale();
   const { metrics } = catalogOf(season.sport);
   return (
     <Column gap="xs" style={styles.box}>
-      <Text variant="tag" ink="accentText">{dotted(season.season, namesSport && labels.sport(season.sport))}</Text>
+      <Text variant="tag" ink="accentText">
+        {dotted(season.season, namesSport && labels.sport(season.sport))}
+      </Text>
       <Row wrap gap="none" style={styles.figures}>
         {season.stats.map(({ metricCode, value }) => {
           const metric = findTerm(metrics, metricCode);
@@ -27,7 +35,9 @@ export function SeasonFigures({ season, namesSport }: { season: StatSeason; name
                   {value.toLocaleString(tag)}
                   {metric.unit ? <Text variant="caption" ink="muted">{` ${metric.unit}`}</Text> : null}
                 </Text>
-                <Text variant="caption" ink="muted">{labels.term(metric)}</Text>
+                <Text variant="caption" ink="muted">
+                  {labels.term(metric)}
+                </Text>
               </View>
             )
           );

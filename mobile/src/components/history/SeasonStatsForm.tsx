@@ -40,7 +40,8 @@ interface Props {
   seasons: StatSeason[];
 }
 
-const valuesIn = (season?: StatSeason): StatValue[] => season?.stats.map(({ metricCode, value }) => ({ metricCode, value })) ?? [];
+const valuesIn = (season?: StatSeason): StatValue[] =>
+  season?.stats.map(({ metricCode, value }) => ({ metricCode, value })) ?? [];
 
 export function SeasonStatsForm({ sport, season, edited, seasons }: Props): ReactElement {
   const t = useEditorTexts();
@@ -62,13 +63,20 @@ export function SeasonStatsForm({ sport, season, edited, seasons }: Props): Reac
     });
   const takenBy = (typed: Typed): StatSeason | undefined => {
     const read = readOneSeason(typed.season, today);
-    return edited || read.fault ? undefined : seasons.find((other) => other.sport === sport && other.season === read.season);
+    return edited || read.fault
+      ? undefined
+      : seasons.find((other) => other.sport === sport && other.season === read.season);
   };
-  const put = (label: string, values: StatValue[]): Promise<void> => putSeasonStats({ sport, season: label, values }).then(cache.putStats);
+  const put = (label: string, values: StatValue[]): Promise<void> =>
+    putSeasonStats({ sport, season: label, values }).then(cache.putStats);
 
   const form = useForm<SeasonStatsInput, Typed>({
     inputClass: SeasonStatsInput,
-    initialValues: { ...Object.fromEntries(valuesIn(edited).map(({ metricCode, value }) => [metricCode, String(value)])), season, values: [] },
+    initialValues: {
+      ...Object.fromEntries(valuesIn(edited).map(({ metricCode, value }) => [metricCode, String(value)])),
+      season,
+      values: [],
+    },
     moreFaults: (_, typed) => {
       const { fault } = readOneSeason(typed.season, today);
       const faults: FieldFaults = fault ? { season: SEASON_FAULTS[fault] } : {};
@@ -80,7 +88,9 @@ export function SeasonStatsForm({ sport, season, edited, seasons }: Props): Reac
     },
     onSubmit: async (_, typed) => {
       const given = figuresIn(typed).map(({ metric, value }) => ({ metricCode: metric.code, value }));
-      const kept = valuesIn(takenBy(typed)).filter((old) => !given.some(({ metricCode }) => metricCode === old.metricCode));
+      const kept = valuesIn(takenBy(typed)).filter(
+        (old) => !given.some(({ metricCode }) => metricCode === old.metricCode),
+      );
       await put(typed.season, [...kept, ...given]);
       showToast({ message: t('saved') });
       setFinished(true);
@@ -102,19 +112,40 @@ export function SeasonStatsForm({ sport, season, edited, seasons }: Props): Reac
 
   const taken = takenBy(form.values);
   return (
-    <Screen scroll title={edited ? season : career('stats')}
-      actions={edited && <IconButton icon="trash-outline" ink="error" label={common('delete')} onPress={() => void remove().catch(showError)} />}
-      footer={<SubmitButton form={form} label={common('save')} disabled={figuresIn(form.values).length === 0} />}
+    <Screen
+      scroll
+      title={edited ? season : career('stats')}
+      actions={
+        edited && (
+          <IconButton
+            icon="trash-outline"
+            ink="error"
+            label={common('delete')}
+            onPress={() => void remove().catch(showError)}
+          />
+        )
+      }
+      footer={
+        <SubmitButton form={form} label={common('save')} disabled={figuresIn(form.values).length === 0} />
+      }
     >
       {!edited && <SeasonBox label={fields('season')} like={form.values.season} {...form.field('season')} />}
       <Notice message={taken && t('seasonTaken', { season: taken.season })} />
-      <Text variant="small" ink="muted">{t('statsHint')}</Text>
+      <Text variant="small" ink="muted">
+        {t('statsHint')}
+      </Text>
       <Row wrap gap="md" style={styles.metrics}>
         {metrics.map((metric) => {
           const field = form.field(metric.code);
           return (
             <View key={metric.code} style={styles.metric}>
-              <TextField {...field} value={String(field.value ?? '')} label={labels.term(metric)} placeholder={metric.unit} inputMode={metric.min < 0 ? 'text' : metric.decimals > 0 ? 'decimal' : 'numeric'} />
+              <TextField
+                {...field}
+                value={String(field.value ?? '')}
+                label={labels.term(metric)}
+                placeholder={metric.unit}
+                inputMode={metric.min < 0 ? 'text' : metric.decimals > 0 ? 'decimal' : 'numeric'}
+              />
             </View>
           );
         })}
@@ -123,4 +154,7 @@ export function SeasonStatsForm({ sport, season, edited, seasons }: Props): Reac
   );
 }
 
-const styles = StyleSheet.create({ metrics: { alignItems: 'flex-end' }, metric: { flexGrow: 1, flexBasis: '45%' } });
+const styles = StyleSheet.create({
+  metrics: { alignItems: 'flex-end' },
+  metric: { flexGrow: 1, flexBasis: '45%' },
+});

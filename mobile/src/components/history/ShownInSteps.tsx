@@ -18,7 +18,12 @@ export function ShownInSteps<Item>({ items, first, children }: Props<Item>): Rea
     <>
       {children(items.slice(0, count))}
       {items.length > count && (
-        <Button compact variant="secondary" label={t('showMore', { count: items.length - count })} onPress={() => setCount(count + STEP)} />
+        <Button
+          compact
+          variant="secondary"
+          label={t('showMore', { count: items.length - count })}
+          onPress={() => setCount(count + STEP)}
+        />
       )}
     </>
   );

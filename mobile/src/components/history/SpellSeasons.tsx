@@ -27,17 +27,33 @@ export function SpellSeasons({ form }: { form: EntryForm }): ReactElement {
     <Column gap="sm">
       <Row wrap>
         <View style={box}>
-          <SeasonBox label={t('from')} value={start.value} onChange={start.onChange} invalid={Boolean(start.error)} like={read?.season} />
+          <SeasonBox
+            label={t('from')}
+            value={start.value}
+            onChange={start.onChange}
+            invalid={Boolean(start.error)}
+            like={read?.season}
+          />
         </View>
         <View style={box}>
-          <SeasonBox label={t('to')} value={spread.endSeason} placeholder={spread.current ? career('present') : read?.season} invalid={Boolean(endError)} like={read?.season}
-            onChange={(endSeason) => form.change({ season: spread.season, endSeason, current: false })} />
+          <SeasonBox
+            label={t('to')}
+            value={spread.endSeason}
+            placeholder={spread.current ? career('present') : read?.season}
+            invalid={Boolean(endError)}
+            like={read?.season}
+            onChange={(endSeason) => form.change({ season: spread.season, endSeason, current: false })}
+          />
         </View>
       </Row>
       <Text variant="small" ink={error ? 'error' : 'muted'} role={error ? 'alert' : undefined}>
         {error ?? (retyped ? t('readAs', { seasons: wording.seasons(read) }) : t('seasonHint'))}
       </Text>
-      <SwitchField label={t('current')} value={spread.current} onChange={(current) => form.change({ season: spread.season, endSeason: '', current })} />
+      <SwitchField
+        label={t('current')}
+        value={spread.current}
+        onChange={(current) => form.change({ season: spread.season, endSeason: '', current })}
+      />
     </Column>
   );
 }

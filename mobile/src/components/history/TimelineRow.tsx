@@ -28,7 +28,15 @@ interface Props {
   children?: ReactNode;
 }
 
-export function TimelineRow({ line, profileSport, last, own, onPress, action, children }: Props): ReactElement {
+export function TimelineRow({
+  line,
+  profileSport,
+  last,
+  own,
+  onPress,
+  action,
+  children,
+}: Props): ReactElement {
   const t = useCareerTexts();
   const { entry, depth, seasons } = line;
   const nested = depth > 0;
@@ -37,7 +45,9 @@ export function TimelineRow({ line, profileSport, last, own, onPress, action, ch
     <View style={styles.row}>
       <View style={styles.rail}>
         {!nested && <Emblem entry={entry} size={RAIL_WIDTH} />}
-        {(nested || !last) && <View style={[styles.track, last && styles.trackEnd, !nested && styles.underEmblem]} />}
+        {(nested || !last) && (
+          <View style={[styles.track, last && styles.trackEnd, !nested && styles.underEmblem]} />
+        )}
         {nested && <View style={styles.branch} />}
       </View>
       <Column grow gap="sm" style={[styles.content, depth > 1 && styles.deeper]}>
@@ -69,7 +79,14 @@ const styles = StyleSheet.create({
   track: { flex: 1, width: 2, backgroundColor: palette.hairline },
   trackEnd: { maxHeight: NESTED_EMBLEM / 2 + 1 },
   underEmblem: { marginTop: space.xs },
-  branch: { position: 'absolute', top: NESTED_EMBLEM / 2 - 1, left: RAIL_WIDTH / 2 + 1, right: -space.sm, height: 2, backgroundColor: palette.hairline },
+  branch: {
+    position: 'absolute',
+    top: NESTED_EMBLEM / 2 - 1,
+    left: RAIL_WIDTH / 2 + 1,
+    right: -space.sm,
+    height: 2,
+    backgroundColor: palette.hairline,
+  },
   content: { paddingBottom: space.md },
   deeper: { paddingLeft: space.lg },
   top: { alignItems: 'flex-start' },

@@ -10,9 +10,16 @@ import { Marks } from './Marks';
 import { ShownInSteps } from './ShownInSteps';
 
 /** The trophies among some entries. With `notes` for a club, which has no timeline to show them in. */
-export function TrophyCabinet({ entries, notes }: { entries: HistoryEntry[]; notes?: boolean }): ReactElement {
+export function TrophyCabinet({
+  entries,
+  notes,
+}: {
+  entries: HistoryEntry[];
+  notes?: boolean;
+}): ReactElement {
   const wording = useEntryWording();
-  const spellName = ({ spellId }: HistoryEntry): string | undefined => entries.find(({ id }) => id === spellId)?.name;
+  const spellName = ({ spellId }: HistoryEntry): string | undefined =>
+    entries.find(({ id }) => id === spellId)?.name;
   return (
     <ShownInSteps items={entries.filter(({ kind }) => kind === 'trophy')} first={6}>
       {(trophies) => (
@@ -21,11 +28,15 @@ export function TrophyCabinet({ entries, notes }: { entries: HistoryEntry[]; not
             <Column key={trophy.id} gap="xs" style={styles.trophy}>
               <Row wrap>
                 <Emblem entry={trophy} size={36} />
-                <Text variant="tag" ink="muted">{trophy.season}</Text>
+                <Text variant="tag" ink="muted">
+                  {trophy.season}
+                </Text>
               </Row>
               <Text variant="label">{trophy.name}</Text>
               <Text variant="caption" ink="muted">
-                {[wording.details(trophy), spellName(trophy), notes && trophy.note].filter(Boolean).join('\n')}
+                {[wording.details(trophy), spellName(trophy), notes && trophy.note]
+                  .filter(Boolean)
+                  .join('\n')}
               </Text>
               <Marks entry={trophy} />
             </Column>
@@ -38,5 +49,11 @@ export function TrophyCabinet({ entries, notes }: { entries: HistoryEntry[]; not
 
 const styles = StyleSheet.create({
   shelves: { alignItems: 'stretch' },
-  trophy: { flexGrow: 1, flexBasis: '45%', padding: 12, borderRadius: radius.md, backgroundColor: palette.panel },
+  trophy: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    padding: 12,
+    borderRadius: radius.md,
+    backgroundColor: palette.panel,
+  },
 });

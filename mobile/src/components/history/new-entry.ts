@@ -16,8 +16,21 @@ interface Start {
 /** A new spell starts where the last one ended, and a new trophy in its spell's last season. */
 export function newEntryValues({ kind, spellId, entries, me, today }: Start): EntryValues {
   const blank: EntryValues = {
-    kind, name: '', season: seasonOn(today, seasonFormsOf(me.sport, me.country)[0]), endSeason: '', current: false,
-    categoryCode: null, federated: false, sport: me.sport, note: '', spellType: 'team', role: null, clubId: null, club: null, result: 'champion', spellId: null,
+    kind,
+    name: '',
+    season: seasonOn(today, seasonFormsOf(me.sport, me.country)[0]),
+    endSeason: '',
+    current: false,
+    categoryCode: null,
+    federated: false,
+    sport: me.sport,
+    note: '',
+    spellType: 'team',
+    role: null,
+    clubId: null,
+    club: null,
+    result: 'champion',
+    spellId: null,
   };
   if (kind === 'club') {
     const last = entries.find(({ spellType }) => spellType === 'team');

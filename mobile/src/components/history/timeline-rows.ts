@@ -39,7 +39,11 @@ function spellOf({ sport, season }: StatSeason, entries: HistoryEntry[]): Histor
     .filter((entry) => entry.kind === 'club' && entry.spellType !== 'selection' && entry.sport === sport)
     .map((entry) => {
       const span = spanOfRange(entry);
-      return { entry, shared: Math.min(to, span.to) - Math.max(from, span.from), length: span.to - span.from };
+      return {
+        entry,
+        shared: Math.min(to, span.to) - Math.max(from, span.from),
+        length: span.to - span.from,
+      };
     })
     .filter(({ shared }) => shared >= 0)
     .sort((a, b) => b.shared - a.shared || a.length - b.length)[0]?.entry;
@@ -47,7 +51,8 @@ function spellOf({ sport, season }: StatSeason, entries: HistoryEntry[]): Histor
 
 export function timelineLines(entries: HistoryEntry[], stats: StatEntry[] = []): TimelineLine[] {
   const placed = bySeason(stats).map((season) => ({ season, spell: spellOf(season, entries) }));
-  const seasonsOf = (entry?: HistoryEntry): StatSeason[] => placed.filter(({ spell }) => spell === entry).map(({ season }) => season);
+  const seasonsOf = (entry?: HistoryEntry): StatSeason[] =>
+    placed.filter(({ spell }) => spell === entry).map(({ season }) => season);
 
   function linesOf(node: TimelineNode, siblings: TimelineNode[], depth: number): TimelineLine[] {
     const { entry, loans } = node;

@@ -17,7 +17,10 @@ export const HISTORY_ROUTES: RouteTable<HistoryParams> = {
   HistoryEditor: onDemand('history', () => import('../../screens/History/HistoryEditorScreen')),
   NewEntry: onDemand('history/new/:kind', () => import('../../screens/History/NewEntryScreen')),
   EditEntry: onDemand('history/entries/:id', () => import('../../screens/History/EditEntryScreen')),
-  EntryVersions: onDemand('history/entries/:id/versions', () => import('../../screens/History/EntryVersionsScreen')),
+  EntryVersions: onDemand(
+    'history/entries/:id/versions',
+    () => import('../../screens/History/EntryVersionsScreen'),
+  ),
   HistoryPaste: onDemand('history/paste', () => import('../../screens/History/HistoryPasteScreen')),
   Stats: onDemand('stats', () => import('../../screens/History/StatsScreen')),
   SeasonStats: onDemand('stats/season', () => import('../../screens/History/SeasonStatsScreen')),

@@ -33,8 +33,15 @@ export default function ConfirmationQueueScreen(): ReactElement {
   return (
     <Screen title={career('confirmations')}>
       <ChipTabs options={TABS.map((value) => ({ value, label: t(value) }))} value={tab} onChange={setTab} />
-      <PagedList spaced query={requests} header={verified ? undefined : unverified} renderItem={(request) => <RequestCard request={request} />}
-        empty={<EmptyState icon="shield-checkmark-outline" title={t('noRequests')} hint={t('noRequestsHint')} />} />
+      <PagedList
+        spaced
+        query={requests}
+        header={verified ? undefined : unverified}
+        renderItem={(request) => <RequestCard request={request} />}
+        empty={
+          <EmptyState icon="shield-checkmark-outline" title={t('noRequests')} hint={t('noRequestsHint')} />
+        }
+      />
     </Screen>
   );
 }

@@ -30,5 +30,12 @@ export default function EditEntryScreen({ route: { params } }: ScreenProps<'Edit
         <EmptyState icon="trash-outline" title={t('gone')} />
       </Screen>
     );
-  return <EntryEditor title={t(entry.kind === 'club' ? 'editClub' : 'editTrophy')} draft={draft} entries={history.data.items} fresh={{ entry, values: valuesOf(entry) }} />;
+  return (
+    <EntryEditor
+      title={t(entry.kind === 'club' ? 'editClub' : 'editTrophy')}
+      draft={draft}
+      entries={history.data.items}
+      fresh={{ entry, values: valuesOf(entry) }}
+    />
+  );
 }

@@ -21,12 +21,19 @@ import { fetchVersions, restoreVersion } from '../../services/history';
 import { showToast } from '../../store/overlays';
 import { dotted } from '../../utils/text';
 
-export default function EntryVersionsScreen({ route: { params }, navigation }: ScreenProps<'EntryVersions'>): ReactElement {
+export default function EntryVersionsScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'EntryVersions'>): ReactElement {
   const t = useEditorTexts();
   const dates = useDates();
   const cache = useHistoryCache();
   const history = useQuery(historyQuery);
-  const versions = useQuery({ queryKey: [...HISTORY_KEY, 'versions', params.id], queryFn: () => fetchVersions(params.id), staleTime: 0 });
+  const versions = useQuery({
+    queryKey: [...HISTORY_KEY, 'versions', params.id],
+    queryFn: () => fetchVersions(params.id),
+    staleTime: 0,
+  });
   const writes = useEntryWrites(() => navigation.goBack());
   const restore = useMutation({
     mutationFn: ({ entry, earlier }: { entry: HistoryEntry; earlier: EntryVersion }) =>
@@ -48,9 +55,19 @@ export default function EntryVersionsScreen({ route: { params }, navigation }: S
         </Panel>
         {different.length === 0 && <Notice message={t('noVersions')} />}
         {different.map((earlier) => (
-          <Panel key={earlier.version} title={dotted(dates.day(earlier.savedAt), dates.time(earlier.savedAt))}>
+          <Panel
+            key={earlier.version}
+            title={dotted(dates.day(earlier.savedAt), dates.time(earlier.savedAt))}
+          >
             <FactChanges left={entry} right={earlier} titles={[t('now'), t('then')]} />
-            <Button compact variant="outline" icon="arrow-undo" label={t('restore')} disabled={restore.isPending} onPress={() => restore.mutate({ entry, earlier })} />
+            <Button
+              compact
+              variant="outline"
+              icon="arrow-undo"
+              label={t('restore')}
+              disabled={restore.isPending}
+              onPress={() => restore.mutate({ entry, earlier })}
+            />
           </Panel>
         ))}
       </>
@@ -61,7 +78,11 @@ export default function EntryVersionsScreen({ route: { params }, navigation }: S
       <Loaded query={history}>
         {({ items }) => {
           const entry = items.find(({ id }) => id === params.id);
-          return entry ? <Loaded query={versions}>{(list) => listOf(entry, list.items)}</Loaded> : <Notice message={t('gone')} />;
+          return entry ? (
+            <Loaded query={versions}>{(list) => listOf(entry, list.items)}</Loaded>
+          ) : (
+            <Notice message={t('gone')} />
+          );
         }}
       </Loaded>
       <ConflictSheet conflict={writes.conflict} />

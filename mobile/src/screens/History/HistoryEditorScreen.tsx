@@ -53,16 +53,36 @@ export default function HistoryEditorScreen(): ReactElement {
         <Button grow label={career('addTrophy')} onPress={addTrophy} />
       ) : (
         <>
-          <IconButton icon="trophy-outline" label={career('addTrophy')} style={styles.square} onPress={addTrophy} />
-          <Button grow label={career(lines.length > 0 ? 'addNextClub' : 'addClub')} onPress={() => navigation.navigate('NewEntry', { kind: 'club' })} />
+          <IconButton
+            icon="trophy-outline"
+            label={career('addTrophy')}
+            style={styles.square}
+            onPress={addTrophy}
+          />
+          <Button
+            grow
+            label={career(lines.length > 0 ? 'addNextClub' : 'addClub')}
+            onPress={() => navigation.navigate('NewEntry', { kind: 'club' })}
+          />
         </>
       )}
     </Row>
   );
   const empty = isClub ? 'emptyCabinet' : 'emptyCareer';
   return (
-    <Screen title={career(isClub ? 'cabinet' : 'career')} footer={footer}
-      actions={lines.length > 0 && <IconButton icon="download-outline" label={t('exportCsv')} disabled={exporting.isPending} onPress={() => exporting.mutate()} />}
+    <Screen
+      title={career(isClub ? 'cabinet' : 'career')}
+      footer={footer}
+      actions={
+        lines.length > 0 && (
+          <IconButton
+            icon="download-outline"
+            label={t('exportCsv')}
+            disabled={exporting.isPending}
+            onPress={() => exporting.mutate()}
+          />
+        )
+      }
     >
       <Loaded query={history}>
         {({ items }) =>
@@ -71,13 +91,29 @@ export default function HistoryEditorScreen(): ReactElement {
               <Button variant="outline" icon="clipboard-outline" label={career('paste')} onPress={paste} />
             </EmptyState>
           ) : (
-            <FlatList data={lines} windowSize={7} maxToRenderPerBatch={5} contentContainerStyle={styles.list}
-              renderItem={({ item, index }) => <EditableRow line={item} last={index === lines.length - 1} onMenu={setMenuId} />}
-              ListHeaderComponent={<CareerFigures entries={items} />} ListHeaderComponentStyle={styles.figures} ListFooterComponent={MarksLegend} />
+            <FlatList
+              data={lines}
+              windowSize={7}
+              maxToRenderPerBatch={5}
+              contentContainerStyle={styles.list}
+              renderItem={({ item, index }) => (
+                <EditableRow line={item} last={index === lines.length - 1} onMenu={setMenuId} />
+              )}
+              ListHeaderComponent={<CareerFigures entries={items} />}
+              ListHeaderComponentStyle={styles.figures}
+              ListFooterComponent={MarksLegend}
+            />
           )
         }
       </Loaded>
-      {menuEntry && <EntryMenu entry={menuEntry} tied={menuLine.tied} onDelete={() => writes.remove(menuEntry)} onClose={() => setMenuId(undefined)} />}
+      {menuEntry && (
+        <EntryMenu
+          entry={menuEntry}
+          tied={menuLine.tied}
+          onDelete={() => writes.remove(menuEntry)}
+          onClose={() => setMenuId(undefined)}
+        />
+      )}
       <ConflictSheet conflict={writes.conflict} />
     </Screen>
   );

@@ -15,12 +15,19 @@ function PasteSteps({ found, keep }: KeptDraft<PasteDraft>): ReactElement {
   const type = useCallback((text: string) => setPaste({ text }), []);
   const changeRow = useCallback(
     (index: number, change: (row: ReviewRow) => ReviewRow) =>
-      setPaste(({ text, rows }) => ({ text, rows: rows?.map((row, at) => (at === index ? change(row) : row)) })),
+      setPaste(({ text, rows }) => ({
+        text,
+        rows: rows?.map((row, at) => (at === index ? change(row) : row)),
+      })),
     [],
   );
-  if (!paste.rows) return <PasteText text={paste.text} onType={type} onRead={(text, rows) => setPaste({ text, rows })} />;
+  if (!paste.rows)
+    return <PasteText text={paste.text} onType={type} onRead={(text, rows) => setPaste({ text, rows })} />;
   return (
-    <PasteReview rows={paste.rows} onChangeRow={changeRow} onBackToText={() => type(paste.text)}
+    <PasteReview
+      rows={paste.rows}
+      onChangeRow={changeRow}
+      onBackToText={() => type(paste.text)}
       onSaved={() => {
         keep(null);
         navigation.goBack();

@@ -20,5 +20,12 @@ export default function NewEntryScreen({ route: { params } }: ScreenProps<'NewEn
   const title = t(kind === 'club' ? 'addClub' : 'addTrophy');
   const entries = history.data?.items;
   if (!draft || !entries) return <WaitingScreen title={title} query={history} />;
-  return <EntryEditor title={title} draft={draft} entries={entries} fresh={{ values: newEntryValues({ kind, spellId, entries, me, today }) }} />;
+  return (
+    <EntryEditor
+      title={title}
+      draft={draft}
+      entries={entries}
+      fresh={{ values: newEntryValues({ kind, spellId, entries, me, today }) }}
+    />
+  );
 }

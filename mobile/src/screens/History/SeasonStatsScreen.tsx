@@ -17,5 +17,12 @@ export default function SeasonStatsScreen({ route: { params } }: ScreenProps<'Se
   if (!stats.data) return <WaitingScreen title={t('stats')} query={stats} />;
   const seasons = bySeason(stats.data.items);
   const edited = seasons.find(({ season, sport }) => season === params?.season && sport === params.sport);
-  return <SeasonStatsForm seasons={seasons} edited={edited} sport={edited?.sport ?? me.sport} season={edited?.season ?? seasonOn(today, seasonFormsOf(me.sport, me.country)[0])} />;
+  return (
+    <SeasonStatsForm
+      seasons={seasons}
+      edited={edited}
+      sport={edited?.sport ?? me.sport}
+      season={edited?.season ?? seasonOn(today, seasonFormsOf(me.sport, me.country)[0])}
+    />
+  );
 }

@@ -23,13 +23,22 @@ export default function StatsScreen(): ReactElement {
   const { sport } = useMe();
   const stats = useQuery({ ...statsQuery, staleTime: 0 });
   return (
-    <Screen title={career('stats')} footer={<Button label={t('addSeason')} onPress={() => navigation.navigate('SeasonStats')} />}>
+    <Screen
+      title={career('stats')}
+      footer={<Button label={t('addSeason')} onPress={() => navigation.navigate('SeasonStats')} />}
+    >
       <Loaded query={stats}>
         {({ items }) => (
-          <FlatList data={bySeason(items)} contentContainerStyle={styles.list}
-            ListEmptyComponent={<EmptyState icon="stats-chart" title={t('noStats')} hint={t('noStatsHint')} />}
+          <FlatList
+            data={bySeason(items)}
+            contentContainerStyle={styles.list}
+            ListEmptyComponent={
+              <EmptyState icon="stats-chart" title={t('noStats')} hint={t('noStatsHint')} />
+            }
             renderItem={({ item }) => (
-              <Touchable onPress={() => navigation.navigate('SeasonStats', { season: item.season, sport: item.sport })}>
+              <Touchable
+                onPress={() => navigation.navigate('SeasonStats', { season: item.season, sport: item.sport })}
+              >
                 <SeasonFigures season={item} namesSport={item.sport !== sport} />
                 <View style={styles.pencil}>
                   <Icon name="pencil" size={16} ink="muted" />
@@ -43,4 +52,7 @@ export default function StatsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { padding: space.md, gap: 12 }, pencil: { position: 'absolute', top: 12, right: 12 } });
+const styles = StyleSheet.create({
+  list: { padding: space.md, gap: 12 },
+  pencil: { position: 'absolute', top: 12, right: 12 },
+});

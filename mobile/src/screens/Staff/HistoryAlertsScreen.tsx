@@ -15,9 +15,22 @@ export default function HistoryAlertsScreen(): ReactElement {
   const navigation = useNavigation();
   const alerts = useAlerts();
   return (
-    <Screen title={common('alertsTab')} actions={<IconButton icon="settings-outline" label={t('settings')} onPress={() => navigation.navigate('Settings')} />}>
-      <PagedList spaced query={alerts} renderItem={(alert) => <AlertCard alert={alert} />}
-        empty={<EmptyState icon="checkmark-done" title={t('noAlerts')} hint={t('noAlertsHint')} />} />
+    <Screen
+      title={common('alertsTab')}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label={t('settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      <PagedList
+        spaced
+        query={alerts}
+        renderItem={(alert) => <AlertCard alert={alert} />}
+        empty={<EmptyState icon="checkmark-done" title={t('noAlerts')} hint={t('noAlertsHint')} />}
+      />
     </Screen>
   );
 }
