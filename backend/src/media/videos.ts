@@ -26,6 +26,7 @@ import { Problem } from '../common/problem';
 const PLAYABLE_CODECS = ['avc', 'hevc', 'vp8', 'vp9', 'av1'];
 /** A clip trimmed to 90 s runs a few frames over. */
 const SPARE_SECONDS = 0.5;
+const MISSING_SECONDS = 2;
 /** Every packet is indexed in memory. This allows 90 s at 400 frames a second. */
 const MAX_PACKETS = 36_000;
 const BUFFER_BYTES = 1024 * 1024;
@@ -59,6 +60,9 @@ async function pictureOf(input: Input): Promise<InputVideoTrack> {
   if ((await input.getTracks()).length === 0) throw damaged();
   const picture = await input.getPrimaryVideoTrack();
   if (!picture) throw unusable('no_picture', 'El archivo no tiene imagen.', 'The file has no picture.');
+  // A file that was cut short has less picture than its index promises.
+  const promised = (await picture.getDurationFromMetadata()) ?? 0;
+  if (promised - (await picture.computeDuration()) > MISSING_SECONDS) throw damaged();
   return picture;
 }
 
@@ -120,13 +124,7 @@ async function copyPackets(copies: TrackCopy[]): Promise<void> {
   const cursors = await Promise.all(
     copies.map(async ({ track, add }) => {
       const sink = new EncodedPacketSink(track);
-      return {
-        sink,
-        add,
-        copied: 0,
-        expected: await countPackets(track),
-        packet: await sink.getFirstPacket(),
-      };
+      return { sink, add, packet: await sink.getFirstPacket() };
     }),
   );
   const timeOf = (packet: EncodedPacket | null): number => packet?.timestamp ?? Number.MAX_VALUE;
@@ -134,10 +132,8 @@ async function copyPackets(copies: TrackCopy[]): Promise<void> {
     const next = cursors.reduce((one, other) => (timeOf(other.packet) < timeOf(one.packet) ? other : one));
     if (!next.packet) break;
     await next.add(next.packet);
-    next.copied++;
     next.packet = await next.sink.getNextPacket(next.packet);
   }
-  if (cursors.some(({ copied, expected }) => copied < expected)) throw damaged();
 }
 
 async function remux(input: Input, targetPath: string): Promise<VideoFacts> {
@@ -148,11 +144,11 @@ async function remux(input: Input, targetPath: string): Promise<VideoFacts> {
     format: isWebM ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'reserve' }),
     target: new FilePathTarget(targetPath, { chunkSize: BUFFER_BYTES }),
   });
-  const copies = [
-    await addPicture(output, picture),
-    ...(await addSound(output, await input.getAudioTracks())),
-  ];
   try {
+    const copies = [
+      await addPicture(output, picture),
+      ...(await addSound(output, await input.getAudioTracks())),
+    ];
     await output.start();
     await copyPackets(copies);
     await output.finalize();
