@@ -60,9 +60,9 @@ async function pictureOf(input: Input): Promise<InputVideoTrack> {
   if ((await input.getTracks()).length === 0) throw damaged();
   const picture = await input.getPrimaryVideoTrack();
   if (!picture) throw unusable('no_picture', 'El archivo no tiene imagen.', 'The file has no picture.');
-  // A file that was cut short has less picture than its index promises.
+  // A file that was cut short ends before its index says.
   const promised = (await picture.getDurationFromMetadata()) ?? 0;
-  if (promised - (await picture.computeDuration()) > MISSING_SECONDS) throw damaged();
+  if (promised - (await input.computeDuration()) > MISSING_SECONDS) throw damaged();
   return picture;
 }
 
