@@ -1,0 +1,22 @@
+import type { OwnVerification } from '@cantera/domain/verification/replies';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { uploadMedia } from '../services/media';
+import { fetchOwnVerification, requestVerification } from '../services/verification';
+
+const KEY = ['verification'];
+
+export const useOwnVerification = (): UseQueryResult<OwnVerification> =>
+  useQuery({ queryKey: KEY, queryFn: fetchOwnVerification, staleTime: 0 });
+
+type Submit = (document: ImagePickerAsset, licenceNumber: string, onProgress: (fraction: number) => void) => Promise<void>;
+
+export function useRequestVerification(): Submit {
+  const queries = useQueryClient();
+  return async (document, licenceNumber, onProgress) => {
+    const { key } = await uploadMedia('id_document', document, onProgress);
+    const latest = await requestVerification({ docKey: key, licenceNumber });
+    await queries.cancelQueries({ queryKey: KEY });
+    queries.setQueryData<OwnVerification>(KEY, { verified: false, latest });
+  };
+}
