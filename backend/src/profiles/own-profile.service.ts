@@ -12,6 +12,7 @@ import type { RawRow } from '../common/database/rows';
 import { found, refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { Config } from '../config/config';
+import { ConfirmedNames } from '../history/confirmed-names';
 import { keyOfMediaUrl } from '../media/media-urls';
 import { MediaClaims } from '../media/media-claims';
 import { OpenQuota } from '../plans/open-quota';
@@ -28,6 +29,7 @@ export class OwnProfileService {
     private readonly quota: OpenQuota,
     private readonly media: MediaClaims,
     private readonly searchIndex: SearchIndex,
+    private readonly confirmedNames: ConfirmedNames,
     private readonly identityChanges: IdentityChanges,
   ) {}
 
@@ -66,6 +68,7 @@ export class OwnProfileService {
         photoKey,
       });
       await this.searchIndex.refresh(viewer.id);
+      if (fields.displayName) await this.confirmedNames.follow(viewer.id);
     });
     return this.read(viewer);
   }

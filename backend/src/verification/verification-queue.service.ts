@@ -12,6 +12,7 @@ import { Database } from '../common/database/database';
 import { newestFirst, toPage } from '../common/paging';
 import { found, refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
+import { ConfirmedNames } from '../history/confirmed-names';
 import { MediaClaims } from '../media/media-claims';
 import { mediaUrl } from '../media/media-urls';
 import { alreadyDecided, usernameOf } from '../moderation/decisions';
@@ -35,6 +36,7 @@ export class VerificationQueueService {
     private readonly media: MediaClaims,
     private readonly identityChanges: IdentityChanges,
     private readonly searchIndex: SearchIndex,
+    private readonly confirmedNames: ConfirmedNames,
   ) {}
 
   async list(viewer: Viewer, { status, cursor }: VerificationQuery): Promise<Page<QueuedVerification>> {
@@ -69,6 +71,7 @@ export class VerificationQueueService {
     await this.db.orm.update(Profile, userId, { verified: true, displayName, birthDate });
     if (kind === 'badge') await this.identityChanges.ask(request, before, now);
     await this.searchIndex.refresh(userId);
+    await this.confirmedNames.follow(userId);
   }
 
   private async select(viewer: Viewer, condition: Sql): Promise<QueuedVerification[]> {

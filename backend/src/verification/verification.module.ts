@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { HistoryModule } from '../history/history.module';
 import { MediaModule } from '../media/media.module';
 import { IdentityChanges } from './identity-changes';
 import { OwnVerificationService } from './own-verification.service';
@@ -6,7 +7,7 @@ import { VerificationQueueService } from './verification-queue.service';
 import { VerificationController } from './verification.controller';
 
 @Module({
-  imports: [MediaModule],
+  imports: [HistoryModule, MediaModule],
   controllers: [VerificationController],
   providers: [IdentityChanges, OwnVerificationService, VerificationQueueService],
   exports: [IdentityChanges],

@@ -1,6 +1,58 @@
 import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
+import { LanguageRow } from '../../components/settings/LanguageRow';
+import { SettingsGroup, SettingsLink } from '../../components/settings/SettingsGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { useAbout } from '../../hooks/useAbout';
+import { useErrorToast } from '../../hooks/useErrorMessage';
+import { useMe } from '../../hooks/useMe';
+import { useSettingsTexts } from '../../i18n/settings';
+import type { ScreenProps } from '../../navigation/types';
+import { signOut } from '../../services/session';
+import { askToConfirm } from '../../store/overlays';
 
-export default function SettingsScreen(): ReactElement {
-  return <Screen title="Settings">{null}</Screen>;
+export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const t = useSettingsTexts();
+  const showError = useErrorToast();
+  const { id, username, email, accountType } = useMe();
+  const isMember = accountType !== 'moderator';
+  const contactEmail = useAbout().data?.contactEmail;
+
+  const confirmSignOut = async (): Promise<void> => {
+    const question = { title: t('askSignOut', { username }), hint: t('askSignOutHint'), confirmLabel: t('signOut') };
+    if (await askToConfirm(question)) await signOut(id);
+  };
+
+  return (
+    <Screen scroll title={t('title')}>
+      <SettingsGroup title={t('account')}>
+        <SettingsLink icon="people-outline" title={t('switchAccount')} subtitle={`@${username} · ${email}`} onPress={() => navigation.navigate('AccountSwitcher')} />
+        {isMember && (
+          <>
+            <SettingsLink icon="star-outline" title={t('subscription')} onPress={() => navigation.navigate('Subscription')} />
+            <SettingsLink icon="shield-checkmark-outline" title={t('verification')} onPress={() => navigation.navigate('Verification')} />
+            <SettingsLink icon="ban-outline" title={t('blocked')} onPress={() => navigation.navigate('BlockedAccounts')} />
+          </>
+        )}
+        <SettingsLink icon="key-outline" title={t('changePassword')} onPress={() => navigation.navigate('ChangePassword')} />
+      </SettingsGroup>
+      <SettingsGroup title={t('preferences')}>
+        {isMember && <SettingsLink icon="notifications-outline" title={t('notifications')} onPress={() => navigation.navigate('NotificationSettings')} />}
+        <LanguageRow />
+      </SettingsGroup>
+      <SettingsGroup title={t('about')}>
+        <SettingsLink icon="document-text-outline" title={t('terms')} onPress={() => navigation.navigate('Legal', { page: 'terms' })} />
+        <SettingsLink icon="lock-closed-outline" title={t('privacy')} onPress={() => navigation.navigate('Legal', { page: 'privacy' })} />
+        {contactEmail && (
+          <SettingsLink icon="mail-outline" title={t('contact')} subtitle={contactEmail} onPress={() => void Linking.openURL(`mailto:${contactEmail}`).catch(showError)} />
+        )}
+        <SettingsLink icon="information-circle-outline" title={t('credits')} onPress={() => navigation.navigate('Credits')} />
+      </SettingsGroup>
+      <SettingsGroup>
+        <ListRow icon="log-out-outline" title={t('signOut')} onPress={() => void confirmSignOut()} />
+        <SettingsLink destructive icon="trash-outline" title={t('deleteAccount')} onPress={() => navigation.navigate('DeleteAccount')} />
+      </SettingsGroup>
+    </Screen>
+  );
 }

@@ -1,6 +1,26 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
+import { SettingsButton } from '../../components/staff/SettingsButton';
+import { VerificationCase } from '../../components/staff/VerificationCase';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { PagedList } from '../../components/ui/PagedList';
+import { useVerificationQueue } from '../../hooks/useStaffQueues';
+import { useCommonTexts } from '../../i18n/common';
+import { useStaffTexts } from '../../i18n/staff';
 
 export default function VerificationQueueScreen(): ReactElement {
-  return <Screen title="VerificationQueue">{null}</Screen>;
+  const t = useStaffTexts();
+  const common = useCommonTexts();
+  return (
+    <Screen title={common('verificationsTab')} actions={<SettingsButton />}>
+      <PagedList
+        spaced
+        // Each case in view downloads its document.
+        initialNumToRender={3}
+        query={useVerificationQueue()}
+        renderItem={(request) => <VerificationCase request={request} />}
+        empty={<EmptyState icon="shield-checkmark-outline" title={t('noVerifications')} hint={t('noVerificationsHint')} />}
+      />
+    </Screen>
+  );
 }

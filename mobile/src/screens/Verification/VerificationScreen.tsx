@@ -1,6 +1,57 @@
+import type { OwnVerification, VerificationRequest } from '@cantera/domain/verification/replies';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Loaded } from '../../components/ui/Loaded';
+import { Notice } from '../../components/ui/Notice';
+import { RequestForm } from '../../components/verification/RequestForm';
+import { useDates } from '../../hooks/useDates';
+import { useFreshMe } from '../../hooks/useFreshMe';
+import { useOwnVerification } from '../../hooks/useVerification';
+import { useVerificationTexts } from '../../i18n/verification';
+import { dotted } from '../../utils/text';
+
+function ChangeNotice({ status, displayName, birthDate, reason }: VerificationRequest): ReactElement | null {
+  const t = useVerificationTexts();
+  const { day } = useDates();
+  if (status === 'approved') return null;
+  const values = { identity: dotted(displayName, birthDate && day(birthDate)), reason: reason ?? '' };
+  return status === 'pending' ? (
+    <Notice tone="warning" icon="time" message={t('changePending', values)} />
+  ) : (
+    <Notice tone="error" message={t('changeRejected', values)} />
+  );
+}
+
+function Status({ verified, latest }: OwnVerification): ReactElement {
+  const t = useVerificationTexts();
+  const { day } = useDates();
+  if (verified) {
+    return (
+      <>
+        <EmptyState icon="shield-checkmark" title={t('verified')} hint={t('verifiedHint')} />
+        {latest && <ChangeNotice {...latest} />}
+      </>
+    );
+  }
+  if (latest?.status === 'pending') {
+    return <EmptyState icon="time-outline" title={t('pending')} hint={t('pendingHint', { date: day(latest.createdAt) })} />;
+  }
+  return (
+    <>
+      {latest?.reason && <Notice tone="error" message={t('rejected', { reason: latest.reason })} />}
+      <RequestForm licenceNumber={latest?.licenceNumber ?? ''} />
+    </>
+  );
+}
 
 export default function VerificationScreen(): ReactElement {
-  return <Screen title="Verification">{null}</Screen>;
+  const t = useVerificationTexts();
+  const query = useOwnVerification();
+  useFreshMe();
+  return (
+    <Screen scroll title={t('title')}>
+      <Loaded query={query}>{(verification) => <Status {...verification} />}</Loaded>
+    </Screen>
+  );
 }
