@@ -12,6 +12,7 @@ import { Text } from '../ui/Text';
 import { CaseSubject } from './CaseSubject';
 import { Fact } from './Fact';
 import { ReportActions } from './ReportActions';
+import { ReportedVideo } from './ReportedVideo';
 
 export function ReportCase({ report }: { report: QueuedReport }): ReactElement {
   const t = useStaffTexts();
@@ -25,6 +26,7 @@ export function ReportCase({ report }: { report: QueuedReport }): ReactElement {
         {report.contentGone && !outcome && <Tag label={t('contentGone')} />}
       </Row>
       {report.text ? <Text selectable style={styles.quote}>{report.text}</Text> : null}
+      {report.videoUrl && <ReportedVideo path={report.videoUrl} />}
       {reporter ? (
         <Fact label={t('reportedBy', { username: reporter.username })} value={report.reason} />
       ) : (

@@ -1,6 +1,6 @@
 import { PasswordChange } from '@cantera/domain/accounts/inputs';
 import type { ReactElement } from 'react';
-import { PasswordField } from '../../components/form/PasswordField';
+import { PasswordField } from '../../components/accounts/CredentialFields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
 import { useForm } from '../../hooks/useForm';

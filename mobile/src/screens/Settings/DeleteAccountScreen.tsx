@@ -1,6 +1,6 @@
 import { AccountDeletionInput } from '@cantera/domain/accounts/inputs';
 import type { ReactElement } from 'react';
-import { PasswordField } from '../../components/form/PasswordField';
+import { PasswordField } from '../../components/accounts/CredentialFields';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
@@ -37,7 +37,7 @@ export default function DeleteAccountScreen(): ReactElement {
           <Text variant="small" ink="muted">{t(`${step}Hint`)}</Text>
         </Panel>
       ))}
-      <PasswordField label={t('password')} autoComplete="current-password" {...form.field('password')} />
+      <PasswordField autoComplete="current-password" {...form.field('password')} />
     </Screen>
   );
 }
