@@ -3,23 +3,32 @@ import { picture } from '../backend/test/uploads';
 import { expect, PASSWORD, shown, test } from './fixtures';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const confirm = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+const confirm = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
 async function sendDocument(page: Page) {
   const choosing = page.waitForEvent('filechooser');
   await button(page, 'Elegir foto').click();
-  await (await choosing).setFiles({ name: 'dni.jpg', mimeType: 'image/jpeg', buffer: await picture().toBuffer() });
+  await (
+    await choosing
+  ).setFiles({ name: 'dni.jpg', mimeType: 'image/jpeg', buffer: await picture().toBuffer() });
   await expect(button(page, 'Cambiar foto')).toBeVisible();
   await page.getByLabel('Número de licencia federativa').fill('LIC-0001');
   await button(page, 'Solicitar verificación').click();
   await expect(shown(page, 'Solicitud en revisión')).toBeVisible();
 }
 
-test('a verification is rejected, sent again and approved, and the badge shows', async ({ server, openApp }) => {
+test('a verification is rejected, sent again and approved, and the badge shows', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(await server.player({ displayName: 'Ana Inventada' }), '/verification');
   await sendDocument(page);
   const staff = await openApp(await server.moderator());
-  await expect(staff.getByRole('img', { name: 'Documento de identidad' })).toHaveJSProperty('naturalWidth', 800);
+  await expect(staff.getByRole('img', { name: 'Documento de identidad' })).toHaveJSProperty(
+    'naturalWidth',
+    800,
+  );
   await button(staff, 'Rechazar').click();
   await confirm(staff, 'Enviar rechazo');
   await expect(shown(staff, 'Explica el motivo del rechazo.')).toBeVisible();
@@ -73,9 +82,13 @@ test('a moderator suspends an account and lifts the suspension', async ({ server
   await ana.get(`/profiles/${club.username}`).expect(200);
 });
 
-test('acceptance check 10: the 11th profile shows the upgrade prompt, and opens after a Gold test purchase', async ({ server, openApp }) => {
+test('acceptance check 10: the 11th profile shows the upgrade prompt, and opens after a Gold test purchase', async ({
+  server,
+  openApp,
+}) => {
   const club = await server.club();
-  for (let opened = 0; opened < 10; opened++) await club.get(`/profiles/${(await server.player()).username}`).expect(200);
+  for (let opened = 0; opened < 10; opened++)
+    await club.get(`/profiles/${(await server.player()).username}`).expect(200);
   const eleventh = await server.player({ bio: 'Portera con buen juego de pies' });
   const page = await openApp(club, `/u/${eleventh.username}`);
   await button(page, 'Ver planes').click();
@@ -99,7 +112,10 @@ test('a toggle silences its notification and no other', async ({ server, openApp
   expect((await ana.get('/notifications')).body.items).toMatchObject([{ type: 'view' }]);
 });
 
-test('after deleting an account, the other person\'s chat shows "Deleted user"', async ({ server, openApp }) => {
+test('after deleting an account, the other person\'s chat shows "Deleted user"', async ({
+  server,
+  openApp,
+}) => {
   const [ana, club] = [await server.player({ displayName: 'Ana Inventada' }), await server.club()];
   const { id } = (await ana.post('/conversations', { userId: club.id })).body;
   await club.post(`/conversations/${id}/messages`, { body: 'Te esperamos' });

@@ -24,7 +24,9 @@ describe('the own account', () => {
   test('deleting needs the password, then ends the sessions and hides the account at once', async () => {
     const [ana, bea] = await times(2, () => server.player());
     await ana.delete('/me').expect(400);
-    expect((await ana.delete('/me', { password: 'no es esta' }).expect(403)).body.fields).toHaveProperty('password');
+    expect((await ana.delete('/me', { password: 'no es esta' }).expect(403)).body.fields).toHaveProperty(
+      'password',
+    );
     await bea.get(`/profiles/${ana.username}`).expect(200);
 
     await ana.delete('/me', { password: PASSWORD }).expect(204);

@@ -24,7 +24,8 @@ const ok = async (request: PromiseLike<{ ok: boolean; text: string; body }>) => 
   return reply.body;
 };
 const leave = (actor: Actor) => actor.delete('/me', { password: PASSWORD }).expect(204);
-const exists = async ({ id }: Actor) => Boolean(await server.db.one(sql`SELECT 1 FROM users WHERE id = ${id}`));
+const exists = async ({ id }: Actor) =>
+  Boolean(await server.db.one(sql`SELECT 1 FROM users WHERE id = ${id}`));
 const image = async (actor: Actor, kind: string) => ok(upload(actor, kind, await picture().toBuffer()));
 
 async function runJobAfter(days: number) {
@@ -48,7 +49,9 @@ async function chat(from: Actor, to: Actor, body: string) {
 }
 
 async function confirmedSpell(player: Actor, club: Actor, name: string) {
-  const entry = await ok(player.post('/me/history', { kind: 'club', name, season: '2021/22', federated: true, clubId: club.id }));
+  const entry = await ok(
+    player.post('/me/history', { kind: 'club', name, season: '2021/22', federated: true, clubId: club.id }),
+  );
   await ok(player.post(`/me/history/${entry.id}/confirmation`));
   await ok(club.patch(`/confirmations/${entry.id}`, { confirmation: 'confirmed' }));
 }
@@ -64,8 +67,12 @@ async function useSharedFeatures(leaver: Actor, friend: Actor, moderator: Actor)
   await ok(leaver.patch('/me', { displayName: `Otro ${MARK}` }));
   await image(leaver, 'id_document');
 
-  const trophy = await ok(leaver.post('/me/history', { kind: 'trophy', name: `Copa ${MARK}`, season: '2020', federated: true }));
-  await ok(leaver.patch(`/me/history/${trophy.id}`, { name: `Liga ${MARK}`, note: MARK, version: trophy.version }));
+  const trophy = await ok(
+    leaver.post('/me/history', { kind: 'trophy', name: `Copa ${MARK}`, season: '2020', federated: true }),
+  );
+  await ok(
+    leaver.patch(`/me/history/${trophy.id}`, { name: `Liga ${MARK}`, note: MARK, version: trophy.version }),
+  );
   await ok(leaver.delete(`/me/history/${trophy.id}`));
 
   const video = await ok(upload(leaver, 'video', clip('located.mp4'), 'video/mp4'));
@@ -91,7 +98,10 @@ test("30 days on, none of a deleted account's text or files is left, and other p
   const club = await server.club({ username: `${MARK}_cf`, displayName: 'CD Inventado' });
   const photo = await image(bea, 'photo');
   await ok(bea.patch('/me', { photoUrl: photo.url }));
-  const threads = [await useSharedFeatures(player, bea, moderator), await useSharedFeatures(club, bea, moderator)];
+  const threads = [
+    await useSharedFeatures(player, bea, moderator),
+    await useSharedFeatures(club, bea, moderator),
+  ];
   await confirmedSpell(player, herClub, `Club ${MARK}`);
   await confirmedSpell(bea, club, 'Mi club');
   await ok(player.put('/me/stats', { season: '2021/22', values: [{ metricCode: 'goals', value: 3 }] }));
@@ -101,12 +111,23 @@ test("30 days on, none of a deleted account's text or files is left, and other p
   await applyTo(bea, await publishOffer(club, { title: MARK, description: MARK, requirements: MARK }));
   const otherThread = await chat(herClub, bea, 'Te esperamos');
   expect(await tablesHolding(MARK)).toEqual(
-    expect.arrayContaining(['applications', 'comments', 'history_alerts', 'messages', 'offers', 'posts', 'reports', 'verifications']),
+    expect.arrayContaining([
+      'applications',
+      'comments',
+      'history_alerts',
+      'messages',
+      'offers',
+      'posts',
+      'reports',
+      'verifications',
+    ]),
   );
 
   await leave(player);
   await leave(club);
-  expect((await ok(herClub.get(`/offers/${herOffer}/applications`, { status: 'submitted' }))).items).toEqual([]);
+  expect((await ok(herClub.get(`/offers/${herOffer}/applications`, { status: 'submitted' }))).items).toEqual(
+    [],
+  );
   await runJobAfter(30);
 
   expect(await tablesHolding(MARK)).toEqual([]);
@@ -115,8 +136,11 @@ test("30 days on, none of a deleted account's text or files is left, and other p
     expect([file.name, readFileSync(join(dataDir, file.name)).includes(MARK)]).toEqual([file.name, false]);
 
   await server.visitor.get(photo.url).expect(200);
-  expect((await ok(bea.get('/me/history'))).items).toMatchObject([{ name: 'CD Inventado', confirmation: 'confirmed' }]);
-  for (const thread of threads) expect((await ok(bea.get(thread))).items).toMatchObject([{ body: 'Hola, soy Bea' }]);
+  expect((await ok(bea.get('/me/history'))).items).toMatchObject([
+    { name: 'CD Inventado', confirmation: 'confirmed' },
+  ]);
+  for (const thread of threads)
+    expect((await ok(bea.get(thread))).items).toMatchObject([{ body: 'Hola, soy Bea' }]);
   expect((await ok(bea.get(otherThread))).items).toMatchObject([{ body: 'Te esperamos' }]);
   const titles = (await ok(bea.get('/conversations'))).items.map(({ title }) => title);
   expect(titles).toEqual([herClub.username, 'Deleted user', 'Deleted user']);

@@ -2,7 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import { times, useServer, type Actor } from '../../test/harness';
 
-const buy = (actor: Actor, planId: string, receipt: string = randomUUID()) => actor.post('/billing/receipts', { planId, receipt });
+const buy = (actor: Actor, planId: string, receipt: string = randomUUID()) =>
+  actor.post('/billing/receipts', { planId, receipt });
 
 describe('with the local validator', () => {
   const server = useServer();
@@ -10,7 +11,11 @@ describe('with the local validator', () => {
   test('a purchase lifts the limits until it lapses, and replaying it extends nothing', async () => {
     const club = await server.club();
     const { body: bought } = await buy(club, 'gold', 'first').expect(200);
-    expect((await club.get('/me')).body).toMatchObject({ ...bought, plan: 'gold', usage: { openLimit: null } });
+    expect((await club.get('/me')).body).toMatchObject({
+      ...bought,
+      plan: 'gold',
+      usage: { openLimit: null },
+    });
     server.clock.advance(29 * millisecondsInDay);
     await buy(club, 'gold', 'first').expect(200, bought);
     server.clock.advance(millisecondsInDay);
@@ -20,7 +25,9 @@ describe('with the local validator', () => {
 
   test('a receipt serves one account and one plan', async () => {
     const clubs = await times(4, () => server.club());
-    const statuses = (await times(4, (index) => buy(clubs[index], 'gold', 'shared'))).map(({ status }) => status);
+    const statuses = (await times(4, (index) => buy(clubs[index], 'gold', 'shared'))).map(
+      ({ status }) => status,
+    );
     expect(statuses.toSorted()).toEqual([200, 409, 409, 409]);
     await buy(clubs[statuses.indexOf(200)], 'star', 'shared').expect(409);
   });

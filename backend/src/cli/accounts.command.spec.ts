@@ -27,7 +27,9 @@ const cantera = (command: string, input: string) => runCantera(command.split(' '
 const signIn = (password: string) => supertest(server.url).post('/api/auth/login').send({ email, password });
 
 test('a moderator is added, and has a password reset, while the server runs', async () => {
-  expect(await cantera('moderator add Staff@Example.com staff', 'una clave larga\r\n')).toMatchObject({ code: 0 });
+  expect(await cantera('moderator add Staff@Example.com staff', 'una clave larga\r\n')).toMatchObject({
+    code: 0,
+  });
   const { accessToken } = (await signIn('una clave larga').expect(200)).body;
   const queue = () => supertest(server.url).get('/api/staff/reports').auth(accessToken, { type: 'bearer' });
   await queue().expect(200);

@@ -7,7 +7,8 @@ const server = useServer();
 let moderator: Actor;
 beforeAll(async () => void (moderator = await server.moderator()));
 
-const report = (actor: Actor, targetType: string, targetId: string, reason = 'Insultos') => actor.post('/reports', { targetType, targetId, reason });
+const report = (actor: Actor, targetType: string, targetId: string, reason = 'Insultos') =>
+  actor.post('/reports', { targetType, targetId, reason });
 const decide = (id: string, outcome: string) => moderator.patch(`/staff/reports/${id}`, { outcome });
 const reportsOf = async (id: string, status = 'open') =>
   (await everyPage(moderator, '/staff/reports', { status })).filter(({ targetId }) => targetId === id);
@@ -37,7 +38,9 @@ test('dismissing leaves a comment and its other reports, and removing takes it a
   const [author, ana, bea] = await times(3, () => server.player());
   const comments = `/posts/${await post(ana, 'Mi partido')}/comments`;
   const commentId = (await author.post(comments, { text: 'Qué mala' })).body.id;
-  const [first, second] = await times(2, (index) => report([ana, bea][index], 'comment', commentId).expect(201));
+  const [first, second] = await times(2, (index) =>
+    report([ana, bea][index], 'comment', commentId).expect(201),
+  );
   await decide(first.body.id, 'dismissed').expect(200);
   expect((await ana.get(comments)).body.items).toHaveLength(1);
   await decide(second.body.id, 'removed').expect(200);
@@ -74,13 +77,17 @@ test('suspending ends sessions, hides the account and closes its offers, until i
   await signIn(club).expect(403);
   await ana.get(`/profiles/${club.username}`).expect(404);
   expect(await found()).toEqual([]);
-  expect((await moderator.get('/staff/suspensions')).body.items).toMatchObject([{ account: { id: club.id }, suspendedBy: moderator.username }]);
+  expect((await moderator.get('/staff/suspensions')).body.items).toMatchObject([
+    { account: { id: club.id }, suspendedBy: moderator.username },
+  ]);
 
   await moderator.delete(`/staff/suspensions/${club.id}`).expect(204);
   await moderator.delete(`/staff/suspensions/${club.id}`).expect(404);
   expect(await found()).toHaveLength(1);
   expect((await (await server.signIn(club.email)).get(`/offers/${offerId}`)).body.status).toBe('closed');
-  expect(await server.db.all(sql`SELECT "liftedBy" FROM suspensions WHERE "accountId" = ${club.id}`)).toEqual([{ liftedBy: moderator.id }]);
+  expect(await server.db.all(sql`SELECT "liftedBy" FROM suspensions WHERE "accountId" = ${club.id}`)).toEqual(
+    [{ liftedBy: moderator.id }],
+  );
 });
 
 test('lifting a suspension does not bring back a deleted account', async () => {

@@ -13,7 +13,8 @@ async function ask(actor: Actor, kind = 'id_document') {
 }
 const queued = async ({ id }: Actor) =>
   (await moderator.get('/staff/verifications').expect(200)).body.items.find(({ userId }) => userId === id);
-const decide = (id: string, status: string, reason?: string) => moderator.patch(`/staff/verifications/${id}`, { status, reason });
+const decide = (id: string, status: string, reason?: string) =>
+  moderator.patch(`/staff/verifications/${id}`, { status, reason });
 const me = async (actor: Actor) => (await actor.get('/me')).body;
 
 test('a rejection needs a reason, the owner reads it, and a second request earns the badge', async () => {
@@ -22,11 +23,18 @@ test('a rejection needs a reason, the owner reads it, and a second request earns
   expect(first.status).toBe('pending');
   expect((await decide(first.id, 'rejected', ' ').expect(400)).body.fields).toHaveProperty('reason');
   await decide(first.id, 'rejected', 'Foto borrosa').expect(200);
-  expect((await ana.get('/me/verification')).body).toMatchObject({ verified: false, latest: { status: 'rejected', reason: 'Foto borrosa' } });
+  expect((await ana.get('/me/verification')).body).toMatchObject({
+    verified: false,
+    latest: { status: 'rejected', reason: 'Foto borrosa' },
+  });
   await decide(first.id, 'approved').expect(409);
 
   const { body } = await decide((await ask(ana)).body.id, 'approved').expect(200);
-  expect(body).toMatchObject({ status: 'approved', decidedBy: moderator.username, account: { verified: true } });
+  expect(body).toMatchObject({
+    status: 'approved',
+    decidedBy: moderator.username,
+    account: { verified: true },
+  });
   expect((await me(ana)).verified).toBe(true);
   expect(await queued(ana)).toBeUndefined();
   expect((await ask(ana)).body.code).toBe('already_verified');
@@ -58,19 +66,31 @@ test('a name taken while the request waited does not get the badge unseen', asyn
   const { id } = (await ask(ana)).body;
   await ana.patch('/me', { displayName: 'Estrella Famosa' }).expect(200);
   await decide(id, 'approved').expect(200);
-  expect(await me(ana)).toMatchObject({ verified: true, displayName: 'Ana Inventada', pendingIdentity: { displayName: 'Estrella Famosa' } });
+  expect(await me(ana)).toMatchObject({
+    verified: true,
+    displayName: 'Ana Inventada',
+    pendingIdentity: { displayName: 'Estrella Famosa' },
+  });
 });
 
 test("a verified account's new name and birth date wait, while its other changes show at once", async () => {
   const ana = await server.player({ displayName: 'Ana Inventada', verified: true });
   const { body } = await ana.patch('/me', { displayName: 'Ana Nueva', bio: 'Portera' }).expect(200);
-  expect(body).toMatchObject({ displayName: 'Ana Inventada', bio: 'Portera', pendingIdentity: { displayName: 'Ana Nueva' } });
+  expect(body).toMatchObject({
+    displayName: 'Ana Inventada',
+    bio: 'Portera',
+    pendingIdentity: { displayName: 'Ana Nueva' },
+  });
   const seen = await queued(ana);
   await ana.patch('/me', { birthDate: '2001-02-03' }).expect(200);
   await decide(seen.id, 'approved').expect(404);
 
   const latest = await queued(ana);
-  expect(latest).toMatchObject({ kind: 'change', displayName: 'Ana Nueva', current: { displayName: 'Ana Inventada' } });
+  expect(latest).toMatchObject({
+    kind: 'change',
+    displayName: 'Ana Nueva',
+    current: { displayName: 'Ana Inventada' },
+  });
   await ana.patch('/me', { bio: 'Portera zurda' }).expect(200);
   await decide(latest.id, 'approved').expect(200);
   const after = await me(ana);

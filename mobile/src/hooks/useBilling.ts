@@ -1,5 +1,11 @@
 import type { CurrentPlan, PaidPlan } from '@cantera/domain/billing/plans';
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { fetchCheckout, redeemReceipt, type Billing, type PlanOnSale } from '../services/billing';
 import { localBilling } from '../services/local-billing';
 import { replyOf } from '../services/refusal';

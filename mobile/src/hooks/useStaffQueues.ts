@@ -1,7 +1,13 @@
 import type { QueuedReport, ReportStatus, Suspension } from '@cantera/domain/moderation/replies';
 import type { QueuedVerification } from '@cantera/domain/verification/replies';
 import { useFocusEffect } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { fetchReports, fetchSuspensions } from '../services/moderation';
 import { fetchDocument, fetchVerificationQueue } from '../services/verification';
@@ -24,14 +30,22 @@ export const useVerificationQueue = (): Pages<QueuedVerification> =>
 export const useReportQueue = (status: ReportStatus): Pages<QueuedReport> =>
   useFresh(usePages([...QUEUES, 'reports', status], (cursor) => fetchReports(status, cursor)));
 
-export const useSuspensions = (): Pages<Suspension> => useFresh(usePages([...QUEUES, 'suspensions'], fetchSuspensions));
+export const useSuspensions = (): Pages<Suspension> =>
+  useFresh(usePages([...QUEUES, 'suspensions'], fetchSuspensions));
 
 /** The document stays in memory only while it is shown. */
 export const useDocument = (docUrl: string): UseQueryResult<string> =>
-  useQuery({ queryKey: ['id-document', docUrl], queryFn: () => fetchDocument(docUrl), staleTime: Infinity, gcTime: 0 });
+  useQuery({
+    queryKey: ['id-document', docUrl],
+    queryFn: () => fetchDocument(docUrl),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
 
 /** `decide` gives the message to show. A refusal reloads the queues too, since a colleague may have been first. */
-export function useDecision<Choice = void>(decide: (choice: Choice) => Promise<string>): UseMutationResult<string, Error, Choice> {
+export function useDecision<Choice = void>(
+  decide: (choice: Choice) => Promise<string>,
+): UseMutationResult<string, Error, Choice> {
   const queries = useQueryClient();
   return useMutation({
     mutationFn: decide,

@@ -9,7 +9,11 @@ const KEY = ['verification'];
 export const useOwnVerification = (): UseQueryResult<OwnVerification> =>
   useQuery({ queryKey: KEY, queryFn: fetchOwnVerification, staleTime: 0 });
 
-type Submit = (document: ImagePickerAsset, licenceNumber: string, onProgress: (fraction: number) => void) => Promise<void>;
+type Submit = (
+  document: ImagePickerAsset,
+  licenceNumber: string,
+  onProgress: (fraction: number) => void,
+) => Promise<void>;
 
 export function useRequestVerification(): Submit {
   const queries = useQueryClient();

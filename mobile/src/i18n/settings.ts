@@ -31,7 +31,8 @@ export const useSettingsTexts = defineTexts('settings', {
     privacy: 'Aviso de privacidad',
     contact: 'Contacto',
     credits: 'Créditos',
-    creditSpain: 'Límites de España: obra derivada de datos del Instituto Geográfico Nacional, CC BY 4.0 ign.es',
+    creditSpain:
+      'Límites de España: obra derivada de datos del Instituto Geográfico Nacional, CC BY 4.0 ign.es',
     creditCities: 'Ciudades: GeoNames (geonames.org), CC BY 4.0, adaptado',
     creditMexico: 'Límites de México: hecho con Natural Earth, de dominio público',
     creditInter: 'Tipografía Inter: The Inter Project Authors, SIL Open Font License 1.1',
@@ -43,9 +44,11 @@ export const useSettingsTexts = defineTexts('settings', {
     deleteAccount: 'Eliminar cuenta',
     deleteWarning: 'Vas a eliminar @{{username}}. No se puede deshacer.',
     deleteNow: 'Ahora mismo',
-    deleteNowHint: 'Se cierran tus sesiones y nadie vuelve a ver tu perfil ni tus publicaciones. Se cierran tus ofertas y se retiran tus candidaturas. En los chats aparecerás como «Usuario eliminado».',
+    deleteNowHint:
+      'Se cierran tus sesiones y nadie vuelve a ver tu perfil ni tus publicaciones. Se cierran tus ofertas y se retiran tus candidaturas. En los chats aparecerás como «Usuario eliminado».',
     deleteLater: 'En 30 días como máximo',
-    deleteLaterHint: 'Se borran tus datos, mensajes, fotos y vídeos (en un día si eres menor). Hasta entonces, tu correo y tu nombre de usuario siguen ocupados.',
+    deleteLaterHint:
+      'Se borran tus datos, mensajes, fotos y vídeos (en un día si eres menor). Hasta entonces, tu correo y tu nombre de usuario siguen ocupados.',
     confirmDeletion: 'Eliminar mi cuenta',
     deleted: 'Tu cuenta se ha eliminado',
   },
@@ -53,8 +56,10 @@ export const useSettingsTexts = defineTexts('settings', {
     title: 'Configuración',
     application: 'Nuevas solicitudes',
     status: 'Cambios en las solicitudes',
-    deleteNowHint: 'Se cierran tus sesiones y nadie vuelve a ver tu perfil ni tus publicaciones. Se cierran tus vacantes y se retiran tus solicitudes. En los chats aparecerás como «Usuario eliminado».',
-    deleteLaterHint: 'Se borran tus datos, mensajes, fotos y videos (en un día si eres menor). Hasta entonces, tu correo y tu nombre de usuario siguen ocupados.',
+    deleteNowHint:
+      'Se cierran tus sesiones y nadie vuelve a ver tu perfil ni tus publicaciones. Se cierran tus vacantes y se retiran tus solicitudes. En los chats aparecerás como «Usuario eliminado».',
+    deleteLaterHint:
+      'Se borran tus datos, mensajes, fotos y videos (en un día si eres menor). Hasta entonces, tu correo y tu nombre de usuario siguen ocupados.',
     deleted: 'Tu cuenta se eliminó',
   },
   en: {
@@ -87,7 +92,8 @@ export const useSettingsTexts = defineTexts('settings', {
     privacy: 'Privacy notice',
     contact: 'Contact',
     credits: 'Credits',
-    creditSpain: 'Boundaries of Spain: derived from data of the Instituto Geográfico Nacional, CC BY 4.0 ign.es',
+    creditSpain:
+      'Boundaries of Spain: derived from data of the Instituto Geográfico Nacional, CC BY 4.0 ign.es',
     creditCities: 'Cities: GeoNames (geonames.org), CC BY 4.0, adapted',
     creditMexico: 'Boundaries of Mexico: made with Natural Earth, public domain',
     creditInter: 'Inter typeface: The Inter Project Authors, SIL Open Font License 1.1',
@@ -99,9 +105,11 @@ export const useSettingsTexts = defineTexts('settings', {
     deleteAccount: 'Delete account',
     deleteWarning: 'You are about to delete @{{username}}. This cannot be undone.',
     deleteNow: 'Right away',
-    deleteNowHint: 'Your sessions end, and no one sees your profile or posts again. Your offers close and your applications are withdrawn. Chats show you as “Deleted user”.',
+    deleteNowHint:
+      'Your sessions end, and no one sees your profile or posts again. Your offers close and your applications are withdrawn. Chats show you as “Deleted user”.',
     deleteLater: 'Within 30 days',
-    deleteLaterHint: 'Your data, messages, photos and videos are erased (within a day if you are a minor). Until then, your e-mail and username stay taken.',
+    deleteLaterHint:
+      'Your data, messages, photos and videos are erased (within a day if you are a minor). Until then, your e-mail and username stay taken.',
     confirmDeletion: 'Delete my account',
     deleted: 'Your account has been deleted',
   },

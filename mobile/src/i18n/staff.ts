@@ -73,7 +73,8 @@ export const useStaffTexts = defineTexts('staff', {
     birthDate: 'Birth date',
     licence: 'Licence',
     before: 'Before: {{value}}',
-    changedSince: 'They changed their details after asking. If you approve, that change comes back to this queue.',
+    changedSince:
+      'They changed their details after asking. If you approve, that change comes back to this queue.',
     document: 'ID document',
     enlarge: 'Enlarge the document',
     approve: 'Approve',

@@ -5,7 +5,8 @@ export const useVerificationTexts = defineTexts('verification', {
     title: 'Verificación',
     pitch: 'Consigue la insignia de cuenta verificada',
     pitchHint: 'Un moderador comprueba que tu nombre y tu fecha de nacimiento coinciden con tu documento.',
-    clubPitchHint: 'Un moderador comprueba que representas al club. Un club verificado puede confirmar trayectorias.',
+    clubPitchHint:
+      'Un moderador comprueba que representas al club. Un club verificado puede confirmar trayectorias.',
     document: 'Foto del documento de identidad',
     documentHint: 'DNI, NIE o pasaporte, entero y legible.',
     choosePhoto: 'Elegir foto',
@@ -18,7 +19,8 @@ export const useVerificationTexts = defineTexts('verification', {
     pendingHint: 'La enviaste el {{date}}. El resultado aparecerá aquí.',
     rejected: 'Solicitud rechazada. Motivo: {{reason}}',
     verified: 'Tu cuenta está verificada',
-    verifiedHint: 'La insignia aparece junto a tu nombre. Si cambias de nombre o de fecha de nacimiento, un moderador lo revisará antes.',
+    verifiedHint:
+      'La insignia aparece junto a tu nombre. Si cambias de nombre o de fecha de nacimiento, un moderador lo revisará antes.',
     changePending: 'En revisión: {{identity}}. Mientras tanto se muestran tus datos anteriores.',
     changeRejected: 'Cambio rechazado: {{identity}}. Motivo: {{reason}}',
   },
@@ -31,7 +33,8 @@ export const useVerificationTexts = defineTexts('verification', {
     title: 'Verification',
     pitch: 'Get the verified badge',
     pitchHint: 'A moderator checks that your name and birth date match your document.',
-    clubPitchHint: 'A moderator checks that you speak for the club. A verified club can confirm career entries.',
+    clubPitchHint:
+      'A moderator checks that you speak for the club. A verified club can confirm career entries.',
     document: 'Photo of your ID document',
     documentHint: 'An ID card or passport, whole and legible.',
     choosePhoto: 'Choose photo',
@@ -44,7 +47,8 @@ export const useVerificationTexts = defineTexts('verification', {
     pendingHint: 'You sent it on {{date}}. The result will show here.',
     rejected: 'Request rejected. Reason: {{reason}}',
     verified: 'Your account is verified',
-    verifiedHint: 'The badge shows beside your name. If you change your name or birth date, a moderator reviews it first.',
+    verifiedHint:
+      'The badge shows beside your name. If you change your name or birth date, a moderator reviews it first.',
     changePending: 'Under review: {{identity}}. Your earlier details show meanwhile.',
     changeRejected: 'Change rejected: {{identity}}. Reason: {{reason}}',
   },

@@ -22,4 +22,5 @@ export interface Billing {
 
 export const fetchCheckout = (): Promise<CheckoutStatus> => api.get('/billing/checkout');
 
-export const redeemReceipt = (receipt: ReceiptInput): Promise<CurrentPlan> => api.post('/billing/receipts', receipt);
+export const redeemReceipt = (receipt: ReceiptInput): Promise<CurrentPlan> =>
+  api.post('/billing/receipts', receipt);

@@ -1,14 +1,23 @@
 import type { Page } from '@cantera/domain/common/replies';
 import type { ReportInput } from '@cantera/domain/moderation/inputs';
-import type { FiledReport, QueuedReport, ReportOutcome, ReportStatus, Suspension } from '@cantera/domain/moderation/replies';
+import type {
+  FiledReport,
+  QueuedReport,
+  ReportOutcome,
+  ReportStatus,
+  Suspension,
+} from '@cantera/domain/moderation/replies';
 import { api } from './api';
 
 export const fileReport = (input: ReportInput): Promise<FiledReport> => api.post('/reports', input);
 
-export const fetchReports = (status: ReportStatus, cursor?: string): Promise<Page<QueuedReport>> => api.get('/staff/reports', { status, cursor });
+export const fetchReports = (status: ReportStatus, cursor?: string): Promise<Page<QueuedReport>> =>
+  api.get('/staff/reports', { status, cursor });
 
-export const decideReport = (id: string, outcome: ReportOutcome): Promise<QueuedReport> => api.patch(`/staff/reports/${id}`, { outcome });
+export const decideReport = (id: string, outcome: ReportOutcome): Promise<QueuedReport> =>
+  api.patch(`/staff/reports/${id}`, { outcome });
 
-export const fetchSuspensions = (cursor?: string): Promise<Page<Suspension>> => api.get('/staff/suspensions', { cursor });
+export const fetchSuspensions = (cursor?: string): Promise<Page<Suspension>> =>
+  api.get('/staff/suspensions', { cursor });
 
 export const liftSuspension = (userId: string): Promise<void> => api.delete(`/staff/suspensions/${userId}`);

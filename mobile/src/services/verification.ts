@@ -1,15 +1,21 @@
 import type { Page } from '@cantera/domain/common/replies';
 import type { VerificationDecision, VerificationInput } from '@cantera/domain/verification/inputs';
-import type { OwnVerification, QueuedVerification, VerificationRequest } from '@cantera/domain/verification/replies';
+import type {
+  OwnVerification,
+  QueuedVerification,
+  VerificationRequest,
+} from '@cantera/domain/verification/replies';
 import { api } from './api';
 import { onServer } from './server-address';
 import { activeClient } from './session';
 
 export const fetchOwnVerification = (): Promise<OwnVerification> => api.get('/me/verification');
 
-export const requestVerification = (input: VerificationInput): Promise<VerificationRequest> => api.post('/me/verification', input);
+export const requestVerification = (input: VerificationInput): Promise<VerificationRequest> =>
+  api.post('/me/verification', input);
 
-export const fetchVerificationQueue = (cursor?: string): Promise<Page<QueuedVerification>> => api.get('/staff/verifications', { cursor });
+export const fetchVerificationQueue = (cursor?: string): Promise<Page<QueuedVerification>> =>
+  api.get('/staff/verifications', { cursor });
 
 export const decideVerification = (id: string, decision: VerificationDecision): Promise<QueuedVerification> =>
   api.patch(`/staff/verifications/${id}`, decision);

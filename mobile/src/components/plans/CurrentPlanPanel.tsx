@@ -19,7 +19,9 @@ export function CurrentPlanPanel(): ReactElement {
   return (
     <Panel gap="sm">
       <Column gap="none">
-        <Text variant="caption" ink="muted">{t('currentPlan')}</Text>
+        <Text variant="caption" ink="muted">
+          {t('currentPlan')}
+        </Text>
         <Text variant="display">{t(plan)}</Text>
       </Column>
       {planRenewsAt && <Text variant="small">{t('renews', { date: day(planRenewsAt) })}</Text>}
@@ -27,7 +29,11 @@ export function CurrentPlanPanel(): ReactElement {
         <>
           <Text variant="small">{t(kind, { used, limit })}</Text>
           <ProgressBar fraction={used / limit} label={t(kind, { used, limit })} />
-          {isClub && cap !== null && <Text variant="small" ink="muted">{t('offerCap', { cap })}</Text>}
+          {isClub && cap !== null && (
+            <Text variant="small" ink="muted">
+              {t('offerCap', { cap })}
+            </Text>
+          )}
         </>
       )}
     </Panel>

@@ -9,7 +9,13 @@ import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 
 /** A plan's price and benefits, above its button. */
-export function PlanPanel({ plan: { id, price }, children }: { plan: PlanOnSale; children: ReactNode }): ReactElement {
+export function PlanPanel({
+  plan: { id, price },
+  children,
+}: {
+  plan: PlanOnSale;
+  children: ReactNode;
+}): ReactElement {
   const t = useSubscriptionTexts();
   const cap = OPEN_OFFER_CAPS[id];
   const benefits =
@@ -17,7 +23,14 @@ export function PlanPanel({ plan: { id, price }, children }: { plan: PlanOnSale;
       ? [t('unlimitedProfiles'), cap === null ? t('noOfferCap') : t('offerCap', { cap })]
       : [t('unlimitedOffers')];
   return (
-    <Panel title={t(id)} action={<Text variant="strong" ink="accentText">{t('perMonth', { price })}</Text>}>
+    <Panel
+      title={t(id)}
+      action={
+        <Text variant="strong" ink="accentText">
+          {t('perMonth', { price })}
+        </Text>
+      }
+    >
       <Column gap="sm">
         {benefits.map((benefit) => (
           <Row key={benefit}>

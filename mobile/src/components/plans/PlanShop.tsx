@@ -28,7 +28,11 @@ export function PlanShop({ shop, onUpgraded }: { shop: Shop; onUpgraded: () => v
     });
   const choose = async (id: PaidPlan): Promise<void> => {
     const plan = t(id);
-    const question = { title: t('askLower', { plan }), hint: t('askLowerHint', { plan }), confirmLabel: t('choose', { plan }) };
+    const question = {
+      title: t('askLower', { plan }),
+      hint: t('askLowerHint', { plan }),
+      confirmLabel: t('choose', { plan }),
+    };
     if (isBetter(id) || (await askToConfirm(question))) run(id);
   };
   const stateOf = (wanted: PaidPlan | 'restore'): { busy: boolean; disabled: boolean } => ({
@@ -48,7 +52,12 @@ export function PlanShop({ shop, onUpgraded }: { shop: Shop; onUpgraded: () => v
           {plan.id === current ? (
             <Tag tone="success" icon="checkmark-circle" label={t('yours')} />
           ) : (
-            <Button variant={plan === nextUp ? 'primary' : 'outline'} label={t('choose', { plan: t(plan.id) })} {...stateOf(plan.id)} onPress={() => void choose(plan.id)} />
+            <Button
+              variant={plan === nextUp ? 'primary' : 'outline'}
+              label={t('choose', { plan: t(plan.id) })}
+              {...stateOf(plan.id)}
+              onPress={() => void choose(plan.id)}
+            />
           )}
         </PlanPanel>
       ))}

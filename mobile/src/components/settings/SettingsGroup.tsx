@@ -10,8 +10,14 @@ import { Text } from '../ui/Text';
 export function SettingsGroup({ title, children }: { title?: string; children: ReactNode }): ReactElement {
   return (
     <Column gap="sm">
-      {title && <Text variant="label" ink="muted" role="heading" aria-level={2} style={styles.title}>{title}</Text>}
-      <Panel gap="none" style={styles.rows}>{children}</Panel>
+      {title && (
+        <Text variant="label" ink="muted" role="heading" aria-level={2} style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <Panel gap="none" style={styles.rows}>
+        {children}
+      </Panel>
     </Column>
   );
 }

@@ -21,7 +21,12 @@ export function IdDocument({ docUrl }: { docUrl: string }): ReactElement {
       {(uri) => (
         <>
           <Touchable aria-label={t('enlarge')} onPress={() => setEnlarged(true)}>
-            <Image {...image} source={{ uri }} onLoad={({ source }) => setAspectRatio(source.width / source.height)} style={styles.preview} />
+            <Image
+              {...image}
+              source={{ uri }}
+              onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+              style={styles.preview}
+            />
           </Touchable>
           {enlarged && (
             <Sheet flush title={label} onClose={() => setEnlarged(false)}>

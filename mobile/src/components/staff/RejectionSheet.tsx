@@ -23,7 +23,11 @@ export function RejectionSheet({ open, onClose, onReject }: Props): ReactElement
   });
   if (!open) return null;
   return (
-    <Sheet title={t('rejectTitle')} onClose={onClose} footer={<SubmitButton form={form} label={t('sendRejection')} />}>
+    <Sheet
+      title={t('rejectTitle')}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={t('sendRejection')} />}
+    >
       <TextField multiline autoFocus label={t('reason')} hint={t('reasonHint')} {...form.field('reason')} />
     </Sheet>
   );

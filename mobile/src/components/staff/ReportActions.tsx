@@ -28,12 +28,34 @@ export function ReportActions({ report }: { report: QueuedReport }): ReactElemen
   return (
     <Column gap="sm">
       <Row>
-        <Button grow compact variant="secondary" label={t('do_dismissed')} disabled={disabled} onPress={() => decision.mutate('dismissed')} />
+        <Button
+          grow
+          compact
+          variant="secondary"
+          label={t('do_dismissed')}
+          disabled={disabled}
+          onPress={() => decision.mutate('dismissed')}
+        />
         {report.targetType !== 'user' && !report.contentGone && (
-          <Button grow compact variant="secondary" icon="trash-outline" label={t('do_removed')} disabled={disabled} onPress={() => void confirm('removed')} />
+          <Button
+            grow
+            compact
+            variant="secondary"
+            icon="trash-outline"
+            label={t('do_removed')}
+            disabled={disabled}
+            onPress={() => void confirm('removed')}
+          />
         )}
       </Row>
-      <Button compact variant="danger" icon="ban-outline" label={t('do_suspended')} disabled={disabled} onPress={() => void confirm('suspended')} />
+      <Button
+        compact
+        variant="danger"
+        icon="ban-outline"
+        label={t('do_suspended')}
+        disabled={disabled}
+        onPress={() => void confirm('suspended')}
+      />
     </Column>
   );
 }

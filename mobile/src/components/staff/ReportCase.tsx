@@ -25,15 +25,24 @@ export function ReportCase({ report }: { report: QueuedReport }): ReactElement {
         <Tag tone="warning" label={dotted(t(report.targetType), ago(report.createdAt))} />
         {report.contentGone && !outcome && <Tag label={t('contentGone')} />}
       </Row>
-      {report.text ? <Text selectable style={styles.quote}>{report.text}</Text> : null}
+      {report.text ? (
+        <Text selectable style={styles.quote}>
+          {report.text}
+        </Text>
+      ) : null}
       {report.videoUrl && <ReportedVideo path={report.videoUrl} />}
       {reporter ? (
         <Fact label={t('reportedBy', { username: reporter.username })} value={report.reason} />
       ) : (
-        <Text variant="small" ink="muted">{t('reporterErased')}</Text>
+        <Text variant="small" ink="muted">
+          {t('reporterErased')}
+        </Text>
       )}
       {outcome ? (
-        <Tag icon="checkmark" label={dotted(t(outcome), decidedBy && `@${decidedBy}`, decidedAt && ago(decidedAt))} />
+        <Tag
+          icon="checkmark"
+          label={dotted(t(outcome), decidedBy && `@${decidedBy}`, decidedAt && ago(decidedAt))}
+        />
       ) : (
         <ReportActions report={report} />
       )}

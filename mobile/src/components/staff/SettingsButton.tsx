@@ -7,5 +7,11 @@ import { IconButton } from '../ui/IconButton';
 export function SettingsButton(): ReactElement {
   const t = useStaffTexts();
   const navigation = useNavigation();
-  return <IconButton icon="settings-outline" label={t('settings')} onPress={() => navigation.navigate('Settings')} />;
+  return (
+    <IconButton
+      icon="settings-outline"
+      label={t('settings')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
 }

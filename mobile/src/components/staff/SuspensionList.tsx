@@ -16,7 +16,11 @@ function SuspensionRow({ account, suspendedAt, suspendedBy }: Suspension): React
   const { day } = useDates();
   const lifting = useDecision(() => liftSuspension(account.id).then(() => t('lifted')));
   const confirm = async (): Promise<void> => {
-    const question = { title: t('askLift', { username: account.username }), hint: t('warnLift'), confirmLabel: t('confirmLift') };
+    const question = {
+      title: t('askLift', { username: account.username }),
+      hint: t('warnLift'),
+      confirmLabel: t('confirmLift'),
+    };
     if (await askToConfirm(question)) lifting.mutate();
   };
   return (
@@ -24,7 +28,15 @@ function SuspensionRow({ account, suspendedAt, suspendedBy }: Suspension): React
       card={account}
       subtitle={dotted(day(suspendedAt), suspendedBy && t('by', { username: suspendedBy }))}
       onPress={undefined}
-      action={<Button compact variant="secondary" label={t('lift')} busy={lifting.isPending} onPress={() => void confirm()} />}
+      action={
+        <Button
+          compact
+          variant="secondary"
+          label={t('lift')}
+          busy={lifting.isPending}
+          onPress={() => void confirm()}
+        />
+      }
     />
   );
 }

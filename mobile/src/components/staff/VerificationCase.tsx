@@ -47,8 +47,24 @@ export function VerificationCase({ request }: { request: QueuedVerification }): 
       {kind === 'badge' && (newName || newBirthDate) && <Notice tone="warning" message={t('changedSince')} />}
       {request.docUrl && <IdDocument docUrl={request.docUrl} />}
       <Row>
-        <Button grow compact variant="danger" icon="close" label={t('reject')} disabled={settled} onPress={() => setRejecting(true)} />
-        <Button grow compact variant="success" icon="checkmark" label={t('approve')} disabled={settled} onPress={() => decision.mutate({ status: 'approved' })} />
+        <Button
+          grow
+          compact
+          variant="danger"
+          icon="close"
+          label={t('reject')}
+          disabled={settled}
+          onPress={() => setRejecting(true)}
+        />
+        <Button
+          grow
+          compact
+          variant="success"
+          icon="checkmark"
+          label={t('approve')}
+          disabled={settled}
+          onPress={() => decision.mutate({ status: 'approved' })}
+        />
       </Row>
       <RejectionSheet open={rejecting} onClose={() => setRejecting(false)} onReject={decision.mutateAsync} />
     </Panel>

@@ -12,7 +12,11 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export function DocumentField({ value, onChange, error }: FieldBinding<ImagePickerAsset | null>): ReactElement {
+export function DocumentField({
+  value,
+  onChange,
+  error,
+}: FieldBinding<ImagePickerAsset | null>): ReactElement {
   const t = useVerificationTexts();
   const showError = useErrorToast();
   const pick = (): void => void pickImage().then((asset) => asset && onChange(asset), showError);
@@ -20,11 +24,19 @@ export function DocumentField({ value, onChange, error }: FieldBinding<ImagePick
     <Field label={t('document')} hint={t('documentHint')} error={error}>
       <Touchable onPress={pick} style={[styles.frame, Boolean(error) && styles.invalid]}>
         {value ? (
-          <Image source={{ uri: value.uri }} accessibilityLabel="" cachePolicy="none" contentFit="contain" style={styles.preview} />
+          <Image
+            source={{ uri: value.uri }}
+            accessibilityLabel=""
+            cachePolicy="none"
+            contentFit="contain"
+            style={styles.preview}
+          />
         ) : (
           <Icon name="id-card-outline" size={40} ink="accentText" />
         )}
-        <Text variant="label" ink="accentText">{t(value ? 'changePhoto' : 'choosePhoto')}</Text>
+        <Text variant="label" ink="accentText">
+          {t(value ? 'changePhoto' : 'choosePhoto')}
+        </Text>
       </Touchable>
     </Field>
   );

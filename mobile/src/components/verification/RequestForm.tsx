@@ -38,10 +38,18 @@ export function RequestForm({ licenceNumber }: { licenceNumber: string }): React
     <>
       <Column gap="xs">
         <Text variant="title">{t('pitch')}</Text>
-        <Text variant="small" ink="muted">{t(isClub ? 'clubPitchHint' : 'pitchHint')}</Text>
+        <Text variant="small" ink="muted">
+          {t(isClub ? 'clubPitchHint' : 'pitchHint')}
+        </Text>
       </Column>
       <DocumentField {...form.field('document')} />
-      <TextField label={t('licence')} autoCapitalize="characters" autoCorrect={false} onSubmitEditing={form.submit} {...form.field('licenceNumber')} />
+      <TextField
+        label={t('licence')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
+        {...form.field('licenceNumber')}
+      />
       <Notice icon="lock-closed" message={t('privacy')} />
       {form.submitting && progress > 0 && <ProgressBar fraction={progress} label={t('uploading')} />}
       <SubmitButton form={form} label={t('submit')} />

@@ -14,7 +14,10 @@ export type SettingsParams = {
 
 export const SETTINGS_ROUTES: RouteTable<SettingsParams> = {
   Settings: onDemand('settings', () => import('../../screens/Settings/SettingsScreen')),
-  NotificationSettings: onDemand('settings/notifications', () => import('../../screens/Settings/NotificationSettingsScreen')),
+  NotificationSettings: onDemand(
+    'settings/notifications',
+    () => import('../../screens/Settings/NotificationSettingsScreen'),
+  ),
   ChangePassword: onDemand('settings/password', () => import('../../screens/Settings/ChangePasswordScreen')),
   DeleteAccount: onDemand('settings/delete', () => import('../../screens/Settings/DeleteAccountScreen')),
   Credits: onDemand('settings/credits', () => import('../../screens/Settings/CreditsScreen')),

@@ -26,8 +26,18 @@ export default function ReportScreen({ navigation, route }: ScreenProps<'Report'
   });
   useLeaveGuard(form.unsaved);
   return (
-    <Screen scroll title={t(REPORT_TARGETS.includes(targetType) ? targetType : 'user')} footer={<SubmitButton form={form} label={t('submit')} />}>
-      <TextField multiline autoFocus label={t('reason')} placeholder={t('placeholder')} {...form.field('reason')} />
+    <Screen
+      scroll
+      title={t(REPORT_TARGETS.includes(targetType) ? targetType : 'user')}
+      footer={<SubmitButton form={form} label={t('submit')} />}
+    >
+      <TextField
+        multiline
+        autoFocus
+        label={t('reason')}
+        placeholder={t('placeholder')}
+        {...form.field('reason')}
+      />
       <Notice icon="lock-closed" message={t('privacy')} />
     </Screen>
   );

@@ -24,8 +24,18 @@ export default function ChangePasswordScreen({ navigation }: ScreenProps<'Change
   });
   return (
     <Screen scroll title={t('changePassword')} footer={<SubmitButton form={form} label={common('save')} />}>
-      <PasswordField label={t('currentPassword')} autoComplete="current-password" {...form.field('currentPassword')} />
-      <PasswordField label={t('newPassword')} hint={t('newPasswordHint')} autoComplete="new-password" onSubmitEditing={form.submit} {...form.field('newPassword')} />
+      <PasswordField
+        label={t('currentPassword')}
+        autoComplete="current-password"
+        {...form.field('currentPassword')}
+      />
+      <PasswordField
+        label={t('newPassword')}
+        hint={t('newPasswordHint')}
+        autoComplete="new-password"
+        onSubmitEditing={form.submit}
+        {...form.field('newPassword')}
+      />
     </Screen>
   );
 }

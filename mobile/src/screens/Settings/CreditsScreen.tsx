@@ -17,7 +17,14 @@ export default function CreditsScreen(): ReactElement {
       <Panel>
         <Text variant="small">{t('creditSpain')}</Text>
         <Text variant="small">{t('creditCities')}</Text>
-        <Button compact role="link" variant="secondary" icon="open-outline" label={t('licenceLink')} onPress={() => void openBrowserAsync(CC_BY).catch(showError)} />
+        <Button
+          compact
+          role="link"
+          variant="secondary"
+          icon="open-outline"
+          label={t('licenceLink')}
+          onPress={() => void openBrowserAsync(CC_BY).catch(showError)}
+        />
       </Panel>
       <Panel>
         <Text variant="small">{t('creditMexico')}</Text>

@@ -34,7 +34,9 @@ export default function DeleteAccountScreen(): ReactElement {
       <Notice tone="warning" icon="warning" message={t('deleteWarning', { username })} />
       {(['deleteNow', 'deleteLater'] as const).map((step) => (
         <Panel key={step} gap="xs" title={t(step)}>
-          <Text variant="small" ink="muted">{t(`${step}Hint`)}</Text>
+          <Text variant="small" ink="muted">
+            {t(`${step}Hint`)}
+          </Text>
         </Panel>
       ))}
       <PasswordField autoComplete="current-password" {...form.field('password')} />

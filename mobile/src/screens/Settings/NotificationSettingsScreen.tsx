@@ -14,10 +14,17 @@ export default function NotificationSettingsScreen(): ReactElement {
   const [muted, toggle] = useMutedNotifications();
   return (
     <Screen scroll title={t('notifications')}>
-      <Text variant="small" ink="muted">{t('notificationsHint')}</Text>
+      <Text variant="small" ink="muted">
+        {t('notificationsHint')}
+      </Text>
       <Panel gap="sm">
         {NOTIFICATION_TYPES.filter((type) => isClub || type !== 'application').map((type) => (
-          <SwitchField key={type} label={t(type)} value={!muted.includes(type)} onChange={(on) => toggle(type, on)} />
+          <SwitchField
+            key={type}
+            label={t(type)}
+            value={!muted.includes(type)}
+            onChange={(on) => toggle(type, on)}
+          />
         ))}
       </Panel>
     </Screen>

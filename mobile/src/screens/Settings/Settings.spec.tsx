@@ -33,7 +33,11 @@ test('a toggle shows at once, and goes back if it cannot be saved', async () => 
 });
 
 test('a wrong current password shows beside its field, and the session goes on', async () => {
-  serve({ 'PUT /me/password': refuse(403, 'wrong_password', 'Mal', { fields: { currentPassword: 'No es correcta.' } }) });
+  serve({
+    'PUT /me/password': refuse(403, 'wrong_password', 'Mal', {
+      fields: { currentPassword: 'No es correcta.' },
+    }),
+  });
   await renderScreen(ChangePasswordScreen);
   fireEvent.changeText(screen.getByLabelText('Contraseña actual'), 'no es esta');
   fireEvent.changeText(screen.getByLabelText('Nueva contraseña'), 'otra clave larga');

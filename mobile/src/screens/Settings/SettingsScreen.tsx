@@ -20,38 +20,91 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
   const contactEmail = useAbout().data?.contactEmail;
 
   const confirmSignOut = async (): Promise<void> => {
-    const question = { title: t('askSignOut', { username }), hint: t('askSignOutHint'), confirmLabel: t('signOut') };
+    const question = {
+      title: t('askSignOut', { username }),
+      hint: t('askSignOutHint'),
+      confirmLabel: t('signOut'),
+    };
     if (await askToConfirm(question)) await signOut(id);
   };
 
   return (
     <Screen scroll title={t('title')}>
       <SettingsGroup title={t('account')}>
-        <SettingsLink icon="people-outline" title={t('switchAccount')} subtitle={`@${username} · ${email}`} onPress={() => navigation.navigate('AccountSwitcher')} />
+        <SettingsLink
+          icon="people-outline"
+          title={t('switchAccount')}
+          subtitle={`@${username} · ${email}`}
+          onPress={() => navigation.navigate('AccountSwitcher')}
+        />
         {isMember && (
           <>
-            <SettingsLink icon="star-outline" title={t('subscription')} onPress={() => navigation.navigate('Subscription')} />
-            <SettingsLink icon="shield-checkmark-outline" title={t('verification')} onPress={() => navigation.navigate('Verification')} />
-            <SettingsLink icon="ban-outline" title={t('blocked')} onPress={() => navigation.navigate('BlockedAccounts')} />
+            <SettingsLink
+              icon="star-outline"
+              title={t('subscription')}
+              onPress={() => navigation.navigate('Subscription')}
+            />
+            <SettingsLink
+              icon="shield-checkmark-outline"
+              title={t('verification')}
+              onPress={() => navigation.navigate('Verification')}
+            />
+            <SettingsLink
+              icon="ban-outline"
+              title={t('blocked')}
+              onPress={() => navigation.navigate('BlockedAccounts')}
+            />
           </>
         )}
-        <SettingsLink icon="key-outline" title={t('changePassword')} onPress={() => navigation.navigate('ChangePassword')} />
+        <SettingsLink
+          icon="key-outline"
+          title={t('changePassword')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
       </SettingsGroup>
       <SettingsGroup title={t('preferences')}>
-        {isMember && <SettingsLink icon="notifications-outline" title={t('notifications')} onPress={() => navigation.navigate('NotificationSettings')} />}
+        {isMember && (
+          <SettingsLink
+            icon="notifications-outline"
+            title={t('notifications')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        )}
         <LanguageRow />
       </SettingsGroup>
       <SettingsGroup title={t('about')}>
-        <SettingsLink icon="document-text-outline" title={t('terms')} onPress={() => navigation.navigate('Legal', { page: 'terms' })} />
-        <SettingsLink icon="lock-closed-outline" title={t('privacy')} onPress={() => navigation.navigate('Legal', { page: 'privacy' })} />
+        <SettingsLink
+          icon="document-text-outline"
+          title={t('terms')}
+          onPress={() => navigation.navigate('Legal', { page: 'terms' })}
+        />
+        <SettingsLink
+          icon="lock-closed-outline"
+          title={t('privacy')}
+          onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
+        />
         {contactEmail && (
-          <SettingsLink icon="mail-outline" title={t('contact')} subtitle={contactEmail} onPress={() => void Linking.openURL(`mailto:${contactEmail}`).catch(showError)} />
+          <SettingsLink
+            icon="mail-outline"
+            title={t('contact')}
+            subtitle={contactEmail}
+            onPress={() => void Linking.openURL(`mailto:${contactEmail}`).catch(showError)}
+          />
         )}
-        <SettingsLink icon="information-circle-outline" title={t('credits')} onPress={() => navigation.navigate('Credits')} />
+        <SettingsLink
+          icon="information-circle-outline"
+          title={t('credits')}
+          onPress={() => navigation.navigate('Credits')}
+        />
       </SettingsGroup>
       <SettingsGroup>
         <ListRow icon="log-out-outline" title={t('signOut')} onPress={() => void confirmSignOut()} />
-        <SettingsLink destructive icon="trash-outline" title={t('deleteAccount')} onPress={() => navigation.navigate('DeleteAccount')} />
+        <SettingsLink
+          destructive
+          icon="trash-outline"
+          title={t('deleteAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </SettingsGroup>
     </Screen>
   );

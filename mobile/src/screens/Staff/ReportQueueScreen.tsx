@@ -31,7 +31,11 @@ export default function ReportQueueScreen(): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]>('open');
   return (
     <Screen title={common('reportsTab')} actions={<SettingsButton />}>
-      <ChipTabs options={VIEWS.map((value) => ({ value, label: t(value) }))} value={view} onChange={setView} />
+      <ChipTabs
+        options={VIEWS.map((value) => ({ value, label: t(value) }))}
+        value={view}
+        onChange={setView}
+      />
       {view === 'suspensions' ? <SuspensionList /> : <ReportList key={view} status={view} />}
     </Screen>
   );

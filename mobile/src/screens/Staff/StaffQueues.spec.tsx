@@ -10,7 +10,11 @@ const common = { id: 'case', account: aCard(), createdAt: '2027-01-05T12:00:00.0
 
 test('a change of name shows before and after, and leaves the queue when a colleague was first', async () => {
   const current = { displayName: 'Ana Ruiz', birthDate: null };
-  serve({ 'GET /staff/verifications': page([{ ...common, ...current, kind: 'change', displayName: 'Ana Nueva', current }]) });
+  serve({
+    'GET /staff/verifications': page([
+      { ...common, ...current, kind: 'change', displayName: 'Ana Nueva', current },
+    ]),
+  });
   await renderScreen(VerificationQueueScreen);
   await screen.findByText('Ana Nueva');
   expect(screen.getByText('Antes: Ana Ruiz')).toBeTruthy();
@@ -25,7 +29,9 @@ test('a change of name shows before and after, and leaves the queue when a colle
 
 test('suspending asks first, and an account has no content to remove', async () => {
   serve({
-    'GET /staff/reports': page([{ ...common, targetType: 'user', reporter: aCard(), reason: 'Suplanta a otra' }]),
+    'GET /staff/reports': page([
+      { ...common, targetType: 'user', reporter: aCard(), reason: 'Suplanta a otra' },
+    ]),
     'PATCH /staff/reports/case': {},
   });
   await renderScreen(ReportQueueScreen);

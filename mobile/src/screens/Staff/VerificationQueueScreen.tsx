@@ -19,7 +19,13 @@ export default function VerificationQueueScreen(): ReactElement {
         initialNumToRender={3}
         query={useVerificationQueue()}
         renderItem={(request) => <VerificationCase request={request} />}
-        empty={<EmptyState icon="shield-checkmark-outline" title={t('noVerifications')} hint={t('noVerificationsHint')} />}
+        empty={
+          <EmptyState
+            icon="shield-checkmark-outline"
+            title={t('noVerifications')}
+            hint={t('noVerificationsHint')}
+          />
+        }
       />
     </Screen>
   );

@@ -6,7 +6,10 @@ import SubscriptionScreen from './SubscriptionScreen';
 const button = (name: string) => screen.findByRole('button', { name });
 
 test('a purchase whose receipt did not get through can be restored, and then leads back', async () => {
-  serve({ 'GET /billing/checkout': { available: true }, 'POST /billing/receipts': refuse(429, 'too_fast', 'Espera') });
+  serve({
+    'GET /billing/checkout': { available: true },
+    'POST /billing/receipts': refuse(429, 'too_fast', 'Espera'),
+  });
   const { navigated } = await renderScreen(SubscriptionScreen, { params: { returnAfterPurchase: true } });
   await screen.findByText(/compra de prueba/);
   expect(screen.queryByText('Gold')).toBeNull();

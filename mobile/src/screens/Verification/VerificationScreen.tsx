@@ -35,7 +35,13 @@ function Status({ verified, latest }: OwnVerification): ReactElement {
     );
   }
   if (latest?.status === 'pending') {
-    return <EmptyState icon="time-outline" title={t('pending')} hint={t('pendingHint', { date: day(latest.createdAt) })} />;
+    return (
+      <EmptyState
+        icon="time-outline"
+        title={t('pending')}
+        hint={t('pendingHint', { date: day(latest.createdAt) })}
+      />
+    );
   }
   return (
     <>
