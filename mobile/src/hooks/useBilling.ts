@@ -34,7 +34,7 @@ export function useShop(): UseQueryResult<Shop> {
 }
 
 /** Gives the plan in force afterwards, or null if there was no receipt to send. */
-export function useCheckout(): UseMutationResult<CurrentPlan | null, Error, PaidPlan | 'restore'> {
+export function useCheckout(): UseMutationResult<CurrentPlan | null, unknown, PaidPlan | 'restore'> {
   const billing = useBilling();
   const queries = useQueryClient();
   return useMutation({

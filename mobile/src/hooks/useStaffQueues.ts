@@ -45,7 +45,7 @@ export const useDocument = (docUrl: string): UseQueryResult<string> =>
 /** `decide` gives the message to show. A refusal reloads the queues too, since a colleague may have been first. */
 export function useDecision<Choice = void>(
   decide: (choice: Choice) => Promise<string>,
-): UseMutationResult<string, Error, Choice> {
+): UseMutationResult<string, unknown, Choice> {
   const queries = useQueryClient();
   return useMutation({
     mutationFn: decide,

@@ -3,7 +3,7 @@ import { useAuthTexts } from '../../i18n/auth';
 import { TextField } from '../form/TextField';
 import { IconButton } from '../ui/IconButton';
 
-type Props = Omit<ComponentProps<typeof TextField>, 'label'>;
+type Props = Omit<ComponentProps<typeof TextField>, 'label'> & { label?: string };
 
 export function EmailField(props: Props): ReactElement {
   const t = useAuthTexts();
