@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { everyPage, PASSWORD, times, useServer, type Actor } from '../../test/harness';
+import { applyTo, publishOffer } from '../../test/offers';
 import { chatBetween } from '../../test/sockets';
 import { AccountLifecycle } from '../common/account-lifecycle';
 
@@ -60,20 +61,8 @@ describe('conversations', () => {
   test("applying opens a minor's chat to the club, and it names the offer even once that is deleted", async () => {
     const minor = await server.player({ birthDate: `${new Date().getFullYear() - 16}-01-01` });
     const club = await server.club();
-    const closesAt = `${new Date().getFullYear() + 1}-01-01`;
-    const fields = {
-      title: 'Portera',
-      sport: 'football',
-      targetRole: 'player',
-      description: 'Buscamos portera',
-      lat: 40.4,
-      lng: -3.7,
-      region: 'ES-M',
-      closesAt,
-    };
-    const { id } = (await club.post('/offers', fields).expect(201)).body;
-    await club.post(`/offers/${id}/publish`).expect(200);
-    await minor.post(`/offers/${id}/applications`);
+    const id = await publishOffer(club, { title: 'Portera' });
+    await applyTo(minor, id);
     await chatBetween(club, minor);
     expect(await chatsOf(minor)).toMatchObject([
       { offerId: id, offer: { title: 'Portera', deleted: false } },

@@ -1,12 +1,9 @@
 import type { ChatOffer, ChatPartner, Conversation } from '@cantera/domain/chat/replies';
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { refreshQueries } from '../../hooks/refresh-queries';
 import { useBlockAccount } from '../../hooks/useBlockAccount';
 import { useCatalog } from '../../hooks/useCatalog';
-import { CONVERSATIONS_KEY } from '../../hooks/useConversations';
 import { useChatTexts } from '../../i18n/chat';
 import { useSportTexts } from '../../i18n/sport';
 import { space } from '../../theme';
@@ -42,18 +39,14 @@ export function ThreadTitle({ conversation }: { conversation: Conversation }): R
 export function ThreadMenu({ other }: { other: ChatPartner }): ReactElement {
   const t = useChatTexts();
   const navigation = useNavigation();
-  const queries = useQueryClient();
   const blockAccount = useBlockAccount();
   const report = (): void => navigation.navigate('Report', { targetType: 'user', targetId: other.id });
-  async function block(): Promise<void> {
-    if (await blockAccount(other)) refreshQueries(queries, CONVERSATIONS_KEY);
-  }
   return (
     <MenuButton
       title={other.displayName}
       actions={[
         { label: t('report'), icon: 'flag-outline', onPress: report },
-        { label: t('block'), icon: 'ban-outline', destructive: true, onPress: block },
+        { label: t('block'), icon: 'ban-outline', destructive: true, onPress: () => blockAccount(other) },
       ]}
     />
   );
