@@ -1,6 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { SentApplicationPanel } from '../../components/applications/SentApplicationPanel';
 import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { PagedList } from '../../components/ui/PagedList';
+import { useSentApplications } from '../../hooks/useApplications';
+import { useApplicationTexts } from '../../i18n/applications';
 
 export default function MyApplicationsScreen(): ReactElement {
-  return <Screen title="MyApplications">{null}</Screen>;
+  const t = useApplicationTexts();
+  const navigation = useNavigation();
+  const query = useSentApplications();
+  const seeOffers = (): void => navigation.navigate('Tabs', { screen: 'Offers' }, { pop: true });
+  return (
+    <Screen title={t('mine')}>
+      <PagedList
+        spaced
+        query={query}
+        renderItem={(application) => <SentApplicationPanel application={application} />}
+        empty={
+          <EmptyState
+            icon="clipboard-outline"
+            title={t('mineEmpty')}
+            hint={t('mineEmptyHint')}
+            action={{ label: t('seeOffers'), onPress: seeOffers }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,64 @@
+import type { Offer } from '@cantera/domain/offers/replies';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
+import { FindCandidatesButton } from '../../components/offers/FindCandidatesButton';
+import { OfferEditorBar } from '../../components/offers/OfferEditorBar';
+import { OfferCriteriaFields, OfferPlaceFields, OfferTextFields } from '../../components/offers/OfferFields';
+import { OfferStatusTag } from '../../components/offers/OfferStatusTag';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Loaded } from '../../components/ui/Loaded';
+import { useMe } from '../../hooks/useMe';
+import { useOfferEditor } from '../../hooks/useOfferEditor';
+import { useOffer } from '../../hooks/useOffers';
+import { useCommonTexts } from '../../i18n/common';
+import { useOfferEditorTexts } from '../../i18n/offer-editor';
+import type { ScreenProps } from '../../navigation/types';
 
-export default function OfferEditorScreen(): ReactElement {
-  return <Screen title="OfferEditor">{null}</Screen>;
+function Editor({ opened }: { opened?: Offer }): ReactElement {
+  const t = useOfferEditorTexts();
+  const editor = useOfferEditor(opened);
+  const { form, offer } = editor;
+  return (
+    <Screen scroll title={t(opened ? 'editOffer' : 'newOffer')} footer={<OfferEditorBar editor={editor} />}>
+      {offer && <OfferStatusTag offer={offer} />}
+      <OfferTextFields form={form} />
+      <OfferCriteriaFields form={form} />
+      <OfferPlaceFields form={form} />
+      {offer && <FindCandidatesButton offer={offer} />}
+      {offer?.status === 'open' && (
+        <Button variant="secondary" icon="lock-closed-outline" label={t('close')} onPress={editor.close} />
+      )}
+      {offer && <Button variant="danger" icon="trash-outline" label={t('delete')} onPress={editor.remove} />}
+    </Screen>
+  );
+}
+
+/** What a link to the editor shows to anyone but the offer's club. */
+function NotYours(): ReactElement {
+  const t = useOfferEditorTexts();
+  const common = useCommonTexts();
+  return (
+    <Screen title={t('editOffer')}>
+      <EmptyState icon="eye-off-outline" title={common('unavailable')} hint={t('notYours')} />
+    </Screen>
+  );
+}
+
+function StoredOfferEditor({ offerId }: { offerId: string }): ReactElement {
+  const t = useOfferEditorTexts();
+  const me = useMe();
+  const query = useOffer(offerId);
+  if (query.data) return query.data.clubId === me.id ? <Editor opened={query.data} /> : <NotYours />;
+  return (
+    <Screen title={t('editOffer')}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+export default function OfferEditorScreen({ route }: ScreenProps<'OfferEditor'>): ReactElement {
+  const offerId = route.params?.offerId;
+  if (useMe().accountType !== 'club') return <NotYours />;
+  return offerId ? <StoredOfferEditor key={offerId} offerId={offerId} /> : <Editor />;
 }

@@ -1,0 +1,99 @@
+import type { ApplicationInput } from '@cantera/domain/offers/inputs';
+import type {
+  Application,
+  ReceivedApplication,
+  ReceivedApplicationsPage,
+  SentApplication,
+} from '@cantera/domain/offers/replies';
+import type { ApplicationStatus } from '@cantera/domain/offers/statuses';
+import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useApplicationTexts } from '../i18n/applications';
+import {
+  changeApplication,
+  fetchReceivedApplications,
+  fetchSentApplications,
+  sendApplication,
+} from '../services/applications';
+import { replyOf } from '../services/refusal';
+import { showToast } from '../store/overlays';
+import { refreshQueries } from './refresh-queries';
+import { CONVERSATIONS_KEY } from './useConversations';
+import { useErrorToast } from './useErrorMessage';
+import { meQuery } from './useMe';
+import { amendOffer, CLUB_OFFERS_KEY, OFFERS_KEY } from './useOffers';
+import { changeListed, usePages, type Pages } from './usePages';
+
+export const APPLICATIONS_KEY = ['applications'];
+const SENT_KEY = [...APPLICATIONS_KEY, 'sent'];
+const RECEIVED_KEY = [...APPLICATIONS_KEY, 'received'];
+
+/** No event tells that a club has seen one, so the list is read again at each visit. */
+export const useSentApplications = (): Pages<SentApplication> =>
+  usePages(SENT_KEY, fetchSentApplications, { staleTime: 0 });
+
+export function useReceivedApplications(
+  offerId: string,
+  status: ApplicationStatus,
+): Pages<ReceivedApplication, ReceivedApplicationsPage> {
+  const queries = useQueryClient();
+  const fetchPage = async (cursor?: string): Promise<ReceivedApplicationsPage> => {
+    const page = await fetchReceivedApplications(offerId, { status, cursor });
+    // Listing them has marked them as seen.
+    if (page.items.some(({ seenAt }) => !seenAt)) refreshQueries(queries, CLUB_OFFERS_KEY);
+    return page;
+  };
+  return usePages([...RECEIVED_KEY, offerId, status], fetchPage, {
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+  });
+}
+
+/** Shows "Applied" at once. On a failure it takes that back and throws. */
+export function useApply(offerId: string): (input: ApplicationInput) => Promise<void> {
+  const t = useApplicationTexts();
+  const queries = useQueryClient();
+  const navigation = useNavigation();
+  return async (input) => {
+    amendOffer(queries, offerId, { applied: true });
+    try {
+      const application = await sendApplication(offerId, input);
+      amendOffer(queries, offerId, { applied: true, application });
+      const openChat = (): void =>
+        navigation.navigate('Thread', { conversationId: application.conversationId });
+      showToast({ message: t('sentToast'), action: { label: t('openChat'), onPress: openChat } });
+    } catch (error) {
+      const isClosed = replyOf(error)?.code === 'offer_closed';
+      amendOffer(queries, offerId, { applied: false, ...(isClosed && { status: 'closed' }) });
+      throw error;
+    } finally {
+      // Also after a failure: the application may have been made, and only its reply lost.
+      refreshQueries(queries, OFFERS_KEY, SENT_KEY, CONVERSATIONS_KEY, meQuery.queryKey);
+    }
+  };
+}
+
+/** Shows the new status at once, and resolves to whether the server took it. */
+export function useChangeStatus(): (application: Application, status: ApplicationStatus) => Promise<boolean> {
+  const queries = useQueryClient();
+  const showError = useErrorToast();
+  return async (application, status) => {
+    const show = (shown: ApplicationStatus): void =>
+      changeListed<Application>(queries, APPLICATIONS_KEY, (items) =>
+        items.map((item) => (item.id === application.id ? { ...item, status: shown } : item)),
+      );
+    show(status);
+    try {
+      await changeApplication(application.id, status);
+      if (status === 'withdrawn')
+        amendOffer(queries, application.offerId, { applied: false, application: null });
+      return true;
+    } catch (error) {
+      show(application.status);
+      showError(error);
+      return false;
+    } finally {
+      refreshQueries(queries, APPLICATIONS_KEY, CLUB_OFFERS_KEY);
+    }
+  };
+}

@@ -1,0 +1,24 @@
+import type { Page } from '@cantera/domain/common/replies';
+import type { ClubOffersQuery, OfferInput, OffersQuery } from '@cantera/domain/offers/inputs';
+import type { ClubOffersPage, Offer, OfferCard } from '@cantera/domain/offers/replies';
+import { api } from './api';
+
+export const offerPath = (id: string): string => `/offers/${encodeURIComponent(id)}`;
+
+export const fetchOffers = (query: OffersQuery): Promise<Page<OfferCard>> => api.get('/offers', query);
+
+export const fetchClubOffers = (query: ClubOffersQuery): Promise<ClubOffersPage> =>
+  api.get('/me/offers', query);
+
+/** Spends one of a free account's monthly opens. */
+export const openOffer = (id: string): Promise<Offer> => api.get(offerPath(id));
+
+export const createOffer = (input: OfferInput): Promise<Offer> => api.post('/offers', input);
+
+export const changeOffer = (id: string, input: OfferInput): Promise<Offer> => api.patch(offerPath(id), input);
+
+export const publishOffer = (id: string): Promise<Offer> => api.post(`${offerPath(id)}/publish`);
+
+export const closeOffer = (id: string): Promise<Offer> => api.post(`${offerPath(id)}/close`);
+
+export const deleteOffer = (id: string): Promise<void> => api.delete(offerPath(id));
