@@ -1,0 +1,31 @@
+import type { Offer } from '@cantera/domain/offers/replies';
+import { aCard } from './render';
+
+export const anOffer = (fields: Partial<Offer> = {}): Offer => ({
+  id: 'offer',
+  clubId: 'club',
+  club: aCard({ id: 'club', username: 'cd_inventado', displayName: 'CD Inventado', accountType: 'club' }),
+  title: 'Portera para el primer equipo',
+  sport: 'football',
+  targetRole: 'player',
+  positionCode: 'goalkeeper',
+  specialty: null,
+  categoryCode: null,
+  level: null,
+  branch: null,
+  ageMin: 18,
+  ageMax: null,
+  terms: null,
+  description: 'Entrenamos tres tardes por semana.',
+  requirements: null,
+  region: 'ES-M',
+  lat: 40.42,
+  lng: -3.7,
+  closesAt: '2030-06-30',
+  status: 'open',
+  deleted: false,
+  applied: false,
+  application: null,
+  fit: { sport: true, role: true, position: true, age: false },
+  ...fields,
+});
