@@ -107,3 +107,18 @@ test('a change that is rejected or withdrawn leaves the name and the badge', asy
   expect(await queued(club)).toBeUndefined();
   expect(await me(club)).toMatchObject({ displayName: 'CD Inventado', verified: true });
 });
+
+test("a club's approved name reaches search and the spells that it confirmed", async () => {
+  const [ana, club] = [await server.player(), await server.club({ displayName: 'CD Viejo', verified: true })];
+  const spell = { kind: 'club', name: 'Mi club', season: '2021/22', clubId: club.id };
+  const { id } = (await ana.post('/me/history', spell)).body;
+  await ana.post(`/me/history/${id}/confirmation`);
+  await club.patch(`/confirmations/${id}`, { confirmation: 'confirmed' }).expect(200);
+  await club.patch('/me', { displayName: 'CD Renombrado' });
+  const found = async () => (await ana.get('/search', { q: 'renombrado', verified: true })).body.items;
+  expect(await found()).toEqual([]);
+
+  await decide((await queued(club)).id, 'approved').expect(200);
+  expect(await found()).toMatchObject([{ id: club.id }]);
+  expect((await ana.get('/me/history')).body.items).toMatchObject([{ name: 'CD Renombrado' }]);
+});

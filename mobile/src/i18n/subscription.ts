@@ -10,7 +10,7 @@ export const useSubscriptionTexts = defineTexts('subscription', {
     currentPlan: 'Plan actual',
     renews: 'Fecha de renovación: {{date}}',
     profileOpens: 'Perfiles abiertos este mes: {{used}} de {{limit}}',
-    offerOpens: 'Ofertas abiertas este mes: {{used}} de {{limit}}',
+    offerOpens: 'Ofertas vistas este mes: {{used}} de {{limit}}',
     unlimitedProfiles: 'Abre perfiles sin límite',
     unlimitedOffers: 'Abre ofertas y apúntate sin límite',
     offerCap: 'Hasta {{cap}} ofertas abiertas a la vez',
@@ -27,7 +27,7 @@ export const useSubscriptionTexts = defineTexts('subscription', {
     active: 'Ya tienes el plan {{plan}}',
   },
   mx: {
-    offerOpens: 'Vacantes abiertas este mes: {{used}} de {{limit}}',
+    offerOpens: 'Vacantes vistas este mes: {{used}} de {{limit}}',
     unlimitedOffers: 'Abre vacantes y postúlate sin límite',
     offerCap: 'Hasta {{cap}} vacantes abiertas a la vez',
     noOfferCap: 'Vacantes abiertas sin límite',

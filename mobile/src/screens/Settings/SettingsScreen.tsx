@@ -7,10 +7,9 @@ import { ListRow } from '../../components/ui/ListRow';
 import { useAbout } from '../../hooks/useAbout';
 import { useErrorToast } from '../../hooks/useErrorMessage';
 import { useMe } from '../../hooks/useMe';
+import { useSignOut } from '../../hooks/useSignOut';
 import { useSettingsTexts } from '../../i18n/settings';
 import type { ScreenProps } from '../../navigation/types';
-import { signOut } from '../../services/session';
-import { askToConfirm } from '../../store/overlays';
 
 export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const t = useSettingsTexts();
@@ -18,15 +17,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
   const { id, username, email, accountType } = useMe();
   const isMember = accountType !== 'moderator';
   const contactEmail = useAbout().data?.contactEmail;
-
-  const confirmSignOut = async (): Promise<void> => {
-    const question = {
-      title: t('askSignOut', { username }),
-      hint: t('askSignOutHint'),
-      confirmLabel: t('signOut'),
-    };
-    if (await askToConfirm(question)) await signOut(id);
-  };
+  const signOut = useSignOut();
 
   return (
     <Screen scroll title={t('title')}>
@@ -98,7 +89,11 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
         />
       </SettingsGroup>
       <SettingsGroup>
-        <ListRow icon="log-out-outline" title={t('signOut')} onPress={() => void confirmSignOut()} />
+        <ListRow
+          icon="log-out-outline"
+          title={t('signOut')}
+          onPress={() => void signOut({ userId: id, username })}
+        />
         <SettingsLink
           destructive
           icon="trash-outline"
