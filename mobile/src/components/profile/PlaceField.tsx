@@ -27,17 +27,18 @@ export function PlaceField({ value, onChange, region }: Props): ReactElement {
   return (
     <Field optional label={t('place')} hint={value ? undefined : t('placeHint')}>
       <Column gap="sm">
-        {value && <Notice tone="success" icon="location" message={t('placeSet')} />}
-        {!value && locate.data === null && <Notice tone="warning" message={t('noLocation')} />}
-        <Button
-          compact
-          variant="outline"
-          icon="navigate-outline"
-          label={t('useLocation')}
-          busy={locate.isPending}
-          onPress={() => locate.mutate()}
-        />
-        {region && mapOpen && <PlacePicker key={region} region={region} value={value} onChange={choose} />}
+        {region && mapOpen ? (
+          <PlacePicker key={region} region={region} value={value} onChange={choose} />
+        ) : (
+          <Button
+            compact
+            variant="outline"
+            icon="navigate-outline"
+            label={t('useLocation')}
+            busy={locate.isPending}
+            onPress={() => locate.mutate()}
+          />
+        )}
         {region && !mapOpen && (
           <Button
             compact
@@ -47,6 +48,8 @@ export function PlaceField({ value, onChange, region }: Props): ReactElement {
             onPress={() => setMapOpen(true)}
           />
         )}
+        {!value && locate.data === null && <Notice tone="warning" message={t('noLocation')} />}
+        {value && <Notice tone="success" icon="location" message={t('placeSet')} />}
         {value && <Button compact variant="ghost" label={t('removePlace')} onPress={() => onChange(null)} />}
       </Column>
     </Field>

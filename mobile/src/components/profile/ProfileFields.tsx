@@ -2,6 +2,7 @@ import { DOMINANT_SIDES, PRO_ROLES } from '@cantera/domain/catalog/enums';
 import { ADULT_AGE } from '@cantera/domain/profiles/age';
 import { Fragment, type ReactElement } from 'react';
 import { useCatalogOptions } from '../../hooks/useCatalogOptions';
+import type { FieldBinding } from '../../hooks/useForm';
 import { useMe } from '../../hooks/useMe';
 import type { ProfileFieldName, ProfileForm } from '../../hooks/useProfileForm';
 import { useProfileTexts } from '../../i18n/profile';
@@ -32,14 +33,17 @@ export function ProfileFields({
   const country = values.country ?? me.country;
   const isClub = me.accountType === 'club';
 
-  const text = (name: 'displayName' | 'bio' | 'birthDate' | 'heightCm') => ({
+  const text = (name: 'displayName' | 'bio' | 'birthDate' | 'heightCm'): FieldBinding<string> => ({
     ...field(name),
     value: values[name] ?? '',
   });
   /** A choice that empties the fields that depend on it. */
-  const resetting = <Name extends ProfileFieldName>(name: Name, dependents: ProfileFieldName[]) => ({
+  const resetting = <Name extends ProfileFieldName>(
+    name: Name,
+    dependents: ProfileFieldName[],
+  ): FieldBinding<ProfileForm['values'][Name]> => ({
     ...field(name),
-    onChange: (value: ProfileForm['values'][Name]): void => {
+    onChange: (value) => {
       const emptied = dependents.filter((dependent) => values[name] && dependent in values);
       if (value !== values[name])
         change({ ...Object.fromEntries(emptied.map((dependent) => [dependent, null])), [name]: value });
