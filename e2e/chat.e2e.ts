@@ -62,8 +62,8 @@ test('five messages typed offline, with a restart in between, arrive once each a
 
   await page.context().setOffline(true);
   await expect(shown(page, 'Sin conexión')).toBeVisible();
-  for (const body of bodies.slice(0, 3)) await write(page, body);
   const restore = await cutOffServer(page);
+  for (const body of bodies.slice(0, 3)) await write(page, body);
   await page.goto('about:blank');
   await page.context().setOffline(false);
   await page.goto(path);

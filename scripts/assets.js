@@ -6,6 +6,7 @@ const subsetFont = require('subset-font');
 
 const ASSETS = path.join(__dirname, '../mobile/assets');
 const GROUND = '#0A0A0F';
+const IONICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const INTER_WEIGHTS = ['400Regular', '600SemiBold', '800ExtraBold'];
 
 const range = (first, last) =>
@@ -39,7 +40,30 @@ async function drawMark(name, size, margin, background) {
     .toFile(path.join(ASSETS, 'images', name));
 }
 
+/** Keeps the icons whose names the source has as strings. `IconName` then fails to compile for any other. */
+async function cutIcons() {
+  const source = path.join(ASSETS, '../src');
+  const code = fs
+    .readdirSync(source, { recursive: true })
+    .filter((name) => /(?<!\.spec)\.tsx?$/.test(name))
+    .map((name) => fs.readFileSync(path.join(source, name), 'utf8'));
+  const strings = new Set(code.join('').match(/(?<=['"])[a-z-]+(?=['"])/g));
+  const glyphs = Object.entries(require(`${IONICONS}/glyphmaps/Ionicons.json`)).filter(([name]) =>
+    strings.has(name),
+  );
+  fs.writeFileSync(
+    path.join(ASSETS, 'fonts/icons.json'),
+    `${JSON.stringify(Object.fromEntries(glyphs), null, 2)}\n`,
+  );
+  await cutFont(
+    `${IONICONS}/Fonts/Ionicons.ttf`,
+    'Ionicons.ttf',
+    String.fromCodePoint(...glyphs.map(([, code]) => code)),
+  );
+}
+
 async function main() {
+  await cutIcons();
   for (const weight of INTER_WEIGHTS) {
     await cutFont(
       `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,

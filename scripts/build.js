@@ -28,6 +28,17 @@ function compile(workspace) {
 
 function exportWeb() {
   run('npx expo export --platform web', { cwd: 'mobile' });
+  // Expo would load the code that on-demand screens share before the first screen. The app fetches it with the first of them.
+  const page = 'mobile/dist/index.html';
+  fs.writeFileSync(
+    page,
+    fs
+      .readFileSync(page, 'utf8')
+      .replace(
+        /<script src="([^"]*__common-[^"]*)" defer><\/script>/,
+        '<meta name="shared-code" content="$1">',
+      ),
+  );
   compressFolder('mobile/dist');
 }
 

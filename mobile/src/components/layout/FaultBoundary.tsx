@@ -1,7 +1,19 @@
-import { Component, type ReactNode } from 'react';
+import { Component, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { useOnline } from '../../hooks/useOnline';
 import { ErrorState } from '../ui/ErrorState';
 import { Screen } from './Screen';
+
+function Fault({ error, onReset }: { error: unknown; onReset: () => void }): ReactElement {
+  const online = useOnline();
+  // React remembers a failed download, and after a new release the old file is gone, so the web starts afresh.
+  const reload = (): void => void (online && window.location.reload());
+  return (
+    <Screen title="">
+      <ErrorState error={online ? error : null} onRetry={Platform.OS === 'web' ? reload : onReset} />
+    </Screen>
+  );
+}
 
 /** Catches a screen that crashed, or whose code could not be downloaded. */
 export class FaultBoundary extends Component<{ children: ReactNode }, { error?: unknown }> {
@@ -12,14 +24,11 @@ export class FaultBoundary extends Component<{ children: ReactNode }, { error?: 
   }
 
   render(): ReactNode {
-    if (!this.state.error) return this.props.children;
-    // React remembers a failed download, and after a new release the old file is gone, so the web starts afresh.
-    const retry = (): void =>
-      Platform.OS === 'web' ? window.location.reload() : this.setState({ error: undefined });
-    return (
-      <Screen title="">
-        <ErrorState error={this.state.error} onRetry={retry} />
-      </Screen>
+    const { error } = this.state;
+    return error ? (
+      <Fault error={error} onReset={() => this.setState({ error: undefined })} />
+    ) : (
+      this.props.children
     );
   }
 }

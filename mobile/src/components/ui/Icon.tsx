@@ -1,10 +1,15 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import glyphs from '../../../assets/fonts/icons.json';
+import font from '../../../assets/fonts/Ionicons.ttf';
 import { palette } from '../../theme';
 import type { Ink } from './Text';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** Only the Ionicons in use are shipped. After naming another, run `npm run assets`. */
+export type IconName = keyof typeof glyphs;
+
+const Ionicons = createIconSet<IconName, 'Ionicons'>(glyphs, 'Ionicons', font);
 
 interface Props {
   name: IconName;
