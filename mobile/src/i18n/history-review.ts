@@ -22,14 +22,14 @@ export const useReviewTexts = defineTexts('historyReview', {
     noRequestsHint: 'Quienes pasaron por tu club pueden pedirte que confirmes sus etapas y títulos.',
     noAlerts: 'No hay alertas abiertas',
     noAlertsHint: 'Aquí llegan los cambios en entradas federadas.',
-    settings: 'Ajustes',
+
     entryAdded: 'Añadida',
     entryChanged: 'Modificada',
     entryDeleted: 'Eliminada',
     closeAlert: 'Cerrar alerta',
     alertClosed: 'Alerta cerrada',
   },
-  mx: { entryAdded: 'Agregada', settings: 'Configuración' },
+  mx: { entryAdded: 'Agregada' },
   en: {
     pending: 'Pending',
     confirmed: 'Confirmed',
@@ -50,7 +50,7 @@ export const useReviewTexts = defineTexts('historyReview', {
     noRequestsHint: 'People who were at your club can ask you to confirm their spells and trophies.',
     noAlerts: 'No open alerts',
     noAlertsHint: 'Changes to federated entries arrive here.',
-    settings: 'Settings',
+
     entryAdded: 'Added',
     entryChanged: 'Changed',
     entryDeleted: 'Deleted',

@@ -1,4 +1,3 @@
-import type { Page } from '@cantera/domain/common/replies';
 import type { SeasonStatsInput } from '@cantera/domain/history/inputs';
 import type {
   EntryConflict,
@@ -11,7 +10,6 @@ import type {
   StatList,
   VersionList,
 } from '@cantera/domain/history/replies';
-import type { Card } from '@cantera/domain/profiles/replies';
 import { api } from './api';
 import { replyOf } from './refusal';
 
@@ -45,8 +43,6 @@ export const importEntries = (entries: PastedEntry[]): Promise<ImportResult> =>
   api.post('/me/history/import', { entries });
 
 export const fetchHistoryCsv = (): Promise<string> => api.get('/me/history/export');
-
-export const suggestClubs = (q: string): Promise<Page<Card>> => api.get('/search', { q, role: 'club' });
 
 export const fetchStats = (): Promise<StatList> => api.get('/me/stats');
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useEntryTexts } from '../../i18n/history-entry';
-import { suggestClubs } from '../../services/history';
+import { searchAccounts } from '../../services/search';
 import { palette, radius } from '../../theme';
 import { dotted } from '../../utils/text';
 import type { FieldProps } from '../form/Field';
@@ -38,7 +38,7 @@ export function ClubField({ linked, onLink, ...field }: Props): ReactElement {
   const searching = !linked && focused && search.length >= SHORTEST_SEARCH;
   const { data } = useQuery({
     queryKey: ['club-suggestions', search],
-    queryFn: () => suggestClubs(search),
+    queryFn: () => searchAccounts({ q: search, role: 'club' }),
     enabled: searching,
     placeholderData: keepPreviousData,
   });

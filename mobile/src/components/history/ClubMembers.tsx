@@ -21,7 +21,7 @@ export function ClubMembers({ clubId }: { clubId: string }): ReactElement {
   return (
     <>
       {groups.map(({ title, listed }) => (
-        <Panel key={title} title={title} gap="xs">
+        <Panel key={title} title={title} gap="xs" style={styles.panel}>
           <View style={styles.rows}>
             {listed.map((member) => (
               <AccountRow
@@ -45,4 +45,8 @@ export function ClubMembers({ clubId }: { clubId: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ rows: { marginHorizontal: -space.md } });
+const styles = StyleSheet.create({
+  panel: { paddingBottom: 0, overflow: 'hidden' },
+  // The last row's divider falls outside the panel.
+  rows: { marginHorizontal: -space.md, marginBottom: -1 },
+});

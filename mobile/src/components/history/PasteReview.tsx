@@ -87,7 +87,8 @@ export function PasteReview({ rows, onChangeRow, onBackToText, onSaved }: Props)
       <FlatList
         data={rows}
         windowSize={5}
-        maxToRenderPerBatch={5}
+        maxToRenderPerBatch={1}
+        updateCellsBatchingPeriod={10}
         renderItem={({ item, index }) => (
           <PasteRow row={item} index={index} onMend={setMending} onToggle={toggle} />
         )}

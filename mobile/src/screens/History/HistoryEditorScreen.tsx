@@ -94,7 +94,8 @@ export default function HistoryEditorScreen(): ReactElement {
             <FlatList
               data={lines}
               windowSize={7}
-              maxToRenderPerBatch={5}
+              maxToRenderPerBatch={1}
+              updateCellsBatchingPeriod={10}
               contentContainerStyle={styles.list}
               renderItem={({ item, index }) => (
                 <EditableRow line={item} last={index === lines.length - 1} onMenu={setMenuId} />

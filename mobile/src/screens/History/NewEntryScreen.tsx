@@ -18,7 +18,8 @@ export default function NewEntryScreen({ route: { params } }: ScreenProps<'NewEn
   const history = useQuery(historyQuery);
   const draft = useKeptDraft<EntryDraft>(`history.new.${spellId ?? kind}`);
   const title = t(kind === 'club' ? 'addClub' : 'addTrophy');
-  const entries = history.data?.items;
+  // Without a connection the list cannot suggest a season, but typing can go on.
+  const entries = history.data?.items ?? (history.isPaused || history.isError ? [] : undefined);
   if (!draft || !entries) return <WaitingScreen title={title} query={history} />;
   return (
     <EntryEditor

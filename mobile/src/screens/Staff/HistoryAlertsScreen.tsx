@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AlertCard } from '../../components/history/AlertCard';
 import { Screen } from '../../components/layout/Screen';
+import { SettingsButton } from '../../components/staff/SettingsButton';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { IconButton } from '../../components/ui/IconButton';
 import { PagedList } from '../../components/ui/PagedList';
 import { useAlerts } from '../../hooks/useHistoryReview';
 import { useCommonTexts } from '../../i18n/common';
@@ -12,19 +11,9 @@ import { useReviewTexts } from '../../i18n/history-review';
 export default function HistoryAlertsScreen(): ReactElement {
   const t = useReviewTexts();
   const common = useCommonTexts();
-  const navigation = useNavigation();
   const alerts = useAlerts();
   return (
-    <Screen
-      title={common('alertsTab')}
-      actions={
-        <IconButton
-          icon="settings-outline"
-          label={t('settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      }
-    >
+    <Screen title={common('alertsTab')} actions={<SettingsButton />}>
       <PagedList
         spaced
         query={alerts}
