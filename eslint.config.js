@@ -2,6 +2,8 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
 
+const imports = expo.find(({ plugins }) => plugins?.import).plugins.import;
+
 const TESTS = ['**/*.spec.{ts,tsx}', '**/test/**', 'e2e/**'];
 
 module.exports = defineConfig(
@@ -21,6 +23,17 @@ module.exports = defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
+  },
+  {
+    files: ['{domain,backend,mobile}/src/**/*.{ts,tsx}', 'bench/*.ts'],
+    ignores: TESTS,
+    plugins: { import: imports },
+    settings: {
+      'import/extensions': ['.ts', '.tsx'],
+      'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
+    },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   {
     files: ['backend/src/**/*.ts'],

@@ -17,9 +17,13 @@ const POSTGRES_INDEXES_AND_KEYS = sql`
     format('ALTER TABLE %s ADD CONSTRAINT %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid))
   FROM pg_constraint WHERE contype = 'f' AND connamespace = current_schema()::regnamespace`;
 
+async function setPragmas(db: Database, pragmas: string[]): Promise<void> {
+  for (const pragma of pragmas) await db.run(raw(`PRAGMA ${pragma}`));
+}
+
 /** Fills an empty database in one transaction, and builds its indexes after the rows, which is several times faster. */
 export async function bulkLoad(db: Database, load: () => Promise<void>): Promise<void> {
-  if (!db.isPostgres) await db.run(sql`PRAGMA cache_size = -500000`);
+  if (!db.isPostgres) await setPragmas(db, ['cache_size = -800000', 'threads = 3', 'foreign_keys = OFF']);
   await db.transaction(async () => {
     const parts = await db.all<Removable>(db.isPostgres ? POSTGRES_INDEXES_AND_KEYS : SQLITE_INDEXES);
     for (const { remove } of parts) await db.run(raw(remove));
@@ -27,5 +31,5 @@ export async function bulkLoad(db: Database, load: () => Promise<void>): Promise
     if (db.isPostgres) await db.run(sql`SET LOCAL maintenance_work_mem = '256MB'`);
     for (const { restore } of parts) await db.run(raw(restore));
   });
-  if (db.isPostgres) await db.run(sql`VACUUM ANALYZE`);
+  await db.run(db.isPostgres ? sql`VACUUM ANALYZE` : sql`PRAGMA foreign_keys = ON`);
 }

@@ -2,6 +2,7 @@ const UNACCENTED: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ß: 'ss'
 
 /** Lower case with no accents, so that "Écija" and "ECIJA" compare equal. */
 export function fold(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')

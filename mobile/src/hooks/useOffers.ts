@@ -19,7 +19,7 @@ import { changeListed, usePages, type Pages } from './usePages';
 export const OFFERS_KEY = ['offers'];
 export const CLUB_OFFERS_KEY = [...OFFERS_KEY, 'own'];
 const LISTED_KEY = [...OFFERS_KEY, 'listed'];
-export const offerKey = (id: string): QueryKey => [...OFFERS_KEY, 'detail', id];
+const offerKey = (id: string): QueryKey => [...OFFERS_KEY, 'detail', id];
 
 /** Waits while `query` is undefined. The last results stay in view while the next ones load. */
 export function useOffers(query: OffersQuery | undefined): Pages<OfferCard> {

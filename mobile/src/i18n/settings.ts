@@ -7,7 +7,7 @@ export const useSettingsTexts = defineTexts('settings', {
     switchAccount: 'Cambiar de cuenta',
     subscription: 'Suscripción',
     verification: 'Verificación',
-    blocked: 'Usuarios bloqueados',
+    blocked: 'Cuentas bloqueadas',
     changePassword: 'Cambiar contraseña',
     currentPassword: 'Contraseña actual',
     newPassword: 'Nueva contraseña',

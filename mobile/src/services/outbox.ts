@@ -21,7 +21,7 @@ export interface QueuedMessage {
 const PASSING_STATUSES = [401, 429, 503];
 
 /** One account's unsent messages. They leave one at a time, in order, and only while that account is active. */
-export class Outbox {
+class Outbox {
   readonly queue = createStore<QueuedMessage[]>(() => []);
   private readonly loaded: Promise<void>;
   private onDelivered: ((message: Message) => void) | undefined;
