@@ -1,28 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, locatedAt, PASSWORD, shown, test } from './fixtures';
+import { choose, pick, signUp, tap, type } from './steps';
 
-const tap = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
-const pick = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
-const type = (page: Page, name: string, text: string) =>
-  page.getByLabel(name, { exact: true }).filter({ visible: true }).fill(text);
 const feedTab = (page: Page) => page.getByRole('tab', { name: 'Inicio', selected: true });
-
-async function choose(page: Page, field: string, option: string) {
-  await tap(page, `${field}:`);
-  await page.getByRole('dialog').getByRole('button', { name: option, exact: true }).click();
-}
-
-async function signUp(page: Page, accountType: string, sport: string, country = 'España') {
-  await tap(page, 'Crear cuenta');
-  await pick(page, accountType);
-  await pick(page, country);
-  await choose(page, 'Deporte', sport);
-  await type(page, 'Correo electrónico', 'nuevo@example.com');
-  await type(page, 'Contraseña', PASSWORD);
-  await type(page, 'Nombre de usuario', 'nuevo');
-  if (accountType !== 'Jugador/a') await page.getByRole('switch').click();
-  await tap(page, 'Crear cuenta');
-}
 
 async function signIn(page: Page, email: string) {
   await type(page, 'Correo electrónico', email);

@@ -30,33 +30,8 @@ type TypedField = 'title' | 'specialty' | 'ageMin' | 'ageMax' | 'requirements' |
 export type OfferValues = Omit<OfferInput, TypedField> & Record<TypedField, string>;
 
 function valuesOf(offer: OfferInput): OfferValues {
-  const {
-    sport,
-    targetRole,
-    positionCode,
-    categoryCode,
-    level,
-    branch,
-    description,
-    region,
-    lat,
-    lng,
-    closesAt,
-  } = offer;
   return {
-    ...{
-      sport,
-      targetRole,
-      positionCode,
-      categoryCode,
-      level,
-      branch,
-      description,
-      region,
-      lat,
-      lng,
-      closesAt,
-    },
+    ...offer,
     title: offer.title ?? '',
     specialty: offer.specialty ?? '',
     ageMin: String(offer.ageMin ?? ''),
