@@ -1,21 +1,30 @@
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Interval } from '@nestjs/schedule';
 import type { Server, Socket } from 'socket.io';
+import sql from 'sql-template-tag';
+import { Database } from '../common/database/database';
+import { isOneOf } from '../common/database/lists';
 import { LiveEvents, type LiveEvent } from '../common/live-events';
 import type { Viewer } from '../common/viewer';
 import { Config } from '../config/config';
 import { PostgresLink } from './postgres-link';
 
+const SESSION_CHECK_MS = 5000;
+
 /** Takes what the services announce to the sockets that it concerns, on this server and on the others. */
 @Injectable()
 export class SocketRooms implements OnApplicationShutdown {
   private link: PostgresLink | undefined;
+  private server: Server | undefined;
 
   constructor(
     private readonly config: Config,
+    private readonly db: Database,
     private readonly live: LiveEvents,
   ) {}
 
   serve(server: Server): void {
+    this.server = server;
     if (this.config.databaseUrl) {
       // Events were lost while the link was down. Dropped sockets come back, are checked again, and catch up.
       const dropSockets = (): void => server.of('/').sockets.forEach((socket) => socket.conn.close());
@@ -40,6 +49,19 @@ export class SocketRooms implements OnApplicationShutdown {
 
   join(socket: Socket, { id, sessionId }: Pick<Viewer, 'id' | 'sessionId'>): void {
     void socket.join([id, sessionId]);
+  }
+
+  /** An operator's command ends sessions from another process, which cannot announce it. */
+  @Interval(SESSION_CHECK_MS)
+  async closeEndedSessions(): Promise<void> {
+    const sockets = [...(this.server?.of('/').sockets.values() ?? [])];
+    if (sockets.length === 0) return;
+    const sessionIdOf = (socket: Socket): string => socket.data.sessionId;
+    const live = await this.db.all<{ id: string }>(
+      sql`SELECT id FROM sessions WHERE ${isOneOf(this.db, 'id', sockets.map(sessionIdOf))}`,
+    );
+    const liveIds = new Set(live.map(({ id }) => id));
+    for (const socket of sockets) if (!liveIds.has(sessionIdOf(socket))) socket.disconnect(true);
   }
 
   async onApplicationShutdown(): Promise<void> {

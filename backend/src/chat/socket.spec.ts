@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { PASSWORD, times, useServer } from '../../test/harness';
 import { chatBetween, connect, next } from '../../test/sockets';
 import { EVENTS_PER_MINUTE } from './socket-access';
+import { Session } from '../auth/entities/session.entity';
+import { SocketRooms } from './socket-rooms';
 
 const server = useServer();
 
@@ -105,6 +107,16 @@ test("signing out closes that session's socket only, and deleting the account cl
     next(otherSocket, 'disconnect'),
     elsewhere.delete('/me', { password: PASSWORD }).expect(204),
   ]);
+});
+
+test("a session that another process has ended loses its socket, and others' stay", async () => {
+  const { ana, anaSocket } = await pair();
+  const bystander = await connect(server.url, (await server.player()).token());
+  const closed = next(anaSocket, 'disconnect');
+  await server.db.orm.delete(Session, { userId: ana.id });
+  await server.app.get(SocketRooms).closeEndedSessions();
+  expect(await closed).toBe('io server disconnect');
+  expect(await bystander.emitWithAck('message.read', {})).toMatchObject({ statusCode: 400 });
 });
 
 test('a socket closes when its token expires, whether it speaks or only listens', async () => {

@@ -2,9 +2,9 @@ import type { EntryOwner } from '@cantera/domain/history/entry-rules';
 import type { HistoryEntry, HistoryList, StatList } from '@cantera/domain/history/replies';
 import { inTimelineOrder } from '@cantera/domain/history/timeline';
 import { queryOptions, useQueryClient } from '@tanstack/react-query';
-import { lightFormat } from 'date-fns/lightFormat';
 import { fetchHistory, fetchStats } from '../services/history';
 import { KEPT_OFFLINE } from '../services/query-cache';
+import { deviceDate } from '../utils/plain-date';
 import { refreshQueries } from './refresh-queries';
 import { PROFILES_KEY, useMe } from './useMe';
 
@@ -24,7 +24,7 @@ export const statsQuery = queryOptions({
 
 export function useEntryOwner(): EntryOwner {
   const { accountType, sport } = useMe();
-  return { accountType, sport, today: lightFormat(new Date(), 'yyyy-MM-dd') };
+  return { accountType, sport, today: deviceDate() };
 }
 
 interface HistoryCache {

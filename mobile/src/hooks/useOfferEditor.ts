@@ -8,13 +8,13 @@ import type { OwnProfile } from '@cantera/domain/profiles/replies';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { addDays } from 'date-fns/addDays';
-import { lightFormat } from 'date-fns/lightFormat';
 import { useEffect, useRef, useState } from 'react';
 import { useCommonTexts } from '../i18n/common';
 import { useOfferEditorTexts } from '../i18n/offer-editor';
 import { changeOffer, closeOffer, createOffer, deleteOffer, publishOffer } from '../services/offers';
 import { replyOf } from '../services/refusal';
 import { askToConfirm, showToast } from '../store/overlays';
+import { deviceDate } from '../utils/plain-date';
 import { refreshQueries } from './refresh-queries';
 import { APPLICATIONS_KEY } from './useApplications';
 import { CONVERSATIONS_KEY } from './useConversations';
@@ -45,7 +45,7 @@ function valuesOf(offer: OfferInput): OfferValues {
 function blankOffer(club: OwnProfile): OfferInput {
   const region = homeRegion(club);
   const { lat, lng } = pointOf(club) ?? region;
-  const closesAt = lightFormat(addDays(Date.now(), USUAL_DAYS_OPEN), 'yyyy-MM-dd');
+  const closesAt = deviceDate(addDays(Date.now(), USUAL_DAYS_OPEN));
   return {
     sport: club.sport,
     branch: club.branch,

@@ -4,7 +4,7 @@ import { NOT_AN_OPTION } from '@cantera/domain/input/fields';
 import { profileChangeFaults } from '@cantera/domain/profiles/change-rules';
 import { ProfileChanges } from '@cantera/domain/profiles/inputs';
 import type { OwnProfile } from '@cantera/domain/profiles/replies';
-import { lightFormat } from 'date-fns/lightFormat';
+import { deviceDate } from '../utils/plain-date';
 import { useAbout } from './useAbout';
 import { useForm, type Form } from './useForm';
 import { useChangeProfile, useMe } from './useMe';
@@ -61,8 +61,7 @@ export function useProfileForm(names: ProfileFieldName[], onSaved?: (me: OwnProf
 
   const faultsOf = (changes: ProfileChanges, { positionCode }: Partial<Draft>): FieldFaults => ({
     // Until the age limits have loaded, the server alone applies these rules.
-    ...(minPlayerAge &&
-      profileChangeFaults(me, changes, lightFormat(new Date(), 'yyyy-MM-dd'), minPlayerAge)),
+    ...(minPlayerAge && profileChangeFaults(me, changes, deviceDate(), minPlayerAge)),
     ...(positionCode === null && required.includes('positionCode') && { positionCode: NOT_AN_OPTION }),
   });
   const save = async (input: ProfileChanges, { place }: Partial<Draft>): Promise<void> => {

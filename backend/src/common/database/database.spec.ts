@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import sql from 'sql-template-tag';
 import { times, useServer } from '../../../test/harness';
+import { POSTGRES_URL } from '../../../test/postgres';
 import { Profile } from '../../profiles/entities/profile.entity';
 
 const server = useServer();
@@ -45,3 +46,22 @@ test('a nested transaction is undone with the outer one, and its effects never r
   expect(await bioOf(id)).toBeNull();
   expect(effect).not.toHaveBeenCalled();
 });
+
+(POSTGRES_URL ? test.skip : test)(
+  'a full disk gives a clear error, saves nothing, and passes once there is room',
+  async () => {
+    const player = await server.player();
+    const entries = Array.from({ length: 400 }, (_, index) => ({
+      kind: 'club',
+      name: `Club ${index}`,
+      season: '2020',
+    }));
+    // SQLite raises this limit to the database's present size, and then fails as it does on a full disk.
+    await server.db.run(sql`PRAGMA max_page_count = 1`);
+    const { body } = await player.post('/me/history/import', { entries }).expect(507);
+    expect(body.message).toContain('run out of space');
+    expect((await player.get('/me/history').expect(200)).body.items).toEqual([]);
+    await server.db.run(sql`PRAGMA max_page_count = 1000000`);
+    expect((await player.post('/me/history/import', { entries })).body).toEqual({ added: 400 });
+  },
+);

@@ -1,11 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useLocale } from '../../hooks/useLocale';
 import { useCommonTexts } from '../../i18n/common';
+import { deviceDate } from '../../utils/plain-date';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import type { DateFieldProps } from './date-field-props';
@@ -19,7 +19,7 @@ export function DateField({ value, onChange, startAt, ...field }: DateFieldProps
 
   const choose = (date: Date): void => {
     setSpinning(undefined);
-    onChange(lightFormat(date, 'yyyy-MM-dd'));
+    onChange(deviceDate(date));
   };
   const open = (): void => {
     const start = value || startAt;
