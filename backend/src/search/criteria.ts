@@ -1,5 +1,6 @@
 import { findSpecialty, storedSpecialty } from '@cantera/domain/catalog/sports';
 import type { PlainDate } from '@cantera/domain/common/replies';
+import { wordsOf } from '@cantera/domain/common/words';
 import { bornBy } from '@cantera/domain/profiles/age';
 import type { Card } from '@cantera/domain/profiles/replies';
 import { SEARCH_AGES, type SearchFilters } from '@cantera/domain/search/filters';
@@ -81,13 +82,19 @@ export class Criteria {
       hasFacets(facetsOf(card), this.facets) &&
       this.acceptsAge(card) &&
       this.acceptsSpecialty(card) &&
-      (!this.name || card.username === this.username || matchesText(this.name, accountWordsOf(card)))
+      this.acceptsName(card)
     );
   }
 
   /** The name searched for, as it would be if it were a whole username. */
   get username(): string | undefined {
     return this.filters.q?.toLowerCase().replace(/^@/, '');
+  }
+
+  /** The plain words of the display name settle most cases, at a fraction of the cost of them all. */
+  private acceptsName(card: Card): boolean {
+    if (!this.name || card.username === this.username) return true;
+    return matchesText(this.name, wordsOf(card.displayName)) || matchesText(this.name, accountWordsOf(card));
   }
 
   private acceptsAge({ age }: Card): boolean {
