@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import spanish from './locales/es.json';
 
 const GROUND = '#0A0A0F';
 const IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.cantera';
@@ -14,7 +15,7 @@ const config: ExpoConfig = {
   backgroundColor: GROUND,
   icon: './assets/images/icon.png',
   locales: { es: './locales/es.json', en: './locales/en.json' },
-  ios: { bundleIdentifier: IDENTIFIER, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  ios: { bundleIdentifier: IDENTIFIER, infoPlist: { CFBundleAllowMixedLocalizations: true, ...spanish.ios } },
   android: {
     package: IDENTIFIER,
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: GROUND },
@@ -23,12 +24,19 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-splash-screen', { image: './assets/images/mark.png', imageWidth: 96, backgroundColor: GROUND }],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
-    ['expo-image-picker', { microphonePermission: false }],
-    ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
+    ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['react-native-maps', { iosGoogleMapsApiKey: mapsKey, androidGoogleMapsApiKey: mapsKey }],
     'expo-font',
     'expo-notifications',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-video',
     'expo-web-browser',
     '@react-native-community/datetimepicker',

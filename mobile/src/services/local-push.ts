@@ -16,8 +16,9 @@ async function isAllowed(): Promise<boolean> {
     });
   }
   const current = await Notifications.getPermissionsAsync();
-  return (current.status === 'undetermined' ? await Notifications.requestPermissionsAsync() : current)
-    .granted;
+  // Android 13 reports "denied" before it has ever asked, so the status cannot decide.
+  if (current.granted || !current.canAskAgain) return current.granted;
+  return (await Notifications.requestPermissionsAsync()).granted;
 }
 
 export const localPush: LocalPushGateway = {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../../i18n/common';
 import { COLUMN_WIDTH, palette, radius, space } from '../../theme';
@@ -28,7 +28,8 @@ export function Sheet({ title, onClose, children, toolbar, footer, flush }: Prop
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS drops a modal that opens while another fades out, such as the question that follows a menu.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >
