@@ -100,7 +100,8 @@ test('the feed, chats and a profile show under the offline banner after a restar
 
 test('a tab that was never opened still opens after the network is lost', async ({ server, openApp }) => {
   const page = await openApp(await server.player());
-  await (await page.waitForResponse(/\/OffersScreen-/)).finished();
+  // The last screen that the app downloads ahead of need.
+  await (await page.waitForResponse(/\/WelcomeScreen-/)).finished();
   await page.context().setOffline(true);
   await page.getByRole('tab', { name: 'Perfil' }).click();
   await expect(page.getByRole('button', { name: 'Cambiar de cuenta' })).toBeVisible();
