@@ -36,8 +36,13 @@ export function createDataSource(config: Config): DataSource {
       connectTimeoutMS: 15_000,
       parseInt8: true,
       installExtensions: false,
-      // Every query here is short, and compiling one costs more than running it.
-      extra: { Client: SurvivingClient, options: '-c jit=off', idleTimeoutMillis: 300_000 },
+      // Every query here is a short index walk. Compiling one costs more than running it, and the default page
+      // cost, which assumes a spinning disk, makes the planner sort a whole thread instead.
+      extra: {
+        Client: SurvivingClient,
+        options: '-c jit=off -c random_page_cost=1.1',
+        idleTimeoutMillis: 300_000,
+      },
     });
   }
   return new DataSource({

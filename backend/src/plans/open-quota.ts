@@ -29,16 +29,20 @@ export class OpenQuota {
     if (viewer.plan !== 'free') return;
     await this.db.transaction(async () => {
       await this.db.lockAccounts(viewer.id);
-      const opens = (await this.opensOf(viewer)).filter((open) => open.kind === kind);
-      if (opens.some((open) => open.targetId === targetId)) return;
-      if (opens.length >= FREE_MONTHLY_OPENS) throw planLimit(`${kind}_opens`, SPENT[kind]);
-      await this.db.run(sql`
-        INSERT INTO opens ("userId", month, kind, "targetId") VALUES (${viewer.id}, ${monthOf(viewer)}, ${kind}, ${targetId})`);
+      const opens = sql`FROM opens WHERE "userId" = ${viewer.id} AND month = ${monthOf(viewer)} AND kind = ${kind}`;
+      const spent = await this.db.run(sql`
+        INSERT INTO opens ("userId", month, kind, "targetId")
+        SELECT ${viewer.id}, ${monthOf(viewer)}, ${kind}, ${targetId} WHERE (SELECT COUNT(*) ${opens}) < ${FREE_MONTHLY_OPENS}
+        ON CONFLICT DO NOTHING`);
+      const allowed = spent || (await this.db.one(sql`SELECT 1 ${opens} AND "targetId" = ${targetId}`));
+      if (!allowed) throw planLimit(`${kind}_opens`, SPENT[kind]);
     });
   }
 
   async usageOf(viewer: Viewer): Promise<Usage> {
-    const opens = await this.opensOf(viewer);
+    const opens = await this.db.all<Pick<Open, 'kind'>>(
+      sql`SELECT kind FROM opens WHERE "userId" = ${viewer.id} AND month = ${monthOf(viewer)}`,
+    );
     const count = (kind: OpenKind): number => opens.filter((open) => open.kind === kind).length;
     return {
       month: monthOf(viewer),
@@ -46,11 +50,5 @@ export class OpenQuota {
       offerOpens: count('offer'),
       openLimit: viewer.plan === 'free' ? FREE_MONTHLY_OPENS : null,
     };
-  }
-
-  private opensOf(viewer: Viewer): Promise<Pick<Open, 'kind' | 'targetId'>[]> {
-    return this.db.all(
-      sql`SELECT kind, "targetId" FROM opens WHERE "userId" = ${viewer.id} AND month = ${monthOf(viewer)}`,
-    );
   }
 }

@@ -2,6 +2,7 @@ import type { Card, ProfilePage } from '@cantera/domain/profiles/replies';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { fetchFollows, setFollowing, type FollowList } from '../services/network';
 import { useErrorToast } from './useErrorMessage';
+import { useInstantToggle, type Toggle } from './useInstantToggle';
 import { PROFILES_KEY, useMe } from './useMe';
 import { usePages, type Pages } from './usePages';
 import { POSTS_KEY } from './usePosts';
@@ -9,7 +10,7 @@ import { POSTS_KEY } from './usePosts';
 export const useFollowList = (userId: string, list: FollowList): Pages<Card> =>
   usePages([...POSTS_KEY, list, userId], (cursor) => fetchFollows(userId, list, cursor), { staleTime: 0 });
 
-export function useToggleFollow({ id, username, following }: ProfilePage): () => void {
+export function useToggleFollow({ id, username, following }: ProfilePage): Toggle {
   const queries = useQueryClient();
   const me = useMe();
   const toastError = useErrorToast();
@@ -37,5 +38,5 @@ export function useToggleFollow({ id, username, following }: ProfilePage): () =>
       toastError(error);
     },
   });
-  return () => mutate(!following);
+  return useInstantToggle(following, mutate);
 }

@@ -16,6 +16,7 @@ import {
 } from '../services/posts';
 import { KEPT_OFFLINE } from '../services/query-cache';
 import { useErrorToast } from './useErrorMessage';
+import { useInstantToggle, type Toggle } from './useInstantToggle';
 import { changeListed, usePages, type Pages } from './usePages';
 
 export const POSTS_KEY = ['posts'];
@@ -49,7 +50,7 @@ export function changeCachedPost(
   queries.setQueryData<ShownPost>(postKey(id), (post) => post && change(post));
 }
 
-export function useToggleLike({ id, liked }: ShownPost): () => void {
+export function useToggleLike({ id, liked }: ShownPost): Toggle {
   const queries = useQueryClient();
   const toastError = useErrorToast();
   const show = (liked: boolean): void =>
@@ -70,7 +71,7 @@ export function useToggleLike({ id, liked }: ShownPost): () => void {
       toastError(error);
     },
   });
-  return () => mutate(!liked);
+  return useInstantToggle(liked, mutate);
 }
 
 export function useDeletePost(id: string, onDeleted?: () => void): () => void {

@@ -6,8 +6,8 @@ import { Button } from '../ui/Button';
 
 export function FollowButton({ profile }: { profile: ProfilePage }): ReactElement {
   const t = usePostTexts();
-  const toggle = useToggleFollow(profile);
-  return profile.following ? (
+  const [following, toggle] = useToggleFollow(profile);
+  return following ? (
     <Button compact grow variant="secondary" icon="checkmark" label={t('following')} onPress={toggle} />
   ) : (
     <Button compact grow variant="outline" icon="person-add-outline" label={t('follow')} onPress={toggle} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../hooks/useMe';
 import { rememberPost, useDeletePost, useEditable, useToggleLike } from '../../hooks/usePosts';
@@ -23,13 +23,14 @@ interface Props {
   detail?: { player: ReactNode; onComment: () => void; onDeleted: () => void };
 }
 
-export function PostCard({ post, detail }: Props): ReactElement {
+export const PostCard = memo(function PostCard({ post, detail }: Props): ReactElement {
   const t = usePostTexts();
   const navigation = useNavigation();
   const queries = useQueryClient();
   const me = useMe();
   const editable = useEditable(post);
-  const toggleLike = useToggleLike(post);
+  const [liked, toggleLike] = useToggleLike(post);
+  const likeCount = post.likeCount + Number(liked) - Number(post.liked);
   const remove = useDeletePost(post.id, detail?.onDeleted);
   const go = (screen: 'PostDetail' | 'Composer'): void => {
     rememberPost(queries, post);
@@ -52,17 +53,13 @@ export function PostCard({ post, detail }: Props): ReactElement {
       {unfinished && post.authorId === me.id && <UploadState post={post} />}
       <Row gap="md">
         <Touchable
-          aria-label={t(post.liked ? 'unlike' : 'like', { count: post.likeCount })}
+          aria-label={t(liked ? 'unlike' : 'like', { count: likeCount })}
           onPress={toggleLike}
           style={styles.action}
         >
-          <Icon
-            name={post.liked ? 'heart' : 'heart-outline'}
-            size={22}
-            ink={post.liked ? 'accentText' : 'muted'}
-          />
-          <Text variant="label" ink={post.liked ? 'accentText' : 'muted'}>
-            {post.likeCount}
+          <Icon name={liked ? 'heart' : 'heart-outline'} size={22} ink={liked ? 'accentText' : 'muted'} />
+          <Text variant="label" ink={liked ? 'accentText' : 'muted'}>
+            {likeCount}
           </Text>
         </Touchable>
         <Touchable
@@ -78,7 +75,7 @@ export function PostCard({ post, detail }: Props): ReactElement {
       </Row>
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingBottom: space.xs },
