@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 import spanish from './locales/es.json';
 
 const GROUND = '#0A0A0F';
+const ACCENT = '#FF6B35';
+const MARK = './assets/images/mark.png';
 const IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.cantera';
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
@@ -13,16 +15,19 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: GROUND,
+  primaryColor: ACCENT,
   icon: './assets/images/icon.png',
   locales: { es: './locales/es.json', en: './locales/en.json' },
   ios: { bundleIdentifier: IDENTIFIER, infoPlist: { CFBundleAllowMixedLocalizations: true, ...spanish.ios } },
   android: {
     package: IDENTIFIER,
+    // Expo's template asks to draw over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: GROUND },
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
-    ['expo-splash-screen', { image: './assets/images/mark.png', imageWidth: 96, backgroundColor: GROUND }],
+    ['expo-splash-screen', { image: MARK, imageWidth: 96, backgroundColor: GROUND }],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
     ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
     [
@@ -35,7 +40,8 @@ const config: ExpoConfig = {
     ],
     ['react-native-maps', { iosGoogleMapsApiKey: mapsKey, androidGoogleMapsApiKey: mapsKey }],
     'expo-font',
-    'expo-notifications',
+    // Android draws only the icon's outline, and the app icon's is a full square.
+    ['expo-notifications', { icon: MARK, color: ACCENT }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-video',
     'expo-web-browser',

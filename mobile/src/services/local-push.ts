@@ -28,7 +28,8 @@ export const localPush: LocalPushGateway = {
       handleNotification: async () => ({
         shouldShowBanner: true,
         shouldShowList: true,
-        shouldPlaySound: false,
+        // Android shows no banner for a silent notification.
+        shouldPlaySound: Platform.OS === 'android',
         shouldSetBadge: false,
       }),
     });
@@ -45,7 +46,7 @@ export const localPush: LocalPushGateway = {
       const data = response?.notification.request.content.data;
       if (!registered || data?.token !== registered) return;
       Notifications.clearLastNotificationResponse();
-      handler(data.notification as Notification);
+      handler(JSON.parse(data.notification as string) as Notification);
     };
     // The tap that started the app came before any listener.
     receive(Notifications.getLastNotificationResponse());
@@ -60,7 +61,12 @@ export const localPush: LocalPushGateway = {
     await Notifications.scheduleNotificationAsync({
       // A conversation's notification replaces its last one.
       identifier: notification.type === 'message' ? notification.targetId : notification.id,
-      content: { title: notification.actor.displayName, body: text, data: { token, notification } },
+      content: {
+        title: notification.actor.displayName,
+        body: text,
+        // iOS keeps the data as a property list, which has no null.
+        data: { token, notification: JSON.stringify(notification) },
+      },
       trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
     });
   },

@@ -16,7 +16,9 @@ export async function findDevice(permission: 'ask' | 'ifGranted'): Promise<Point
       : getForegroundPermissionsAsync());
     if (!granted) return null;
     const giveUp = new Promise<null>((resolve) => setTimeout(resolve, GIVE_UP_MS, null));
-    const position = await Promise.race([getCurrentPositionAsync({ accuracy: Accuracy.Balanced }), giveUp]);
+    // With location switched off, Android would otherwise ask to turn it on at every search.
+    const options = { accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: permission === 'ask' };
+    const position = await Promise.race([getCurrentPositionAsync(options), giveUp]);
     return position && { lat: position.coords.latitude, lng: position.coords.longitude };
   } catch {
     return null;

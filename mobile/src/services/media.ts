@@ -8,14 +8,15 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { api } from './api';
+import { fileBody } from './file-body';
 import { onServer } from './server-address';
 import { activeClient } from './session';
 
 export async function pickImage(): Promise<ImagePickerAsset | undefined> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
+    // The server cannot decode HEIC. Android converts it below full quality, and iOS in this mode.
     quality: 0.9,
-    // The server cannot decode HEIC.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
   return assets?.[0];
@@ -30,7 +31,8 @@ export async function pickVideo(): Promise<PickedVideo | undefined> {
     mediaTypes: 'videos',
     // An iPhone records HEVC, which not every browser plays.
     videoExportPreset: VideoExportPreset.H264_1920x1080,
-    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    // Any other mode would have iOS convert the video once more before that.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
   });
   const asset = assets?.[0];
   if (!asset) return undefined;
@@ -51,13 +53,12 @@ export async function finishUpload(
   onProgress?: (fraction: number) => void,
 ): Promise<StoredMedia> {
   const { http } = activeClient();
-  await http.put(onServer(target.uploadUrl), asset.file ?? { uri: asset.uri }, {
-    // Android refuses a `{uri}` body that has no type.
+  await http.request({
+    method: 'PUT',
+    url: onServer(target.uploadUrl),
     headers: { 'Content-Type': 'application/octet-stream' },
-    // React Native reads a `{uri}` body from disk, if axios does not turn it into JSON first.
-    transformRequest: (body: unknown) => body,
     timeout: 0,
-    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+    ...fileBody(asset, onProgress),
   });
   // Videos take turns to be checked, so this can outlast the usual timeout.
   return (await http.post<StoredMedia>(`/media/${target.id}/complete`, undefined, { timeout: 0 })).data;

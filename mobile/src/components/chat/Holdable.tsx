@@ -24,6 +24,8 @@ export function Holdable({ hint, onHold, children }: HoldProps): ReactElement {
         accessibilityHint={hint}
         accessibilityActions={[{ name: 'activate', label: hint }]}
         onAccessibilityAction={onHold}
+        // VoiceOver's double tap comes here, and not as an action.
+        onAccessibilityTap={onHold}
         style={held}
       >
         {children}

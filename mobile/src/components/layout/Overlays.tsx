@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../../i18n/common';
 import { signalOutcome } from '../../services/haptics';
@@ -29,7 +29,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   return (
     <Row
       role="alert"
-      style={[styles.toast, { bottom: bottom + TOAST_LIFT, pointerEvents: action ? 'auto' : 'none' }]}
+      style={[styles.toast, { marginBottom: bottom + TOAST_LIFT, pointerEvents: action ? 'auto' : 'none' }]}
     >
       <Icon name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'} ink={tone} />
       <Text variant="small" style={styles.message}>
@@ -56,7 +56,10 @@ export function Overlays(): ReactElement {
   const { toast, question } = useOverlays();
   return (
     <>
-      {toast && <ToastBar toast={toast} />}
+      {/* Always mounted, so that it knows of a keyboard that opened before the toast. */}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.toastLayer]}>
+        {toast && <ToastBar toast={toast} />}
+      </KeyboardAvoidingView>
       {question && (
         <Sheet title={question.title} onClose={() => question.answer(false)}>
           {question.hint && <Text ink="muted">{question.hint}</Text>}
@@ -76,10 +79,9 @@ export function Overlays(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  toastLayer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   toast: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
+    marginHorizontal: space.md,
     paddingLeft: space.md,
     paddingRight: space.sm,
     borderRadius: radius.md,

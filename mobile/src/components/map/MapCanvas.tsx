@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, {
   Circle,
@@ -37,7 +37,11 @@ export default function MapCanvas({ label, area, pins, onPinPress, onPress, use 
   const framed = toRegion(boundsOf(area, pins));
   const frame = useEffectEvent(() => map.current?.animateToRegion(framed));
   const areaKey = keyOf(area);
-  useEffect(() => frame(), [areaKey]);
+  // A map drops what it is told before it is ready.
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    if (ready) frame();
+  }, [areaKey, ready]);
 
   const pick = ({ latitude, longitude }: LatLng): void => onPress?.({ lat: latitude, lng: longitude });
   return (
@@ -46,6 +50,7 @@ export default function MapCanvas({ label, area, pins, onPinPress, onPress, use 
       provider={PROVIDER_GOOGLE}
       accessibilityLabel={label}
       initialRegion={framed}
+      onMapReady={() => setReady(true)}
       customMapStyle={DARK}
       scrollEnabled={use !== 'picture'}
       zoomEnabled={use !== 'picture'}

@@ -1,5 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../../i18n/common';
 import { COLUMN_WIDTH, palette, radius, space } from '../../theme';
@@ -23,6 +32,10 @@ interface Props {
 export function Sheet({ title, onClose, children, toolbar, footer, flush }: Props): ReactElement {
   const t = useCommonTexts();
   const { top, bottom } = useSafeAreaInsets();
+  // KeyboardAvoidingView makes no room for a keyboard that was open before it.
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
   return (
     <Modal
       transparent
@@ -33,7 +46,12 @@ export function Sheet({ title, onClose, children, toolbar, footer, flush }: Prop
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.xl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, and so the room that is left for it.
+        keyboardVerticalOffset={-bottom}
+        style={[styles.scrim, { paddingTop: top + space.xl }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, { paddingBottom: bottom + space.md }]}>
           <Row style={styles.header}>

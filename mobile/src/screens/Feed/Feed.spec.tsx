@@ -1,13 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openBrowserAsync } from 'expo-web-browser';
+import { upload } from '../../../test/fake-file-system';
 import { aCard, renderScreen } from '../../../test/render';
-import { calls, NETWORK_FAILURE, page, refuse, serve } from '../../../test/scripted-server';
+import { page, refuse, serve } from '../../../test/scripted-server';
 import { reportReachable } from '../../services/connectivity';
 import ComposerScreen from './ComposerScreen';
 import FeedScreen from './FeedScreen';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-file-system', () => jest.requireActual('../../../test/fake-file-system'));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
@@ -77,8 +79,8 @@ test('a long clip is turned down, and a good one is sent by its uri, again on Re
     'POST /media/uploads': target,
     'POST /posts': post,
     'PATCH /posts/post': post,
-    'PUT /media/up/content': NETWORK_FAILURE,
   });
+  upload.mockRejectedValue(new Error('Unable to upload'));
   await renderScreen(ComposerScreen);
   pick(91_000);
   await press('Añadir vídeo');
@@ -88,7 +90,7 @@ test('a long clip is turned down, and a good one is sent by its uri, again on Re
   await screen.findByText('gol.mov');
   await press('Publicar');
   await press('Reintentar');
-  const bodies = () => calls.filter(({ route }) => route.startsWith('PUT')).map(({ body }) => body);
-  await waitFor(() => expect(bodies()).toEqual(Array(2).fill({ uri: 'file:///gol.mov' })));
+  const uris = () => upload.mock.calls.map(([{ uri }]) => uri);
+  await waitFor(() => expect(uris()).toEqual(Array(2).fill('file:///gol.mov')));
   await screen.findByText('No se pudo subir el vídeo.');
 });

@@ -9,17 +9,7 @@ import { NotificationBell } from '../../components/notifications/NotificationBel
 import NotificationsScreen from './NotificationsScreen';
 
 jest.mock('socket.io-client', () => jest.requireActual('../../../test/fake-socket'));
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  dismissAllNotificationsAsync: async () => undefined,
-  getLastNotificationResponse: () => null,
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => undefined })),
-}));
+jest.mock('expo-notifications', () => jest.requireActual('../../../test/fake-notifications'));
 const system = jest.mocked(Notifications);
 
 afterEach(() => {
