@@ -25,3 +25,13 @@ test('each account type gets its own tabs, in its own wording', async ({ server,
     /Reports/,
   ]);
 });
+
+test('a long form replaces its skeleton on a slow phone', async ({ server, openApp }) => {
+  const page = await openApp(await server.player(), '/profile');
+  const edit = page.getByRole('button', { name: 'Editar perfil' });
+  await edit.waitFor();
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+  await edit.click();
+  await expect(page.getByRole('textbox', { name: 'Nombre' })).toBeVisible({ timeout: 60_000 });
+});

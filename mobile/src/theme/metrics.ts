@@ -6,3 +6,5 @@ export const TOUCH_TARGET = 44;
 
 /** The width of the centred column on screens wider than a phone. */
 export const COLUMN_WIDTH = 520;
+
+export const PULSE = { faintest: 0.4, fadeMs: 700 };

@@ -1,22 +1,14 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useCommonTexts } from '../../i18n/common';
 import { palette, radius, space } from '../../theme';
 import { Column, Row } from './Layout';
+import { Pulse } from './Pulse';
 
 export function Skeleton({ rows = 6 }: { rows?: number }): ReactElement {
   const t = useCommonTexts();
-  const [opacity] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const fade = (toValue: number): Animated.CompositeAnimation =>
-      Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: Platform.OS !== 'web' });
-    const shimmer = Animated.loop(Animated.sequence([fade(0.4), fade(1)]));
-    shimmer.start();
-    return () => shimmer.stop();
-  }, [opacity]);
-
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={[styles.list, { opacity }]}>
+    <Pulse accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
       {Array.from({ length: rows }, (_, row) => (
         <Row key={row} gap="md">
           <View style={[styles.block, styles.avatar]} />
@@ -26,7 +18,7 @@ export function Skeleton({ rows = 6 }: { rows?: number }): ReactElement {
           </Column>
         </Row>
       ))}
-    </Animated.View>
+    </Pulse>
   );
 }
 
