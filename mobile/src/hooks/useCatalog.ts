@@ -13,13 +13,14 @@ import { useLocale } from './useLocale';
 
 type Code = string | null | undefined;
 
-export interface CatalogLabels {
+interface CatalogLabels {
   term: (term: CatalogTerm) => string;
   sport: (sport: Sport) => string;
   position: (sport: Sport, code: Code) => string | undefined;
   category: (sport: Sport, code: Code) => string | undefined;
   specialty: (stored: Code) => string | undefined;
   region: (code: Code) => string | undefined;
+  ages: (min?: number | null, max?: number | null) => string | undefined;
   /** What an account is: a position, a professional role or "Club". */
   occupation: (card: Card) => string;
 }
@@ -39,6 +40,11 @@ export function useCatalog(): CatalogLabels {
     category: (sport, code) => maybe(findTerm(catalogOf(sport).categories, code)),
     specialty: (stored) => (stored ? (maybe(findSpecialty(stored)) ?? stored) : undefined),
     region: (code) => (code ? regionOf(code).name : undefined),
+    ages: (min, max) => {
+      if (min && max) return min === max ? t('years', { count: min }) : t('agesBetween', { min, max });
+      if (min) return t('agesFrom', { min });
+      return max ? t('agesUpTo', { max }) : undefined;
+    },
     occupation: (card) => position(card.sport, card.positionCode) ?? t(card.proRole ?? card.accountType),
   };
 }

@@ -4,7 +4,7 @@ import { useSportTexts } from '../i18n/sport';
 import { useCatalog } from './useCatalog';
 import { useDates } from './useDates';
 
-export interface StatedCriterion {
+interface StatedCriterion {
   /** A specialty is free text, so it is shown but never ticked. */
   name: FitCriterion | 'specialty';
   value: string;
@@ -23,12 +23,6 @@ export function useOfferWording(): OfferWording {
   const labels = useCatalog();
   const dates = useDates();
 
-  function ages({ ageMin: min, ageMax: max }: OfferSummary): string | undefined {
-    if (min && max) return min === max ? sportText('years', { count: min }) : t('agesBetween', { min, max });
-    if (min) return t('agesFrom', { min });
-    return max ? t('agesUpTo', { max }) : undefined;
-  }
-
   return {
     title: ({ title, sport, positionCode, targetRole }) =>
       title ?? labels.position(sport, positionCode) ?? sportText(targetRole),
@@ -41,7 +35,7 @@ export function useOfferWording(): OfferWording {
         ['category', labels.category(offer.sport, offer.categoryCode)],
         ['level', offer.level && sportText(offer.level)],
         ['branch', offer.branch && sportText(offer.branch)],
-        ['age', ages(offer)],
+        ['age', labels.ages(offer.ageMin, offer.ageMax)],
       ];
       return values.flatMap(([name, value]) => (value ? [{ name, value }] : []));
     },

@@ -50,7 +50,7 @@ export const useAuthTexts = defineTexts('auth', {
     signUp: 'Create account',
     signIn: 'Sign in',
     otherAccount: 'Sign in to another account',
-    noAccount: 'I have no account',
+    noAccount: 'I don’t have an account',
     sessionEnded: 'The session of @{{username}} has ended. Enter your password to sign in again.',
     forgotten: 'Forgotten your password? Write to {{email}}.',
     email: 'E-mail',

@@ -84,7 +84,7 @@ export const useEntryTexts = defineTexts('historyEntry', {
     pickSeason: 'Choose from the list: {{field}}',
     seasonHint: 'Or type the whole spell: 2018/19 - 2021/22.',
     readAs: 'It will be saved as {{seasons}}.',
-    seasonForm: 'Form',
+    seasonForm: 'Format',
     split: 'Season',
     year: 'Year',
     tournament: 'Short tournament',

@@ -35,6 +35,10 @@ export const useLegalTexts = defineTexts('legal', {
     noContact: 'Quien gestiona este servidor no ha publicado una dirección de contacto.',
   },
   mx: {
+    minorsText:
+      'Profesionales y clubes deben ser mayores de edad. Un chat con un menor solo pueden empezarlo el propio menor, un club al que se haya postulado, una cuenta a la que siga o un club verificado.',
+    deletionText:
+      'Puedes corregir tus datos en tu perfil y eliminar la cuenta en Configuración. Se oculta al momento, y su contenido y sus archivos se borran en un máximo de 30 días, o de un día si eres menor.',
     conductText:
       'No se permiten el acoso, la suplantación, los engaños ni el contenido ilegal. Puedes bloquear y reportar. Moderación puede retirar contenido y suspender cuentas.',
     plansText:

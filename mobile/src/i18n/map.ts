@@ -23,7 +23,10 @@ export const useMapTexts = defineTexts('map', {
     creditsTitle: 'Datos del mapa',
     licence: 'Ver la licencia CC BY 4.0',
   },
-  mx: { noPosition: 'No se pudo obtener tu ubicación. Revisa el permiso en la configuración.' },
+  mx: {
+    pickerMap: 'Mapa. Toca un punto, o muévelo con las flechas y presiona Enter.',
+    noPosition: 'No se pudo obtener tu ubicación. Revisa el permiso en la configuración.',
+  },
   en: {
     radius: 'Radius',
     kilometres: '{{count}} km',

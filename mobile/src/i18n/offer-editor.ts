@@ -77,6 +77,6 @@ export const useOfferEditorTexts = defineTexts('offerEditor', {
     deleteTitle: 'Delete the offer?',
     deleteHint: 'This cannot be undone. Its applications and chats are kept.',
     deleted: 'Offer deleted',
-    notYours: 'Only a club can edit its own offers.',
+    notYours: 'A club can edit only its own offers.',
   },
 });

@@ -45,10 +45,12 @@ export const useProfileTexts = defineTexts('profile', {
       'Moderación está revisando este cambio: {{changes}}. Hasta entonces se muestra el dato anterior.',
     identityReviewed:
       'Tu cuenta está verificada: un cambio de nombre o de fecha de nacimiento pasa antes por moderación.',
+    clubNameReviewed: 'El club está verificado: un cambio de nombre pasa antes por moderación.',
     saved: 'Perfil guardado',
-    savedPending: 'Guardado. El nuevo nombre o fecha espera a moderación.',
+    savedPending: 'Guardado. Moderación revisará el cambio antes de que se vea.',
   },
   mx: {
+    settings: 'Configuración',
     myApplications: 'Mis solicitudes',
     report: 'Reportar',
     height: 'Estatura',
@@ -87,7 +89,7 @@ export const useProfileTexts = defineTexts('profile', {
     removePhoto: 'Remove photo',
     uploadingPhoto: 'Uploading the photo',
     area: 'Area',
-    place: 'Rough location',
+    place: 'Approximate location',
     placeHint: 'Without it you appear in searches by province or state only, not by distance.',
     placeSet: 'Location chosen. It is rounded to about 2 km, and others see only a distance.',
     useLocation: 'Use my location',
@@ -98,7 +100,8 @@ export const useProfileTexts = defineTexts('profile', {
     requestVerification: 'Request verification',
     pendingIdentity: 'A moderator is reviewing this change: {{changes}}. The old details show until then.',
     identityReviewed: 'Your account is verified, so a new name or birth date goes to a moderator first.',
+    clubNameReviewed: 'The club is verified, so a new name goes to a moderator first.',
     saved: 'Profile saved',
-    savedPending: 'Saved. The new name or date is waiting for a moderator.',
+    savedPending: 'Saved. A moderator will review the change before it shows.',
   },
 });

@@ -54,6 +54,7 @@ export const useStaffTexts = defineTexts('staff', {
   },
   mx: {
     settings: 'Configuración',
+    changedSince: 'Cambió sus datos después de pedirla. Si apruebas, el cambio vuelve a esta lista.',
     open: 'Abiertos',
     closed: 'Resueltos',
     no_open: 'No hay reportes abiertos',

@@ -21,6 +21,8 @@ export const useVerificationTexts = defineTexts('verification', {
     verified: 'Tu cuenta está verificada',
     verifiedHint:
       'La insignia aparece junto a tu nombre. Si cambias de nombre o de fecha de nacimiento, un moderador lo revisará antes.',
+    clubVerifiedHint:
+      'La insignia aparece junto al nombre del club, y ya puedes confirmar trayectorias. Un cambio de nombre lo revisará antes un moderador.',
     changePending: 'En revisión: {{identity}}. Mientras tanto se muestran tus datos anteriores.',
     changeRejected: 'Cambio rechazado: {{identity}}. Motivo: {{reason}}',
   },
@@ -49,6 +51,8 @@ export const useVerificationTexts = defineTexts('verification', {
     verified: 'Your account is verified',
     verifiedHint:
       'The badge shows beside your name. If you change your name or birth date, a moderator reviews it first.',
+    clubVerifiedHint:
+      "The badge shows beside the club's name, and you can now confirm careers. A moderator reviews a new name first.",
     changePending: 'Under review: {{identity}}. Your earlier details show meanwhile.',
     changeRejected: 'Change rejected: {{identity}}. Reason: {{reason}}',
   },

@@ -31,6 +31,7 @@ export function PasteReview({ rows, onChangeRow, onBackToText, onSaved }: Props)
   const [mending, setMending] = useState(-1);
   const entries = entriesToSave(rows);
   const faulty = rows.filter(needsMending).length;
+  const leftOut = rows.length - entries.length - faulty;
   const openRow = rows[mending];
   const openEntry = openRow && entryIn(openRow);
 
@@ -98,7 +99,7 @@ export function PasteReview({ rows, onChangeRow, onBackToText, onSaved }: Props)
               figures={[
                 { label: t('toAdd'), value: entries.length },
                 { label: t('toMend'), value: faulty },
-                { label: t('leftOut'), value: rows.length - entries.length - faulty },
+                { label: t('leftOut', { count: leftOut }), value: leftOut },
               ]}
             />
           </View>

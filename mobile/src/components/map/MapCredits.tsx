@@ -1,16 +1,12 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMapTexts } from '../../i18n/map';
 import { palette, space } from '../../theme';
-import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { MapSources } from './MapSources';
 
-const LICENCE_URL = 'https://creativecommons.org/licenses/by/4.0/';
-
-/** The credit that the licences of the bundled outlines and cities ask for. */
 export function MapCredits(): ReactElement {
   const t = useMapTexts();
   const [open, setOpen] = useState(false);
@@ -23,14 +19,7 @@ export function MapCredits(): ReactElement {
       </Touchable>
       {open && (
         <Sheet title={t('creditsTitle')} onClose={() => setOpen(false)}>
-          <Text variant="small">{t('outlinesCredit')}</Text>
-          <Text variant="small">{t('citiesCredit')}</Text>
-          <Text variant="small">{t('mexicoCredit')}</Text>
-          <Button
-            variant="secondary"
-            label={t('licence')}
-            onPress={() => void openBrowserAsync(LICENCE_URL)}
-          />
+          <MapSources />
         </Sheet>
       )}
     </>

@@ -75,7 +75,7 @@ export function OfferBody({ offer }: { offer: Offer }): ReactElement {
           style={styles.club}
         >
           <Avatar account={club} size={40} />
-          <AccountName account={club} lines={2} />
+          <AccountName account={club} whole />
           <Icon name="chevron-forward" size={16} ink="muted" />
         </Touchable>
         <Row wrap gap="md">

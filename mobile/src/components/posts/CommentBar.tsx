@@ -1,17 +1,12 @@
 import { CommentInput } from '@cantera/domain/posts/inputs';
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
-import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import { useAddComment } from '../../hooks/useComments';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMentionPicker } from '../../hooks/useMentionPicker';
 import { useOnline } from '../../hooks/useOnline';
 import { usePostTexts } from '../../i18n/posts';
-import { palette } from '../../theme';
-import { TextBox } from '../form/TextBox';
-import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Layout';
-import { Notice } from '../ui/Notice';
+import { SendBox } from '../form/SendBox';
 import { MentionSuggestions } from './MentionSuggestions';
 
 export interface CommentBarHandle {
@@ -39,29 +34,21 @@ function CommentForm({ postId, ref, onSent }: Props & { onSent: () => void }): R
   return (
     <>
       <MentionSuggestions cards={suggestions} onChoose={choose} />
-      <Notice tone="error" message={error ?? form.failure} />
-      <Row style={styles.bar}>
-        <Column grow>
-          <TextBox
-            multiline
-            {...input}
-            label={t('comment')}
-            placeholder={t('commentPlaceholder')}
-            value={value}
-            onChange={onChange}
-            invalid={Boolean(error)}
-            style={styles.input}
-          />
-        </Column>
-        <IconButton
-          icon="send"
-          label={t('sendComment')}
-          ink="onAccent"
-          disabled={!online || form.submitting || value.trim() === ''}
-          onPress={form.submit}
-          style={styles.send}
-        />
-      </Row>
+      <SendBox
+        {...input}
+        label={t('comment')}
+        placeholder={t('commentPlaceholder')}
+        value={value}
+        onChange={onChange}
+        invalid={Boolean(error)}
+        error={error ?? form.failure}
+        action={{
+          icon: 'send',
+          label: t('sendComment'),
+          disabled: !online || form.submitting || value.trim() === '',
+          onPress: form.submit,
+        }}
+      />
     </>
   );
 }
@@ -71,13 +58,3 @@ export function CommentBar(props: Props): ReactElement {
   const [sent, setSent] = useState(0);
   return <CommentForm key={sent} {...props} onSent={() => setSent(sent + 1)} />;
 }
-
-const styles = StyleSheet.create({
-  bar: { alignItems: 'flex-end' },
-  input: {
-    minHeight: 0,
-    maxHeight: 138,
-    ...(Platform.OS === 'web' && ({ fieldSizing: 'content' } as TextStyle)),
-  },
-  send: { width: 52, height: 52, backgroundColor: palette.accent },
-});

@@ -10,15 +10,16 @@ import { Text } from '../ui/Text';
 interface Props {
   account: Pick<Card, 'displayName' | 'verified'>;
   variant?: TextVariant;
-  lines?: number;
+  /** Wraps a long name instead of cutting it. */
+  whole?: boolean;
 }
 
 /** Use it wherever a name shows, so that the verified badge shows too. */
-export function AccountName({ account, variant = 'strong', lines = 1 }: Props): ReactElement {
+export function AccountName({ account, variant = 'strong', whole }: Props): ReactElement {
   const t = useCommonTexts();
   return (
     <Row gap="xs" style={styles.shrink}>
-      <Text variant={variant} numberOfLines={lines} style={styles.shrink}>
+      <Text variant={variant} numberOfLines={whole ? undefined : 1} style={styles.shrink}>
         {account.displayName}
       </Text>
       {account.verified && <Icon name="checkmark-circle" size={18} ink="info" label={t('verified')} />}

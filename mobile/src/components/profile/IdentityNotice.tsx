@@ -9,9 +9,11 @@ import { Notice } from '../ui/Notice';
 export function IdentityNotice(): ReactElement | null {
   const t = useProfileTexts();
   const dates = useDates();
-  const { verified, pendingIdentity: { displayName, birthDate } = {} } = useMe();
+  const { accountType, verified, pendingIdentity: { displayName, birthDate } = {} } = useMe();
   const changes = dotted(displayName, birthDate && dates.day(birthDate));
   if (changes)
     return <Notice tone="warning" icon="time-outline" message={t('pendingIdentity', { changes })} />;
-  return verified ? <Notice message={t('identityReviewed')} /> : null;
+  return verified ? (
+    <Notice message={t(accountType === 'club' ? 'clubNameReviewed' : 'identityReviewed')} />
+  ) : null;
 }

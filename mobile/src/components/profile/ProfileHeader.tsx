@@ -21,7 +21,7 @@ export function ProfileHeader({ profile }: { profile: ProfileDetails }): ReactEl
       <Row gap="md">
         <Avatar account={profile} size={88} />
         <Column grow gap="xs">
-          <AccountName account={profile} variant="title" lines={3} />
+          <AccountName account={profile} variant="title" whole />
           <Text variant="label" ink="accentText">
             {dotted(labels.occupation(profile), age !== undefined && terms('years', { count: age }))}
           </Text>

@@ -1,10 +1,10 @@
 import { NAME_MAX } from '@cantera/domain/profiles/limits';
 import type { ReactElement } from 'react';
 import { useSearchTexts } from '../../i18n/search';
-import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { Text } from '../ui/Text';
 import type { FilterProps } from './filter-props';
+import { FlagSwitches } from './FlagSwitches';
 
 export function HistoryFields({ filters, onChange }: FilterProps): ReactElement {
   const t = useSearchTexts();
@@ -22,14 +22,7 @@ export function HistoryFields({ filters, onChange }: FilterProps): ReactElement 
         value={filters.playedAt ?? ''}
         onChange={(playedAt) => onChange({ playedAt: playedAt.trimStart() })}
       />
-      {(['federated', 'confirmed', 'hasTitle'] as const).map((flag) => (
-        <SwitchField
-          key={flag}
-          label={t(flag)}
-          value={Boolean(filters[flag])}
-          onChange={(on) => onChange({ [flag]: on })}
-        />
-      ))}
+      <FlagSwitches flags={['federated', 'confirmed', 'hasTitle']} filters={filters} onChange={onChange} />
     </>
   );
 }

@@ -1,13 +1,12 @@
 import { hasPosition, proRoleOf } from '@cantera/domain/search/editing';
 import type { ReactElement } from 'react';
 import { useCatalogOptions } from '../../hooks/useCatalogOptions';
-import { useSearchTexts } from '../../i18n/search';
 import { useSportTexts } from '../../i18n/sport';
 import { ChoiceField } from '../form/ChoiceField';
 import { SelectField } from '../form/SelectField';
 import { SpecialtyField } from '../form/SpecialtyField';
-import { SwitchField } from '../form/SwitchField';
 import type { FilterProps } from './filter-props';
+import { FlagSwitches } from './FlagSwitches';
 import { useFilterChoices } from './useFilterChoices';
 
 /** Who is wanted: sport, role, and position or specialty. */
@@ -41,7 +40,6 @@ export function RoleFields({ filters, onChange }: FilterProps): ReactElement {
 
 /** Where they play, and whether they are free and verified. */
 export function StandingFields({ filters, onChange }: FilterProps): ReactElement {
-  const t = useSearchTexts();
   const sportText = useSportTexts();
   const options = useCatalogOptions();
   const choices = useFilterChoices({ filters, onChange });
@@ -62,14 +60,7 @@ export function StandingFields({ filters, onChange }: FilterProps): ReactElement
         value={filters.branch}
         onChange={(branch) => onChange({ branch })}
       />
-      {(['available', 'verified'] as const).map((flag) => (
-        <SwitchField
-          key={flag}
-          label={t(flag)}
-          value={Boolean(filters[flag])}
-          onChange={(on) => onChange({ [flag]: on })}
-        />
-      ))}
+      <FlagSwitches flags={['available', 'verified']} filters={filters} onChange={onChange} />
     </>
   );
 }

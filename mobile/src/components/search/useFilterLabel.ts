@@ -11,13 +11,7 @@ export function useFilterLabel(filters: SearchFilters): (name: FilterName) => st
   const sportText = useSportTexts();
   const labels = useCatalog();
   const me = useMe();
-  const { sport = me.sport, ageMin: min, ageMax: max, radiusKm = 0, playedAt = '' } = filters;
-
-  const ages = (): string => {
-    const values = { min: min ?? '', max: max ?? '' };
-    if (min === undefined) return t('agesUpTo', values);
-    return t(max === undefined ? 'agesFrom' : 'agesBetween', values);
-  };
+  const { sport = me.sport, radiusKm = 0, playedAt = '' } = filters;
 
   return (name) => {
     switch (name) {
@@ -34,7 +28,7 @@ export function useFilterLabel(filters: SearchFilters): (name: FilterName) => st
       case 'region':
         return labels[name](filters[name]) ?? sportText(name);
       case 'age':
-        return ages();
+        return labels.ages(filters.ageMin, filters.ageMax) ?? sportText(name);
       case 'radius':
         return t('within', { count: radiusKm });
       case 'playedAt':

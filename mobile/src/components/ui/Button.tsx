@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.button,
   },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: 12, gap: 6 },

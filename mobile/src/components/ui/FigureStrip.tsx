@@ -5,7 +5,7 @@ import { Panel } from './Panel';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Figure {
+interface Figure {
   label: string;
   value: string | number;
   onPress?: () => void;

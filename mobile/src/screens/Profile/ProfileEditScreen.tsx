@@ -9,6 +9,7 @@ import { Panel } from '../../components/ui/Panel';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMe } from '../../hooks/useMe';
 import { useProfileForm, type ProfileFieldName } from '../../hooks/useProfileForm';
+import { useCareerTexts } from '../../i18n/career';
 import { useCommonTexts } from '../../i18n/common';
 import { useProfileTexts } from '../../i18n/profile';
 import type { ScreenProps } from '../../navigation/types';
@@ -27,6 +28,7 @@ const SPORT_DATA: Record<AccountType, ProfileFieldName[]> = {
 
 export default function ProfileEditScreen({ navigation }: ScreenProps<'ProfileEdit'>): ReactElement {
   const t = useProfileTexts();
+  const career = useCareerTexts();
   const common = useCommonTexts();
   const { accountType, verified } = useMe();
   const about = accountType === 'club' ? ABOUT_CLUB : ABOUT_PERSON;
@@ -48,7 +50,7 @@ export default function ProfileEditScreen({ navigation }: ScreenProps<'ProfileEd
       <Button
         variant="secondary"
         icon="trophy-outline"
-        label={t('career')}
+        label={accountType === 'club' ? career('cabinet') : t('career')}
         onPress={() => navigation.navigate('HistoryEditor')}
       />
       {!verified && (

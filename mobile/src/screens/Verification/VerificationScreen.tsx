@@ -8,6 +8,7 @@ import { RequestForm } from '../../components/verification/RequestForm';
 import { useDates } from '../../hooks/useDates';
 import { useFreshMe } from '../../hooks/useFreshMe';
 import { useOwnVerification } from '../../hooks/useVerification';
+import { useMe } from '../../hooks/useMe';
 import { useVerificationTexts } from '../../i18n/verification';
 import { dotted } from '../../utils/text';
 
@@ -26,10 +27,15 @@ function ChangeNotice({ status, displayName, birthDate, reason }: VerificationRe
 function Status({ verified, latest }: OwnVerification): ReactElement {
   const t = useVerificationTexts();
   const { day } = useDates();
+  const isClub = useMe().accountType === 'club';
   if (verified) {
     return (
       <>
-        <EmptyState icon="shield-checkmark" title={t('verified')} hint={t('verifiedHint')} />
+        <EmptyState
+          icon="shield-checkmark"
+          title={t('verified')}
+          hint={t(isClub ? 'clubVerifiedHint' : 'verifiedHint')}
+        />
         {latest && <ChangeNotice {...latest} />}
       </>
     );
