@@ -4,9 +4,9 @@ import { join } from 'node:path';
 
 const CANTERA = join(__dirname, '../../bin/cantera.js');
 
-function launch(args: string[], env: NodeJS.ProcessEnv) {
+function launch(args: string[], env: NodeJS.ProcessEnv, program = CANTERA) {
   // None of the caller's own settings may reach a test's server.
-  const child = spawn(process.execPath, [CANTERA, ...args], {
+  const child = spawn(process.execPath, [program, ...args], {
     env: { PATH: process.env.PATH, PORT: '0', HOST: '127.0.0.1', ...env },
   });
   const log = { text: '' };
@@ -29,9 +29,9 @@ export interface ServerProcess {
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
 
-/** Starts the built server in a process of its own, and waits until it listens. */
-export function spawnServer(env: NodeJS.ProcessEnv, command = 'serve'): Promise<ServerProcess> {
-  const { child, log, exit } = launch([command], env);
+/** Starts the built server, or another install's `program`, in a process of its own, and waits until it listens. */
+export function spawnServer(env: NodeJS.ProcessEnv, command = 'serve', program?: string): Promise<ServerProcess> {
+  const { child, log, exit } = launch([command], env, program);
   const stop: ServerProcess['stop'] = (signal = 'SIGTERM') => {
     child.kill(signal);
     return exit;
