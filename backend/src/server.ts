@@ -36,10 +36,12 @@ function noStore(_request: Request, response: Response, next: NextFunction): voi
 
 export async function startServer(config: Config, clock = new Clock()): Promise<NestExpressApplication> {
   const app = await NestFactory.create<NestExpressApplication>(AppModule.with(config, clock), {
-    logger: new JsonLogger(),
+    // A failed start is reported by the caller, and Nest would log it a second time.
+    logger: false,
     bodyParser: false,
     abortOnError: false,
   });
+  app.useLogger(new JsonLogger());
   app.set('trust proxy', config.trustedProxies).set('etag', false);
   app.use(securityHeaders, webApp(), noStore);
   app.useBodyParser('json', { limit: `${JSON_BODY_MB}mb` });

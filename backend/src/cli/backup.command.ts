@@ -1,4 +1,3 @@
-import type { MediaKind } from '@cantera/domain/media/limits';
 import Sqlite from 'better-sqlite3';
 import type { Command } from 'commander';
 import { existsSync } from 'node:fs';
@@ -7,7 +6,8 @@ import { join } from 'node:path';
 import { Config, OperatorError } from '../config/config';
 import { sqliteFile } from '../config/data-source';
 import { secretFile } from '../config/signing-key';
-import { mediaFolder } from '../media/media-files';
+import type { Upload } from '../media/entities/upload.entity';
+import { mediaFolder, servedNames } from '../media/media-files';
 
 const TRIES = 3;
 
@@ -22,8 +22,8 @@ function withSqlite<Result>(file: string, work: (sqlite: Sqlite.Database) => Res
 
 function mediaNamedIn(snapshot: string): string[] {
   return withSqlite(snapshot, (sqlite) =>
-    sqlite.prepare<[], { id: string; kind: MediaKind }>('SELECT id, kind FROM uploads WHERE ready').all(),
-  ).flatMap(({ id, kind }) => (kind === 'photo' ? [`${id}.full`, `${id}.thumbnail`] : [`${id}.full`]));
+    sqlite.prepare<[], Pick<Upload, 'id' | 'kind'>>('SELECT id, kind FROM uploads WHERE ready').all(),
+  ).flatMap(servedNames);
 }
 
 /** Copies the database, then the media that the copy names. Gives the files that had been deleted in between. */
@@ -42,17 +42,9 @@ async function copyOnce(dataDir: string, target: string, snapshot: string): Prom
   return missing;
 }
 
-async function backUp(target: string): Promise<void> {
-  const { dataDir, databaseUrl } = new Config(process.env);
-  if (databaseUrl)
-    throw new OperatorError(
-      'This install is on PostgreSQL. Back it up with pg_dump, and copy the media folder.',
-    );
-  if (!existsSync(sqliteFile(dataDir)))
-    throw new OperatorError(`There is no database in DATA_DIR ${dataDir}.`);
-  if (existsSync(target) && (await readdir(target)).length > 0)
-    throw new OperatorError(`${target} is not empty.`);
-  await mkdir(mediaFolder(target), { recursive: true, mode: 0o700 });
+/** Gives the media files that the install lacks. */
+async function copyInstall(dataDir: string, target: string): Promise<string[]> {
+  await mkdir(mediaFolder(target), { mode: 0o700 });
 
   // The database gets its real name last, so that a backup cut short cannot pass for a whole one.
   const snapshot = `${sqliteFile(target)}.partial`;
@@ -62,6 +54,27 @@ async function backUp(target: string): Promise<void> {
   if (existsSync(secretFile(dataDir))) await copyFile(secretFile(dataDir), secretFile(target));
   await rename(snapshot, sqliteFile(target));
 
+  return missing;
+}
+
+async function backUp(target: string): Promise<void> {
+  const { dataDir, databaseUrl } = new Config(process.env);
+  if (databaseUrl)
+    throw new OperatorError(
+      'This install is on PostgreSQL. Back it up with pg_dump, and copy the media folder.',
+    );
+  if (!existsSync(sqliteFile(dataDir)))
+    throw new OperatorError(`There is no database in DATA_DIR ${dataDir}.`);
+  await mkdir(target, { recursive: true, mode: 0o700 }).catch((error: Error) => {
+    throw new OperatorError(`Cannot make ${target}: ${error.message}`, { cause: error });
+  });
+  if ((await readdir(target)).length > 0) throw new OperatorError(`${target} is not empty.`);
+
+  const missing = await copyInstall(dataDir, target).catch(async (error: unknown) => {
+    // The folder was empty, and what is in it now would bar the next try.
+    for (const name of await readdir(target)) await rm(join(target, name), { recursive: true });
+    throw error;
+  });
   if (missing.length > 0)
     throw new OperatorError(`Backed up to ${target}, but the media folder lacks: ${missing.join(', ')}`);
   console.log(

@@ -19,6 +19,7 @@ export function lockDataFolder(dataDir: string): void {
       code === 'SQLITE_BUSY'
         ? `Another server is using DATA_DIR ${dataDir}. Stop it, or set DATABASE_URL to run several on PostgreSQL.`
         : `Bad setting DATA_DIR: ${message}`,
+      { cause: error },
     );
   }
 }

@@ -1,6 +1,7 @@
 import 'reflect-metadata';
 import { Command } from 'commander';
 import { Problem } from '../common/problem';
+import { isDiskFull } from '../common/to-problem';
 import { OperatorError } from '../config/config';
 import { addAccountCommands } from './accounts.command';
 import { addBackupCommands } from './backup.command';
@@ -12,7 +13,13 @@ const program = new Command('cantera').description(
 );
 for (const add of [addServeCommand, addAccountCommands, addSeedCommands, addBackupCommands]) add(program);
 
+/** A fault that the operator can mend gets one line, and any other its stack trace. */
+function describe(error: unknown): unknown {
+  if (isDiskFull(error)) return 'The disk is full. Free some space, and run the command again.';
+  return error instanceof OperatorError || error instanceof Problem ? error.message : error;
+}
+
 program.parseAsync().catch((error: unknown) => {
-  console.error(error instanceof OperatorError || error instanceof Problem ? error.message : error);
+  console.error(describe(error));
   process.exit(1);
 });

@@ -8,6 +8,11 @@ const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|SQLITE_IOERR_SHMSIZE|53100)$/;
 const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|SQLITE_BUSY|57P0\d|08\w{3}|53300)$/;
 const CONNECTION_LOST = /connection (terminated|error)|timeout exceeded|runner already released/i;
 
+export function isDiskFull(error: unknown): boolean {
+  const { code = '', cause } = (error ?? {}) as NodeJS.ErrnoException;
+  return DISK_FULL.test(code) || (cause !== undefined && isDiskFull(cause));
+}
+
 function statusOf(error: unknown): unknown {
   return error instanceof HttpException ? error.getStatus() : (error as { status?: unknown } | null)?.status;
 }
@@ -31,7 +36,7 @@ export function toProblem(error: unknown): Problem {
   }
   new Logger('Fault').error(error);
   const { code = '', message = '' } = error instanceof Error ? (error as NodeJS.ErrnoException) : {};
-  if (DISK_FULL.test(code)) {
+  if (isDiskFull(error)) {
     return new Problem(507, 'storage_full', {
       es: 'El servidor se ha quedado sin espacio y no se ha guardado nada. Inténtalo más tarde.',
       en: 'The server has run out of space, and nothing was saved. Try again later.',

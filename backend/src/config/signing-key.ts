@@ -1,5 +1,5 @@
 import { createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Config } from './config';
 
@@ -11,7 +11,8 @@ export const secretFile = (dataDir: string): string => join(dataDir, 'jwt-secret
 export function loadSigningKey({ jwtSecret, dataDir }: Config): KeyObject {
   if (jwtSecret) return createSecretKey(jwtSecret, 'utf8');
   const file = secretFile(dataDir);
-  if (!existsSync(file))
+  // A full disk or a crash can leave the file empty, and anyone could sign with an empty key.
+  if (!statSync(file, { throwIfNoEntry: false })?.size)
     writeFileSync(file, randomBytes(48).toString('base64url'), { mode: 0o600, flush: true });
   return createSecretKey(readFileSync(file));
 }

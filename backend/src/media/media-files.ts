@@ -4,12 +4,21 @@ import { mkdirSync } from 'node:fs';
 import { open, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Config } from '../config/config';
+import type { Upload } from './entities/upload.entity';
 
 /** `received` is what the user sent; it is never served, and is removed once it has been cleaned. */
 const VARIANTS = ['received', 'full', 'thumbnail'] as const;
 export type Variant = (typeof VARIANTS)[number];
 
 export const mediaFolder = (dataDir: string): string => join(dataDir, 'media');
+
+export const fileName = (key: string, variant: Variant): string => `${key}.${variant}`;
+
+/** The files of an upload that is ready. */
+export const servedNames = ({ id, kind }: Pick<Upload, 'id' | 'kind'>): string[] => [
+  fileName(id, 'full'),
+  ...(kind === 'photo' ? [fileName(id, 'thumbnail')] : []),
+];
 
 @Injectable()
 export class MediaFiles {
@@ -20,12 +29,9 @@ export class MediaFiles {
     mkdirSync(this.folder, { recursive: true });
   }
 
-  nameOf(key: string, variant: Variant): string {
-    return `${key}.${variant}`;
-  }
 
   pathOf(key: string, variant: Variant): string {
-    return join(this.folder, this.nameOf(key, variant));
+    return join(this.folder, fileName(key, variant));
   }
 
   /** The file appears whole and on disk, or not at all. */

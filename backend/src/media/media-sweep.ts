@@ -8,7 +8,8 @@ import sql, { join } from 'sql-template-tag';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { Tallies } from '../common/tallies';
-import { MediaFiles } from './media-files';
+import type { Upload } from './entities/upload.entity';
+import { MediaFiles, servedNames } from './media-files';
 
 const BATCH = 500;
 const keyOf = (name: string): string => name.split('.')[0] ?? '';
@@ -40,11 +41,11 @@ export class MediaSweep {
   }
 
   private async removeOrphans(names: string[], before: number): Promise<void> {
-    const ready = await this.db.all<{ id: string }>(
-      sql`SELECT id FROM uploads WHERE id IN (${join(names.map(keyOf))}) AND ready = TRUE`,
+    const ready = await this.db.all<Pick<Upload, 'id' | 'kind'>>(
+      sql`SELECT id, kind FROM uploads WHERE id IN (${join(names.map(keyOf))}) AND ready = TRUE`,
     );
     const served = new Set(
-      ready.flatMap(({ id }) => [this.files.nameOf(id, 'full'), this.files.nameOf(id, 'thumbnail')]),
+      ready.flatMap(servedNames)
     );
     for (const name of names.filter((name) => !served.has(name))) {
       const path = joinPath(this.files.folder, name);

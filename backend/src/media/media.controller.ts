@@ -8,7 +8,7 @@ import { IdParam } from '../common/http/params';
 import { PerMinute } from '../common/http/rate-limit.guard';
 import type { Viewer } from '../common/viewer';
 import { DownloadsService } from './downloads.service';
-import { MediaFiles, type Variant } from './media-files';
+import { fileName, MediaFiles, type Variant } from './media-files';
 import { UploadsService } from './uploads.service';
 
 // A squad on one Wi-Fi scrolls through many avatars, and these requests carry no account.
@@ -57,6 +57,6 @@ export class MediaController {
   private async send(key: string, variant: Variant, response: Response): Promise<void> {
     const headers = await this.downloads.headersFor(key, bearerTokenOf(response.req));
     // With a root, sendFile also serves a data folder that lies under a dot-folder.
-    response.sendFile(this.files.nameOf(key, variant), { root: this.files.folder, headers });
+    response.sendFile(fileName(key, variant), { root: this.files.folder, headers });
   }
 }

@@ -4,7 +4,6 @@ import {
   EncodedPacketSink,
   EncodedVideoPacketSource,
   FilePathSource,
-  FilePathTarget,
   Input,
   Logging,
   LogLevel,
@@ -13,14 +12,17 @@ import {
   Mp4OutputFormat,
   Output,
   QTFF,
+  StreamTarget,
   WEBM,
   WebMOutputFormat,
   type EncodedPacket,
   type InputAudioTrack,
   type InputTrack,
   type InputVideoTrack,
+  type StreamTargetChunk,
   // @ts-expect-error The package has a CommonJS build, but declares its types as ESM only.
 } from 'mediabunny';
+import { open, type FileHandle } from 'node:fs/promises';
 import { Problem } from '../common/problem';
 
 const PLAYABLE_CODECS = ['avc', 'hevc', 'vp8', 'vp9', 'av1'];
@@ -136,13 +138,23 @@ async function copyPackets(copies: TrackCopy[]): Promise<void> {
   }
 }
 
-async function remux(input: Input, targetPath: string): Promise<VideoFacts> {
+/** The library's FilePathTarget takes a short write for a whole one, so a disk that filled up would cut the video. */
+function targetOf(file: FileHandle): StreamTarget {
+  const write = async ({ data, position }: StreamTargetChunk): Promise<void> => {
+    let done = 0;
+    while (done < data.length)
+      done += (await file.write(data, done, data.length - done, position + done)).bytesWritten;
+  };
+  return new StreamTarget(new WritableStream({ write }), { chunked: true, chunkSize: BUFFER_BYTES });
+}
+
+async function remux(input: Input, file: FileHandle): Promise<VideoFacts> {
   const picture = await pictureOf(input);
   const seconds = await secondsOf(input);
   const isWebM = ['vp8', 'vp9'].includes((await picture.getCodec()) ?? '');
   const output = new Output({
     format: isWebM ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'reserve' }),
-    target: new FilePathTarget(targetPath, { chunkSize: BUFFER_BYTES }),
+    target: targetOf(file),
   });
   try {
     const copies = [
@@ -169,6 +181,7 @@ async function remux(input: Input, targetPath: string): Promise<VideoFacts> {
  * Tags and data tracks, where phones write the location, are left behind. Nothing is re-encoded.
  */
 export async function cleanVideo(path: string, targetPath: string): Promise<VideoFacts> {
+  const file = await open(targetPath, 'w');
   // A failed read-ahead is met again by the read that needs it.
   const source = new FilePathSource(path, {
     maxCacheSize: 4 * BUFFER_BYTES,
@@ -176,11 +189,12 @@ export async function cleanVideo(path: string, targetPath: string): Promise<Vide
   });
   const input = new Input({ source, formats: [MP4, QTFF, WEBM, MATROSKA] });
   try {
-    return await remux(input, targetPath);
+    return await remux(input, file);
   } catch (error) {
     // A full disk is the server's fault. Whatever else the parser throws is the file's.
     throw error instanceof Problem || (error as NodeJS.ErrnoException).syscall ? error : damaged();
   } finally {
     input.dispose();
+    await file.close();
   }
 }

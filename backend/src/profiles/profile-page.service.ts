@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { visibleTo } from '../blocks/visibility';
 import { Database } from '../common/database/database';
 import { found } from '../common/problem';
+import { isDiskFull } from '../common/to-problem';
 import type { Viewer } from '../common/viewer';
 import { followFigures, type FollowFigures } from '../follows/follow-figures';
 import { HistoryStore } from '../history/history-store';
@@ -44,11 +45,16 @@ export class ProfilePageService {
     };
   }
 
-  private countVisit(viewer: Viewer, { userId, accountType }: DetailsRow): Promise<void> {
-    return this.db.transaction(async () => {
-      if (viewer.accountType === 'club' && accountType !== 'club')
-        await this.quota.spend(viewer, 'profile', userId);
-      await this.views.record(viewer, userId);
-    });
+  private async countVisit(viewer: Viewer, { userId, accountType }: DetailsRow): Promise<void> {
+    const spendsOpen = viewer.accountType === 'club' && viewer.plan === 'free' && accountType !== 'club';
+    try {
+      await this.db.transaction(async () => {
+        if (spendsOpen) await this.quota.spend(viewer, 'profile', userId);
+        await this.views.record(viewer, userId);
+      });
+    } catch (error) {
+      // On a full disk the page matters more than the record of its view.
+      if (spendsOpen || !isDiskFull(error)) throw error;
+    }
   }
 }
