@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -59,6 +59,14 @@ async function signUp({ url }: ServerProcess) {
       .get('/api/me')
       .auth(token, { type: 'bearer' })
       .expect(200);
+  });
+
+  test('a secret that was left empty is made again', async () => {
+    const env = { DATA_DIR: newFolder() };
+    const file = join(env.DATA_DIR, 'jwt-secret');
+    writeFileSync(file, '');
+    await signUp(await start(env));
+    expect(readFileSync(file).length).toBeGreaterThanOrEqual(32);
   });
 
   test('SIGTERM lets a request in flight finish', async () => {

@@ -12,7 +12,7 @@ import type { Viewer } from '../common/viewer';
 import { Cards } from '../profiles/cards';
 import { ConversationOpener } from './conversation-opener';
 import { selectConversations, toConversation, type ConversationRow } from './conversation-rows';
-import { hasMember, isOpenTo, onBothSides, otherThan } from './membership';
+import { hasMember, isBetween, isOpenTo, onBothSides, otherThan } from './membership';
 
 const LATEST_FIRST = sql`ORDER BY c."lastMessageAt" DESC, c.id DESC ${PAGE_LIMIT}`;
 
@@ -54,9 +54,8 @@ export class ConversationsService {
         userId: { es: 'Elige una cuenta que no sea la tuya.', en: 'Choose an account other than your own.' },
       });
     const { age = ADULT_AGE } = await this.cards.one(viewer, otherId);
-    const [firstId, secondId] = [viewer.id, otherId].sort();
     const existing = await this.db.one<{ id: string }>(
-      sql`SELECT id FROM conversations WHERE "firstId" = ${firstId} AND "secondId" = ${secondId}`,
+      sql`SELECT id FROM conversations c WHERE ${isBetween(viewer.id, otherId)}`,
     );
     if (!existing && age < ADULT_AGE) await this.checkMayApproachMinor(viewer, otherId);
     return this.read(viewer, language, existing?.id ?? (await this.opener.open(viewer, otherId)));

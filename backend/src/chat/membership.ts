@@ -5,6 +5,12 @@ import { visibleTo } from '../blocks/visibility';
 
 export const hasMember = (accountId: string): Sql => sql`${accountId} IN (c."firstId", c."secondId")`;
 
+/** The member columns of a pair's conversation hold the lower id first. */
+export function isBetween(oneId: string, otherId: string): Sql {
+  const [firstId, secondId] = [oneId, otherId].sort();
+  return sql`c."firstId" = ${firstId} AND c."secondId" = ${secondId}`;
+}
+
 export const otherThan = (accountId: string): Sql =>
   sql`CASE WHEN c."firstId" = ${accountId} THEN c."secondId" ELSE c."firstId" END`;
 

@@ -5,7 +5,8 @@ export const JSON_BODY_MB = 1;
 
 // The codes of the system, SQLite and PostgreSQL. pg reports a lost connection by message alone.
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|SQLITE_IOERR_SHMSIZE|53100)$/;
-const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|SQLITE_BUSY|57P0\d|08\w{3}|53300)$/;
+const DATABASE_AWAY =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY|57P0\d|08\w{3}|53300)$/;
 const CONNECTION_LOST = /connection (terminated|error)|timeout exceeded|runner already released/i;
 
 export function isDiskFull(error: unknown): boolean {

@@ -14,7 +14,8 @@ import { Cards } from '../profiles/cards';
 import { StoredEntry } from './entities/stored-entry.entity';
 import { selectEntries, toEntry, type EntryReadRow } from './entry-reads';
 import { HistoryStore } from './history-store';
-import { isLive, staleEntry } from './refusals';
+import { staleEntry } from './refusals';
+import { isLive } from './stored-rows';
 
 const NO_CLUB = {
   es: 'Elige primero un club de Cantera para esta entrada.',

@@ -13,8 +13,8 @@ import type { Viewer } from '../common/viewer';
 import type { StoredEntry } from './entities/stored-entry.entity';
 import { HistoryAlerts } from './history-alerts';
 import { HistoryStore } from './history-store';
-import { historyFull, isLive, linkFaults, refuseIfFull } from './refusals';
-import { newEntryRow, nextPosition, shownName } from './stored-rows';
+import { historyFull, linkFaults, refuseIfFull } from './refusals';
+import { isLive, newEntryRow, nextPosition, shownName } from './stored-rows';
 
 /** A confirmed spell is known both by its typed name and by the club's own. */
 const namesOf = (row: StoredEntry): string[] => [...new Set([row.name, shownName(row)])];

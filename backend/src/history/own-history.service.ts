@@ -14,8 +14,8 @@ import { StoredEntry } from './entities/stored-entry.entity';
 import { EntryVersions } from './entry-versions';
 import { HistoryAlerts } from './history-alerts';
 import { HistoryStore } from './history-store';
-import { deletedEntry, isLive, linkFaults, refuseIfFull, staleEntry } from './refusals';
-import { newEntryRow, nextPosition } from './stored-rows';
+import { deletedEntry, linkFaults, refuseIfFull, staleEntry } from './refusals';
+import { isLive, newEntryRow, nextPosition } from './stored-rows';
 
 type Links = Partial<Pick<EntryFacts, 'clubId' | 'spellId'>>;
 

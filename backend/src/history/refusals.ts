@@ -4,8 +4,7 @@ import type { EntryFacts, HistoryEntry } from '@cantera/domain/history/replies';
 import type { FieldFaults } from '@cantera/domain/input/check';
 import { Problem } from '../common/problem';
 import type { StoredEntry } from './entities/stored-entry.entity';
-
-export const isLive = ({ deletedAt }: StoredEntry): boolean => deletedAt === null;
+import { isLive } from './stored-rows';
 
 export const staleEntry = (entry: HistoryEntry): Problem =>
   new Problem(

@@ -6,6 +6,8 @@ import type { StoredEntry } from './entities/stored-entry.entity';
 
 type Placing = Pick<StoredEntry, 'id' | 'userId' | 'position' | 'savedAt'>;
 
+export const isLive = ({ deletedAt }: StoredEntry): boolean => deletedAt === null;
+
 export function newEntryRow(facts: EntryFacts, placing: Placing): StoredEntry {
   return {
     ...facts,
@@ -28,7 +30,7 @@ export const shownName = ({
   kind === 'club' ? (confirmedBy ?? name) : name;
 
 export function wordRowsOf(row: StoredEntry): SpellWord[] {
-  if (row.kind !== 'club' || row.deletedAt !== null) return [];
+  if (row.kind !== 'club' || !isLive(row)) return [];
   const { userId, id: entryId, federated } = row;
   const confirmed = row.confirmation === 'confirmed';
   return nameWordsOf(shownName(row)).map((word) => ({ userId, entryId, word, federated, confirmed }));
@@ -36,9 +38,7 @@ export function wordRowsOf(row: StoredEntry): SpellWord[] {
 
 /** The value of `profiles.career`, from an account's rows in the order of their `position`. */
 export const careerOf = (rows: StoredEntry[]): CareerSummary | null =>
-  summariseCareer(
-    rows.filter(({ deletedAt }) => deletedAt === null).map((row) => ({ ...row, name: shownName(row) })),
-  );
+  summariseCareer(rows.filter(isLive).map((row) => ({ ...row, name: shownName(row) })));
 
 /** The first free position after rows in the order of their `position`. */
 export const nextPosition = (rows: StoredEntry[]): number => (rows.at(-1)?.position ?? -1) + 1;

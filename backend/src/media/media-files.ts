@@ -29,7 +29,6 @@ export class MediaFiles {
     mkdirSync(this.folder, { recursive: true });
   }
 
-
   pathOf(key: string, variant: Variant): string {
     return join(this.folder, fileName(key, variant));
   }

@@ -44,9 +44,7 @@ export class MediaSweep {
     const ready = await this.db.all<Pick<Upload, 'id' | 'kind'>>(
       sql`SELECT id, kind FROM uploads WHERE id IN (${join(names.map(keyOf))}) AND ready = TRUE`,
     );
-    const served = new Set(
-      ready.flatMap(servedNames)
-    );
+    const served = new Set(ready.flatMap(servedNames));
     for (const name of names.filter((name) => !served.has(name))) {
       const path = joinPath(this.files.folder, name);
       const file = await stat(path).catch(() => null);

@@ -3,6 +3,7 @@ import type { FiledReport, ReportTarget } from '@cantera/domain/moderation/repli
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
 import { visibleTo } from '../blocks/visibility';
+import { isBetween } from '../chat/membership';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
 import { newId } from '../common/ids';
@@ -12,13 +13,10 @@ import type { Report } from './entities/report.entity';
 
 /** Each finds a target's owner and text, if the viewer has a way to know of it. */
 const TARGETS: Record<ReportTarget, (viewerId: string, id: string) => Sql> = {
-  user: (viewerId, id) => {
-    const [firstId, secondId] = [viewerId, id].toSorted();
-    return sql`
-      SELECT p."userId" AS "accountId", p.bio AS text FROM profiles p JOIN users u ON u.id = p."userId"
-      WHERE p."userId" = ${id} AND u."deletedAt" IS NULL AND (${visibleTo(viewerId, 'p')}
-        OR EXISTS (SELECT 1 FROM conversations WHERE "firstId" = ${firstId} AND "secondId" = ${secondId}))`;
-  },
+  user: (viewerId, id) => sql`
+    SELECT p."userId" AS "accountId", p.bio AS text FROM profiles p JOIN users u ON u.id = p."userId"
+    WHERE p."userId" = ${id} AND u."deletedAt" IS NULL AND (${visibleTo(viewerId, 'p')}
+      OR EXISTS (SELECT 1 FROM conversations c WHERE ${isBetween(viewerId, id)}))`,
   post: (viewerId, id) => sql`
     SELECT p."userId" AS "accountId", post.text FROM posts post JOIN profiles p ON p."userId" = post."authorId"
     WHERE post.id = ${id} AND ${visibleTo(viewerId, 'p')}`,

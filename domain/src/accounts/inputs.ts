@@ -13,7 +13,7 @@ import { USERNAME_PATTERN } from './username';
 const PASSWORD_MAX = 128;
 
 export const NewPassword = (): PropertyDecorator => Text({ min: 8, max: PASSWORD_MAX, tidy: 'none' });
-export const CurrentPassword = (): PropertyDecorator => Text({ max: PASSWORD_MAX, tidy: 'none' });
+const CurrentPassword = (): PropertyDecorator => Text({ max: PASSWORD_MAX, tidy: 'none' });
 
 const Username = (): PropertyDecorator =>
   allOf(

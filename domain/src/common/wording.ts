@@ -1,5 +1,4 @@
-export const LANGUAGES = ['es', 'en'] as const;
-export type Language = (typeof LANGUAGES)[number];
+export type Language = 'es' | 'en';
 
 /** One text in every language. */
 export type Wording = Record<Language, string>;

@@ -1,6 +1,7 @@
 import { SPORTS, type Sport } from '../catalog/enums';
 import { changesTo, Decimal, Flag, Id, ListOf, OneOf, Optional, Text, Whole } from '../input/fields';
 import { PageQuery } from '../input/page-query';
+import { CatalogCode } from '../profiles/inputs';
 import { NAME_MAX } from '../profiles/limits';
 import {
   CLUB_ANSWERS,
@@ -16,7 +17,6 @@ import { ENTRIES_MAX, ENTRY_NOTE_MAX, PASTE_MAX, TYPED_SEASON_MAX } from './limi
 
 const Version = (): PropertyDecorator => Whole({ min: 1, max: 2 ** 31 - 1 });
 const TypedSeason = (): PropertyDecorator => Text({ max: TYPED_SEASON_MAX });
-const Code = (): PropertyDecorator => Text({ max: 60 });
 
 /** POST /me/history. `readEntry` holds the rules that span fields. */
 export class EntryInput {
@@ -26,13 +26,13 @@ export class EntryInput {
   @TypedSeason() season!: string;
   @Optional() @TypedSeason() endSeason?: string | null;
   @Optional() @Flag() current?: boolean | null;
-  @Optional() @Code() categoryCode?: string | null;
+  @Optional() @CatalogCode() categoryCode?: string | null;
   @Optional() @Flag() federated?: boolean | null;
   /** The profile's, unless given. */
   @Optional() @OneOf(SPORTS) sport?: Sport | null;
   @Optional() @Text({ max: ENTRY_NOTE_MAX }) note?: string | null;
   @Optional() @OneOf(SPELL_TYPES) spellType?: SpellType | null;
-  @Optional() @Code() role?: string | null;
+  @Optional() @CatalogCode() role?: string | null;
   @Optional() @Id() clubId?: string | null;
   @Optional() @OneOf(TROPHY_RESULTS) result?: TrophyResult | null;
   @Optional() @Id() spellId?: string | null;
@@ -94,7 +94,7 @@ export class AlertClosing {
 }
 
 export class StatValue {
-  @Code() metricCode!: string;
+  @CatalogCode() metricCode!: string;
   @Decimal({ min: -1e9, max: 1e9 }) value!: number;
 }
 

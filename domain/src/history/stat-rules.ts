@@ -2,6 +2,7 @@ import type { Sport } from '../catalog/enums';
 import { catalogOf, findTerm, type Metric } from '../catalog/sports';
 import type { Wording } from '../common/wording';
 import type { FieldFaults } from '../input/check';
+import { NOT_WHOLE, outOfRange } from '../input/fields';
 import type { StatValue } from './inputs';
 import type { StatEntry } from './replies';
 import { spanOf } from './seasons';
@@ -13,10 +14,9 @@ const NOT_A_METRIC: Wording = {
 const REPEATED: Wording = { es: 'Esta estadística está repetida.', en: 'This stat is given twice.' };
 
 export function statValueFault({ min, max, decimals }: Metric, value: number): Wording | undefined {
-  if (!(value >= min && value <= max))
-    return { es: `Debe estar entre ${min} y ${max}.`, en: `Must be between ${min} and ${max}.` };
+  if (!(value >= min && value <= max)) return outOfRange({ min, max });
   if (Number(value.toFixed(decimals)) === value) return undefined;
-  if (decimals === 0) return { es: 'Escribe un número entero.', en: 'Enter a whole number.' };
+  if (decimals === 0) return NOT_WHOLE;
   return decimals === 1
     ? { es: 'Usa como máximo un decimal.', en: 'Use at most one decimal.' }
     : { es: `Usa como máximo ${decimals} decimales.`, en: `Use at most ${decimals} decimals.` };

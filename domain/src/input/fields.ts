@@ -30,6 +30,7 @@ export const saying = (context: Wording): ValidationOptions => ({ context });
 
 export const REQUIRED: Wording = { es: 'Rellena este campo.', en: 'Fill in this field.' };
 export const NOT_AN_OPTION: Wording = { es: 'Elige una de las opciones.', en: 'Choose one of the options.' };
+export const NOT_WHOLE: Wording = { es: 'Escribe un número entero.', en: 'Enter a whole number.' };
 const NOT_TEXT: Wording = { es: 'Debe ser un texto.', en: 'Must be text.' };
 const NOT_A_LIST: Wording = { es: 'Debe ser una lista.', en: 'Must be a list.' };
 const NOT_A_DATE: Wording = {
@@ -151,29 +152,27 @@ interface Range {
   max: number;
 }
 
+export const outOfRange = ({ min, max }: Range): Wording => ({
+  es: `Debe estar entre ${min} y ${max}.`,
+  en: `Must be between ${min} and ${max}.`,
+});
+
 function numberField(
   type: 'integer' | 'number',
   { min, max }: Range,
   isNumber: PropertyDecorator,
 ): PropertyDecorator {
-  const outOfRange = saying({
-    es: `Debe estar entre ${min} y ${max}.`,
-    en: `Must be between ${min} and ${max}.`,
-  });
+  const tooFar = saying(outOfRange({ min, max }));
   return field(
     { schema: { type, minimum: min, maximum: max }, tidy: readNumber },
     isNumber,
-    Min(min, outOfRange),
-    Max(max, outOfRange),
+    Min(min, tooFar),
+    Max(max, tooFar),
   );
 }
 
 export const Whole = (range: Range): PropertyDecorator =>
-  numberField(
-    'integer',
-    range,
-    IsInt(saying({ es: 'Escribe un número entero.', en: 'Enter a whole number.' })),
-  );
+  numberField('integer', range, IsInt(saying(NOT_WHOLE)));
 
 export const Decimal = (range: Range): PropertyDecorator =>
   numberField('number', range, IsNumber({}, saying({ es: 'Escribe un número.', en: 'Enter a number.' })));

@@ -1,4 +1,4 @@
-export const OFFER_STATUSES = ['draft', 'open', 'closed'] as const;
+const OFFER_STATUSES = ['draft', 'open', 'closed'] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
 /** The parts of a club's list of offers. `deleted` holds the deleted ones that had applications. */

@@ -24,6 +24,7 @@ interface Account {
   sport: Sport;
   country: Country;
   region: string | null;
+  birthDate: PlainDate | null;
 }
 
 /** The rules that depend on more than one field, or on the account. */
@@ -45,10 +46,12 @@ export function profileChangeFaults(
   if (typeof changes.lat !== typeof changes.lng) {
     faults.lat = { es: 'La latitud y la longitud van juntas.', en: 'Latitude and longitude go together.' };
   }
-  if (changes.birthDate) {
+  // Each country has its own minimum age.
+  const birthDate = changes.birthDate ?? (country === account.country ? null : account.birthDate);
+  if (birthDate) {
     const minAge = account.accountType === 'player' ? minPlayerAge[country] : ADULT_AGE;
-    const fault = ageFault(ageOn(today, changes.birthDate), minAge);
-    if (fault) faults.birthDate = fault;
+    const fault = ageFault(ageOn(today, birthDate), minAge);
+    if (fault) faults[changes.birthDate ? 'birthDate' : 'country'] = fault;
   }
   for (const [field, accountTypes] of Object.entries(ONLY_FOR)) {
     if (changes[field as keyof ProfileChanges] && !accountTypes.includes(account.accountType)) {

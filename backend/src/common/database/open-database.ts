@@ -30,7 +30,9 @@ async function connect(config: Config): Promise<DataSource> {
     .initialize()
     .catch((error: NodeJS.ErrnoException) => {
       const setting = config.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
-      throw new OperatorError(`Cannot open the database of ${setting}: ${error.message || error.code}`, { cause: error });
+      throw new OperatorError(`Cannot open the database of ${setting}: ${error.message || error.code}`, {
+        cause: error,
+      });
     });
 }
 

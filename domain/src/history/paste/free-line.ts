@@ -7,7 +7,7 @@ import { hasContent, isFigure } from './text';
 const PIECE_BREAK = /[,;:|()[\]·•→]|(?:^| )[-–—/]+(?: |$)|\.{3,}/;
 
 /** "CD Alcalá - Cadete (cedido)" is three pieces. A hyphen inside a word breaks nothing. */
-export const piecesOf = (text: string): string[] =>
+const piecesOf = (text: string): string[] =>
   text
     .split(PIECE_BREAK)
     .map((piece) => piece.replace(/^[-–—./ ]+|[-–—/ ]+$/g, ''))
