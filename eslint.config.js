@@ -49,6 +49,19 @@ module.exports = defineConfig(
     },
   },
   {
+    files: ['{domain,mobile}/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy'].map((property) => ({
+          property,
+          message: "Hermes, the phones' engine, lacks it.",
+        })),
+      ],
+    },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
     rules: { 'no-unused-vars': 'error' },
