@@ -1,7 +1,7 @@
 import type { ClubOffer } from '@cantera/domain/offers/replies';
 import type { ApplicationStatus } from '@cantera/domain/offers/statuses';
 import sql from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { eachVisibleTo } from '../blocks/visibility';
 import type { Database } from '../common/database/database';
 import { isOneOf } from '../common/database/lists';
 
@@ -22,8 +22,8 @@ export async function countApplications(
 ): Promise<(offerId: string) => Tally> {
   const rows = await db.all<CountRow>(sql`
     SELECT a."offerId", a.status, COUNT(*) AS total, COUNT(a."seenAt") AS seen
-    FROM applications a CROSS JOIN profiles p
-    WHERE ${isOneOf(db, 'a."offerId"', offerIds)} AND p."userId" = a."applicantId" AND ${visibleTo(clubId, 'p')}
+    FROM applications a
+    WHERE ${isOneOf(db, 'a."offerId"', offerIds)} AND ${eachVisibleTo(db, clubId, 'a."applicantId"')}
     GROUP BY a."offerId", a.status`);
   return (offerId) => {
     const tally = { counts: { submitted: 0, shortlisted: 0, rejected: 0, withdrawn: 0 }, unseen: 0 };

@@ -4,7 +4,7 @@ import type { ApplicationsQuery } from '@cantera/domain/offers/inputs';
 import type { ReceivedApplicationsPage, SentApplication } from '@cantera/domain/offers/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { eachVisibleTo, visibleTo } from '../blocks/visibility';
 import { Database } from '../common/database/database';
 import { isOneOf } from '../common/database/lists';
 import { newestFirst, PAGE_LIMIT, readRankedCursor, toPage, writeRankedCursor } from '../common/paging';
@@ -92,7 +92,8 @@ export class ApplicationListsService {
       FROM (
         SELECT id, score FROM (
           SELECT a.id, ${fitScore(rules)} AS score FROM applications a CROSS JOIN profiles p
-          WHERE a."offerId" = ${offerId} ${hasStatus(query)} AND p."userId" = a."applicantId" AND ${visibleTo(club.id, 'p')}
+          WHERE a."offerId" = ${offerId} ${hasStatus(query)} AND p."userId" = a."applicantId"
+            AND ${eachVisibleTo(this.db, club.id, 'a."applicantId"')}
         ) scored
         ${after ? sql`WHERE (score, id) < (${after.rank}, ${after.id})` : empty}
         ORDER BY score DESC, id DESC ${PAGE_LIMIT}

@@ -1,4 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
+import type { Database } from '../common/database/database';
 
 /** Neither account has blocked the other. `accountColumn` is a column such as `post."authorId"`. */
 export function notBlocked(viewerId: string, accountColumn: string): Sql {
@@ -12,12 +13,24 @@ export function visibleTo(viewerId: string, alias: string): Sql {
   return sql`${raw(alias)}.hidden = FALSE AND ${notBlocked(viewerId, `${alias}."userId"`)}`;
 }
 
+const blockedEitherWay = (viewerId: string): Sql => sql`(
+  SELECT "blockedId" FROM blocks WHERE "blockerId" = ${viewerId}
+  UNION ALL SELECT "blockerId" FROM blocks WHERE "blockedId" = ${viewerId})`;
+
+/** `visibleTo` for thousands of rows: it reads the viewer's blocks once, and only the index of hidden profiles. */
+export function eachVisibleTo(db: Database, viewerId: string, accountColumn: string): Sql {
+  const account = raw(accountColumn);
+  // SQLite would take the primary key, and so read each profile.
+  const index = raw(db.isPostgres ? '' : 'INDEXED BY profiles_hidden');
+  return sql`${account} NOT IN ${blockedEitherWay(viewerId)}
+    AND NOT EXISTS (SELECT 1 FROM profiles gone ${index} WHERE gone."userId" = ${account} AND gone.hidden = TRUE)`;
+}
+
 /**
  * How many of `rows` (a FROM and a WHERE clause) name an account with no block between it and the viewer.
  * It counts them all and takes away the viewer's few blocks, which is far quicker than testing each row.
  */
 export function countNotBlocked(viewerId: string, rows: Sql, accountColumn: string): Sql {
-  return sql`((SELECT COUNT(*) ${rows}) - (SELECT COUNT(*) ${rows} AND ${raw(accountColumn)} IN (
-    SELECT "blockedId" FROM blocks WHERE "blockerId" = ${viewerId}
-    UNION ALL SELECT "blockerId" FROM blocks WHERE "blockedId" = ${viewerId})))`;
+  return sql`((SELECT COUNT(*) ${rows})
+    - (SELECT COUNT(*) ${rows} AND ${raw(accountColumn)} IN ${blockedEitherWay(viewerId)}))`;
 }

@@ -4,7 +4,7 @@ import type { Post, VideoStatus } from '@cantera/domain/posts/replies';
 import { Injectable } from '@nestjs/common';
 import { isUUID } from 'class-validator';
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { countNotBlocked, visibleTo } from '../blocks/visibility';
+import { countNotBlocked, eachVisibleTo, visibleTo } from '../blocks/visibility';
 import { toInstant, toInstantOrNull } from '../common/clock';
 import { Database } from '../common/database/database';
 import type { RawRow } from '../common/database/rows';
@@ -103,8 +103,8 @@ export class PostReader {
         (${visibleTo(viewer.id, 'p')} AND (post.text <> '' OR video.ready OR p."userId" = ${viewer.id})) AS shown,
         EXISTS (SELECT 1 FROM likes l WHERE l."postId" = post.id AND l."userId" = ${viewer.id}) AS liked,
         ${countNotBlocked(viewer.id, sql`FROM likes l WHERE l."postId" = post.id`, 'l."userId"')} AS "likeCount",
-        (SELECT COUNT(*) FROM comments c JOIN profiles writer ON writer."userId" = c."authorId"
-          WHERE c."postId" = post.id AND ${visibleTo(viewer.id, 'writer')}) AS "commentCount"
+        (SELECT COUNT(*) FROM comments c
+          WHERE c."postId" = post.id AND ${eachVisibleTo(this.db, viewer.id, 'c."authorId"')}) AS "commentCount"
       FROM (${ids}) picked CROSS JOIN posts post CROSS JOIN profiles p LEFT JOIN uploads video ON video.id = post."videoKey"
       WHERE post.id = picked.id AND p."userId" = post."authorId"
       ORDER BY post.id DESC`);

@@ -15,6 +15,7 @@ import { User } from '../../auth/entities/user.entity';
 
 @Entity('profiles')
 @Index('profiles_username', ['username'], { unique: true })
+@Index('profiles_hidden', ['userId'], { where: 'hidden = TRUE' })
 export class Profile {
   @PrimaryColumn('uuid') @ForeignKey(() => User, { onDelete: 'CASCADE' }) userId!: string;
   @Column('text') username!: string;
