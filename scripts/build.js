@@ -5,6 +5,7 @@ const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 const { compressFolder } = require('./compress');
+const { speedUpFirstLoad } = require('./first-load');
 
 process.chdir(path.join(__dirname, '..'));
 
@@ -28,17 +29,7 @@ function compile(workspace) {
 
 function exportWeb() {
   run('npx expo export --platform web', { cwd: 'mobile' });
-  // Expo would load the code that on-demand screens share before the first screen. The app fetches it with the first of them.
-  const page = 'mobile/dist/index.html';
-  fs.writeFileSync(
-    page,
-    fs
-      .readFileSync(page, 'utf8')
-      .replace(
-        /<script src="([^"]*__common-[^"]*)" defer><\/script>/,
-        '<meta name="shared-code" content="$1">',
-      ),
-  );
+  speedUpFirstLoad('mobile/dist');
   compressFolder('mobile/dist');
 }
 

@@ -11,22 +11,28 @@ import {
 export type Cursor = string | undefined;
 export type Pages<Item, Reply extends Page<Item> = Page<Item>> = UseInfiniteQueryResult<InfiniteData<Reply>>;
 
-type Options<Reply> = Partial<UseInfiniteQueryOptions<Reply, Error, InfiniteData<Reply>, QueryKey, Cursor>>;
+type Options<Reply> = UseInfiniteQueryOptions<Reply, Error, InfiniteData<Reply>, QueryKey, Cursor>;
 
-/** A list that the API gives as `{items, nextCursor}`. Show it with `PagedList`. */
-export function usePages<Reply extends Page<unknown>>(
+export function pagesQuery<Reply extends Page<unknown>>(
   queryKey: QueryKey,
   fetchPage: (cursor: Cursor) => Promise<Reply>,
-  options?: Options<Reply>,
-): UseInfiniteQueryResult<InfiniteData<Reply>> {
-  return useInfiniteQuery({
+  options?: Partial<Options<Reply>>,
+): Options<Reply> {
+  return {
     queryKey,
     // A first page restored from the device has null for its cursor.
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-    initialPageParam: undefined as Cursor,
+    initialPageParam: undefined,
     getNextPageParam: (last) => last.nextCursor,
     ...options,
-  });
+  };
+}
+
+/** A list that the API gives as `{items, nextCursor}`. Show it with `PagedList`. */
+export function usePages<Reply extends Page<unknown>>(
+  ...query: Parameters<typeof pagesQuery<Reply>>
+): UseInfiniteQueryResult<InfiniteData<Reply>> {
+  return useInfiniteQuery(pagesQuery(...query));
 }
 
 /** Changes the items of every cached list under a key, so that a tap shows before the server answers. */

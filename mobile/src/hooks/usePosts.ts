@@ -1,4 +1,5 @@
 import {
+  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
@@ -17,13 +18,15 @@ import {
 import { KEPT_OFFLINE } from '../services/query-cache';
 import { useErrorToast } from './useErrorMessage';
 import { useInstantToggle, type Toggle } from './useInstantToggle';
-import { changeListed, usePages, type Pages } from './usePages';
+import { changeListed, pagesQuery, usePages, type Pages } from './usePages';
 
 export const POSTS_KEY = ['posts'];
 export const POST_LISTS_KEY = [...POSTS_KEY, 'lists'];
 const postKey = (id: string): string[] => [...POSTS_KEY, 'one', id];
 
-export const useFeed = (): Pages<ShownPost> => usePages([...POST_LISTS_KEY, 'feed'], fetchFeed, KEPT_OFFLINE);
+export const feedQuery = pagesQuery([...POST_LISTS_KEY, 'feed'], fetchFeed, KEPT_OFFLINE);
+
+export const useFeed = (): Pages<ShownPost> => useInfiniteQuery(feedQuery);
 
 export const useAccountPosts = (userId: string, list: 'posts' | 'highlights'): Pages<ShownPost> =>
   usePages(
@@ -52,26 +55,16 @@ export function changeCachedPost(
 
 export function useToggleLike({ id, liked }: ShownPost): Toggle {
   const queries = useQueryClient();
-  const toastError = useErrorToast();
-  const show = (liked: boolean): void =>
-    changeCachedPost(queries, id, (post) => ({
-      ...post,
-      liked,
-      likeCount: post.likeCount + Number(liked) - Number(post.liked),
-    }));
-  const { mutate } = useMutation({
-    // Quick taps reach the server in order.
-    scope: { id: `like ${id}` },
-    mutationFn: (next: boolean) => setLiked(id, next),
-    onMutate: show,
-    // A read that was under way may have put the old state back.
-    onSuccess: (_reply, next) => queries.isMutating() === 1 && show(next),
-    onError: (error, next) => {
-      show(!next);
-      toastError(error);
-    },
+  return useInstantToggle(liked, {
+    name: `like ${id}`,
+    save: (next) => setLiked(id, next),
+    remember: (next) =>
+      changeCachedPost(queries, id, (post) => ({
+        ...post,
+        liked: next,
+        likeCount: post.likeCount + Number(next) - Number(post.liked),
+      })),
   });
-  return useInstantToggle(liked, mutate);
 }
 
 export function useDeletePost(id: string, onDeleted?: () => void): () => void {

@@ -1,5 +1,5 @@
 import type { Country } from '@cantera/domain/catalog/enums';
-import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { QueryClientProvider, useIsRestoring, useQuery, useQueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -7,10 +7,11 @@ import { Screen } from '../components/layout/Screen';
 import { Button } from '../components/ui/Button';
 import { Loaded } from '../components/ui/Loaded';
 import { MeContext, meQuery } from '../hooks/useMe';
+import { feedQuery } from '../hooks/usePosts';
 import { deviceCountry, deviceLanguage, setLocale } from '../i18n/setup';
 import { useSwitcherTexts } from '../i18n/switcher';
 import { createQueryClient, persistenceFor } from '../services/query-cache';
-import { describeAccount, switchAccount } from '../services/session';
+import { describeAccount, savedAccount, switchAccount } from '../services/session';
 import { useAccounts } from '../store/accounts';
 import { usePreferences } from '../store/preferences';
 import { StageNavigator } from './StageNavigator';
@@ -33,10 +34,21 @@ function Visitor(): ReactElement {
   );
 }
 
-function Member(): ReactElement {
+/** Asks for the feed beside the account, instead of after it. */
+function useEarlyFeed(userId: string): void {
+  const queries = useQueryClient();
+  const isRestoring = useIsRestoring();
+  useEffect(() => {
+    if (!isRestoring && savedAccount(userId)?.details?.accountType !== 'moderator')
+      void queries.prefetchInfiniteQuery(feedQuery);
+  }, [queries, isRestoring, userId]);
+}
+
+function Member({ userId }: { userId: string }): ReactElement {
   const t = useSwitcherTexts();
   const query = useQuery(meQuery);
   const me = query.data;
+  useEarlyFeed(userId);
   useWordingOf(me?.country);
   useEffect(() => me && describeAccount(me), [me]);
   if (!me) {
@@ -69,7 +81,7 @@ function Account({ userId }: { userId: string }): ReactElement {
       persistOptions={persistence}
       onSuccess={() => void queries.invalidateQueries({ refetchType: 'none' })}
     >
-      <Member />
+      <Member userId={userId} />
     </PersistQueryClientProvider>
   );
 }

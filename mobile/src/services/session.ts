@@ -16,7 +16,7 @@ let client: AccountClient | undefined;
 const clientFor = (userId: string, accessToken?: string): AccountClient =>
   new AccountClient(userId, () => expire(userId), accessToken);
 
-const savedAccount = (userId: string | null): SavedAccount | undefined =>
+export const savedAccount = (userId: string | null): SavedAccount | undefined =>
   useAccounts.getState().saved.find((account) => account.userId === userId);
 
 function changeSaved(userId: string, changes: Partial<SavedAccount>): void {
@@ -29,6 +29,16 @@ export function activeClient(): AccountClient {
   const { activeId } = useAccounts.getState();
   if (!activeId) throw new CanceledError();
   return (client ??= clientFor(activeId));
+}
+
+/** Asks for the saved account's access token while the first screen is drawn. A failure is met again by its first call. */
+export function resumeSession(): void {
+  useAccounts.persist.onFinishHydration(({ activeId }) => {
+    if (activeId)
+      void activeClient()
+        .accessToken()
+        .catch(() => undefined);
+  });
 }
 
 /**

@@ -1,3 +1,6 @@
+// Installs the hook below. Without a bare import, Expo would not run until its first use.
+import 'expo';
+
 /** Metro's hook for downloading a piece of the bundle. It fetches each piece once, and again after a failure. */
 const metro = globalThis as unknown as { __loadBundleAsync: (path: string) => Promise<unknown> };
 

@@ -30,6 +30,7 @@ export function ApplyBar({ offer }: { offer: Offer }): ReactElement {
   const { application, applied } = offer;
   const isClosed = offer.status !== 'open';
   useLeaveGuard(form.unsaved && !applied && !isClosed);
+  const applyButton = <ApplyButton grow offer={offer} sending={form.submitting} onApply={form.submit} />;
 
   if (applied) {
     const answer = application?.status;
@@ -38,7 +39,7 @@ export function ApplyBar({ offer }: { offer: Offer }): ReactElement {
         {answer === 'shortlisted' && <Notice tone="success" icon="star" message={t('youAreShortlisted')} />}
         {answer === 'rejected' && <Notice tone="neutral" message={t('youAreRejected')} />}
         <Row>
-          <ApplyButton grow offer={offer} onApply={form.submit} />
+          {applyButton}
           <Button
             grow
             variant="secondary"
@@ -73,7 +74,7 @@ export function ApplyBar({ offer }: { offer: Offer }): ReactElement {
         <Notice tone="warning" message={t('needsConnection')} />
       )}
       <Row>
-        <ApplyButton grow offer={offer} onApply={form.submit} />
+        {applyButton}
         {!withNote && (
           <Button
             variant="secondary"

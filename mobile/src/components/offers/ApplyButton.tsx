@@ -7,15 +7,17 @@ import { Button } from '../ui/Button';
 interface Props {
   offer: OfferCard;
   onApply: () => void;
+  /** Shows as applied already, without waiting for the cached lists to be redrawn. */
+  sending: boolean;
   /** On a card, where it is one of many. */
   compact?: boolean;
   grow?: boolean;
 }
 
-export function ApplyButton({ offer, onApply, ...size }: Props): ReactElement {
+export function ApplyButton({ offer, onApply, sending, ...size }: Props): ReactElement {
   const t = useApplicationTexts();
   const online = useOnline();
-  if (offer.applied) {
+  if (offer.applied || sending) {
     // It takes the second tap of a double tap, so it leads nowhere.
     return <Button {...size} variant="success" icon="checkmark-circle" label={t('applied')} />;
   }

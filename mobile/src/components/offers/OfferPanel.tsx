@@ -1,6 +1,6 @@
 import type { OfferCard } from '@cantera/domain/offers/replies';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useApply } from '../../hooks/useApplications';
 import { useErrorToast } from '../../hooks/useErrorMessage';
@@ -14,16 +14,27 @@ import { Fact } from './Fact';
 import { FitTags } from './FitTags';
 import { OfferHeading } from './OfferHeading';
 
+function ApplyAtOnce({ offer, open }: { offer: OfferCard; open: () => void }): ReactElement {
+  const apply = useApply(offer.id);
+  const showError = useErrorToast();
+  const [sending, setSending] = useState(false);
+  // Past the plan's limit, the offer's own screen shows the upgrade prompt, and the offer after a purchase.
+  const onRefused = (error: unknown): void =>
+    replyOf(error)?.statusCode === 402 ? open() : showError(error);
+  const send = (): void => {
+    setSending(true);
+    void apply({})
+      .catch(onRefused)
+      .finally(() => setSending(false));
+  };
+  return <ApplyButton compact offer={offer} sending={sending} onApply={send} />;
+}
+
 /** An offer in a list: enough to choose, and to apply, without opening it. */
 export const OfferPanel = memo(function OfferPanel({ offer }: { offer: OfferCard }): ReactElement {
   const navigation = useNavigation();
   const wording = useOfferWording();
-  const apply = useApply(offer.id);
-  const showError = useErrorToast();
   const open = (): void => navigation.navigate('OfferDetail', { offerId: offer.id });
-  // Past the plan's limit, the offer's own screen shows the upgrade prompt, and the offer after a purchase.
-  const onRefused = (error: unknown): void =>
-    replyOf(error)?.statusCode === 402 ? open() : showError(error);
   return (
     <Panel style={styles.spaced}>
       <Touchable onPress={open} style={styles.spaced}>
@@ -33,7 +44,7 @@ export const OfferPanel = memo(function OfferPanel({ offer }: { offer: OfferCard
       </Touchable>
       <Row style={styles.foot}>
         <Fact icon="calendar-outline" text={wording.closing(offer)} />
-        <ApplyButton compact offer={offer} onApply={() => void apply({}).catch(onRefused)} />
+        <ApplyAtOnce offer={offer} open={open} />
       </Row>
     </Panel>
   );

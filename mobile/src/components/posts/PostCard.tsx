@@ -23,14 +23,27 @@ interface Props {
   detail?: { player: ReactNode; onComment: () => void; onDeleted: () => void };
 }
 
+function LikeButton({ post }: { post: ShownPost }): ReactElement {
+  const t = usePostTexts();
+  const [liked, toggle] = useToggleLike(post);
+  const count = post.likeCount + Number(liked) - Number(post.liked);
+  const ink = liked ? 'accentText' : 'muted';
+  return (
+    <Touchable aria-label={t(liked ? 'unlike' : 'like', { count })} onPress={toggle} style={styles.action}>
+      <Icon name={liked ? 'heart' : 'heart-outline'} size={22} ink={ink} />
+      <Text variant="label" ink={ink}>
+        {count}
+      </Text>
+    </Touchable>
+  );
+}
+
 export const PostCard = memo(function PostCard({ post, detail }: Props): ReactElement {
   const t = usePostTexts();
   const navigation = useNavigation();
   const queries = useQueryClient();
   const me = useMe();
   const editable = useEditable(post);
-  const [liked, toggleLike] = useToggleLike(post);
-  const likeCount = post.likeCount + Number(liked) - Number(post.liked);
   const remove = useDeletePost(post.id, detail?.onDeleted);
   const go = (screen: 'PostDetail' | 'Composer'): void => {
     rememberPost(queries, post);
@@ -52,16 +65,7 @@ export const PostCard = memo(function PostCard({ post, detail }: Props): ReactEl
       {post.videoUrl && (detail?.player ?? <VideoTile post={post} onPress={open} />)}
       {unfinished && post.authorId === me.id && <UploadState post={post} />}
       <Row gap="md">
-        <Touchable
-          aria-label={t(liked ? 'unlike' : 'like', { count: likeCount })}
-          onPress={toggleLike}
-          style={styles.action}
-        >
-          <Icon name={liked ? 'heart' : 'heart-outline'} size={22} ink={liked ? 'accentText' : 'muted'} />
-          <Text variant="label" ink={liked ? 'accentText' : 'muted'}>
-            {likeCount}
-          </Text>
-        </Touchable>
+        <LikeButton post={post} />
         <Touchable
           aria-label={t('openComments', { count: post.commentCount })}
           onPress={detail?.onComment ?? open}

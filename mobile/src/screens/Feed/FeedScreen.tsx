@@ -14,6 +14,7 @@ import { usePostTexts } from '../../i18n/posts';
 import { palette, radius, space } from '../../theme';
 
 const COMPOSE_SIZE = 56;
+const FIRST_SCREENFUL = 5;
 
 export default function FeedScreen(): ReactElement {
   const t = usePostTexts();
@@ -36,6 +37,7 @@ export default function FeedScreen(): ReactElement {
       <PagedList
         spaced
         query={feed}
+        initialNumToRender={FIRST_SCREENFUL}
         renderItem={(post) => <PostCard post={post} />}
         empty={
           <EmptyState
