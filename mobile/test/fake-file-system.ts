@@ -1,9 +1,26 @@
+// Stands in for expo-file-system.
+
 /** Gets each upload's `uri`, `url` and options, and answers for the server. */
 export const upload = jest.fn();
+/** Each file's text, by its `uri`. */
+export const disk = new Map<string, string>();
+export const Paths = { cache: 'file:///cache' };
 
-/** Stands in for expo-file-system's. */
 export class File {
-  constructor(readonly uri: string) {}
+  readonly uri: string;
+
+  constructor(...parts: string[]) {
+    this.uri = parts.join('/');
+  }
+
+  create({ overwrite = false } = {}) {
+    if (disk.has(this.uri) && !overwrite) throw new Error('The file already exists');
+    disk.set(this.uri, '');
+  }
+
+  write(text: string) {
+    disk.set(this.uri, text);
+  }
 
   upload(url: string, options: object) {
     return upload({ uri: this.uri, url, ...options });

@@ -15,7 +15,11 @@ jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
     getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
+    setItemAsync: async (key, value) => {
+      // The library's own rule.
+      if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key: ${key}`);
+      keychain.set(key, value);
+    },
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
