@@ -5,6 +5,7 @@ import { palette } from '../theme';
 import { useLanding } from './landing';
 import { ScreenPreloader } from './ScreenPreloader';
 import { screenLayout } from './screen-layout';
+import { stackOverSameScreen } from './stack-router';
 import { linkingFor, STAGES, type Stage } from './stages';
 
 const LiveConnection = lazy(() => import('../components/chat/LiveConnection'));
@@ -27,14 +28,13 @@ export function StageNavigator({ stage }: { stage: Stage }): ReactElement {
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        UNSTABLE_router={stackOverSameScreen}
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false }}
+      >
         {Object.entries(STAGES[stage]).map(([name, { screen }]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={screen as ComponentType}
-            getId={({ params }) => JSON.stringify(params)}
-          />
+          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
         ))}
       </Stack.Navigator>
       {stage === 'member' && (
