@@ -1,8 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 import { resumeSession } from './src/services/session';
-import { loadSharedCodeOnDemand } from './src/services/shared-code';
 
-loadSharedCodeOnDemand();
 resumeSession();
 registerRootComponent(App);

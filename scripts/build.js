@@ -54,7 +54,7 @@ const STEPS = [
   },
   {
     name: 'web',
-    inputs: [...DOMAIN, ...APP.map((name) => `mobile/${name}`)],
+    inputs: [...DOMAIN, ...APP.map((name) => `mobile/${name}`), 'scripts/first-load.js'],
     output: 'mobile/dist',
     make: exportWeb,
   },

@@ -11,7 +11,8 @@ const isGatewayFailure = (error: unknown): boolean =>
   isAxiosError(error) && [502, 503, 504].includes(error.response?.status ?? 0) && !replyOf(error);
 
 export function createHttp(signal?: AbortSignal): AxiosInstance {
-  const http = create({ baseURL: onServer('/api'), timeout: TIMEOUT_MS });
+  // There are no cookies, and axios would hold each request back while it looks for one.
+  const http = create({ baseURL: onServer('/api'), timeout: TIMEOUT_MS, withXSRFToken: false });
   http.interceptors.request.use((request) => {
     request.headers.set('Accept-Language', currentLocale().tag);
     request.signal ??= signal;

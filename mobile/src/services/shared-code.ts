@@ -1,2 +1,13 @@
-/** A phone's bundle is in one piece. */
-export function loadSharedCodeOnDemand(): void {}
+// Installs the hook below. Without a bare import, Expo would not run until its first use.
+import 'expo';
+
+/** Metro's hook for downloading a piece of the bundle. It fetches each piece once, and again after a failure. */
+const metro = globalThis as unknown as { __loadBundleAsync: (path: string) => Promise<unknown> };
+
+/** The build takes the code that on-demand screens share out of the page, and names it in a meta tag instead. */
+export function loadSharedCodeOnDemand(): void {
+  const sharedPath = document.querySelector<HTMLMetaElement>('meta[name="shared-code"]')?.content;
+  if (!sharedPath) return;
+  const load = metro.__loadBundleAsync;
+  metro.__loadBundleAsync = (path) => Promise.all([load(sharedPath), load(path)]);
+}

@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { onServer } from '../../services/server-address';
 import { palette } from '../../theme';
 import { initialsOf } from '../../utils/text';
+import { Photo } from './Photo';
 import { Text } from './Text';
 
 const LARGEST_THUMBNAIL = 64;
@@ -32,15 +32,7 @@ export function Avatar({ account, size = 48 }: Props): ReactElement {
       >
         {initialsOf(account.displayName)}
       </Text>
-      {path && (
-        <Image
-          source={onServer(path)}
-          recyclingKey={path}
-          alt=""
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {path && <Photo url={onServer(path)} />}
     </View>
   );
 }
