@@ -4,6 +4,7 @@ import { SessionsService } from '../auth/sessions.service';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
 import { SearchIndex } from '../search/search-index';
+import { ShelvedTies } from './shelved-ties';
 
 /** Takes an account out of the app, and brings a suspended one back. Both join the caller's transaction. */
 @Injectable()
@@ -13,6 +14,7 @@ export class AccountStanding {
     private readonly sessions: SessionsService,
     private readonly lifecycle: AccountLifecycle,
     private readonly searchIndex: SearchIndex,
+    private readonly ties: ShelvedTies,
   ) {}
 
   /** Gives false if the account was at that stage already. */
@@ -24,6 +26,7 @@ export class AccountStanding {
       );
       if (!closed) return false;
       await this.updateHiding(accountId);
+      await this.ties.shelve(accountId);
       await this.sessions.endAllOf(accountId);
       await this.lifecycle.enter(stage, accountId);
       return true;
@@ -34,6 +37,7 @@ export class AccountStanding {
     return this.db.transaction(async () => {
       await this.db.run(sql`UPDATE users SET "suspendedAt" = NULL WHERE id = ${accountId}`);
       await this.updateHiding(accountId);
+      await this.ties.restore(accountId);
     });
   }
 

@@ -4,7 +4,6 @@ import { Injectable } from '@nestjs/common';
 import { millisecondsInWeek } from 'date-fns/constants';
 import sql, { empty, raw } from 'sql-template-tag';
 import { visibleTo } from '../blocks/visibility';
-import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
 import { PAGE_LIMIT, readRankedCursor, toPage, writeRankedCursor } from '../common/paging';
 import { Problem } from '../common/problem';
@@ -26,14 +25,7 @@ export class FollowsService {
     private readonly cards: Cards,
     private readonly notifier: Notifier,
     private readonly tallies: Tallies,
-    lifecycle: AccountLifecycle,
-  ) {
-    // With no follows of hidden accounts left, a count need not look at each follower's profile.
-    lifecycle.on(['suspended', 'deleted'], async (id) => {
-      await db.lockAccounts(id);
-      await db.run(sql`DELETE FROM follows WHERE "followerId" = ${id} OR "followeeId" = ${id}`);
-    });
-  }
+  ) {}
 
   async follow(viewer: Viewer, accountId: string): Promise<void> {
     if (accountId === viewer.id) {

@@ -90,6 +90,26 @@ test('suspending ends sessions, hides the account and closes its offers, until i
   );
 });
 
+test('follows and likes leave with a suspension, and come back once both sides are shown', async () => {
+  const [ana, bea, cris] = await times(3, () => server.player());
+  const postId = await post(ana, 'Mi partido');
+  for (const { id } of [ana, cris]) await bea.put(`/follows/${id}`).expect(204);
+  for (const fan of [ana, cris]) await fan.put(`/follows/${bea.id}`).expect(204);
+  await bea.put(`/posts/${postId}/like`).expect(204);
+  const figures = async (username: string) => {
+    const { followerCount, followingCount } = (await ana.get(`/profiles/${username}`).expect(200)).body;
+    return [followerCount, followingCount, (await ana.get(`/posts/${postId}`)).body.likeCount];
+  };
+
+  for (const { id } of [bea, cris])
+    await decide((await report(ana, 'user', id)).body.id, 'suspended').expect(200);
+  expect(await figures(ana.username)).toEqual([0, 0, 0]);
+  await moderator.delete(`/staff/suspensions/${bea.id}`).expect(204);
+  expect(await figures(bea.username)).toEqual([1, 1, 1]);
+  await moderator.delete(`/staff/suspensions/${cris.id}`).expect(204);
+  expect(await figures(bea.username)).toEqual([2, 2, 1]);
+});
+
 test('lifting a suspension does not bring back a deleted account', async () => {
   const [ana, bea] = await times(2, () => server.player());
   const { id } = (await report(ana, 'user', bea.id)).body;

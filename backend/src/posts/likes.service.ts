@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
 import type { Viewer } from '../common/viewer';
 import { PostReader } from './post-reader';
@@ -10,13 +9,7 @@ export class LikesService {
   constructor(
     private readonly db: Database,
     private readonly reader: PostReader,
-    lifecycle: AccountLifecycle,
-  ) {
-    // With no likes of hidden accounts left, a count need not look at each one's profile.
-    lifecycle.on(['suspended', 'deleted'], async (id) => {
-      await db.run(sql`DELETE FROM likes WHERE "userId" = ${id}`);
-    });
-  }
+  ) {}
 
   set(viewer: Viewer, postId: string, liked: boolean): Promise<void> {
     return this.db.transaction(async () => {
