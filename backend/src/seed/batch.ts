@@ -1,17 +1,12 @@
 import type { ObjectLiteral } from 'typeorm';
 import type { Database } from '../common/database/database';
 import { insertMany } from '../common/database/insert-many';
-import { User } from '../auth/entities/user.entity';
-import { Profile } from '../profiles/entities/profile.entity';
 
 type EntityClass<Entity> = new () => Entity;
 
-/** Rows waiting to be inserted. Tables go in the order of their first row ever, so parents precede children. */
+/** Rows waiting to be inserted. Their order is free, since `bulkLoad` lifts foreign keys. */
 export class Batch {
-  private readonly tables = new Map<EntityClass<ObjectLiteral>, ObjectLiteral[]>([
-    [User, []],
-    [Profile, []],
-  ]);
+  private readonly tables = new Map<EntityClass<ObjectLiteral>, ObjectLiteral[]>();
 
   add<Entity extends ObjectLiteral>(entity: EntityClass<Entity>, ...rows: NoInfer<Entity>[]): void {
     const waiting = this.tables.get(entity);

@@ -1,5 +1,6 @@
 import type { INestApplicationContext } from '@nestjs/common';
 import { randomBytes } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { User } from '../auth/entities/user.entity';
 import { Passwords } from '../auth/passwords';
 import { Clock } from '../common/clock';
@@ -21,11 +22,16 @@ export async function seed(
     throw new OperatorError('The database already has accounts. Seed only an empty one.');
   const password = randomBytes(6).toString('hex');
   const population = new Population(await services.get(Passwords).hash(password), services.get(Clock).now());
-  await bulkLoad(db, async () => {
-    for (let count = 1; count <= profiles; count++) {
+  const invent = async (count: number): Promise<void> => {
+    for (let made = 0; made < count; made++) {
       population.addResident();
-      if (count % ACCOUNTS_PER_BATCH === 0) await population.batch.flush(db);
+      await setImmediate();
     }
+  };
+  await bulkLoad(db, async () => {
+    // One batch is invented while PostgreSQL stores the one before.
+    for (let left = profiles; left > 0; left -= ACCOUNTS_PER_BATCH)
+      await Promise.all([population.batch.flush(db), invent(Math.min(left, ACCOUNTS_PER_BATCH))]);
     addMore?.(population);
     await population.batch.flush(db);
   });
