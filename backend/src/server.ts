@@ -1,7 +1,7 @@
 import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
 import type { NextFunction, Request, Response } from 'express';
 import helmet from 'helmet';
 import { AppModule } from './app.module';
@@ -49,6 +49,8 @@ export async function startServer(config: Config, clock = new Clock()): Promise<
   serveOpenApi(app);
   // Node's default of five minutes would cut a 200 MB video on a slow connection.
   app.getHttpServer().requestTimeout = millisecondsInHour;
+  // Longer than a reverse proxy's usual minute, so that it never reuses a connection that is being closed.
+  app.getHttpServer().keepAliveTimeout = 65 * millisecondsInSecond;
   await (config.host ? app.listen(config.port, config.host) : app.listen(config.port));
   return app;
 }

@@ -12,7 +12,7 @@ export const SEASON_FAULTS = {
   },
   date: {
     es: 'Parece una fecha; las hojas de cálculo convierten así algunas temporadas. Escribe la temporada, por ejemplo 2011/12.',
-    en: 'This looks like a date, which spreadsheets make of some seasons. Write the season, such as 2011/12.',
+    en: 'This looks like a date: spreadsheets turn some seasons into dates. Write the season, such as 2011/12.',
   },
   backwards: {
     es: 'Termina antes de empezar. Pon primero el inicio, por ejemplo 2018-2021.',
