@@ -93,7 +93,7 @@ export default function HistoryEditorScreen(): ReactElement {
           ) : (
             <FlatList
               data={lines}
-              windowSize={7}
+              // The default window holds a long career whole. It fills a row at a time, before the scroll gets there.
               maxToRenderPerBatch={1}
               updateCellsBatchingPeriod={10}
               contentContainerStyle={styles.list}
