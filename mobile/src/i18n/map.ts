@@ -14,7 +14,7 @@ export const useMapTexts = defineTexts('map', {
     useMyPosition: 'Mi ubicación',
     useCapital: 'La capital',
     noPosition: 'No se pudo obtener tu ubicación. Revisa el permiso en los ajustes.',
-    placedAt: 'Lugar elegido: {{lat}}, {{lng}}',
+    placedAt: 'Lugar elegido: {{latitude}}, {{longitude}}',
     outlinesCredit:
       'Límites de España: obra derivada de datos del Instituto Geográfico Nacional, CC BY 4.0 ign.es',
     citiesCredit: 'Ciudades: GeoNames (geonames.org), CC BY 4.0, adaptado',
@@ -40,7 +40,7 @@ export const useMapTexts = defineTexts('map', {
     useMyPosition: 'My position',
     useCapital: 'The capital',
     noPosition: 'Your position could not be found. Check the permission in your settings.',
-    placedAt: 'Chosen place: {{lat}}, {{lng}}',
+    placedAt: 'Chosen place: {{latitude}}, {{longitude}}',
     outlinesCredit:
       'Boundaries of Spain: derived from data of the Instituto Geográfico Nacional, CC BY 4.0 ign.es',
     citiesCredit: 'Cities: GeoNames (geonames.org), CC BY 4.0, adapted',

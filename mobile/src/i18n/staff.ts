@@ -82,7 +82,7 @@ export const useStaffTexts = defineTexts('staff', {
     reject: 'Reject',
     rejectTitle: 'Reject the request',
     reason: 'Reason',
-    reasonHint: 'The sender will read it. Say what they should mend.',
+    reasonHint: 'The sender will read it. Say what they should fix.',
     sendRejection: 'Send rejection',
     approved: 'Request approved',
     rejected: 'Request rejected',

@@ -58,7 +58,7 @@ export function PlacePicker({ region, value, onChange }: Props): ReactElement {
       </Row>
       {value && (
         <Text variant="caption" ink="muted" aria-live="polite">
-          {t('placedAt', { lat: value.lat.toFixed(3), lng: value.lng.toFixed(3) })}
+          {t('placedAt', { latitude: value.lat.toFixed(3), longitude: value.lng.toFixed(3) })}
         </Text>
       )}
     </Column>
