@@ -1,0 +1,108 @@
+import type { Page } from '@playwright/test';
+import { expect, PASSWORD, test } from '../fixtures';
+import { tap } from '../steps';
+import { setCrowdedScene } from './crowded-scene';
+import { devices, inspect } from './inspect';
+
+const MORE = /Más opciones|More options/;
+
+/** Taps the first button of each name in turn, and inspects the sheet that the last one opens. */
+async function open(page: Page, stop: string, ...buttons: RegExp[]) {
+  for (const name of buttons) await page.getByRole('button', { name }).first().click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await inspect(page, stop);
+}
+
+async function close(page: Page) {
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^(Cerrar|Close)$/ })
+    .click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+for (const { name, options, country } of devices('mx-360')) {
+  for (const accountType of ['player', 'professional', 'club']) {
+    test(`${name}: the onboarding of a ${accountType}`, async ({ server, openApp }) => {
+      const email = 'nueva@example.com';
+      await server.visitor
+        .post('/auth/signup', {
+          email,
+          password: PASSWORD,
+          username: 'nueva',
+          accountType,
+          country,
+          sport: 'football',
+        })
+        .expect(201);
+      const account = await server.signIn(email);
+      const required = {
+        player: { birthDate: '2001-07-23', positionCode: 'striker' },
+        professional: { proRole: 'physio' },
+      };
+      await account.patch('/me', { displayName: 'Nueva Inventada', ...required[accountType] }).expect(200);
+      const page = await openApp(account, '/', options);
+      for (const step of [1, 2, 3]) {
+        await expect(page.getByRole('heading', { name: new RegExp(`(Paso|Step) ${step}`) })).toBeVisible();
+        await inspect(page, `step ${step}`);
+        if (step < 3) await tap(page, /Continuar|Continue/);
+      }
+      await open(page, 'region picker', /^(Provincia|Estado|Province or state):/);
+    });
+  }
+
+  test(`${name}: the sheets of a career`, async ({ server, openApp }) => {
+    const { player, entry } = await setCrowdedScene(server, country);
+    const page = await openApp(player, '/history', options);
+    await open(page, 'entry menu', /(Opciones de|Options for) CD Sur/);
+
+    await tap(page, /^(Editar|Edit)$/);
+    await open(page, 'season picker', /Elegir de la lista|Choose from the list/);
+    await close(page);
+    await page.getByRole('textbox', { name: 'Club', exact: true }).fill('Club Deportivo Inventado del Sur');
+    await player.patch(`/me/history/${entry.id}`, { season: '2018/19', version: 2 }).expect(200);
+    await open(page, 'conflict', /^(Guardar|Save)$/);
+
+    await page.goto('/history/paste');
+    await page.getByRole('textbox').fill('Temporada\tClub\n2009-10\tCD Ribera\n01/12/2011\tUD Páramo');
+    await tap(page, /^(Revisar|Review)$/);
+    await expect(page.getByRole('button', { name: /(Corregir|Fix) 1/ })).toBeVisible();
+    await inspect(page, 'paste review');
+    await open(page, 'mend', /(Corregir|Fix) 1/);
+  });
+
+  test(`${name}: the sheets of a player`, async ({ server, openApp }) => {
+    const { player, club, freshOffer } = await setCrowdedScene(server, country);
+    const page = await openApp(player, '/offers', options);
+    await open(page, 'offer filters', /^(Filtros|Filters)/);
+    await page.goto(`/offers/${freshOffer.id}`);
+    await open(page, 'map credits', /GeoNames/);
+    await page.goto('/my-applications');
+    await open(page, 'withdrawal', /^(Retirar|Withdraw)$/);
+    await page.goto(`/u/${club.username}`);
+    await open(page, 'profile menu', MORE);
+    await open(page, 'block', /^(Bloquear|Block)$/);
+  });
+
+  test(`${name}: the sheets of a club`, async ({ server, openApp }) => {
+    const { club, offer } = await setCrowdedScene(server, country);
+    const page = await openApp(club, '/search', options);
+    await open(page, 'search filters', /^(Filtros|Filters)/);
+    await close(page);
+    await open(page, 'position picker', /^(Posición|Position)/);
+    await close(page);
+    await open(page, 'area filter', /^(Zona|Area)/);
+    await page.goto(`/offer-editor?offerId=${offer.id}`);
+    await open(page, 'offer deletion', /^(Eliminar|Delete) /);
+  });
+
+  test(`${name}: the sheets of a moderator`, async ({ server, openApp }) => {
+    const { moderator } = await setCrowdedScene(server, country);
+    const page = await openApp(moderator, '/staff/verifications', options);
+    await open(page, 'document', /Ampliar|Enlarge/);
+    await close(page);
+    await open(page, 'rejection', /^(Rechazar|Reject)$/);
+    await page.goto('/staff/reports');
+    await open(page, 'suspension', /^(Suspender|Suspend)/);
+  });
+}
