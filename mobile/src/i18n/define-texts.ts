@@ -7,7 +7,10 @@ type KeyOf<Texts> = keyof Texts extends infer Key
     : Key
   : never;
 
-export type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
+/** i18next would take a value named `lng` for the language. */
+type Values = Record<string, string | number> & { lng?: never };
+
+export type Translate<Key> = (key: Key, values?: Values) => string;
 
 interface Catalogue<Spanish> {
   es: Spanish;

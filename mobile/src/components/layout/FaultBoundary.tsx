@@ -6,7 +6,7 @@ import { Screen } from './Screen';
 
 function Fault({ error, onReset }: { error: unknown; onReset: () => void }): ReactElement {
   const online = useOnline();
-  // React remembers a failed download, and after a new release the old file is gone, so the web starts afresh.
+  // After a new release a screen's old file is gone, so the web starts afresh.
   const reload = (): void => void (online && window.location.reload());
   return (
     <Screen title="">

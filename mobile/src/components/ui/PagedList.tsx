@@ -7,6 +7,8 @@ import { Button } from './Button';
 import { Loaded, showableData } from './Loaded';
 import { Skeleton } from './Skeleton';
 
+const SCREENFUL = { panels: 5, rows: 10 };
+
 interface Props<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
   query: Pages<Item>;
   renderItem: (item: Item) => ReactElement;
@@ -66,6 +68,7 @@ export function PagedList<Item extends { id: string }>({
         />
       }
       keyboardShouldPersistTaps="handled"
+      initialNumToRender={spaced ? SCREENFUL.panels : SCREENFUL.rows}
       windowSize={9}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...props}

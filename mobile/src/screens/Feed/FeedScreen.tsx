@@ -14,7 +14,6 @@ import { usePostTexts } from '../../i18n/posts';
 import { palette, radius, space } from '../../theme';
 
 const COMPOSE_SIZE = 56;
-const FIRST_SCREENFUL = 5;
 
 export default function FeedScreen(): ReactElement {
   const t = usePostTexts();
@@ -37,7 +36,6 @@ export default function FeedScreen(): ReactElement {
       <PagedList
         spaced
         query={feed}
-        initialNumToRender={FIRST_SCREENFUL}
         renderItem={(post) => <PostCard post={post} />}
         empty={
           <EmptyState
