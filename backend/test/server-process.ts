@@ -30,7 +30,11 @@ export interface ServerProcess {
 }
 
 /** Starts the built server, or another install's `program`, in a process of its own, and waits until it listens. */
-export function spawnServer(env: NodeJS.ProcessEnv, command = 'serve', program?: string): Promise<ServerProcess> {
+export function spawnServer(
+  env: NodeJS.ProcessEnv,
+  command = 'serve',
+  program?: string,
+): Promise<ServerProcess> {
   const { child, log, exit } = launch([command], env, program);
   const stop: ServerProcess['stop'] = (signal = 'SIGTERM') => {
     child.kill(signal);
