@@ -29,11 +29,13 @@ export class ProfilePageService {
         SELECT ${DETAIL_COLUMNS}, ${followFigures(viewer.id)}
         FROM profiles p WHERE p.username = ${username} AND ${visibleTo(viewer.id, 'p')}`),
     );
-    if (row.userId !== viewer.id && viewer.accountType !== 'moderator') await this.countVisit(viewer, row);
+    const isVisit = row.userId !== viewer.id && viewer.accountType !== 'moderator';
     const [history, stats] = await Promise.all([
       // An account with no career summary has no entries.
       row.career ? this.history.timeline(viewer.id, row.userId) : [],
       this.stats.of(row.userId),
+      // Beside the reads, since it waits for the disk. If the plan refuses the visit, nothing is sent.
+      isVisit && this.countVisit(viewer, row),
     ]);
     return {
       ...toDetails(row, viewer.today),
