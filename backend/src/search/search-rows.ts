@@ -27,7 +27,7 @@ export function searchRowsOf(profile: Profile, spellWords: string[]): SearchRows
   const clubKeys = spellWords.map((word) => keyOf('club', word));
   const keys = [...new Set([...nameKeys, ...clubKeys])].sort();
   const facets = facetsOf(profile);
-  const { category, region, position, role, confirmed, verified, band, sport } = facets;
+  const { category, region, position, role, confirmed, verified, band, sport, branch } = facets;
   const point = pointOf(profile);
   const digest = {
     userId,
@@ -40,7 +40,7 @@ export function searchRowsOf(profile: Profile, spellWords: string[]): SearchRows
     entry: {
       ...digest,
       ...(point ? placeColumnsOf(point) : NOWHERE),
-      ...{ category, region, position, role, confirmed, verified, band, sport },
+      ...{ category, region, position, role, confirmed, verified, band, sport, branch },
       birthYear: birthDate && birthDate.slice(0, 4),
       words: keys,
     },

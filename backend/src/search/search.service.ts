@@ -17,7 +17,14 @@ import { refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
 import { Criteria } from './criteria';
-import { chooseWalk, type Step, type Walk } from './walks';
+import { WalkChooser } from './walk-chooser';
+import { walksOf, type Step } from './walks';
+
+/** Later pages keep to the first one's walk, whichever has become the shortest since. */
+interface Place {
+  walkIndex: number;
+  after: Step;
+}
 
 /** The search tables only propose accounts. Each result is then checked against its profile, as it is now. */
 @Injectable()
@@ -26,6 +33,7 @@ export class SearchService {
     private readonly db: Database,
     private readonly nearby: Nearby,
     private readonly cursors: CursorSeal,
+    private readonly chooser: WalkChooser,
   ) {}
 
   async search(viewer: Viewer, { cursor, ...fields }: SearchQuery): Promise<Page<Card>> {
@@ -47,25 +55,33 @@ export class SearchService {
         load,
       });
     }
-    const walk = chooseWalk(criteria, Number(viewer.today.slice(0, 4)));
-    return this.walkPage(walk, await this.idOfUsername(criteria.username), cursor, load);
+    return this.walkPage(criteria, cursor, load);
   }
 
-  /** `firstId` leads the first page, and is left out wherever else the walk meets it. */
+  /** An exact username leads the first page, and is left out wherever else the walk meets it. */
   private async walkPage(
-    walk: Walk,
-    firstId: string | undefined,
+    criteria: Criteria,
     cursor: string | null | undefined,
     load: LoadItems<Card>,
   ): Promise<Page<Card>> {
-    let after = cursor ? this.cursors.open<Step>(walk.name, cursor) : walk.start;
+    const walks = walksOf(criteria);
+    const scope = walks.map(({ name }) => name).join();
+    const place = cursor ? this.cursors.open<Place>(scope, cursor) : undefined;
+    const walk = (place && walks[place.walkIndex]) ?? (await this.chooser.shortest(walks));
+    const sieve = criteria.sieve();
+    const firstId = await this.idOfUsername(criteria.username);
+    let after = place?.after ?? walk.start;
     const ahead: Step[] = firstId && !cursor ? [{ ...walk.start, id: firstId }] : [];
     const next = async (count: number): Promise<Step[]> => {
-      const steps = await this.db.all<Step>(sql`${walk.from(after)} LIMIT CAST(${count + 1} AS integer)`);
+      const steps = await this.db.all<Step>(
+        sql`${walk.from(after, sieve)} LIMIT CAST(${count + 1} AS integer)`,
+      );
       after = steps.at(-1) ?? after;
       return [...ahead.splice(0), ...steps.filter(({ id }) => id !== firstId)];
     };
-    const { items, nextCursor } = await fillPage(next, load, (last) => this.cursors.seal(walk.name, last));
+    const { items, nextCursor } = await fillPage(next, load, (last) =>
+      this.cursors.seal(scope, { walkIndex: walks.indexOf(walk), after: last } satisfies Place),
+    );
     return { items: items.map(({ item }) => item), nextCursor };
   }
 

@@ -9,6 +9,7 @@ export type TextField = keyof typeof FIELD_MARKS;
 
 /** Keeps a key within what PostgreSQL indexes and a cursor holds. */
 const LONGEST_KEY = 40;
+const MOST_LEADS = 3;
 const SKETCH_BITS = 52;
 const SKETCHED_LETTERS = { fewest: 2, most: 5 };
 
@@ -42,17 +43,18 @@ export interface TextSearch {
   field: TextField;
   /** Lists of word starts, of which one must match in full: "C.D. Lugo" is c, d, lugo or else cd, lugo. */
   readings: string[][];
-  /** Starts a word in every reading. The longest is taken, as probably the rarest; empty if the text has no words. */
-  lead: string;
+  /** Each starts a word in every reading, the longest first. A text with no words leads itself, and finds no one. */
+  leads: string[];
 }
 
 export function readText(field: TextField, text: string): TextSearch {
   const split = wordsOf(text);
   const parts = fold(text).split(/\s+/);
   const joined = parts.map(nameKey).filter((part) => wordsOf(part).length > 0);
-  const [lead = ''] = parts.map((part) => wordsOf(part)[0] ?? '').sort((a, b) => b.length - a.length);
+  const leads = parts.flatMap((part) => wordsOf(part)[0] ?? []).sort((a, b) => b.length - a.length);
+  if (leads.length === 0) return { field, leads: [text], readings: [] };
   const readings = joined.every((part) => split.includes(part)) ? [split] : [split, joined];
-  return { field, lead, readings: lead ? readings : [] };
+  return { field, leads: leads.slice(0, MOST_LEADS), readings };
 }
 
 export const matchesText = ({ readings }: TextSearch, words: string[]): boolean =>

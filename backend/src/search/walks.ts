@@ -1,10 +1,10 @@
+import type { PlainDate } from '@cantera/domain/common/replies';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { MAX, NIL } from 'uuid';
 import type { Candidate } from '../common/candidates';
 import { opaque } from '../common/database/lists';
 import { LAST_CHARACTER } from '../common/database/word-prefix';
 import type { Criteria } from './criteria';
-import type { Facet } from './facets';
 import { keyOf } from './text-keys';
 
 export interface Step extends Candidate {
@@ -12,79 +12,86 @@ export interface Step extends Candidate {
 }
 
 /**
- * One range of one index, read in its own order. The filters choose it, never the planner: only that index gives
+ * One range of one index, read in its own order. The search chooses it, never the planner: only that index gives
  * the order asked for, so the plan is the same on both engines, with statistics or without.
  */
 export interface Walk {
   /** The same for every page of a search. */
   name: string;
+  /** A `markOf` each value, or start of a word, that it covers. */
+  marks: string[];
   start: Step;
-  /** Selects the steps that follow `after` and pass the sieve, with no LIMIT yet. */
-  from(after: Step): Sql;
+  /**
+   * Selects the steps that follow `after` and pass `sieve`, with no LIMIT yet. The sieve is written first,
+   * because SQLite otherwise compares every row with `after` again, which doubles the time.
+   */
+  from(after: Step, sieve: Sql): Sql;
 }
 
-/** Best first: one value of an earlier facet tends to have fewer accounts. */
-const NARROW_FACETS: Facet[] = ['category', 'region', 'position', 'role', 'confirmed', 'verified'];
-const BROAD_FACETS: Facet[] = ['band', 'sport'];
-/** Nearly everyone is between these ages. A range that covers few of those years is a good start. */
-const COMMON_AGES = { min: 14, max: 40, fewYears: 8 };
+const KEYED_FACETS = [
+  'category',
+  'region',
+  'position',
+  'role',
+  'confirmed',
+  'verified',
+  'band',
+  'sport',
+  'branch',
+] as const;
+export const KEY_COLUMNS = [...KEYED_FACETS, 'birthYear'] as const;
 
-export function chooseWalk(criteria: Criteria, thisYear: number): Walk {
-  const { facets, texts, born } = criteria;
-  const sieve = criteria.sieve();
-  const [text] = texts.toSorted((a, b) => b.lead.length - a.lead.length);
-  if (text) return byWord(keyOf(text.field, text.lead), sieve);
+export const markOf = (column: string, value: string | null): string => `${column} ${value}`;
 
-  const byFirstOf = (choices: Facet[]): Walk | undefined => {
-    for (const facet of choices) {
-      const value = facets[facet];
-      if (value !== null && value !== 'player') return byKey(facet, value, value, sieve);
-    }
-    return undefined;
-  };
-  const byAge = (): Walk | undefined => {
-    if (!born) return undefined;
-    const [first, last] = [born[0].slice(0, 4), born[1].slice(0, 4)];
-    const commonYears =
-      Math.min(Number(last), thisYear - COMMON_AGES.min) -
-      Math.max(Number(first), thisYear - COMMON_AGES.max);
-    return commonYears <= COMMON_AGES.fewYears ? byKey('birthYear', first, last, sieve) : undefined;
-  };
-  return byFirstOf(NARROW_FACETS) ?? byAge() ?? byFirstOf(BROAD_FACETS) ?? newestFirst(sieve);
+/** Each of these walks meets every match. Those by word come first, since their order suits a search by name. */
+export function walksOf({ facets, texts, born }: Criteria): Walk[] {
+  const walks = [
+    ...texts.flatMap(({ field, leads }) => leads.map((lead) => byWord(keyOf(field, lead)))),
+    ...KEYED_FACETS.flatMap((facet) => (facets[facet] === null ? [] : byKey(facet, [facets[facet]]))),
+    ...(born ? [byKey('birthYear', yearsOf(born))] : []),
+  ];
+  return walks.length > 0 ? walks : [newestFirst];
+}
+
+function yearsOf([from, to]: [PlainDate, PlainDate]): string[] {
+  const [first, last] = [parseInt(from), parseInt(to)];
+  return Array.from({ length: last - first + 1 }, (_, index) => String(first + index));
 }
 
 /** Alphabetical, so that a whole word comes before the longer ones that it starts. */
-function byWord(start: string, sieve: Sql): Walk {
+function byWord(start: string): Walk {
   return {
     name: `word ${start}`,
+    marks: [markOf('word', start)],
     start: { key: start, id: NIL },
-    from: ({ key, id }) => sql`
+    from: ({ key, id }, sieve) => sql`
       SELECT s.word AS key, s."userId" AS id FROM search_words s
-      WHERE (s.word, s."userId") > (${key}, ${id}) AND s.word < ${start + LAST_CHARACTER}
-        AND ${opaque(sql`${sieve} AND s.shared < ${start.length}`)}
+      WHERE ${opaque(sql`${sieve} AND s.shared < ${start.length}`)}
+        AND (s.word, s."userId") > (${key}, ${id}) AND s.word < ${start + LAST_CHARACTER}
       ORDER BY s.word, s."userId"`,
   };
 }
 
 /** Newest first within each value. A range even for one value, since "=" would let other indexes give the order. */
-function byKey(name: string, lowest: string, highest: string, sieve: Sql): Walk {
+function byKey(name: string, values: string[]): Walk {
+  const [lowest, highest = ''] = [values[0], values.at(-1)];
   const column = raw(`s."${name}"`);
   return {
     name,
+    marks: values.map((value) => markOf(name, value)),
     start: { key: highest, id: MAX },
-    from: ({ key, id }) => sql`
+    from: ({ key, id }, sieve) => sql`
       SELECT ${column} AS key, s."userId" AS id FROM search_entries s
-      WHERE (${column}, s."userId") < (${key}, ${id}) AND ${column} >= ${lowest} AND ${opaque(sieve)}
+      WHERE ${opaque(sieve)} AND (${column}, s."userId") < (${key}, ${id}) AND ${column} >= ${lowest}
       ORDER BY ${column} DESC, s."userId" DESC`,
   };
 }
 
-function newestFirst(sieve: Sql): Walk {
-  return {
-    name: 'everyone',
-    start: { key: '', id: MAX },
-    from: ({ id }) => sql`
-      SELECT '' AS key, s."userId" AS id FROM search_entries s
-      WHERE s."userId" < ${id} AND ${opaque(sieve)} ORDER BY s."userId" DESC`,
-  };
-}
+const newestFirst: Walk = {
+  name: 'everyone',
+  marks: [],
+  start: { key: '', id: MAX },
+  from: ({ id }, sieve) => sql`
+    SELECT '' AS key, s."userId" AS id FROM search_entries s
+    WHERE ${opaque(sieve)} AND s."userId" < ${id} ORDER BY s."userId" DESC`,
+};

@@ -2,7 +2,7 @@ import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 import { BYTE_ORDER } from '../../common/database/word-prefix';
 import { OfAccount } from '../../profiles/entities/profile.entity';
 
-const DIGEST = ['userId', 'traits', 'born'];
+const DIGEST = ['userId', 'traits', 'born', 'nameSketch', 'clubSketch'];
 
 /** A column that a search can start from. Its index lists the accounts of one value by id. */
 const Key = (): PropertyDecorator => (target, property) => {
@@ -13,8 +13,8 @@ const Key = (): PropertyDecorator => (target, property) => {
 
 /** What search keeps about one visible account. Each index carries the digest, so a walk never leaves it. */
 @Entity('search_entries')
-@Index('search_everyone', DIGEST)
-@Index('search_place', ['cell', 'x', 'y', 'z', ...DIGEST, 'nameSketch', 'clubSketch'])
+@Index('search_everyone', ['userId', 'traits', 'born'])
+@Index('search_place', ['cell', 'x', 'y', 'z', ...DIGEST])
 export class SearchEntry {
   @PrimaryColumn('uuid') @OfAccount() userId!: string;
   /** Every facet, packed by `packFacets`. */
@@ -39,6 +39,7 @@ export class SearchEntry {
   @Key() birthYear!: string | null;
   @Key() band!: string | null;
   @Key() sport!: string | null;
+  @Key() branch!: string | null;
   /** The keys of the account's `SearchWord` rows, by which they are deleted. */
   @Column('simple-json') words!: string[];
 }
