@@ -30,12 +30,12 @@ export class ProfilePageService {
         FROM profiles p WHERE p.username = ${username} AND ${visibleTo(viewer.id, 'p')}`),
     );
     const isVisit = row.userId !== viewer.id && viewer.accountType !== 'moderator';
-    const [history, stats] = await Promise.all([
+    const [, history, stats] = await Promise.all([
+      // Beside the reads, since it waits for the disk. If the plan refuses the visit, nothing is sent.
+      isVisit && this.countVisit(viewer, row),
       // An account with no career summary has no entries.
       row.career ? this.history.timeline(viewer.id, row.userId) : [],
       this.stats.of(row.userId),
-      // Beside the reads, since it waits for the disk. If the plan refuses the visit, nothing is sent.
-      isVisit && this.countVisit(viewer, row),
     ]);
     return {
       ...toDetails(row, viewer.today),

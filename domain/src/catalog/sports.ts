@@ -38,6 +38,7 @@ const bySport = Object.fromEntries(SPORT_CATALOGS.map((sport) => [sport.code, sp
   Sport,
   SportCatalog
 >;
+const allCategories = SPORT_CATALOGS.flatMap(({ categories }) => categories);
 const allSpecialties = Object.values(SPECIALTIES).flat();
 
 export const catalogOf = (sport: Sport): SportCatalog => bySport[sport];
@@ -57,7 +58,7 @@ export function categoriesOf(sport: Sport, country: Country): Category[] {
 
 /** The codes that satisfy a wanted category: itself and, for an age band, the leagues of that band. */
 export function categoriesWithin(code: string, sport?: Sport | null): string[] {
-  const categories = (sport ? [catalogOf(sport)] : SPORT_CATALOGS).flatMap((catalog) => catalog.categories);
+  const categories = sport ? catalogOf(sport).categories : allCategories;
   return [...new Set([code, ...categories.filter(({ band }) => band === code).map((league) => league.code)])];
 }
 
