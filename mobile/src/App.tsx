@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import icons from '../assets/fonts/Ionicons.ttf';
 import { FaultBoundary } from './components/layout/FaultBoundary';
 import { GestureRoot } from './components/layout/GestureRoot';
 import { Overlays } from './components/layout/Overlays';
@@ -12,9 +11,6 @@ import { Root } from './navigation/Root';
 import { watchConnectivity } from './services/connectivity';
 import { useAccounts } from './store/accounts';
 import { COLUMN_WIDTH, FONT_FILES, palette } from './theme';
-
-// An icon whose font has not loaded draws twice.
-const FONTS = { Ionicons: icons, ...FONT_FILES };
 
 function watchForeground(): () => void {
   const subscription = AppState.addEventListener('change', (state) =>
@@ -24,7 +20,7 @@ function watchForeground(): () => void {
 }
 
 export function App(): ReactElement {
-  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const accountsLoaded = useSyncExternalStore(
     useAccounts.persist.onFinishHydration,
     useAccounts.persist.hasHydrated,

@@ -2,10 +2,13 @@ import { Platform, type TextStyle } from 'react-native';
 import extraBold from '../../assets/fonts/Inter-ExtraBold.ttf';
 import regular from '../../assets/fonts/Inter-Regular.ttf';
 import semiBold from '../../assets/fonts/Inter-SemiBold.ttf';
+import icons from '../../assets/fonts/Ionicons.ttf';
 
-export const FONT_FILES = { InterRegular: regular, InterSemiBold: semiBold, InterExtraBold: extraBold };
+const TEXT_FONTS = { InterRegular: regular, InterSemiBold: semiBold, InterExtraBold: extraBold };
+// An icon whose font has not loaded draws twice.
+export const FONT_FILES = { Ionicons: icons, ...TEXT_FONTS };
 
-function face(font: keyof typeof FONT_FILES, fontSize: number, lineHeight: number): TextStyle {
+function face(font: keyof typeof TEXT_FONTS, fontSize: number, lineHeight: number): TextStyle {
   // The web draws text before the fonts have arrived.
   return {
     fontFamily: Platform.OS === 'web' ? `${font}, system-ui, sans-serif` : font,
