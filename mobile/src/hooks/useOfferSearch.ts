@@ -28,7 +28,8 @@ export interface OfferSearch {
 export function useOfferSearch(): OfferSearch {
   const me = useMe();
   const centre = useDevicePosition();
-  const [filters, setFilters] = useState<OfferFilters>({ sport: me.sport });
+  // Most offers are for players, and would bury a professional's few.
+  const [filters, setFilters] = useState<OfferFilters>({ sport: me.sport, role: me.proRole ?? undefined });
   const [radiusKm, setRadiusKm] = useState(FIRST_RADIUS_KM);
   const settledKm = useDebounced(radiusKm);
 

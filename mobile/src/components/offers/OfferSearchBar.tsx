@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useLocating } from '../../hooks/useDevicePosition';
 import type { OfferFilters, OfferSearch } from '../../hooks/useOfferSearch';
@@ -40,8 +40,8 @@ export function OfferSearchBar({ search, onOpenFilters, trailing }: Props): Reac
   ];
   return (
     <Column gap="none" style={styles.bar}>
-      <Row>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+      <Row style={styles.filters}>
+        <Row grow wrap gap="none" style={styles.chips}>
           <Chip icon="options-outline" label={t('filters')} onPress={onOpenFilters} />
           {inForce.map(
             ([label, removal]) =>
@@ -56,7 +56,7 @@ export function OfferSearchBar({ search, onOpenFilters, trailing }: Props): Reac
                 />
               ),
           )}
-        </ScrollView>
+        </Row>
         {trailing}
       </Row>
       {area && 'centre' in area && <RadiusSlider value={search.radiusKm} onChange={search.setRadiusKm} />}
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: palette.hairline,
   },
-  chips: { gap: space.sm },
+  filters: { alignItems: 'flex-start' },
+  chips: { columnGap: space.sm },
   region: { justifyContent: 'space-between' },
 });
