@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.raised,
   },
   header: { padding: space.sm, paddingLeft: space.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   toolbar: { paddingHorizontal: space.md, paddingBottom: space.sm },
   padded: { paddingHorizontal: space.md, gap: space.md },
   footer: { paddingHorizontal: space.md, paddingTop: space.md },
