@@ -8,13 +8,15 @@ import { outboxOf } from '../services/outbox';
 import { refreshQueries } from './refresh-queries';
 import { storeMessage, storeReceipt, THREADS_KEY } from './thread-cache';
 import { CONVERSATIONS_KEY } from './useConversations';
+import { PROFILES_KEY } from './useMe';
 import { NOTIFICATIONS_KEY } from './useNotifications';
 import { UNREAD_KEY } from './useUnread';
 
 const MADE_STALE_BY: Partial<Record<NotificationType, QueryKey[]>> = {
   application: [['applications'], ['offers'], CONVERSATIONS_KEY],
   status: [['applications'], ['offers']],
-  confirmation: [['history']],
+  confirmation: [['history'], PROFILES_KEY],
+  follow: [PROFILES_KEY],
   mention: [['posts']],
   comment: [['posts']],
 };

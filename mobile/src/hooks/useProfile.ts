@@ -4,12 +4,13 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { openProfile } from '../services/profiles';
 import { KEPT_OFFLINE } from '../services/query-cache';
 import { meQuery, PROFILES_KEY, useMe } from './useMe';
+import { useRereadInView } from './useRereadInView';
 
 /** Fetching records a view and may spend an open, so it happens only while the screen is in front. */
 export function useProfile(username: string): UseQueryResult<ProfilePage> {
   const { accountType, usage } = useMe();
   const metered = accountType === 'club' && usage.openLimit !== null;
-  return useQuery({
+  const query = useQuery({
     ...KEPT_OFFLINE,
     queryKey: [...PROFILES_KEY, username.toLowerCase()],
     queryFn: async ({ client }) => {
@@ -17,12 +18,12 @@ export function useProfile(username: string): UseQueryResult<ProfilePage> {
       if (metered) void client.invalidateQueries(meQuery);
       return profile;
     },
-    // Each return to the screen asks again, which is how a refused profile opens after a purchase.
     subscribed: useIsFocused(),
-    staleTime: 0,
     // A request left waiting for a connection would go out after the screen had been left.
     networkMode: 'always',
     retry: false,
     refetchOnReconnect: true,
   });
+  // This is also how a refused profile opens after a purchase.
+  return useRereadInView(query);
 }

@@ -1,6 +1,5 @@
 import type { QueuedReport, ReportStatus, Suspension } from '@cantera/domain/moderation/replies';
 import type { QueuedVerification } from '@cantera/domain/verification/replies';
-import { useFocusEffect } from '@react-navigation/native';
 import {
   useMutation,
   useQuery,
@@ -8,30 +7,23 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { fetchReports, fetchSuspensions } from '../services/moderation';
 import { fetchDocument, fetchVerificationQueue } from '../services/verification';
 import { showToast } from '../store/overlays';
 import { useErrorToast } from './useErrorMessage';
 import { usePages, type Pages } from './usePages';
+import { useRereadInView } from './useRereadInView';
 
 const QUEUES = ['staff-queue'];
 
-/** Other moderators work on the same queues, so each is read again whenever it comes into view. */
-function useFresh<Item>(query: Pages<Item>): Pages<Item> {
-  const { refetch } = query;
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
-  return query;
-}
-
 export const useVerificationQueue = (): Pages<QueuedVerification> =>
-  useFresh(usePages([...QUEUES, 'verifications'], fetchVerificationQueue));
+  useRereadInView(usePages([...QUEUES, 'verifications'], fetchVerificationQueue));
 
 export const useReportQueue = (status: ReportStatus): Pages<QueuedReport> =>
-  useFresh(usePages([...QUEUES, 'reports', status], (cursor) => fetchReports(status, cursor)));
+  useRereadInView(usePages([...QUEUES, 'reports', status], (cursor) => fetchReports(status, cursor)));
 
 export const useSuspensions = (): Pages<Suspension> =>
-  useFresh(usePages([...QUEUES, 'suspensions'], fetchSuspensions));
+  useRereadInView(usePages([...QUEUES, 'suspensions'], fetchSuspensions));
 
 /** The document stays in memory only while it is shown. */
 export const useDocument = (docUrl: string): UseQueryResult<string> =>

@@ -1,5 +1,5 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { ConversationRow } from '../../components/chat/ConversationRow';
 import { Screen } from '../../components/layout/Screen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { PagedList } from '../../components/ui/PagedList';
 import { useConversations } from '../../hooks/useConversations';
 import { useMe } from '../../hooks/useMe';
+import { useRereadInView } from '../../hooks/useRereadInView';
 import { useChatTexts } from '../../i18n/chat';
 import { useCommonTexts } from '../../i18n/common';
 
@@ -15,10 +16,8 @@ export default function ChatsScreen(): ReactElement {
   const common = useCommonTexts();
   const navigation = useNavigation();
   const isClub = useMe().accountType === 'club';
-  const query = useConversations();
-  const { refetch } = query;
   // A block, a deletion or a new name changes the list, and no event tells of them.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  const query = useRereadInView(useConversations());
   const action = {
     label: common(isClub ? 'search' : 'offersTab'),
     onPress: () => navigation.navigate('Tabs', { screen: isClub ? 'SearchTab' : 'Offers' }),
