@@ -1,11 +1,17 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Database } from '../common/database/database';
 
+/**
+ * Looks up one unique key. PostgreSQL turns NOT EXISTS into a join which, where it expects few blocks or hidden
+ * accounts, reads all of them again for every row.
+ */
+const isAbsent = (row: Sql): Sql => sql`(SELECT 1 FROM ${row}) IS NULL`;
+
 /** Neither account has blocked the other. `accountColumn` is a column such as `post."authorId"`. */
 export function notBlocked(viewerId: string, accountColumn: string): Sql {
   const account = raw(accountColumn);
-  return sql`NOT EXISTS (SELECT 1 FROM blocks b WHERE b."blockerId" = ${viewerId} AND b."blockedId" = ${account})
-    AND NOT EXISTS (SELECT 1 FROM blocks b WHERE b."blockedId" = ${viewerId} AND b."blockerId" = ${account})`;
+  return sql`${isAbsent(sql`blocks b WHERE b."blockerId" = ${viewerId} AND b."blockedId" = ${account}`)}
+    AND ${isAbsent(sql`blocks b WHERE b."blockedId" = ${viewerId} AND b."blockerId" = ${account}`)}`;
 }
 
 /** The one rule for whether an account, and all that it owns, exists for a viewer. `alias` is a `profiles` row. */
@@ -23,7 +29,7 @@ export function eachVisibleTo(db: Database, viewerId: string, accountColumn: str
   // SQLite would take the primary key, and so read each profile.
   const index = raw(db.isPostgres ? '' : 'INDEXED BY profiles_hidden');
   return sql`${account} NOT IN ${blockedEitherWay(viewerId)}
-    AND NOT EXISTS (SELECT 1 FROM profiles gone ${index} WHERE gone."userId" = ${account} AND gone.hidden = TRUE)`;
+    AND ${isAbsent(sql`profiles gone ${index} WHERE gone."userId" = ${account} AND gone.hidden = TRUE`)}`;
 }
 
 /**
