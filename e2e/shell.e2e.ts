@@ -1,4 +1,4 @@
-import { expect, test } from './fixtures';
+import { expect, shown, test } from './fixtures';
 
 test('each account type gets its own tabs, in its own wording', async ({ server, openApp }) => {
   const player = await openApp(await server.player());
@@ -34,4 +34,22 @@ test('a long form replaces its skeleton on a slow phone', async ({ server, openA
   await devTools.send('Emulation.setCPUThrottlingRate', { rate: 6 });
   await edit.click();
   await expect(page.getByRole('textbox', { name: 'Nombre' })).toBeVisible({ timeout: 60_000 });
+});
+
+test('a reply that arrives after the network is lost leaves the app offline', async ({ server, openApp }) => {
+  const ana = await server.player();
+  const page = await openApp(ana, '/profile');
+  await page.route(
+    '**/api/conversations',
+    async (route) => {
+      const response = await route.fetch();
+      await page.context().setOffline(true);
+      await expect(shown(page, 'Sin conexión').last()).toBeVisible();
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
+  await page.getByRole('tab', { name: 'Chats' }).click();
+  await expect(shown(page, 'Aún no tienes chats')).toBeVisible();
+  expect(await shown(page, 'Sin conexión').count()).toBeGreaterThan(0);
 });

@@ -22,12 +22,17 @@ export function probeServer(): void {
   );
 }
 
+/** For signs of a connection that prove nothing, such as a reply that left the server before the network went. */
+export function probeIfOffline(): void {
+  if (!onlineManager.isOnline()) probeServer();
+}
+
 export function watchConnectivity(): () => void {
   // NetInfo would otherwise poll an outside host.
   NetInfo.configure({ reachabilityUrl: HEALTH_URL, reachabilityShouldRun: () => false });
   const stop = NetInfo.addEventListener(({ isConnected }) => {
     if (isConnected === false) reportReachable(false);
-    else if (!onlineManager.isOnline()) probeServer();
+    else probeIfOffline();
   });
   return () => {
     stop();

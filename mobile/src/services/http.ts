@@ -1,6 +1,6 @@
 import { create, isAxiosError, type AxiosInstance } from 'axios';
 import { currentLocale } from '../i18n/setup';
-import { reportReachable } from './connectivity';
+import { probeIfOffline, reportReachable } from './connectivity';
 import { isNetworkFailure, replyOf } from './refusal';
 import { onServer } from './server-address';
 
@@ -20,7 +20,7 @@ export function createHttp(signal?: AbortSignal): AxiosInstance {
   });
   http.interceptors.response.use(
     (response) => {
-      reportReachable(true);
+      probeIfOffline();
       return response;
     },
     (error: unknown) => {
