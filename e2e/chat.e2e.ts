@@ -60,13 +60,12 @@ test('five messages typed offline, with a restart in between, arrive once each a
   await expect(shown(page, 'Aún no hay mensajes')).toBeVisible();
   await page.waitForFunction(() => Object.values(localStorage).some((stored) => stored.includes('threads')));
 
-  await page.context().setOffline(true);
-  await expect(shown(page, 'Sin conexión')).toBeVisible();
+  // Not Chromium's offline mode, which lets a page send as it unloads.
   const restore = await cutOffServer(page);
+  await page.reload();
+  await expect(shown(page, 'Sin conexión')).toBeVisible();
   for (const body of bodies.slice(0, 3)) await write(page, body);
-  await page.goto('about:blank');
-  await page.context().setOffline(false);
-  await page.goto(path);
+  await page.reload();
   for (const body of bodies.slice(3)) await write(page, body);
   await expect(page.getByRole('img', { name: 'Pendiente de enviar' })).toHaveCount(5);
   expect(await received()).toEqual([]);
