@@ -15,7 +15,7 @@ import { ModerationModule } from './moderation/moderation.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { OffersModule } from './offers/offers.module';
 import { PostsModule } from './posts/posts.module';
-import { ProfilesModule } from './profiles/profiles.module';
+import { ProfilesModule } from './profile-page/profile-page.module';
 import { SearchModule } from './search/search.module';
 import { StatsModule } from './stats/stats.module';
 import { SystemModule } from './system/system.module';

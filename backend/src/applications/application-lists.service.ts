@@ -4,7 +4,7 @@ import type { ApplicationsQuery } from '@cantera/domain/offers/inputs';
 import type { ReceivedApplicationsPage, SentApplication } from '@cantera/domain/offers/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
-import { eachVisibleTo, visibleTo } from '../blocks/visibility';
+import { eachVisibleTo, visibleTo } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import { isOneOf } from '../common/database/lists';
 import { newestFirst, PAGE_LIMIT, readRankedCursor, toPage, writeRankedCursor } from '../common/paging';
@@ -19,7 +19,7 @@ import {
   type SummaryRow,
 } from '../offers/offer-rows';
 import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
-import { countApplications } from './application-counts';
+import { countApplications } from '../offers/application-counts';
 import { APPLICATION_COLUMNS, toApplication, type ApplicationRow } from './application-rows';
 
 type RankedRow = ApplicationRow & CardRow & { score: number };

@@ -2,7 +2,7 @@ import type { Application, ApplicationReceipt } from '@cantera/domain/offers/rep
 import { canDecide, canWithdraw, type ApplicationStatus } from '@cantera/domain/offers/statuses';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { ConversationOpener } from '../chat/conversation-opener';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';

@@ -3,7 +3,7 @@ import type { Language, Wording } from '@cantera/domain/common/wording';
 import sql, { type Sql } from 'sql-template-tag';
 import { toInstant } from '../common/clock';
 import type { RawRow } from '../common/database/rows';
-import { thumbnailUrl } from '../media/media-urls';
+import { thumbnailUrl } from '../common/media-urls';
 import type { OfferRecord } from '../offers/entities/offer.entity';
 import type { Profile } from '../profiles/entities/profile.entity';
 import { isOpenTo, otherThan } from './membership';

@@ -1,5 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 
 // Fragments about a `conversations` row aliased `c`.
 

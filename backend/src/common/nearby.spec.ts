@@ -1,4 +1,4 @@
-import { haversineKm, roughPoint, type Point } from '@cantera/domain/geography/distance';
+import { kmBetween, roughPoint, type Point } from '@cantera/domain/geography/distance';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { everyPage, useServer, type Actor } from '../../test/harness';
@@ -42,7 +42,7 @@ function expectBruteForce(
   centre: Point,
   radiusKm: number,
 ) {
-  const kmOf = new Map(points.map((point) => [point.id, haversineKm(centre, point)]));
+  const kmOf = new Map(points.map((point) => [point.id, kmBetween(centre, point)]));
   const expected = [...kmOf].filter(([, km]) => km <= radiusKm).sort(([, a], [, b]) => a - b);
   expect(results.map(({ id }) => id).sort()).toEqual(expected.map(([id]) => id).sort());
   // Equally distant results may come in either order.

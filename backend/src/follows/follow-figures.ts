@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { countNotBlocked } from '../blocks/visibility';
+import { countNotBlocked } from '../profiles/visibility';
 
 export interface FollowFigures {
   following: boolean | 0 | 1;

@@ -3,7 +3,7 @@ import type { Card } from '@cantera/domain/profiles/replies';
 import { Injectable } from '@nestjs/common';
 import { millisecondsInWeek } from 'date-fns/constants';
 import sql, { empty, raw } from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import { PAGE_LIMIT, readRankedCursor, toPage, writeRankedCursor } from '../common/paging';
 import { Problem } from '../common/problem';

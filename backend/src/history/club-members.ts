@@ -3,7 +3,7 @@ import type { ClubMember } from '@cantera/domain/history/replies';
 import { inTimelineOrder } from '@cantera/domain/history/timeline';
 import { Injectable } from '@nestjs/common';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import type { RawRow } from '../common/database/rows';
 import { notFound } from '../common/problem';

@@ -3,7 +3,7 @@ import type { ConfirmationAnswer, ConfirmationsQuery } from '@cantera/domain/his
 import type { ConfirmationRequest, HistoryEntry } from '@cantera/domain/history/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
 import { PAGE_LIMIT, readRankedCursor, toPage, writeRankedCursor } from '../common/paging';

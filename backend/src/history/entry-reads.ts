@@ -1,7 +1,7 @@
 import { factsOf, FACT_FIELDS } from '@cantera/domain/history/changes';
 import type { HistoryEntry } from '@cantera/domain/history/replies';
 import sql, { type Sql } from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { columnsOf, type RawRow } from '../common/database/rows';
 import type { StoredEntry } from './entities/stored-entry.entity';
 import { shownName } from './stored-rows';

@@ -2,7 +2,7 @@ import type { HistoryEntry } from '@cantera/domain/history/replies';
 import { inTimelineOrder } from '@cantera/domain/history/timeline';
 import { Injectable } from '@nestjs/common';
 import sql, { join } from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import { insertMany } from '../common/database/insert-many';
 import type { RawRow } from '../common/database/rows';

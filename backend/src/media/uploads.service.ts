@@ -14,7 +14,7 @@ import type { Viewer } from '../common/viewer';
 import { Upload } from './entities/upload.entity';
 import { MediaCleaner } from './media-cleaner';
 import { MediaFiles } from './media-files';
-import { mediaUrl } from './media-urls';
+import { mediaUrl } from '../common/media-urls';
 
 /** An upload that makes no progress for this long has failed, though it can still be taken up again. */
 const PATIENCE_MS = 5 * millisecondsInMinute;

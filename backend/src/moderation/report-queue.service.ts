@@ -8,11 +8,11 @@ import { Database } from '../common/database/database';
 import { newestFirst, toPage } from '../common/paging';
 import { found, invalid } from '../common/problem';
 import type { Viewer } from '../common/viewer';
-import { mediaUrl } from '../media/media-urls';
+import { mediaUrl } from '../common/media-urls';
 import { ContentRemoval } from '../posts/content-removal';
 import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
 import { Cards } from '../profiles/cards';
-import { alreadyDecided, usernameOf } from './decisions';
+import { alreadyDecided, usernameOf } from '../common/staff-decisions';
 import { Report } from './entities/report.entity';
 import { SuspensionsService } from './suspensions.service';
 

@@ -2,7 +2,7 @@ import type { ReportInput } from '@cantera/domain/moderation/inputs';
 import type { FiledReport, ReportTarget } from '@cantera/domain/moderation/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { isBetween } from '../chat/membership';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';

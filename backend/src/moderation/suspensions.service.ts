@@ -10,7 +10,7 @@ import { newestFirst, toPage } from '../common/paging';
 import { notFound } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
-import { usernameOf } from './decisions';
+import { usernameOf } from '../common/staff-decisions';
 
 @Injectable()
 export class SuspensionsService {

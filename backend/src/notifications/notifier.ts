@@ -2,7 +2,7 @@ import type { NewNotification } from '@cantera/domain/notifications/replies';
 import type { NotificationSubject } from '@cantera/domain/notifications/types';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
 import { newId } from '../common/ids';

@@ -4,7 +4,7 @@ import type { OfferShelf } from '@cantera/domain/offers/statuses';
 import { OPEN_OFFER_CAPS } from '@cantera/domain/plans/limits';
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
-import { countApplications } from '../applications/application-counts';
+import { countApplications } from './application-counts';
 import { Database } from '../common/database/database';
 import { newestFirst, toPage } from '../common/paging';
 import type { Viewer } from '../common/viewer';

@@ -2,7 +2,7 @@ import type { ApplicationReceipt } from '@cantera/domain/offers/replies';
 import type { ApplicationStatus } from '@cantera/domain/offers/statuses';
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import { found } from '../common/problem';
 import type { Viewer } from '../common/viewer';

@@ -1,5 +1,5 @@
 import { categoriesWithin } from '@cantera/domain/catalog/sports';
-import { haversineKm } from '@cantera/domain/geography/distance';
+import { kmBetween } from '@cantera/domain/geography/distance';
 import fc from 'fast-check';
 import { everyPage, useServer } from '../../test/harness';
 import { applyTo, offerFields, publishOffer } from '../../test/offers';
@@ -44,14 +44,14 @@ test('nearby paging equals brute-force haversine', async () => {
         ({ status, endsAt, sport }) =>
           status === 'open' && endsAt > Date.now() && sport === (wanted ?? sport),
       )
-      .map(({ id, ...pin }) => ({ id, km: haversineKm(centre, pin) }))
+      .map(({ id, ...pin }) => ({ id, km: kmBetween(centre, pin) }))
       .filter(({ km }) => km <= radiusKm)
       .sort((a, b) => a.km - b.km || (a.id < b.id ? -1 : 1));
     const listed = await everyPage(player, '/offers', { ...centre, radiusKm, sport: wanted });
     expect(idsOf(listed).sort()).toEqual(idsOf(expected).sort());
     // Pins at the same distance may come in either order.
     listed.forEach((offer, index) => {
-      expect(haversineKm(centre, offer)).toBeCloseTo(expected[index].km, 5);
+      expect(kmBetween(centre, offer)).toBeCloseTo(expected[index].km, 5);
       expect(offer.distanceKm).toBe(Math.round(expected[index].km));
     });
   });

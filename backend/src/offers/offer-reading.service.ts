@@ -5,7 +5,7 @@ import type { OffersQuery } from '@cantera/domain/offers/inputs';
 import type { Offer, OfferCard } from '@cantera/domain/offers/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { join, type Sql } from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import { isOneOf, opaque } from '../common/database/lists';
 import { Nearby } from '../common/nearby';

@@ -4,7 +4,7 @@ import type { OfferStatus } from '@cantera/domain/offers/statuses';
 import sql, { type Sql } from 'sql-template-tag';
 import { columnsOf, type RawRow } from '../common/database/rows';
 import type { Viewer } from '../common/viewer';
-import { thumbnailUrl } from '../media/media-urls';
+import { thumbnailUrl } from '../common/media-urls';
 import type { Profile } from '../profiles/entities/profile.entity';
 import type { OfferRecord } from './entities/offer.entity';
 

@@ -3,7 +3,7 @@ import type { CommentInput } from '@cantera/domain/posts/inputs';
 import type { Comment as CommentReply } from '@cantera/domain/posts/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
 import type { RawRow } from '../common/database/rows';

@@ -2,7 +2,7 @@ import type { Writing } from '@cantera/domain/posts/replies';
 import { usernamesIn } from '@cantera/domain/posts/text-parts';
 import { Injectable } from '@nestjs/common';
 import sql, { join } from 'sql-template-tag';
-import { notBlocked, visibleTo } from '../blocks/visibility';
+import { notBlocked, visibleTo } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import type { Viewer } from '../common/viewer';
 import { Notifier } from '../notifications/notifier';

@@ -3,7 +3,7 @@ import type { CareerSummary } from '@cantera/domain/history/replies';
 import { ageOn } from '@cantera/domain/profiles/age';
 import type { Card, ProfileDetails } from '@cantera/domain/profiles/replies';
 import { columnsOf, type RawRow } from '../common/database/rows';
-import { mediaUrl, thumbnailUrl } from '../media/media-urls';
+import { mediaUrl, thumbnailUrl } from '../common/media-urls';
 import type { Profile } from './entities/profile.entity';
 
 const CARD_FIELDS = [

@@ -1,7 +1,7 @@
 import type { Card } from '@cantera/domain/profiles/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { join, type Sql } from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from './visibility';
 import { Database } from '../common/database/database';
 import { found } from '../common/problem';
 import type { Viewer } from '../common/viewer';

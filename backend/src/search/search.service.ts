@@ -7,7 +7,7 @@ import type { SearchQuery } from '@cantera/domain/search/inputs';
 import { searchFaults } from '@cantera/domain/search/rules';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { fillPage, type LoadItems } from '../common/candidates';
 import { CursorSeal } from '../common/cursor-seal';
 import { Database } from '../common/database/database';

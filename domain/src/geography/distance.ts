@@ -9,7 +9,7 @@ export const GRID_CELLS_PER_DEGREE = 50;
 
 export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 
-export function haversineKm(from: Point, to: Point): number {
+export function kmBetween(from: Point, to: Point): number {
   const halfChordSquared =
     Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
     Math.cos(toRadians(from.lat)) *

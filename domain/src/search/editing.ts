@@ -1,6 +1,6 @@
 import { PRO_ROLES, type ProRole, type Role } from '../catalog/enums';
 import { REGIONS, type Region } from '../catalog/regions';
-import { haversineKm, type Point } from '../geography/distance';
+import { kmBetween, type Point } from '../geography/distance';
 import type { SearchFilters } from './filters';
 
 /** The filters as a person sees them, in the order shown, each with the fields that it sets. */
@@ -61,8 +61,8 @@ const HOME_REACH_KM = 100;
 
 /** The region for "the same search by region": one's own if the centre is near it, or else the nearest. */
 export function regionAround(centre: Point, home: Region): Region {
-  if (haversineKm(centre, home) <= HOME_REACH_KM) return home;
+  if (kmBetween(centre, home) <= HOME_REACH_KM) return home;
   return REGIONS.reduce((best, region) =>
-    haversineKm(centre, region) < haversineKm(centre, best) ? region : best,
+    kmBetween(centre, region) < kmBetween(centre, best) ? region : best,
   );
 }

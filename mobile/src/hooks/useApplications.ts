@@ -16,7 +16,7 @@ import {
   sendApplication,
 } from '../services/applications';
 import { replyOf } from '../services/refusal';
-import { showToast } from '../store/overlays';
+import { flashMessage } from '../store/overlays';
 import { refreshQueries } from './refresh-queries';
 import { CONVERSATIONS_KEY } from './useConversations';
 import { useErrorToast } from './useErrorMessage';
@@ -61,7 +61,7 @@ export function useApply(offerId: string): (input: ApplicationInput) => Promise<
       amendOffer(queries, offerId, { applied: true, application });
       const openChat = (): void =>
         navigation.navigate('Thread', { conversationId: application.conversationId });
-      showToast({ message: t('sentToast'), action: { label: t('openChat'), onPress: openChat } });
+      flashMessage({ message: t('sentToast'), action: { label: t('openChat'), onPress: openChat } });
     } catch (error) {
       const isClosed = replyOf(error)?.code === 'offer_closed';
       amendOffer(queries, offerId, { applied: false, ...(isClosed && { status: 'closed' }) });

@@ -2,7 +2,7 @@ import type { Card } from '@cantera/domain/profiles/replies';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { usePostTexts } from '../i18n/posts';
 import { fetchBlocked, setBlocked } from '../services/network';
-import { askToConfirm, showToast } from '../store/overlays';
+import { askToConfirm, flashMessage } from '../store/overlays';
 import { useErrorToast } from './useErrorMessage';
 import { usePages, type Pages } from './usePages';
 import { POSTS_KEY } from './usePosts';
@@ -36,7 +36,7 @@ export function useBlockAccount(): (account: Pick<Card, 'id' | 'displayName'>) =
         () => true,
         () => false,
       ));
-    if (blocked) showToast({ message: t('blocked'), tone: 'success' });
+    if (blocked) flashMessage({ message: t('blocked'), tone: 'success' });
     return blocked;
   };
 }

@@ -2,7 +2,7 @@ import { roughPoint, type Point } from '@cantera/domain/geography/distance';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMapTexts } from '../i18n/map';
 import { findDevice } from '../services/location';
-import { showToast } from '../store/overlays';
+import { flashMessage } from '../store/overlays';
 
 const positionQuery = queryOptions({
   queryKey: ['device-position'],
@@ -22,7 +22,7 @@ export function useLocating(onFound?: (point: Point) => void): { locate: () => v
   const { mutate, isPending } = useMutation({
     mutationFn: () => findDevice('ask'),
     onSuccess: (point) => {
-      if (!point) return showToast({ message: t('noPosition'), tone: 'error' });
+      if (!point) return flashMessage({ message: t('noPosition'), tone: 'error' });
       queries.setQueryData(positionQuery.queryKey, point);
       onFound?.(point);
     },

@@ -3,7 +3,7 @@ import type { EntryFacts, HistoryEntry } from '@cantera/domain/history/replies';
 import { useState } from 'react';
 import { useEditorTexts } from '../i18n/history-editor';
 import { conflictOf, deleteEntry, undoDelete } from '../services/history';
-import { askToConfirm, showToast } from '../store/overlays';
+import { askToConfirm, flashMessage } from '../store/overlays';
 import { useErrorToast } from './useErrorMessage';
 import { useHistoryCache } from './useHistory';
 
@@ -73,7 +73,7 @@ export function useEntryWrites(onSettled?: () => void): EntryWrites {
   async function sendDelete(entry: HistoryEntry): Promise<void> {
     await deleteEntry(entry);
     cache.remove(entry);
-    showToast({
+    flashMessage({
       message: t('deleted', { name: entry.name }),
       action: { label: t('undo'), onPress: () => void undoDelete(entry.id).then(cache.put, showError) },
     });

@@ -1,7 +1,7 @@
 import { isCancel } from 'axios';
 import { useCommonTexts } from '../i18n/common';
 import { isNetworkFailure, replyOf } from '../services/refusal';
-import { showToast } from '../store/overlays';
+import { flashMessage } from '../store/overlays';
 
 /** The server's message is shown as it is. */
 export function useErrorMessage(): (error: unknown) => string {
@@ -13,6 +13,6 @@ export function useErrorMessage(): (error: unknown) => string {
 export function useErrorToast(): (error: unknown) => void {
   const messageOf = useErrorMessage();
   return (error) => {
-    if (!isCancel(error)) showToast({ message: messageOf(error), tone: 'error' });
+    if (!isCancel(error)) flashMessage({ message: messageOf(error), tone: 'error' });
   };
 }

@@ -14,7 +14,7 @@ import {
   fetchMembers,
   fetchRequests,
 } from '../services/history-review';
-import { showToast } from '../store/overlays';
+import { flashMessage } from '../store/overlays';
 import { refreshQueries } from './refresh-queries';
 import { useErrorToast } from './useErrorMessage';
 import { HISTORY_KEY } from './useHistory';
@@ -45,7 +45,7 @@ export function useAnswer(
     mutationFn: (answer: ClubAnswer) => answerRequest(request, answer),
     onSuccess: (_, answer) => {
       changeListed(queries, REQUESTS_KEY, without(request.id));
-      showToast({ message: t(`answered-${answer}`) });
+      flashMessage({ message: t(`answered-${answer}`) });
     },
     onError: useErrorToast(),
     onSettled: () => refreshQueries(queries, HISTORY_KEY, [...PROFILES_KEY, request.owner.username]),
@@ -59,7 +59,7 @@ export function useCloseAlert(alert: HistoryAlert): UseMutationResult<void, unkn
     mutationFn: () => closeAlert(alert),
     onSuccess: () => {
       changeListed(queries, ALERTS_KEY, without(alert.id));
-      showToast({ message: t('alertClosed') });
+      flashMessage({ message: t('alertClosed') });
     },
     onError: useErrorToast(),
     onSettled: () => refreshQueries(queries, ALERTS_KEY),

@@ -13,7 +13,7 @@ import { useCommonTexts } from '../i18n/common';
 import { useOfferEditorTexts } from '../i18n/offer-editor';
 import { changeOffer, closeOffer, createOffer, deleteOffer, publishOffer } from '../services/offers';
 import { replyOf } from '../services/refusal';
-import { askToConfirm, showToast } from '../store/overlays';
+import { askToConfirm, flashMessage } from '../store/overlays';
 import { deviceDate } from '../utils/plain-date';
 import { refreshQueries } from './refresh-queries';
 import { APPLICATIONS_KEY } from './useApplications';
@@ -102,7 +102,7 @@ export function useOfferEditor(opened: Offer | undefined): OfferEditor {
       if (reply?.statusCode !== 402) throw error;
       return setCap({ message: reply.message, plan: me.plan });
     }
-    showToast({
+    flashMessage({
       message: t(publishing.current ? 'published' : saved.status === 'draft' ? 'draftSaved' : 'saved'),
     });
     navigation.goBack();
@@ -129,7 +129,7 @@ export function useOfferEditor(opened: Offer | undefined): OfferEditor {
     const question = { title: t('closeTitle'), hint: t('closeHint'), confirmLabel: t('close') };
     if (!offer || !(await askToConfirm(question))) return;
     keep(await closeOffer(offer.id));
-    showToast({ message: t('closed') });
+    flashMessage({ message: t('closed') });
   }
 
   async function remove(): Promise<void> {
@@ -142,7 +142,7 @@ export function useOfferEditor(opened: Offer | undefined): OfferEditor {
     if (!offer || !(await askToConfirm(question))) return;
     await deleteOffer(offer.id);
     keep({ ...offer, status: 'closed', deleted: true });
-    showToast({ message: t('deleted') });
+    flashMessage({ message: t('deleted') });
     setDeleted(true);
   }
 

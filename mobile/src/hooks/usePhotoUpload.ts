@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { pickImage, uploadMedia } from '../services/media';
+import { pickImage, sendPickedFile } from '../services/media';
 import { useErrorMessage } from './useErrorMessage';
 
 export interface PhotoUpload {
@@ -19,7 +19,7 @@ export function usePhotoUpload(onUploaded: (url: string) => void): PhotoUpload {
       const photo = await pickImage();
       if (!photo) return;
       setProgress(0);
-      const { url } = await uploadMedia('photo', photo, setProgress);
+      const { url } = await sendPickedFile('photo', photo, setProgress);
       onUploaded(url);
     } catch (error) {
       setFailure(messageOf(error));

@@ -4,7 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { usePostTexts } from '../i18n/posts';
 import { beginUpload, finishUpload, pickVideo, type PickedVideo } from '../services/media';
 import { changePost } from '../services/posts';
-import { showToast } from '../store/overlays';
+import { flashMessage } from '../store/overlays';
 import { noteUpload } from '../store/video-uploads';
 import { useErrorToast } from './useErrorMessage';
 import { POSTS_KEY } from './usePosts';
@@ -20,7 +20,7 @@ export function useChooseVideo(): () => Promise<PickedVideo | undefined> {
     if (!video) return undefined;
     const tooLong = Math.round(video.seconds) > VIDEO_LIMITS.seconds;
     if (!tooLong && (video.fileSize ?? 0) <= VIDEO_LIMITS.megabytes * MEGABYTE) return video;
-    showToast({ message: t(tooLong ? 'videoTooLong' : 'videoTooLarge', VIDEO_LIMITS), tone: 'error' });
+    flashMessage({ message: t(tooLong ? 'videoTooLong' : 'videoTooLarge', VIDEO_LIMITS), tone: 'error' });
     return undefined;
   };
 }

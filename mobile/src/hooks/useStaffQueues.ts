@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { fetchReports, fetchSuspensions } from '../services/moderation';
 import { fetchDocument, fetchVerificationQueue } from '../services/verification';
-import { showToast } from '../store/overlays';
+import { flashMessage } from '../store/overlays';
 import { useErrorToast } from './useErrorMessage';
 import { usePages, type Pages } from './usePages';
 import { useRereadInView } from './useRereadInView';
@@ -41,7 +41,7 @@ export function useDecision<Choice = void>(
   const queries = useQueryClient();
   return useMutation({
     mutationFn: decide,
-    onSuccess: (message) => showToast({ message, tone: 'success' }),
+    onSuccess: (message) => flashMessage({ message, tone: 'success' }),
     onError: useErrorToast(),
     onSettled: () => void queries.invalidateQueries({ queryKey: QUEUES }),
   });

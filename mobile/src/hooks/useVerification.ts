@@ -1,7 +1,7 @@
 import type { OwnVerification } from '@cantera/domain/verification/replies';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { ImagePickerAsset } from 'expo-image-picker';
-import { uploadMedia } from '../services/media';
+import { sendPickedFile } from '../services/media';
 import { fetchOwnVerification, requestVerification } from '../services/verification';
 
 const KEY = ['verification'];
@@ -18,7 +18,7 @@ type Submit = (
 export function useRequestVerification(): Submit {
   const queries = useQueryClient();
   return async (document, licenceNumber, onProgress) => {
-    const { key } = await uploadMedia('id_document', document, onProgress);
+    const { key } = await sendPickedFile('id_document', document, onProgress);
     const latest = await requestVerification({ docKey: key, licenceNumber });
     await queries.cancelQueries({ queryKey: KEY });
     queries.setQueryData<OwnVerification>(KEY, { verified: false, latest });

@@ -65,7 +65,7 @@ export async function finishUpload(
 }
 
 /** Makes the three upload calls. */
-export async function uploadMedia(
+export async function sendPickedFile(
   kind: MediaKind,
   asset: ImagePickerAsset,
   onProgress?: (fraction: number) => void,

@@ -6,7 +6,7 @@ import { anAccount } from '../../test/render';
 import { calls, NETWORK_FAILURE, refuse, serve } from '../../test/scripted-server';
 import { Root } from '../navigation/Root';
 import { useAccounts } from '../store/accounts';
-import { showToast, useOverlays } from '../store/overlays';
+import { flashMessage, useOverlays } from '../store/overlays';
 import { refreshTokenKey } from './account-client';
 import { api } from './api';
 import { MAX_PACKED_LENGTH, packCache } from './pack-cache';
@@ -76,7 +76,7 @@ test('a switch drops late replies, and an Undo left on screen', async () => {
   serve({ 'GET /feed': () => new Promise((resolve) => (release = resolve)) });
   const outcome = api.get('/feed').catch((error) => error);
   await waitFor(() => expect(release).toBeDefined());
-  showToast({ message: 'Borrado', action: { label: 'Deshacer', onPress: jest.fn() } });
+  flashMessage({ message: 'Borrado', action: { label: 'Deshacer', onPress: jest.fn() } });
   switchAccount('bea');
   release('feed of ana');
   expect(isCancel(await outcome)).toBe(true);

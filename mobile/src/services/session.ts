@@ -4,7 +4,7 @@ import type { OwnProfile } from '@cantera/domain/profiles/replies';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CanceledError } from 'axios';
 import { isFull, useAccounts, type SavedAccount } from '../store/accounts';
-import { showToast, useOverlays } from '../store/overlays';
+import { flashMessage, useOverlays } from '../store/overlays';
 import { AccountClient, refreshTokenKey } from './account-client';
 import { eraseAccountStorage } from './account-storage';
 import { visitorHttp } from './http';
@@ -61,7 +61,7 @@ export function switchAccount(userId: string | null, accessToken?: string): void
 function withdrawPrompts(): void {
   const { question, toast } = useOverlays.getState();
   question?.answer(false);
-  if (toast?.action) showToast(null);
+  if (toast?.action) flashMessage(null);
 }
 
 export async function beginSession({ user, accessToken, refreshToken }: SessionReply): Promise<void> {

@@ -20,7 +20,7 @@ interface Overlays {
 
 export const useOverlays = create<Overlays>(() => ({ toast: null, question: null }));
 
-export const showToast = (toast: Toast | null): void => useOverlays.setState({ toast });
+export const flashMessage = (toast: Toast | null): void => useOverlays.setState({ toast });
 
 /** The app's own dialog, since `Alert.alert` does nothing on the web. */
 export function askToConfirm(question: Question): Promise<boolean> {

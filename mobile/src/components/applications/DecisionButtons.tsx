@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useChangeStatus } from '../../hooks/useApplications';
 import { useApplicationTexts } from '../../i18n/applications';
-import { showToast } from '../../store/overlays';
+import { flashMessage } from '../../store/overlays';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
@@ -19,7 +19,7 @@ export function DecisionButtons({ application }: { application: ReceivedApplicat
   const moveTo = (next: 'submitted' | 'shortlisted' | 'rejected') => async (): Promise<void> => {
     if (!(await changeStatus(application, next))) return;
     const undo = (): void => void changeStatus({ ...application, status: next }, status);
-    showToast({ message: t(`moved-${next}`, { name }), action: { label: t('undo'), onPress: undo } });
+    flashMessage({ message: t(`moved-${next}`, { name }), action: { label: t('undo'), onPress: undo } });
   };
   return (
     <Row style={styles.buttons}>

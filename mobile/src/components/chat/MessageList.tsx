@@ -9,7 +9,7 @@ import { useCommonTexts } from '../../i18n/common';
 import type { QueuedMessage } from '../../services/outbox';
 import { space } from '../../theme';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { NothingHere } from '../ui/NothingHere';
 import { Loaded } from '../ui/Loaded';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
@@ -42,7 +42,7 @@ export function MessageList({ conversationId, canWrite, onHold }: Props): ReactE
     return (
       <Loaded query={query}>
         {() => (
-          <EmptyState
+          <NothingHere
             icon="chatbubbles-outline"
             title={t('noMessages')}
             hint={canWrite ? t('noMessagesHint') : undefined}

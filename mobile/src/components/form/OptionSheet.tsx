@@ -2,7 +2,7 @@ import { matchesName } from '@cantera/domain/common/words';
 import { useState, type ReactElement } from 'react';
 import { useCommonTexts } from '../../i18n/common';
 import type { Option } from '../../utils/option';
-import { EmptyState } from '../ui/EmptyState';
+import { NothingHere } from '../ui/NothingHere';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
@@ -58,7 +58,7 @@ export function OptionSheet<Value extends string>({
           }}
         />
       ))}
-      {rows.length === 0 && <EmptyState icon="search" title={t('noMatches')} />}
+      {rows.length === 0 && <NothingHere icon="search" title={t('noMatches')} />}
     </Sheet>
   );
 }

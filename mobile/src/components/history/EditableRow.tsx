@@ -7,7 +7,7 @@ import { useHistoryCache } from '../../hooks/useHistory';
 import { useMe } from '../../hooks/useMe';
 import { useEditorTexts } from '../../i18n/history-editor';
 import { requestConfirmation } from '../../services/history';
-import { showToast } from '../../store/overlays';
+import { flashMessage } from '../../store/overlays';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import type { TimelineLine } from './timeline-rows';
@@ -20,7 +20,7 @@ function AskButton({ entry, club }: { entry: HistoryEntry; club: string }): Reac
     mutationFn: () => requestConfirmation(entry.id),
     onSuccess: (asked) => {
       cache.put(asked);
-      showToast({ message: t('asked') });
+      flashMessage({ message: t('asked') });
     },
     onError: useErrorToast(),
   });

@@ -11,7 +11,7 @@ import { useCommonTexts } from '../../i18n/common';
 import { useEditorTexts } from '../../i18n/history-editor';
 import { useEntryTexts } from '../../i18n/history-entry';
 import { addEntry, changeEntry } from '../../services/history';
-import { showToast } from '../../store/overlays';
+import { flashMessage } from '../../store/overlays';
 import { SubmitButton } from '../form/SubmitButton';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
@@ -57,7 +57,7 @@ function EntryFormScreen({
   };
   const saved = (stored: HistoryEntry): void => {
     cache.put(stored);
-    showToast({ message: t('saved') });
+    flashMessage({ message: t('saved') });
   };
   const writes = useEntryWrites(finish);
   const form = useEntryForm(initialValues, (facts) =>

@@ -5,7 +5,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useHistoryCache } from '../../hooks/useHistory';
 import { useEditorTexts } from '../../i18n/history-editor';
 import { importEntries } from '../../services/history';
-import { askToConfirm, showToast } from '../../store/overlays';
+import { askToConfirm, flashMessage } from '../../store/overlays';
 import { space } from '../../theme';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
@@ -39,7 +39,7 @@ export function PasteReview({ rows, onChangeRow, onBackToText, onSaved }: Props)
     mutationFn: () => importEntries(entries),
     onSuccess: ({ added }) => {
       cache.refresh();
-      showToast({ message: t('added', { count: added }) });
+      flashMessage({ message: t('added', { count: added }) });
       onSaved();
     },
   });

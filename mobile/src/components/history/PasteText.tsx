@@ -7,7 +7,7 @@ import { useForm } from '../../hooks/useForm';
 import { useMe } from '../../hooks/useMe';
 import { useEditorTexts } from '../../i18n/history-editor';
 import { previewPaste } from '../../services/history';
-import { showToast } from '../../store/overlays';
+import { flashMessage } from '../../store/overlays';
 import { typeScale } from '../../theme';
 import { SubmitButton } from '../form/SubmitButton';
 import { TextField } from '../form/TextField';
@@ -35,7 +35,7 @@ export function PasteText({ text, onType, onRead }: Props): ReactElement {
   async function pasteClipboard(): Promise<void> {
     const copied = await getStringAsync().catch(() => '');
     if (copied.trim()) form.change({ text: typed.trim() ? `${typed}\n${copied}` : copied });
-    else showToast({ message: t('clipboardEmpty'), tone: 'error' });
+    else flashMessage({ message: t('clipboardEmpty'), tone: 'error' });
   }
   return (
     <Screen scroll title={t('pasteTitle')} footer={<SubmitButton form={form} label={t('review')} />}>

@@ -18,7 +18,7 @@ import { useCommonTexts } from '../../i18n/common';
 import { useEditorTexts } from '../../i18n/history-editor';
 import { useEntryTexts } from '../../i18n/history-entry';
 import { putSeasonStats } from '../../services/history';
-import { showToast } from '../../store/overlays';
+import { flashMessage } from '../../store/overlays';
 import { SubmitButton } from '../form/SubmitButton';
 import { TextField } from '../form/TextField';
 import { Screen } from '../layout/Screen';
@@ -92,7 +92,7 @@ export function SeasonStatsForm({ sport, season, edited, seasons }: Props): Reac
         (old) => !given.some(({ metricCode }) => metricCode === old.metricCode),
       );
       await put(typed.season, [...kept, ...given]);
-      showToast({ message: t('saved') });
+      flashMessage({ message: t('saved') });
       setFinished(true);
     },
   });
@@ -103,7 +103,7 @@ export function SeasonStatsForm({ sport, season, edited, seasons }: Props): Reac
 
   async function remove(): Promise<void> {
     await put(season, []);
-    showToast({
+    flashMessage({
       message: t('deleted', { name: season }),
       action: { label: t('undo'), onPress: () => void put(season, valuesIn(edited)).catch(showError) },
     });

@@ -1,7 +1,7 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useOnline } from '../../hooks/useOnline';
-import { ErrorState } from '../ui/ErrorState';
+import { LoadFailure } from '../ui/LoadFailure';
 import { Screen } from './Screen';
 
 function Fault({ error, onReset }: { error: unknown; onReset: () => void }): ReactElement {
@@ -10,7 +10,7 @@ function Fault({ error, onReset }: { error: unknown; onReset: () => void }): Rea
   const reload = (): void => void (online && window.location.reload());
   return (
     <Screen title="">
-      <ErrorState error={online ? error : null} onRetry={Platform.OS === 'web' ? reload : onReset} />
+      <LoadFailure error={online ? error : null} onRetry={Platform.OS === 'web' ? reload : onReset} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Keyboard, KeyboardAvoidingView, Modal } from 'react-native';
-import { askToConfirm, showToast } from '../../store/overlays';
+import { askToConfirm, flashMessage } from '../../store/overlays';
 import { Overlays } from './Overlays';
 
 const SCREEN_HEIGHT = 800;
@@ -20,7 +20,7 @@ async function renderWithKeyboardOpen() {
 
 test('a toast shows above a keyboard that was already open', async () => {
   const layer = await renderWithKeyboardOpen();
-  act(() => showToast({ message: 'Guardado' }));
+  act(() => flashMessage({ message: 'Guardado' }));
   expect(layer).toContainElement(screen.getByText('Guardado'));
   expect(layer).toHaveStyle({ paddingBottom: KEYBOARD_HEIGHT });
 });

@@ -3,7 +3,7 @@ import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-nativ
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../../i18n/common';
 import { signalOutcome } from '../../services/haptics';
-import { showToast, useOverlays, type Toast } from '../../store/overlays';
+import { flashMessage, useOverlays, type Toast } from '../../store/overlays';
 import { palette, radius, space } from '../../theme';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -22,7 +22,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   useEffect(() => {
     signalOutcome(tone);
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(() => showToast(null), toast.action || tone === 'error' ? LONG_MS : BRIEF_MS);
+    const timer = setTimeout(() => flashMessage(null), toast.action || tone === 'error' ? LONG_MS : BRIEF_MS);
     return () => clearTimeout(timer);
   }, [toast, tone, message]);
 
@@ -41,7 +41,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
           variant="ghost"
           label={action.label}
           onPress={() => {
-            showToast(null);
+            flashMessage(null);
             action.onPress();
           }}
         />
@@ -50,7 +50,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-/** Draws what `showToast` and `askToConfirm` ask for. */
+/** Draws what `flashMessage` and `askToConfirm` ask for. */
 export function Overlays(): ReactElement {
   const t = useCommonTexts();
   const { toast, question } = useOverlays();

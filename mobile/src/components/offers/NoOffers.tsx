@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { OfferSearch } from '../../hooks/useOfferSearch';
 import { useOfferTexts } from '../../i18n/offers';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { NothingHere } from '../ui/NothingHere';
 
 /** Says where nothing was found, and offers the next wider search. */
 export function NoOffers({
@@ -24,7 +24,7 @@ export function NoOffers({
       ? { label: t('widen', { count: RADIUS_KM.max }), onPress: () => search.setRadiusKm(RADIUS_KM.max) }
       : { label: t('changeFilters'), onPress: onOpenFilters };
   return (
-    <EmptyState
+    <NothingHere
       icon="megaphone-outline"
       title={regionName ? t('emptyRegion', { region: regionName }) : t('emptyNear', { count: radiusKm })}
       hint={t(isFiltered ? 'emptyFilteredHint' : 'emptyHint')}
@@ -33,6 +33,6 @@ export function NoOffers({
       {isFiltered && (
         <Button variant="ghost" label={t('clearFilters')} onPress={() => search.setFilters({ region })} />
       )}
-    </EmptyState>
+    </NothingHere>
   );
 }

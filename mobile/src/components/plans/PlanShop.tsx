@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useCheckout, type Shop } from '../../hooks/useBilling';
 import { useMe } from '../../hooks/useMe';
 import { useSubscriptionTexts } from '../../i18n/subscription';
-import { askToConfirm, showToast } from '../../store/overlays';
+import { askToConfirm, flashMessage } from '../../store/overlays';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Tag } from '../ui/Tag';
@@ -21,9 +21,9 @@ export function PlanShop({ shop, onUpgraded }: { shop: Shop; onUpgraded: () => v
     checkout.mutate(wanted, {
       onSuccess: (result) => {
         if (result && result.plan !== 'free') {
-          showToast({ message: t('active', { plan: t(result.plan) }) });
+          flashMessage({ message: t('active', { plan: t(result.plan) }) });
           onUpgraded();
-        } else if (wanted === 'restore') showToast({ message: t('nothingToRestore'), tone: 'error' });
+        } else if (wanted === 'restore') flashMessage({ message: t('nothingToRestore'), tone: 'error' });
       },
     });
   const choose = async (id: PaidPlan): Promise<void> => {

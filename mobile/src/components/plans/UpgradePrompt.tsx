@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useCommonTexts } from '../../i18n/common';
-import { EmptyState } from '../ui/EmptyState';
+import { NothingHere } from '../ui/NothingHere';
 
 /** Takes the place of whatever a plan's limit refused. `message` is the server's. */
 export function UpgradePrompt({ message }: { message: string }): ReactElement {
@@ -9,7 +9,7 @@ export function UpgradePrompt({ message }: { message: string }): ReactElement {
   const navigation = useNavigation();
   const onPress = (): void => navigation.navigate('Subscription', { returnAfterPurchase: true });
   return (
-    <EmptyState
+    <NothingHere
       icon="lock-closed-outline"
       title={t('limitReached')}
       hint={message}

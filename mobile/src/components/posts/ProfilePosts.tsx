@@ -6,7 +6,7 @@ import { useDates } from '../../hooks/useDates';
 import { useAccountPosts } from '../../hooks/usePosts';
 import { usePostTexts } from '../../i18n/posts';
 import { space } from '../../theme';
-import { EmptyState } from '../ui/EmptyState';
+import { NothingHere } from '../ui/NothingHere';
 import { Column } from '../ui/Layout';
 import { PagedList } from '../ui/PagedList';
 import { Text } from '../ui/Text';
@@ -64,7 +64,7 @@ export function ProfilePosts({
         </>
       }
       renderItem={(post) => <PostCard post={post} />}
-      empty={<EmptyState icon="newspaper-outline" title={t('noPosts')} />}
+      empty={<NothingHere icon="newspaper-outline" title={t('noPosts')} />}
     />
   );
 }

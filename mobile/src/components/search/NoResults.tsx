@@ -2,7 +2,7 @@ import { activeFilters, removing } from '@cantera/domain/search/editing';
 import type { ReactElement } from 'react';
 import { useFilterToRelax } from '../../hooks/useSearch';
 import { useSearchTexts } from '../../i18n/search';
-import { EmptyState } from '../ui/EmptyState';
+import { NothingHere } from '../ui/NothingHere';
 import type { FilterProps } from './filter-props';
 import { RegionLink } from './RegionLink';
 import { useFilterLabel } from './useFilterLabel';
@@ -28,8 +28,8 @@ export function NoResults({ filters, onChange }: FilterProps): ReactElement {
   };
 
   return (
-    <EmptyState icon="search-outline" title={t('emptyTitle')} {...advice()}>
+    <NothingHere icon="search-outline" title={t('emptyTitle')} {...advice()}>
       <RegionLink filters={filters} onChange={onChange} />
-    </EmptyState>
+    </NothingHere>
   );
 }

@@ -8,7 +8,7 @@ import { askToConfirm } from '../../store/overlays';
 import { dotted } from '../../utils/text';
 import { AccountRow } from '../profile/AccountRow';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { NothingHere } from '../ui/NothingHere';
 import { PagedList } from '../ui/PagedList';
 
 function SuspensionRow({ account, suspendedAt, suspendedBy }: Suspension): ReactElement {
@@ -47,7 +47,7 @@ export function SuspensionList(): ReactElement {
     <PagedList
       query={useSuspensions()}
       renderItem={(suspension) => <SuspensionRow {...suspension} />}
-      empty={<EmptyState icon="ban-outline" title={t('noSuspensions')} />}
+      empty={<NothingHere icon="ban-outline" title={t('noSuspensions')} />}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { isRefusal } from '../../services/refusal';
-import { ErrorState } from './ErrorState';
+import { LoadFailure } from './LoadFailure';
 import { Skeleton } from './Skeleton';
 
 type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch: () => unknown };
@@ -21,6 +21,6 @@ export function Loaded<Data>({
   const data = showableData(query);
   if (data !== undefined) return children(data);
   if (query.error || query.isPaused)
-    return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+    return <LoadFailure error={query.error} onRetry={() => void query.refetch()} />;
   return <Skeleton />;
 }

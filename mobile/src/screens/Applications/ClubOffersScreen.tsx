@@ -7,7 +7,7 @@ import { Screen } from '../../components/layout/Screen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { Button } from '../../components/ui/Button';
 import { ChipTabs } from '../../components/ui/ChipTabs';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { PagedList } from '../../components/ui/PagedList';
 import { Tag } from '../../components/ui/Tag';
 import { useClubOffers } from '../../hooks/useOffers';
@@ -51,7 +51,7 @@ export default function ClubOffersScreen(): ReactElement {
         query={query}
         header={allowance}
         renderItem={(offer) => <ClubOfferPanel offer={offer} />}
-        empty={<EmptyState icon="clipboard-outline" title={t(emptyText)} hint={t(`${emptyText}Hint`)} />}
+        empty={<NothingHere icon="clipboard-outline" title={t(emptyText)} hint={t(`${emptyText}Hint`)} />}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SentApplicationPanel } from '../../components/applications/SentApplicationPanel';
 import { Screen } from '../../components/layout/Screen';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { PagedList } from '../../components/ui/PagedList';
 import { useSentApplications } from '../../hooks/useApplications';
 import { useApplicationTexts } from '../../i18n/applications';
@@ -19,7 +19,7 @@ export default function MyApplicationsScreen(): ReactElement {
         query={query}
         renderItem={(application) => <SentApplicationPanel application={application} />}
         empty={
-          <EmptyState
+          <NothingHere
             icon="clipboard-outline"
             title={t('mineEmpty')}
             hint={t('mineEmptyHint')}

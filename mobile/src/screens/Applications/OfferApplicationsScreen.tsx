@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { FindCandidatesButton } from '../../components/offers/FindCandidatesButton';
 import { OpensLeft } from '../../components/plans/OpensLeft';
 import { ChipTabs } from '../../components/ui/ChipTabs';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { IconButton } from '../../components/ui/IconButton';
 import { Loaded, showableData } from '../../components/ui/Loaded';
 import { PagedList } from '../../components/ui/PagedList';
@@ -62,9 +62,9 @@ export default function OfferApplicationsScreen({ route }: ScreenProps<'OfferApp
           renderItem={(application) => <ApplicantPanel application={application} offer={offer} />}
           footer={<View style={styles.more}>{findMore}</View>}
           empty={
-            <EmptyState icon="people-outline" title={t(`empty-${status}`)} hint={t('emptyHint')}>
+            <NothingHere icon="people-outline" title={t(`empty-${status}`)} hint={t('emptyHint')}>
               {findMore}
-            </EmptyState>
+            </NothingHere>
           }
         />
       )}

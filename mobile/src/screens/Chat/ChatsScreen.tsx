@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ConversationRow } from '../../components/chat/ConversationRow';
 import { Screen } from '../../components/layout/Screen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { PagedList } from '../../components/ui/PagedList';
 import { useConversations } from '../../hooks/useConversations';
 import { useMe } from '../../hooks/useMe';
@@ -28,7 +28,7 @@ export default function ChatsScreen(): ReactElement {
         query={query}
         renderItem={(conversation) => <ConversationRow conversation={conversation} />}
         empty={
-          <EmptyState
+          <NothingHere
             icon="chatbubbles-outline"
             title={t('emptyTitle')}
             hint={t(isClub ? 'emptyClubHint' : 'emptyHint')}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { PostCard } from '../../components/posts/PostCard';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { IconButton } from '../../components/ui/IconButton';
 import { PagedList } from '../../components/ui/PagedList';
 import { useMe } from '../../hooks/useMe';
@@ -38,7 +38,7 @@ export default function FeedScreen(): ReactElement {
         query={feed}
         renderItem={(post) => <PostCard post={post} />}
         empty={
-          <EmptyState
+          <NothingHere
             icon="people-outline"
             title={t('emptyFeed')}
             hint={t('emptyFeedHint')}

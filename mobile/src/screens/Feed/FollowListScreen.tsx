@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { AccountRow } from '../../components/profile/AccountRow';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { PagedList } from '../../components/ui/PagedList';
 import { useFollowList } from '../../hooks/useFollows';
 import { usePostTexts } from '../../i18n/posts';
@@ -16,7 +16,7 @@ export default function FollowListScreen({ route }: ScreenProps<'FollowList'>): 
         query={useFollowList(route.params.userId, list)}
         renderItem={(card) => <AccountRow card={card} />}
         empty={
-          <EmptyState icon="people-outline" title={t(list === 'followers' ? 'noFollowers' : 'noFollowing')} />
+          <NothingHere icon="people-outline" title={t(list === 'followers' ? 'noFollowers' : 'noFollowing')} />
         }
       />
     </Screen>

@@ -5,7 +5,7 @@ import { RequestCard } from '../../components/history/RequestCard';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { ChipTabs } from '../../components/ui/ChipTabs';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { Notice } from '../../components/ui/Notice';
 import { PagedList } from '../../components/ui/PagedList';
 import { useRequests } from '../../hooks/useHistoryReview';
@@ -39,7 +39,7 @@ export default function ConfirmationQueueScreen(): ReactElement {
         header={verified ? undefined : unverified}
         renderItem={(request) => <RequestCard request={request} />}
         empty={
-          <EmptyState icon="shield-checkmark-outline" title={t('noRequests')} hint={t('noRequestsHint')} />
+          <NothingHere icon="shield-checkmark-outline" title={t('noRequests')} hint={t('noRequestsHint')} />
         }
       />
     </Screen>

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { EntryEditor, type EntryDraft } from '../../components/history/EntryEditor';
 import { WaitingScreen } from '../../components/history/WaitingScreen';
 import { Screen } from '../../components/layout/Screen';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { valuesOf } from '../../hooks/useEntryForm';
 import { historyQuery } from '../../hooks/useHistory';
 import { useKeptDraft } from '../../hooks/useKeptDraft';
@@ -27,7 +27,7 @@ export default function EditEntryScreen({ route: { params } }: ScreenProps<'Edit
   if (!entry)
     return (
       <Screen title={common('edit')}>
-        <EmptyState icon="trash-outline" title={t('gone')} />
+        <NothingHere icon="trash-outline" title={t('gone')} />
       </Screen>
     );
   return (

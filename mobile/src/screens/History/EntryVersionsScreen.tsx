@@ -18,7 +18,7 @@ import { HISTORY_KEY, historyQuery, useHistoryCache } from '../../hooks/useHisto
 import { useEditorTexts } from '../../i18n/history-editor';
 import type { ScreenProps } from '../../navigation/types';
 import { fetchVersions, restoreVersion } from '../../services/history';
-import { showToast } from '../../store/overlays';
+import { flashMessage } from '../../store/overlays';
 import { dotted } from '../../utils/text';
 
 export default function EntryVersionsScreen({
@@ -39,7 +39,7 @@ export default function EntryVersionsScreen({
     mutationFn: ({ entry, earlier }: { entry: HistoryEntry; earlier: EntryVersion }) =>
       writes.change(entry, earlier, async (current) => {
         cache.put(await restoreVersion(current, earlier.version));
-        showToast({ message: t('restored') });
+        flashMessage({ message: t('restored') });
       }),
     onError: useErrorToast(),
   });

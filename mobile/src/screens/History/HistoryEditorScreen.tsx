@@ -10,7 +10,7 @@ import { MarksLegend } from '../../components/history/Marks';
 import { timelineLines } from '../../components/history/timeline-rows';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Layout';
 import { Loaded } from '../../components/ui/Loaded';
@@ -87,9 +87,9 @@ export default function HistoryEditorScreen(): ReactElement {
       <Loaded query={history}>
         {({ items }) =>
           items.length === 0 ? (
-            <EmptyState icon="trophy-outline" title={career(empty)} hint={career(`${empty}Hint`)}>
+            <NothingHere icon="trophy-outline" title={career(empty)} hint={career(`${empty}Hint`)}>
               <Button variant="outline" icon="clipboard-outline" label={career('paste')} onPress={paste} />
-            </EmptyState>
+            </NothingHere>
           ) : (
             <FlatList
               data={lines}

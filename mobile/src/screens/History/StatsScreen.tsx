@@ -6,7 +6,7 @@ import { SeasonFigures } from '../../components/history/SeasonFigures';
 import { bySeason } from '../../components/history/timeline-rows';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { Icon } from '../../components/ui/Icon';
 import { Loaded } from '../../components/ui/Loaded';
 import { Touchable } from '../../components/ui/Touchable';
@@ -33,7 +33,7 @@ export default function StatsScreen(): ReactElement {
             data={bySeason(items)}
             contentContainerStyle={styles.list}
             ListEmptyComponent={
-              <EmptyState icon="stats-chart" title={t('noStats')} hint={t('noStatsHint')} />
+              <NothingHere icon="stats-chart" title={t('noStats')} hint={t('noStatsHint')} />
             }
             renderItem={({ item }) => (
               <Touchable

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
 import { ProfileViewers } from '../../components/notifications/ProfileViewers';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { PagedList } from '../../components/ui/PagedList';
 import { useNotifications } from '../../hooks/useNotifications';
 import { useNotificationTexts } from '../../i18n/notifications';
@@ -16,7 +16,7 @@ export default function NotificationsScreen(): ReactElement {
         query={query}
         header={<ProfileViewers />}
         renderItem={(notification) => <NotificationRow notification={notification} />}
-        empty={<EmptyState icon="notifications-outline" title={t('emptyTitle')} hint={t('emptyHint')} />}
+        empty={<NothingHere icon="notifications-outline" title={t('emptyTitle')} hint={t('emptyHint')} />}
       />
     </Screen>
   );

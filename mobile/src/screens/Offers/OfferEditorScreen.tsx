@@ -6,7 +6,7 @@ import { OfferEditorBar } from '../../components/offers/OfferEditorBar';
 import { OfferCriteriaFields, OfferPlaceFields, OfferTextFields } from '../../components/offers/OfferFields';
 import { OfferStatusTag } from '../../components/offers/OfferStatusTag';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { Loaded } from '../../components/ui/Loaded';
 import { useMe } from '../../hooks/useMe';
 import { useOfferEditor } from '../../hooks/useOfferEditor';
@@ -40,7 +40,7 @@ function NotYours(): ReactElement {
   const common = useCommonTexts();
   return (
     <Screen title={t('editOffer')}>
-      <EmptyState icon="eye-off-outline" title={common('unavailable')} hint={t('notYours')} />
+      <NothingHere icon="eye-off-outline" title={common('unavailable')} hint={t('notYours')} />
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import { useCareerTexts } from '../../i18n/career';
 import { useCommonTexts } from '../../i18n/common';
 import { useProfileTexts } from '../../i18n/profile';
 import type { ScreenProps } from '../../navigation/types';
-import { showToast } from '../../store/overlays';
+import { flashMessage } from '../../store/overlays';
 
 const ABOUT_CLUB: ProfileFieldName[] = ['photoUrl', 'displayName', 'bio'];
 const ABOUT_PERSON: ProfileFieldName[] = [...ABOUT_CLUB, 'birthDate', 'available'];
@@ -33,7 +33,7 @@ export default function ProfileEditScreen({ navigation }: ScreenProps<'ProfileEd
   const { accountType, verified } = useMe();
   const about = accountType === 'club' ? ABOUT_CLUB : ABOUT_PERSON;
   const form = useProfileForm([...about, ...SPORT_DATA[accountType], ...AREA], ({ pendingIdentity }) => {
-    showToast({ message: t(pendingIdentity ? 'savedPending' : 'saved') });
+    flashMessage({ message: t(pendingIdentity ? 'savedPending' : 'saved') });
     if (navigation.isFocused()) navigation.goBack();
   });
   const uploading = form.photo.progress !== undefined;

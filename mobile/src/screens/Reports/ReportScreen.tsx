@@ -10,7 +10,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useReportTexts } from '../../i18n/report';
 import type { ScreenProps } from '../../navigation/types';
 import { fileReport } from '../../services/moderation';
-import { showToast } from '../../store/overlays';
+import { flashMessage } from '../../store/overlays';
 
 export default function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactElement {
   const t = useReportTexts();
@@ -20,7 +20,7 @@ export default function ReportScreen({ navigation, route }: ScreenProps<'Report'
     initialValues: { targetType, targetId, reason: '' },
     onSubmit: async (input) => {
       await fileReport(input);
-      showToast({ message: t('sent') });
+      flashMessage({ message: t('sent') });
       navigation.goBack();
     },
   });

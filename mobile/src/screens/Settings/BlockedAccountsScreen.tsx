@@ -4,7 +4,7 @@ import { Screen } from '../../components/layout/Screen';
 import { AccountName } from '../../components/profile/AccountName';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { ListRow } from '../../components/ui/ListRow';
 import { PagedList } from '../../components/ui/PagedList';
 import { useBlockedAccounts, useSetBlocked } from '../../hooks/useBlockAccount';
@@ -39,7 +39,7 @@ export default function BlockedAccountsScreen(): ReactElement {
       <PagedList
         query={useBlockedAccounts()}
         renderItem={(card) => <BlockedRow card={card} />}
-        empty={<EmptyState icon="ban-outline" title={t('noBlocked')} hint={t('noBlockedHint')} />}
+        empty={<NothingHere icon="ban-outline" title={t('noBlocked')} hint={t('noBlockedHint')} />}
       />
     </Screen>
   );

@@ -8,7 +8,7 @@ import { useCommonTexts } from '../../i18n/common';
 import { useSettingsTexts } from '../../i18n/settings';
 import type { ScreenProps } from '../../navigation/types';
 import { changePassword } from '../../services/own-account';
-import { showToast } from '../../store/overlays';
+import { flashMessage } from '../../store/overlays';
 
 export default function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const t = useSettingsTexts();
@@ -18,7 +18,7 @@ export default function ChangePasswordScreen({ navigation }: ScreenProps<'Change
     initialValues: { currentPassword: '', newPassword: '' },
     onSubmit: async (change) => {
       await changePassword(change);
-      showToast({ message: t('passwordChanged') });
+      flashMessage({ message: t('passwordChanged') });
       navigation.goBack();
     },
   });

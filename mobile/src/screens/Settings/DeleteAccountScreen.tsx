@@ -10,7 +10,7 @@ import { useForm } from '../../hooks/useForm';
 import { useMe } from '../../hooks/useMe';
 import { useSettingsTexts } from '../../i18n/settings';
 import { deleteAccount } from '../../services/own-account';
-import { showToast } from '../../store/overlays';
+import { flashMessage } from '../../store/overlays';
 
 export default function DeleteAccountScreen(): ReactElement {
   const t = useSettingsTexts();
@@ -20,7 +20,7 @@ export default function DeleteAccountScreen(): ReactElement {
     initialValues: { password: '' },
     onSubmit: async (input) => {
       await deleteAccount(id, input);
-      showToast({ message: t('deleted') });
+      flashMessage({ message: t('deleted') });
     },
   });
   const footer = (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AlertCard } from '../../components/history/AlertCard';
 import { Screen } from '../../components/layout/Screen';
 import { SettingsButton } from '../../components/staff/SettingsButton';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { PagedList } from '../../components/ui/PagedList';
 import { useAlerts } from '../../hooks/useHistoryReview';
 import { useCommonTexts } from '../../i18n/common';
@@ -18,7 +18,7 @@ export default function HistoryAlertsScreen(): ReactElement {
         spaced
         query={alerts}
         renderItem={(alert) => <AlertCard alert={alert} />}
-        empty={<EmptyState icon="checkmark-done" title={t('noAlerts')} hint={t('noAlertsHint')} />}
+        empty={<NothingHere icon="checkmark-done" title={t('noAlerts')} hint={t('noAlertsHint')} />}
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import { ReportCase } from '../../components/staff/ReportCase';
 import { SettingsButton } from '../../components/staff/SettingsButton';
 import { SuspensionList } from '../../components/staff/SuspensionList';
 import { ChipTabs } from '../../components/ui/ChipTabs';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { PagedList } from '../../components/ui/PagedList';
 import { useReportQueue } from '../../hooks/useStaffQueues';
 import { useCommonTexts } from '../../i18n/common';
@@ -20,7 +20,7 @@ function ReportList({ status }: { status: ReportStatus }): ReactElement {
       spaced
       query={useReportQueue(status)}
       renderItem={(report) => <ReportCase report={report} />}
-      empty={<EmptyState icon="flag-outline" title={t(`no_${status}`)} hint={t('noReportsHint')} />}
+      empty={<NothingHere icon="flag-outline" title={t(`no_${status}`)} hint={t('noReportsHint')} />}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { SettingsButton } from '../../components/staff/SettingsButton';
 import { VerificationCase } from '../../components/staff/VerificationCase';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { PagedList } from '../../components/ui/PagedList';
 import { useVerificationQueue } from '../../hooks/useStaffQueues';
 import { useCommonTexts } from '../../i18n/common';
@@ -20,7 +20,7 @@ export default function VerificationQueueScreen(): ReactElement {
         query={useVerificationQueue()}
         renderItem={(request) => <VerificationCase request={request} />}
         empty={
-          <EmptyState
+          <NothingHere
             icon="shield-checkmark-outline"
             title={t('noVerifications')}
             hint={t('noVerificationsHint')}

@@ -5,7 +5,7 @@ import VerificationScreen from './VerificationScreen';
 
 jest.mock('../../services/media', () => ({
   pickImage: async () => ({ uri: 'file:///dni.jpg' }),
-  uploadMedia: async () => ({ key: 'document-key' }),
+  sendPickedFile: async () => ({ key: 'document-key' }),
 }));
 
 const latest = { licenceNumber: 'LIC-0001', displayName: 'Ana Nueva', createdAt: '2027-01-05T12:00:00.000Z' };

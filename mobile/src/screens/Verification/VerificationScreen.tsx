@@ -1,7 +1,7 @@
 import type { OwnVerification, VerificationRequest } from '@cantera/domain/verification/replies';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { NothingHere } from '../../components/ui/NothingHere';
 import { Loaded } from '../../components/ui/Loaded';
 import { Notice } from '../../components/ui/Notice';
 import { RequestForm } from '../../components/verification/RequestForm';
@@ -31,7 +31,7 @@ function Status({ verified, latest }: OwnVerification): ReactElement {
   if (verified) {
     return (
       <>
-        <EmptyState
+        <NothingHere
           icon="shield-checkmark"
           title={t('verified')}
           hint={t(isClub ? 'clubVerifiedHint' : 'verifiedHint')}
@@ -42,7 +42,7 @@ function Status({ verified, latest }: OwnVerification): ReactElement {
   }
   if (latest?.status === 'pending') {
     return (
-      <EmptyState
+      <NothingHere
         icon="time-outline"
         title={t('pending')}
         hint={t('pendingHint', { date: day(latest.createdAt) })}

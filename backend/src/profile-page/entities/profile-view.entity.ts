@@ -1,5 +1,5 @@
 import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
-import { OfAccount } from './profile.entity';
+import { OfAccount } from '../../profiles/entities/profile.entity';
 
 /** The latest recorded view of one account by another. */
 @Entity('profile_views')

@@ -13,13 +13,13 @@ import { found, refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { Config } from '../config/config';
 import { ConfirmedNames } from '../history/confirmed-names';
-import { keyOfMediaUrl } from '../media/media-urls';
+import { keyOfMediaUrl } from '../common/media-urls';
 import { MediaClaims } from '../media/media-claims';
 import { OpenQuota } from '../plans/open-quota';
 import { SearchIndex } from '../search/search-index';
 import { IdentityChanges } from '../verification/identity-changes';
-import { toDetails } from './card-rows';
-import { Profile } from './entities/profile.entity';
+import { toDetails } from '../profiles/card-rows';
+import { Profile } from '../profiles/entities/profile.entity';
 
 @Injectable()
 export class OwnProfileService {

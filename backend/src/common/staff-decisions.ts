@@ -1,5 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { Problem } from '../common/problem';
+import { Problem } from './problem';
 
 export const alreadyDecided = (): Problem =>
   new Problem(409, 'already_decided', {

@@ -1,7 +1,7 @@
 import type { ClubOffer } from '@cantera/domain/offers/replies';
 import type { ApplicationStatus } from '@cantera/domain/offers/statuses';
 import sql from 'sql-template-tag';
-import { eachVisibleTo } from '../blocks/visibility';
+import { eachVisibleTo } from '../profiles/visibility';
 import type { Database } from '../common/database/database';
 import { isOneOf } from '../common/database/lists';
 

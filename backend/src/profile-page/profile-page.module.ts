@@ -5,7 +5,7 @@ import { VerificationModule } from '../verification/verification.module';
 import { OwnProfileService } from './own-profile.service';
 import { ProfilePageService } from './profile-page.service';
 import { ProfileViews } from './profile-views';
-import { ProfilesController } from './profiles.controller';
+import { ProfilesController } from './profile-page.controller';
 
 @Module({
   imports: [HistoryModule, MediaModule, VerificationModule],

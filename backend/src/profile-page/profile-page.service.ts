@@ -1,7 +1,7 @@
 import type { ProfilePage } from '@cantera/domain/profiles/replies';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { visibleTo } from '../blocks/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import { found } from '../common/problem';
 import { isDiskFull } from '../common/to-problem';
@@ -10,7 +10,7 @@ import { followFigures, type FollowFigures } from '../follows/follow-figures';
 import { HistoryStore } from '../history/history-store';
 import { OpenQuota } from '../plans/open-quota';
 import { StatsService } from '../stats/stats.service';
-import { DETAIL_COLUMNS, toDetails, type DetailsRow } from './card-rows';
+import { DETAIL_COLUMNS, toDetails, type DetailsRow } from '../profiles/card-rows';
 import { ProfileViews } from './profile-views';
 
 @Injectable()

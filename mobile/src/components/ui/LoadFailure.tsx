@@ -4,19 +4,19 @@ import { useCommonTexts } from '../../i18n/common';
 import { probeServer } from '../../services/connectivity';
 import { isNetworkFailure, replyOf } from '../../services/refusal';
 import { UpgradePrompt } from '../plans/UpgradePrompt';
-import { EmptyState } from './EmptyState';
+import { NothingHere } from './NothingHere';
 
 /** A null error means that the request is waiting for a connection. */
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
   const t = useCommonTexts();
   const message = useErrorMessage()(error);
   const status = replyOf(error)?.statusCode;
   if (status === 402) return <UpgradePrompt message={message} />;
   if (status === 403 || status === 404)
-    return <EmptyState icon="eye-off-outline" title={t('unavailable')} hint={message} />;
+    return <NothingHere icon="eye-off-outline" title={t('unavailable')} hint={message} />;
   if (error && !isNetworkFailure(error)) {
     return (
-      <EmptyState
+      <NothingHere
         icon="alert-circle-outline"
         title={t('failed')}
         hint={message}
@@ -29,7 +29,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
     onRetry();
   };
   return (
-    <EmptyState
+    <NothingHere
       icon="cloud-offline-outline"
       title={t('failed')}
       hint={t('offlineHint')}

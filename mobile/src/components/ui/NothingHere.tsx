@@ -14,7 +14,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, hint, action, children }: Props): ReactElement {
+export function NothingHere({ icon, title, hint, action, children }: Props): ReactElement {
   return (
     <Column style={styles.state}>
       <View style={styles.circle}>
