@@ -1,10 +1,31 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const fs = require('node:fs');
+const path = require('node:path');
 const typescript = require('typescript-eslint');
+
+const layers = require('./backend/layers');
 
 const imports = expo.find(({ plugins }) => plugins?.import).plugins.import;
 
 const TESTS = ['**/*.spec.{ts,tsx}', '**/test/**', 'e2e/**'];
+
+const folder = (name) => `backend/src/${name}`;
+
+// Each folder may import only those below it, so a new one reaches nothing, and is reached by nothing, until it has a layer.
+const PLATFORM = ['common', 'config', 'migrations'];
+const upwardImports = fs
+  .readdirSync(path.join(__dirname, folder('')), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory() && entry.name !== 'cli')
+  .map(({ name }) => {
+    const layer = layers.findIndex((names) => names.includes(name));
+    return {
+      target: folder(name),
+      from: folder(''),
+      except: [...new Set([name, ...PLATFORM, ...layers.slice(0, Math.max(layer, 0)).flat()])],
+      message: 'A folder imports only from the layers below it. See backend/layers.js.',
+    };
+  });
 
 module.exports = defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/test-results', 'data']),
@@ -33,7 +54,10 @@ module.exports = defineConfig(
       'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
       'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
     },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: upwardImports }],
+    },
   },
   {
     files: ['backend/src/**/*.ts'],
@@ -45,6 +69,16 @@ module.exports = defineConfig(
           message:
             "TypeORM's save() opens a transaction outside the database lock and loses writes. Use insert or update.",
         },
+      ],
+    },
+  },
+  {
+    files: ['backend/src/**/*.ts'],
+    ignores: [...TESTS, 'backend/src/common/database/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'isPostgres', message: 'What differs between the engines belongs in common/database.' },
       ],
     },
   },

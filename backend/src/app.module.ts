@@ -8,6 +8,7 @@ import { AuthModule } from './auth/auth.module';
 import { BillingModule } from './billing/billing.module';
 import { BlocksModule } from './blocks/blocks.module';
 import { ChatModule } from './chat/chat.module';
+import { PlatformModule } from './common/platform.module';
 import { FollowsModule } from './follows/follows.module';
 import { HistoryModule } from './history/history.module';
 import { MediaModule } from './media/media.module';
@@ -15,7 +16,7 @@ import { ModerationModule } from './moderation/moderation.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { OffersModule } from './offers/offers.module';
 import { PostsModule } from './posts/posts.module';
-import { ProfilesModule } from './profile-page/profile-page.module';
+import { ProfilePageModule } from './profile-page/profile-page.module';
 import { SearchModule } from './search/search.module';
 import { StatsModule } from './stats/stats.module';
 import { SystemModule } from './system/system.module';
@@ -26,7 +27,6 @@ import { CommonModule } from './common/common.module';
 import { RateLimitGuard, rateLimitOptions } from './common/http/rate-limit.guard';
 import { Tallies } from './common/tallies';
 import type { Config } from './config/config';
-import { SharedModule } from './shared.module';
 
 const FEATURES = [
   AccountModule,
@@ -42,7 +42,7 @@ const FEATURES = [
   NotificationsModule,
   OffersModule,
   PostsModule,
-  ProfilesModule,
+  ProfilePageModule,
   SearchModule,
   StatsModule,
   SystemModule,
@@ -55,10 +55,10 @@ export class AppModule {
     return {
       module: AppModule,
       imports: [
-        CommonModule.with(config, clock),
-        SharedModule,
+        PlatformModule.with(config, clock),
         ScheduleModule.forRoot(),
         ThrottlerModule.forRootAsync({
+          imports: [CommonModule],
           inject: [Tallies],
           useFactory: (tallies: Tallies) => rateLimitOptions(config, tallies),
         }),

@@ -3,5 +3,5 @@ export { AccessTokens } from './auth/access-tokens';
 export { AccountsService } from './auth/accounts.service';
 export { Database } from './common/database/database';
 export { Config } from './config/config';
-export { SearchIndex } from './search/search-index';
+export { ProfileEvents } from './profiles/profile-events';
 export { startServer } from './server';

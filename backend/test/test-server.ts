@@ -77,7 +77,7 @@ export async function launch(backend: typeof Backend, env: NodeJS.ProcessEnv = {
     for (const [column, value] of Object.entries(columns)) {
       await db.run(sql`UPDATE profiles SET ${raw(`"${column}"`)} = ${value} WHERE "userId" = ${id}`);
     }
-    await db.transaction(() => app.get(backend.SearchIndex).refresh(id));
+    await db.transaction(() => app.get(backend.ProfileEvents).announce(id));
   }
 
   /** Makes an onboarded account. Takes `username`, `country`, `sport`, `verified`, `plan` and any field of PATCH /me. */

@@ -6,6 +6,7 @@ import sql from 'sql-template-tag';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Clock, dateIn } from '../common/clock';
 import { Database } from '../common/database/database';
+import { forgetErasedPages } from '../common/database/dialect';
 import { Tallies } from '../common/tallies';
 
 // Short of the promised 30 days and one day, so that the hourly job always gets there in time.
@@ -69,8 +70,7 @@ export class AccountEraser implements OnApplicationBootstrap, OnModuleDestroy {
       // An account that fails is tried again next time, and must not hold up the rest.
       await this.erase(id).catch((error: unknown) => this.logger.error(error));
     }
-    // SQLite's write-ahead log still holds the pages as they were.
-    if (due.length > 0 && !this.db.isPostgres) await this.db.all(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
+    if (due.length > 0) await forgetErasedPages(this.db);
   }
 
   private erase(id: string): Promise<void> {

@@ -3,7 +3,7 @@ import sql, { raw } from 'sql-template-tag';
 import { SessionsService } from '../auth/sessions.service';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
-import { SearchIndex } from '../search/search-index';
+import { ProfileEvents } from '../profiles/profile-events';
 import { ShelvedTies } from './shelved-ties';
 
 /** Takes an account out of the app, and brings a suspended one back. Both join the caller's transaction. */
@@ -13,7 +13,7 @@ export class AccountStanding {
     private readonly db: Database,
     private readonly sessions: SessionsService,
     private readonly lifecycle: AccountLifecycle,
-    private readonly searchIndex: SearchIndex,
+    private readonly profileEvents: ProfileEvents,
     private readonly ties: ShelvedTies,
   ) {}
 
@@ -45,6 +45,6 @@ export class AccountStanding {
     await this.db.run(sql`
       UPDATE profiles SET hidden = (SELECT COALESCE("suspendedAt", "deletedAt") IS NOT NULL FROM users WHERE id = ${accountId})
       WHERE "userId" = ${accountId}`);
-    await this.searchIndex.refresh(accountId);
+    await this.profileEvents.announce(accountId);
   }
 }

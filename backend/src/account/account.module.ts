@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module';
+import { CommonModule } from '../common/common.module';
+import { ProfilesModule } from '../profiles/profiles.module';
 import { AccountEraser } from './account-eraser';
 import { AccountStanding } from './account-standing';
 import { AccountController } from './account.controller';
@@ -7,7 +9,7 @@ import { OwnAccountService } from './own-account.service';
 import { ShelvedTies } from './shelved-ties';
 
 @Module({
-  imports: [AuthModule],
+  imports: [AuthModule, CommonModule, ProfilesModule],
   controllers: [AccountController],
   providers: [AccountEraser, AccountStanding, OwnAccountService, ShelvedTies],
   exports: [AccountStanding],

@@ -2,7 +2,7 @@ import type { AccountDeletionInput, PasswordChange } from '@cantera/domain/accou
 import type { Wording } from '@cantera/domain/common/wording';
 import { Injectable } from '@nestjs/common';
 import { AccountsService } from '../auth/accounts.service';
-import { User } from '../auth/entities/user.entity';
+import { User } from '../profiles/entities/user.entity';
 import { Passwords } from '../auth/passwords';
 import { Database } from '../common/database/database';
 import { Problem } from '../common/problem';

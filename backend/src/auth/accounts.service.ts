@@ -9,8 +9,8 @@ import { newId } from '../common/ids';
 import { Problem } from '../common/problem';
 import { blankProfile, type ProfileBasics } from '../profiles/blank-profile';
 import { Profile } from '../profiles/entities/profile.entity';
-import { SearchIndex } from '../search/search-index';
-import type { User } from './entities/user.entity';
+import { ProfileEvents } from '../profiles/profile-events';
+import type { User } from '../profiles/entities/user.entity';
 import { Passwords } from './passwords';
 import { SessionsService } from './sessions.service';
 
@@ -35,7 +35,7 @@ export class AccountsService {
     private readonly clock: Clock,
     private readonly passwords: Passwords,
     private readonly sessions: SessionsService,
-    private readonly searchIndex: SearchIndex,
+    private readonly profileEvents: ProfileEvents,
   ) {}
 
   async signUp(input: SignUpInput): Promise<SessionReply> {
@@ -54,7 +54,7 @@ export class AccountsService {
       const profile = blankProfile({ ...input, userId: id });
       await this.db.orm.createQueryBuilder().insert().into(Profile).values(profile).orIgnore().execute();
       if (!(await this.db.orm.existsBy(Profile, { userId: id }))) throw taken('username');
-      await this.searchIndex.refresh(id);
+      await this.profileEvents.announce(id);
     });
     return { id, username };
   }

@@ -1,16 +1,28 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module';
+import { CommonModule } from '../common/common.module';
+import { NotificationsModule } from '../notifications/notifications.module';
+import { ProfilesModule } from '../profiles/profiles.module';
 import { ChatController } from './chat.controller';
 import { ChatGateway } from './chat.gateway';
+import { ConversationOpener } from './conversation-opener';
 import { ConversationsService } from './conversations.service';
 import { MessagesService } from './messages.service';
 import { SocketAccess } from './socket-access';
 import { SocketRooms } from './socket-rooms';
+import { UnreadController } from './unread.controller';
 
 @Module({
-  imports: [AuthModule],
-  controllers: [ChatController],
-  providers: [ChatGateway, ConversationsService, MessagesService, SocketAccess, SocketRooms],
-  exports: [ConversationsService],
+  imports: [AuthModule, CommonModule, NotificationsModule, ProfilesModule],
+  controllers: [ChatController, UnreadController],
+  providers: [
+    ChatGateway,
+    ConversationOpener,
+    ConversationsService,
+    MessagesService,
+    SocketAccess,
+    SocketRooms,
+  ],
+  exports: [ConversationOpener],
 })
 export class ChatModule {}

@@ -5,6 +5,7 @@ import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { toInstant, toInstantOrNull } from '../common/clock';
 import { Database } from '../common/database/database';
+import { forUpdate } from '../common/database/dialect';
 import { newId } from '../common/ids';
 import { LiveEvents } from '../common/live-events';
 import { badCursor, PAGE_LIMIT, toPage } from '../common/paging';
@@ -99,7 +100,7 @@ export class MessagesService {
         await this.db.one<{ otherId: string; lastSequence: number; isOpen: boolean | 0 | 1 }>(sql`
           SELECT ${otherThan(viewer.id)} AS "otherId", c."lastSequence", ${isOpenTo(viewer.id)} AS "isOpen"
           FROM conversations c WHERE c.id = ${conversationId} AND ${hasMember(viewer.id)}
-          ${this.db.isPostgres ? sql`FOR NO KEY UPDATE` : empty}`),
+          ${forUpdate(this.db)}`),
       );
       const upToSequence = Math.min(upTo ?? lastSequence, lastSequence);
       const receipt = { conversationId, readerId: viewer.id, upToSequence, readAt: toInstant(viewer.now) };

@@ -1,26 +1,11 @@
-import { Module, type DynamicModule } from '@nestjs/common';
-import { Config } from '../config/config';
-import { loadSigningKey, SIGNING_KEY } from '../config/signing-key';
+import { Module } from '@nestjs/common';
 import { AccountLifecycle } from './account-lifecycle';
-import { Clock } from './clock';
-import { Database } from './database/database';
-import { openDatabase } from './database/open-database';
+import { CursorSeal } from './cursor-seal';
 import { LiveEvents } from './live-events';
+import { Nearby } from './nearby';
 import { Tallies } from './tallies';
 
-@Module({})
-export class CommonModule {
-  static with(config: Config, clock: Clock): DynamicModule {
-    const providers = [
-      { provide: Config, useValue: config },
-      { provide: Clock, useValue: clock },
-      { provide: Database, useFactory: () => openDatabase(config) },
-      // Waits for the database, whose opening makes the data folder.
-      { provide: SIGNING_KEY, useFactory: () => loadSigningKey(config), inject: [Database] },
-      LiveEvents,
-      AccountLifecycle,
-      Tallies,
-    ];
-    return { module: CommonModule, global: true, providers, exports: providers };
-  }
-}
+const services = [AccountLifecycle, CursorSeal, LiveEvents, Nearby, Tallies];
+
+@Module({ providers: services, exports: services })
+export class CommonModule {}

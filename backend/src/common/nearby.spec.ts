@@ -2,7 +2,7 @@ import { kmBetween, roughPoint, type Point } from '@cantera/domain/geography/dis
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { everyPage, useServer, type Actor } from '../../test/harness';
-import { User } from '../auth/entities/user.entity';
+import { User } from '../profiles/entities/user.entity';
 import { blankProfile } from '../profiles/blank-profile';
 import { Profile } from '../profiles/entities/profile.entity';
 import { SearchEntry } from '../search/entities/search-entry.entity';

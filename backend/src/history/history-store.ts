@@ -2,13 +2,13 @@ import type { HistoryEntry } from '@cantera/domain/history/replies';
 import { inTimelineOrder } from '@cantera/domain/history/timeline';
 import { Injectable } from '@nestjs/common';
 import sql, { join } from 'sql-template-tag';
+import { ProfileEvents } from '../profiles/profile-events';
 import { visibleTo } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import { insertMany } from '../common/database/insert-many';
 import type { RawRow } from '../common/database/rows';
 import { found } from '../common/problem';
 import { Profile } from '../profiles/entities/profile.entity';
-import { SearchIndex } from '../search/search-index';
 import { SpellWord } from './entities/spell-word.entity';
 import { StoredEntry } from './entities/stored-entry.entity';
 import { selectEntries, toEntry, type EntryReadRow } from './entry-reads';
@@ -19,7 +19,7 @@ import { careerOf, wordRowsOf } from './stored-rows';
 export class HistoryStore {
   constructor(
     private readonly db: Database,
-    private readonly searchIndex: SearchIndex,
+    private readonly profileEvents: ProfileEvents,
   ) {}
 
   /** The caller has checked that the viewer may see this history. */
@@ -51,7 +51,7 @@ export class HistoryStore {
       await this.db.lockAccounts(ownerId);
       const result = await work(await this.rowsOf(ownerId));
       await this.db.orm.update(Profile, ownerId, { career: careerOf(await this.rowsOf(ownerId)) });
-      await this.searchIndex.refresh(ownerId);
+      await this.profileEvents.announce(ownerId);
       return result;
     });
   }

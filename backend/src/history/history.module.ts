@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
-import { StatsModule } from '../stats/stats.module';
+import { CommonModule } from '../common/common.module';
+import { NotificationsModule } from '../notifications/notifications.module';
+import { ProfilesModule } from '../profiles/profiles.module';
 import { ClubMembers } from './club-members';
 import { ConfirmationsService } from './confirmations.service';
 import { ConfirmedNames } from './confirmed-names';
@@ -12,7 +14,7 @@ import { HistoryController } from './history.controller';
 import { OwnHistoryService } from './own-history.service';
 
 @Module({
-  imports: [StatsModule],
+  imports: [CommonModule, NotificationsModule, ProfilesModule],
   controllers: [HistoryController, HistoryTrustController],
   providers: [
     ClubMembers,
@@ -24,6 +26,6 @@ import { OwnHistoryService } from './own-history.service';
     HistoryStore,
     OwnHistoryService,
   ],
-  exports: [ConfirmedNames, HistoryStore, StatsModule],
+  exports: [ConfirmedNames, HistoryStore],
 })
 export class HistoryModule {}

@@ -1,19 +1,15 @@
 import type { Page } from '@cantera/domain/common/replies';
 import { PageQuery } from '@cantera/domain/input/page-query';
 import { NotificationsReadInput } from '@cantera/domain/notifications/inputs';
-import type { Notification, ProfileViewCount, Unread } from '@cantera/domain/notifications/replies';
+import type { Notification, ProfileViewCount } from '@cantera/domain/notifications/replies';
 import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
-import { ConversationsService } from '../chat/conversations.service';
 import { SignedIn } from '../common/http/access';
 import type { Viewer } from '../common/viewer';
 import { NotificationsService } from './notifications.service';
 
 @Controller()
 export class NotificationsController {
-  constructor(
-    private readonly notifications: NotificationsService,
-    private readonly conversations: ConversationsService,
-  ) {}
+  constructor(private readonly notifications: NotificationsService) {}
 
   @Get('notifications')
   list(@SignedIn() viewer: Viewer, @Query() { cursor }: PageQuery): Promise<Page<Notification>> {
@@ -24,14 +20,6 @@ export class NotificationsController {
   @HttpCode(204)
   markRead(@SignedIn() viewer: Viewer, @Body() { upToId }: NotificationsReadInput): Promise<void> {
     return this.notifications.markRead(viewer, upToId);
-  }
-
-  @Get('me/unread')
-  async unread(@SignedIn() viewer: Viewer): Promise<Unread> {
-    return {
-      messages: await this.conversations.countUnread(viewer),
-      notifications: await this.notifications.countUnread(viewer),
-    };
   }
 
   @Get('me/profile-views')

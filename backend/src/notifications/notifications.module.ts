@@ -1,7 +1,15 @@
 import { Module } from '@nestjs/common';
-import { ChatModule } from '../chat/chat.module';
+import { CommonModule } from '../common/common.module';
 import { NotificationsController } from './notifications.controller';
 import { NotificationsService } from './notifications.service';
+import { Notifier } from './notifier';
 
-@Module({ imports: [ChatModule], controllers: [NotificationsController], providers: [NotificationsService] })
+const services = [NotificationsService, Notifier];
+
+@Module({
+  imports: [CommonModule],
+  controllers: [NotificationsController],
+  providers: services,
+  exports: services,
+})
 export class NotificationsModule {}

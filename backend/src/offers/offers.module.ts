@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { CommonModule } from '../common/common.module';
+import { PlansModule } from '../plans/plans.module';
 import { ClubOffersService } from './club-offers.service';
 import { OfferAccess } from './offer-access';
 import { OfferCloser } from './offer-closer';
@@ -7,6 +9,7 @@ import { OfferReadingService } from './offer-reading.service';
 import { OffersController } from './offers.controller';
 
 @Module({
+  imports: [CommonModule, PlansModule],
   controllers: [OffersController],
   providers: [ClubOffersService, OfferAccess, OfferCloser, OfferEditingService, OfferReadingService],
   exports: [OfferAccess],

@@ -4,6 +4,7 @@ import type { Post, VideoStatus } from '@cantera/domain/posts/replies';
 import { Injectable } from '@nestjs/common';
 import { isUUID } from 'class-validator';
 import sql, { empty, type Sql } from 'sql-template-tag';
+import { keptFromDeletion } from '../common/database/dialect';
 import { countNotBlocked, eachVisibleTo, visibleTo } from '../profiles/visibility';
 import { toInstant, toInstantOrNull } from '../common/clock';
 import { Database } from '../common/database/database';
@@ -91,7 +92,7 @@ export class PostReader {
   async holdAndGetAuthor(viewer: Viewer, id: string): Promise<string> {
     const row = await this.db.one<{ authorId: string }>(sql`
       SELECT post."authorId" FROM posts post JOIN profiles p ON p."userId" = post."authorId"
-      WHERE post.id = ${id} AND ${visibleTo(viewer.id, 'p')} ${this.db.isPostgres ? sql`FOR KEY SHARE OF post` : empty}`);
+      WHERE post.id = ${id} AND ${visibleTo(viewer.id, 'p')} ${keptFromDeletion(this.db, 'post')}`);
     return found(row).authorId;
   }
 

@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
 import { MediaModule } from '../media/media.module';
+import { NotificationsModule } from '../notifications/notifications.module';
+import { ProfilesModule } from '../profiles/profiles.module';
 import { CommentsController } from './comments.controller';
 import { CommentsService } from './comments.service';
 import { ContentRemoval } from './content-removal';
@@ -10,7 +12,7 @@ import { PostsController } from './posts.controller';
 import { PostsService } from './posts.service';
 
 @Module({
-  imports: [MediaModule],
+  imports: [MediaModule, NotificationsModule, ProfilesModule],
   controllers: [PostsController, CommentsController],
   providers: [CommentsService, ContentRemoval, LikesService, Mentions, PostReader, PostsService],
   exports: [ContentRemoval],

@@ -16,7 +16,7 @@ import { ConfirmedNames } from '../history/confirmed-names';
 import { keyOfMediaUrl } from '../common/media-urls';
 import { MediaClaims } from '../media/media-claims';
 import { OpenQuota } from '../plans/open-quota';
-import { SearchIndex } from '../search/search-index';
+import { ProfileEvents } from '../profiles/profile-events';
 import { IdentityChanges } from '../verification/identity-changes';
 import { toDetails } from '../profiles/card-rows';
 import { Profile } from '../profiles/entities/profile.entity';
@@ -28,7 +28,7 @@ export class OwnProfileService {
     private readonly config: Config,
     private readonly quota: OpenQuota,
     private readonly media: MediaClaims,
-    private readonly searchIndex: SearchIndex,
+    private readonly profileEvents: ProfileEvents,
     private readonly confirmedNames: ConfirmedNames,
     private readonly identityChanges: IdentityChanges,
   ) {}
@@ -67,7 +67,7 @@ export class OwnProfileService {
         ...(verified && { displayName, birthDate }),
         photoKey,
       });
-      await this.searchIndex.refresh(viewer.id);
+      await this.profileEvents.announce(viewer.id);
       if (fields.displayName) await this.confirmedNames.follow(viewer.id);
     });
     return this.read(viewer);

@@ -8,7 +8,7 @@ import { OwnProfileService } from './own-profile.service';
 import { ProfilePageService } from './profile-page.service';
 
 @Controller()
-export class ProfilesController {
+export class ProfilePageController {
   constructor(
     private readonly ownProfile: OwnProfileService,
     private readonly pages: ProfilePageService,

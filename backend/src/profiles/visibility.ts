@@ -1,5 +1,6 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Database } from '../common/database/database';
+import { usingIndex } from '../common/database/dialect';
 
 /**
  * Looks up one unique key. PostgreSQL turns NOT EXISTS into a join which, where it expects few blocks or hidden
@@ -27,7 +28,7 @@ const blockedEitherWay = (viewerId: string): Sql => sql`(
 export function eachVisibleTo(db: Database, viewerId: string, accountColumn: string): Sql {
   const account = raw(accountColumn);
   // SQLite would take the primary key, and so read each profile.
-  const index = raw(db.isPostgres ? '' : 'INDEXED BY profiles_hidden');
+  const index = usingIndex(db, 'profiles_hidden');
   return sql`${account} NOT IN ${blockedEitherWay(viewerId)}
     AND ${isAbsent(sql`profiles gone ${index} WHERE gone."userId" = ${account} AND gone.hidden = TRUE`)}`;
 }

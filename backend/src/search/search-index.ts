@@ -3,9 +3,11 @@ import { isDeepStrictEqual } from 'node:util';
 import sql from 'sql-template-tag';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
+import { forUpdate } from '../common/database/dialect';
 import { insertMany } from '../common/database/insert-many';
 import { isOneOf } from '../common/database/lists';
 import { Profile } from '../profiles/entities/profile.entity';
+import { ProfileEvents } from '../profiles/profile-events';
 import { SearchEntry } from './entities/search-entry.entity';
 import { SearchWord } from './entities/search-word.entity';
 import { searchRowsOf } from './search-rows';
@@ -15,7 +17,9 @@ export class SearchIndex {
   constructor(
     private readonly db: Database,
     lifecycle: AccountLifecycle,
+    profileEvents: ProfileEvents,
   ) {
+    profileEvents.on((accountId) => this.refresh(accountId));
     lifecycle.on(['suspended', 'deleted', 'erasing'], async (accountId) =>
       this.remove(await this.lockedEntry(accountId)),
     );
@@ -45,8 +49,7 @@ export class SearchIndex {
 
   /** Writers take turns on the profile's row, which most hold already, so that this adds no order of locks. */
   private async lockedEntry(userId: string): Promise<SearchEntry | null> {
-    if (this.db.isPostgres)
-      await this.db.run(sql`SELECT 1 FROM profiles WHERE "userId" = ${userId} FOR NO KEY UPDATE`);
+    await this.db.all(sql`SELECT 1 FROM profiles WHERE "userId" = ${userId} ${forUpdate(this.db)}`);
     return this.db.orm.findOneBy(SearchEntry, { userId });
   }
 

@@ -1,7 +1,7 @@
 import { OPEN_OFFER_CAPS } from '@cantera/domain/plans/limits';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { ApplicationRecord } from '../applications/entities/application.entity';
-import { User } from '../auth/entities/user.entity';
+import { User } from '../profiles/entities/user.entity';
 import { Conversation } from '../chat/entities/conversation.entity';
 import { Message } from '../chat/entities/message.entity';
 import { Follow } from '../follows/entities/follow.entity';

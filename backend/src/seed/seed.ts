@@ -1,12 +1,12 @@
 import type { INestApplicationContext } from '@nestjs/common';
 import { randomBytes } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { User } from '../auth/entities/user.entity';
+import { User } from '../profiles/entities/user.entity';
 import { Passwords } from '../auth/passwords';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { OperatorError } from '../config/config';
-import { bulkLoad } from './bulk-load';
+import { bulkLoad } from '../common/database/bulk-load';
 import { Population } from './population';
 
 const ACCOUNTS_PER_BATCH = 2000;

@@ -18,7 +18,7 @@ import { mediaUrl } from '../common/media-urls';
 import { alreadyDecided, usernameOf } from '../common/staff-decisions';
 import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
 import { Profile } from '../profiles/entities/profile.entity';
-import { SearchIndex } from '../search/search-index';
+import { ProfileEvents } from '../profiles/profile-events';
 import { Verification } from './entities/verification.entity';
 import { IdentityChanges } from './identity-changes';
 import { toRequest } from './verification-rows';
@@ -35,7 +35,7 @@ export class VerificationQueueService {
     private readonly db: Database,
     private readonly media: MediaClaims,
     private readonly identityChanges: IdentityChanges,
-    private readonly searchIndex: SearchIndex,
+    private readonly profileEvents: ProfileEvents,
     private readonly confirmedNames: ConfirmedNames,
   ) {}
 
@@ -70,7 +70,7 @@ export class VerificationQueueService {
     const before = found(await this.db.orm.findOneBy(Profile, { userId }));
     await this.db.orm.update(Profile, userId, { verified: true, displayName, birthDate });
     if (kind === 'badge') await this.identityChanges.ask(request, before, now);
-    await this.searchIndex.refresh(userId);
+    await this.profileEvents.announce(userId);
     await this.confirmedNames.follow(userId);
   }
 

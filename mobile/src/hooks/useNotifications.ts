@@ -61,6 +61,8 @@ export function useOpenNotification(): (notification: Notification) => void {
         return actor.accountType === 'club'
           ? navigation.navigate('MyApplications')
           : navigation.navigate('OfferApplications', { offerId: detail.offerId });
+      default:
+        return type satisfies never;
     }
   };
 }

@@ -1,5 +1,5 @@
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { User } from './user.entity';
+import { User } from '../../profiles/entities/user.entity';
 
 @Entity('sessions')
 @Index('sessions_user', ['userId'])

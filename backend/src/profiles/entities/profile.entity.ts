@@ -11,7 +11,7 @@ import type { CareerSummary } from '@cantera/domain/history/replies';
 import type { NotificationType } from '@cantera/domain/notifications/types';
 import type { Plan } from '@cantera/domain/plans/limits';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { User } from '../../auth/entities/user.entity';
+import { User } from './user.entity';
 
 @Entity('profiles')
 @Index('profiles_username', ['username'], { unique: true })

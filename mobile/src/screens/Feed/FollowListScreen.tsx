@@ -16,7 +16,10 @@ export default function FollowListScreen({ route }: ScreenProps<'FollowList'>): 
         query={useFollowList(route.params.userId, list)}
         renderItem={(card) => <AccountRow card={card} />}
         empty={
-          <NothingHere icon="people-outline" title={t(list === 'followers' ? 'noFollowers' : 'noFollowing')} />
+          <NothingHere
+            icon="people-outline"
+            title={t(list === 'followers' ? 'noFollowers' : 'noFollowing')}
+          />
         }
       />
     </Screen>

@@ -1,5 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
-import type { Database } from '../common/database/database';
+import type { Database } from './database';
 
 interface Removable {
   remove: string;

@@ -1,0 +1,10 @@
+/** The folders of `backend/src`, lowest first, between the platform and `cli`. Each imports only from earlier layers. */
+module.exports = [
+  ['profiles'],
+  ['auth', 'billing', 'blocks', 'notifications', 'plans', 'stats', 'system'],
+  ['follows', 'media', 'offers'],
+  ['chat', 'history', 'posts'],
+  ['account', 'applications', 'search', 'verification'],
+  ['matching', 'moderation', 'profile-page', 'sharing', 'watchlist'],
+  ['seed'],
+];
