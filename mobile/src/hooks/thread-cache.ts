@@ -1,15 +1,11 @@
 import type { Message, ReadReceipt } from '@cantera/domain/chat/replies';
 import type { Page } from '@cantera/domain/common/replies';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { queryKeys } from '../services/query-keys';
 import { refreshQueries } from './refresh-queries';
-import { CHAT_LIST_KEY } from './useConversations';
 import { changeListed } from './usePages';
-import { UNREAD_KEY } from './useUnread';
 
 export type Thread = InfiniteData<Page<Message>>;
-
-export const THREADS_KEY = ['threads'];
-export const threadKey = (conversationId: string): string[] => [...THREADS_KEY, conversationId];
 
 /** Copies of a message can arrive in any order: the latest edit wins, and a read one stays read. */
 function merge(known: Message, arrived: Message): Message {
@@ -25,9 +21,9 @@ function restartFetch(queries: QueryClient, queryKey: string[]): void {
 
 /** Takes a new or edited message, from the socket or from a reply. */
 export function storeMessage(queries: QueryClient, message: Message): void {
-  const key = threadKey(message.conversationId);
+  const key = queryKeys.thread(message.conversationId);
   restartFetch(queries, key);
-  refreshQueries(queries, CHAT_LIST_KEY);
+  refreshQueries(queries, queryKeys.chatList);
   const thread = queries.getQueryData<Thread>(key);
   const [newest, ...older] = thread?.pages ?? [];
   if (!thread || !newest) return;
@@ -50,9 +46,9 @@ export function storeReceipt(
   queries: QueryClient,
   { conversationId, readerId, upToSequence, readAt }: ReadReceipt,
 ): void {
-  const key = threadKey(conversationId);
+  const key = queryKeys.thread(conversationId);
   restartFetch(queries, key);
-  refreshQueries(queries, CHAT_LIST_KEY, UNREAD_KEY);
+  refreshQueries(queries, queryKeys.chatList, queryKeys.unread);
   const isCovered = ({ senderId, sequence }: Message): boolean =>
     senderId !== readerId && sequence <= upToSequence;
   changeListed<Message>(queries, key, (items) =>

@@ -15,22 +15,17 @@ import {
   fetchSentApplications,
   sendApplication,
 } from '../services/applications';
+import { queryKeys } from '../services/query-keys';
 import { replyOf } from '../services/refusal';
 import { flashMessage } from '../store/overlays';
 import { refreshQueries } from './refresh-queries';
-import { CONVERSATIONS_KEY } from './useConversations';
 import { useErrorToast } from './useErrorMessage';
-import { meQuery } from './useMe';
-import { amendOffer, CLUB_OFFERS_KEY, OFFERS_KEY } from './useOffers';
+import { amendOffer } from './useOffers';
 import { changeListed, usePages, type Pages } from './usePages';
-
-export const APPLICATIONS_KEY = ['applications'];
-const SENT_KEY = [...APPLICATIONS_KEY, 'sent'];
-const RECEIVED_KEY = [...APPLICATIONS_KEY, 'received'];
 
 /** No event tells that a club has seen one, so the list is read again at each visit. */
 export const useSentApplications = (): Pages<SentApplication> =>
-  usePages(SENT_KEY, fetchSentApplications, { staleTime: 0 });
+  usePages(queryKeys.sentApplications, fetchSentApplications, { staleTime: 0 });
 
 export function useReceivedApplications(
   offerId: string,
@@ -40,10 +35,10 @@ export function useReceivedApplications(
   const fetchPage = async (cursor?: string): Promise<ReceivedApplicationsPage> => {
     const page = await fetchReceivedApplications(offerId, { status, cursor });
     // Listing them has marked them as seen.
-    if (page.items.some(({ seenAt }) => !seenAt)) refreshQueries(queries, CLUB_OFFERS_KEY);
+    if (page.items.some(({ seenAt }) => !seenAt)) refreshQueries(queries, queryKeys.clubOffers);
     return page;
   };
-  return usePages([...RECEIVED_KEY, offerId, status], fetchPage, {
+  return usePages(queryKeys.receivedApplications(offerId, status), fetchPage, {
     placeholderData: keepPreviousData,
     staleTime: 0,
   });
@@ -68,7 +63,13 @@ export function useApply(offerId: string): (input: ApplicationInput) => Promise<
       throw error;
     } finally {
       // Also after a failure: the application may have been made, and only its reply lost.
-      refreshQueries(queries, OFFERS_KEY, SENT_KEY, CONVERSATIONS_KEY, meQuery.queryKey);
+      refreshQueries(
+        queries,
+        queryKeys.offers,
+        queryKeys.sentApplications,
+        queryKeys.conversations,
+        queryKeys.me,
+      );
     }
   };
 }
@@ -79,7 +80,7 @@ export function useChangeStatus(): (application: Application, status: Applicatio
   const showError = useErrorToast();
   return async (application, status) => {
     const show = (shown: ApplicationStatus): void =>
-      changeListed<Application>(queries, APPLICATIONS_KEY, (items) =>
+      changeListed<Application>(queries, queryKeys.applications, (items) =>
         items.map((item) => (item.id === application.id ? { ...item, status: shown } : item)),
       );
     show(status);
@@ -93,7 +94,7 @@ export function useChangeStatus(): (application: Application, status: Applicatio
       showError(error);
       return false;
     } finally {
-      refreshQueries(queries, APPLICATIONS_KEY, CLUB_OFFERS_KEY);
+      refreshQueries(queries, queryKeys.applications, queryKeys.clubOffers);
     }
   };
 }

@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { fetchCheckout, redeemReceipt, type Billing, type PlanOnSale } from '../services/billing';
 import { localBilling } from '../services/local-billing';
+import { queryKeys } from '../services/query-keys';
 import { replyOf } from '../services/refusal';
 import { useErrorToast } from './useErrorMessage';
 import { meQuery, useMe } from './useMe';
@@ -25,7 +26,7 @@ export function useShop(): UseQueryResult<Shop> {
   const billing = useBilling();
   const { accountType, country } = useMe();
   return useQuery({
-    queryKey: ['shop', country],
+    queryKey: queryKeys.shop(country),
     queryFn: async () => {
       const [plans, { available }] = await Promise.all([billing.getPlans(accountType), fetchCheckout()]);
       return { plans, available, isTest: billing.isTest };

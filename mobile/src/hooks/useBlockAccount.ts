@@ -2,12 +2,12 @@ import type { Card } from '@cantera/domain/profiles/replies';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { usePostTexts } from '../i18n/posts';
 import { fetchBlocked, setBlocked } from '../services/network';
+import { queryKeys } from '../services/query-keys';
 import { askToConfirm, flashMessage } from '../store/overlays';
 import { useErrorToast } from './useErrorMessage';
 import { usePages, type Pages } from './usePages';
-import { POSTS_KEY } from './usePosts';
 
-export const useBlockedAccounts = (): Pages<Card> => usePages([...POSTS_KEY, 'blocked'], fetchBlocked);
+export const useBlockedAccounts = (): Pages<Card> => usePages(queryKeys.blocked, fetchBlocked);
 
 export function useSetBlocked(blocked: boolean): UseMutationResult<void, unknown, string> {
   const queries = useQueryClient();

@@ -2,20 +2,19 @@ import type { CommentInput } from '@cantera/domain/posts/inputs';
 import type { Comment } from '@cantera/domain/posts/replies';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { addComment, deleteComment, fetchComments } from '../services/posts';
+import { queryKeys } from '../services/query-keys';
 import { useErrorToast } from './useErrorMessage';
 import { usePages, type Pages } from './usePages';
-import { changeCachedPost, POSTS_KEY } from './usePosts';
-
-const commentsKey = (postId: string): string[] => [...POSTS_KEY, 'comments', postId];
+import { changeCachedPost } from './usePosts';
 
 export const useComments = (postId: string): Pages<Comment> =>
-  usePages(commentsKey(postId), (cursor) => fetchComments(postId, cursor), { staleTime: 0 });
+  usePages(queryKeys.comments(postId), (cursor) => fetchComments(postId, cursor), { staleTime: 0 });
 
 function useRecount(postId: string): (by: number) => Promise<void> {
   const queries = useQueryClient();
   return (by) => {
     changeCachedPost(queries, postId, (post) => ({ ...post, commentCount: post.commentCount + by }));
-    return queries.invalidateQueries({ queryKey: commentsKey(postId) });
+    return queries.invalidateQueries({ queryKey: queryKeys.comments(postId) });
   };
 }
 

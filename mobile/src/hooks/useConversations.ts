@@ -10,26 +10,22 @@ import {
 } from '@tanstack/react-query';
 import { fetchConversation, fetchConversations, startConversation } from '../services/conversations';
 import { KEPT_OFFLINE } from '../services/query-cache';
+import { queryKeys } from '../services/query-keys';
 import { useErrorToast } from './useErrorMessage';
 import { usePages, type Pages } from './usePages';
 
-export const CONVERSATIONS_KEY = ['conversations'];
-export const CHAT_LIST_KEY = [...CONVERSATIONS_KEY, 'list'];
-
-const conversationKey = (id: string): string[] => [...CONVERSATIONS_KEY, 'one', id];
-
 export const useConversations = (): Pages<Conversation> =>
-  usePages(CHAT_LIST_KEY, fetchConversations, KEPT_OFFLINE);
+  usePages(queryKeys.chatList, fetchConversations, KEPT_OFFLINE);
 
 /** Starts from the list's copy, so that a thread opens at once, and offline. */
 export function useConversation(id: string): UseQueryResult<Conversation> {
   const queries = useQueryClient();
   return useQuery({
-    queryKey: conversationKey(id),
+    queryKey: queryKeys.conversation(id),
     queryFn: () => fetchConversation(id),
     initialData: () =>
       queries
-        .getQueryData<InfiniteData<Page<Conversation>>>(CHAT_LIST_KEY)
+        .getQueryData<InfiniteData<Page<Conversation>>>(queryKeys.chatList)
         ?.pages.flatMap(({ items }) => items)
         .find((listed) => listed.id === id),
     staleTime: 0,
@@ -42,8 +38,8 @@ export function useStartConversation(): UseMutationResult<Conversation, unknown,
   return useMutation({
     mutationFn: startConversation,
     onSuccess: (conversation) => {
-      queries.setQueryData(conversationKey(conversation.id), conversation);
-      void queries.invalidateQueries({ queryKey: CHAT_LIST_KEY });
+      queries.setQueryData(queryKeys.conversation(conversation.id), conversation);
+      void queries.invalidateQueries({ queryKey: queryKeys.chatList });
     },
     onError: useErrorToast(),
   });

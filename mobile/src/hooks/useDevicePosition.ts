@@ -2,10 +2,11 @@ import { roughPoint, type Point } from '@cantera/domain/geography/distance';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMapTexts } from '../i18n/map';
 import { findDevice } from '../services/location';
+import { queryKeys } from '../services/query-keys';
 import { flashMessage } from '../store/overlays';
 
 const positionQuery = queryOptions({
-  queryKey: ['device-position'],
+  queryKey: queryKeys.devicePosition,
   queryFn: () => findDevice('ifGranted'),
   networkMode: 'always',
   // Rounded, so that the server is not told of a home, and a few steps do not start a new search.

@@ -1,14 +1,14 @@
 import type { Card, ProfilePage } from '@cantera/domain/profiles/replies';
 import { useQueryClient } from '@tanstack/react-query';
 import { fetchFollows, setFollowing, type FollowList } from '../services/network';
+import { queryKeys } from '../services/query-keys';
 import { refreshQueries } from './refresh-queries';
 import { useInstantToggle, type Toggle } from './useInstantToggle';
-import { PROFILES_KEY, useMe } from './useMe';
+import { useMe } from './useMe';
 import { usePages, type Pages } from './usePages';
-import { POSTS_KEY } from './usePosts';
 
 export const useFollowList = (userId: string, list: FollowList): Pages<Card> =>
-  usePages([...POSTS_KEY, list, userId], (cursor) => fetchFollows(userId, list, cursor), { staleTime: 0 });
+  usePages(queryKeys.follows(list, userId), (cursor) => fetchFollows(userId, list, cursor), { staleTime: 0 });
 
 export function useToggleFollow({ id, username, following }: ProfilePage): Toggle {
   const queries = useQueryClient();
@@ -18,7 +18,7 @@ export function useToggleFollow({ id, username, following }: ProfilePage): Toggl
     save: (next) => setFollowing(id, next),
     remember: (next) =>
       void queries.setQueryData<ProfilePage>(
-        [...PROFILES_KEY, username],
+        queryKeys.profile(username),
         (page) =>
           page && {
             ...page,
@@ -26,6 +26,6 @@ export function useToggleFollow({ id, username, following }: ProfilePage): Toggl
             followerCount: page.followerCount + Number(next) - Number(page.following),
           },
       ),
-    onSaved: () => refreshQueries(queries, POSTS_KEY, [...PROFILES_KEY, me.username]),
+    onSaved: () => refreshQueries(queries, queryKeys.posts, queryKeys.profile(me.username)),
   });
 }

@@ -4,20 +4,19 @@ import { inTimelineOrder } from '@cantera/domain/history/timeline';
 import { queryOptions, useQueryClient } from '@tanstack/react-query';
 import { fetchHistory, fetchStats } from '../services/history';
 import { KEPT_OFFLINE } from '../services/query-cache';
+import { queryKeys } from '../services/query-keys';
 import { deviceDate } from '../utils/plain-date';
 import { refreshQueries } from './refresh-queries';
-import { PROFILES_KEY, useMe } from './useMe';
-
-export const HISTORY_KEY = ['history'];
+import { useMe } from './useMe';
 
 export const historyQuery = queryOptions({
-  queryKey: [...HISTORY_KEY, 'entries'],
+  queryKey: queryKeys.historyEntries,
   queryFn: fetchHistory,
   ...KEPT_OFFLINE,
 });
 
 export const statsQuery = queryOptions({
-  queryKey: [...HISTORY_KEY, 'stats'],
+  queryKey: queryKeys.stats,
   queryFn: fetchStats,
   ...KEPT_OFFLINE,
 });
@@ -40,7 +39,7 @@ export function useHistoryCache(): HistoryCache {
   const queries = useQueryClient();
   const { username } = useMe();
   const refresh = (): void => {
-    refreshQueries(queries, HISTORY_KEY, [...PROFILES_KEY, username]);
+    refreshQueries(queries, queryKeys.history, queryKeys.profile(username));
     // A new spell starts from this list, so it is reloaded even when no screen shows it.
     void queries.refetchQueries({ queryKey: historyQuery.queryKey, type: 'inactive' });
   };

@@ -14,27 +14,24 @@ import {
   fetchMembers,
   fetchRequests,
 } from '../services/history-review';
+import { queryKeys } from '../services/query-keys';
 import { flashMessage } from '../store/overlays';
 import { refreshQueries } from './refresh-queries';
 import { useErrorToast } from './useErrorMessage';
-import { HISTORY_KEY } from './useHistory';
-import { PROFILES_KEY } from './useMe';
 import { changeListed, usePages, type Pages } from './usePages';
-
-const REQUESTS_KEY = [...HISTORY_KEY, 'requests'];
-const ALERTS_KEY = [...HISTORY_KEY, 'alerts'];
 
 const without = (id: string) => (items: { id: string }[]) => items.filter((item) => item.id !== id);
 
 export const useRequests = (confirmation: Confirmation): Pages<ConfirmationRequest> =>
-  usePages([...REQUESTS_KEY, confirmation], (cursor) => fetchRequests(confirmation, cursor), {
+  usePages(queryKeys.confirmationQueue(confirmation), (cursor) => fetchRequests(confirmation, cursor), {
     staleTime: 0,
   });
 
 export const useMembers = (clubId: string): Pages<ClubMember> =>
-  usePages([...HISTORY_KEY, 'members', clubId], (cursor) => fetchMembers(clubId, cursor));
+  usePages(queryKeys.clubMembers(clubId), (cursor) => fetchMembers(clubId, cursor));
 
-export const useAlerts = (): Pages<HistoryAlert> => usePages(ALERTS_KEY, fetchAlerts, { staleTime: 0 });
+export const useAlerts = (): Pages<HistoryAlert> =>
+  usePages(queryKeys.historyAlerts, fetchAlerts, { staleTime: 0 });
 
 export function useAnswer(
   request: ConfirmationRequest,
@@ -44,11 +41,11 @@ export function useAnswer(
   return useMutation({
     mutationFn: (answer: ClubAnswer) => answerRequest(request, answer),
     onSuccess: (_, answer) => {
-      changeListed(queries, REQUESTS_KEY, without(request.id));
+      changeListed(queries, queryKeys.confirmationQueues, without(request.id));
       flashMessage({ message: t(`answered-${answer}`) });
     },
     onError: useErrorToast(),
-    onSettled: () => refreshQueries(queries, HISTORY_KEY, [...PROFILES_KEY, request.owner.username]),
+    onSettled: () => refreshQueries(queries, queryKeys.history, queryKeys.profile(request.owner.username)),
   });
 }
 
@@ -58,10 +55,10 @@ export function useCloseAlert(alert: HistoryAlert): UseMutationResult<void, unkn
   return useMutation({
     mutationFn: () => closeAlert(alert),
     onSuccess: () => {
-      changeListed(queries, ALERTS_KEY, without(alert.id));
+      changeListed(queries, queryKeys.historyAlerts, without(alert.id));
       flashMessage({ message: t('alertClosed') });
     },
     onError: useErrorToast(),
-    onSettled: () => refreshQueries(queries, ALERTS_KEY),
+    onSettled: () => refreshQueries(queries, queryKeys.historyAlerts),
   });
 }

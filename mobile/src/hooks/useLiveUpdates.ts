@@ -5,20 +5,19 @@ import { useEffect, useEffectEvent } from 'react';
 import { keepSocketOpen } from '../services/live-socket';
 import { fetchNotifications } from '../services/notifications';
 import { outboxOf } from '../services/outbox';
+import { queryKeys } from '../services/query-keys';
 import { refreshQueries } from './refresh-queries';
-import { storeMessage, storeReceipt, THREADS_KEY } from './thread-cache';
-import { CONVERSATIONS_KEY } from './useConversations';
-import { PROFILES_KEY } from './useMe';
-import { NOTIFICATIONS_KEY } from './useNotifications';
-import { UNREAD_KEY } from './useUnread';
+import { storeMessage, storeReceipt } from './thread-cache';
 
-const MADE_STALE_BY: Partial<Record<NotificationType, QueryKey[]>> = {
-  application: [['applications'], ['offers'], CONVERSATIONS_KEY],
-  status: [['applications'], ['offers']],
-  confirmation: [['history'], PROFILES_KEY],
-  follow: [PROFILES_KEY],
-  mention: [['posts']],
-  comment: [['posts']],
+const MADE_STALE_BY: Record<NotificationType, QueryKey[]> = {
+  view: [],
+  message: [],
+  application: [queryKeys.applications, queryKeys.offers, queryKeys.conversations],
+  status: [queryKeys.applications, queryKeys.offers],
+  confirmation: [queryKeys.history, queryKeys.profiles],
+  follow: [queryKeys.profiles],
+  mention: [queryKeys.posts],
+  comment: [queryKeys.posts],
 };
 
 /** Gives a function that reports the unread notifications listed since its first call, each once. */
@@ -54,7 +53,7 @@ export function useLiveUpdates(userId: string, onNotification: (notification: No
 
   useEffect(() => {
     const checkNotifications = watchNotifications((notification) => {
-      refreshQueries(queries, ...(MADE_STALE_BY[notification.type] ?? []));
+      refreshQueries(queries, ...MADE_STALE_BY[notification.type]);
       notify(notification);
     });
     return keepSocketOpen(
@@ -62,17 +61,23 @@ export function useLiveUpdates(userId: string, onNotification: (notification: No
       {
         'message.new': (message) => {
           storeMessage(queries, message);
-          if (message.senderId !== userId) refreshQueries(queries, UNREAD_KEY);
+          if (message.senderId !== userId) refreshQueries(queries, queryKeys.unread);
         },
         'message.edited': (message) => storeMessage(queries, message),
         'message.read': (receipt) => storeReceipt(queries, receipt),
         'notification.new': ({ type }) => {
-          refreshQueries(queries, UNREAD_KEY, NOTIFICATIONS_KEY, ...(MADE_STALE_BY[type] ?? []));
+          refreshQueries(queries, queryKeys.unread, queryKeys.notifications, ...MADE_STALE_BY[type]);
           checkNotifications();
         },
       },
       function catchUp() {
-        refreshQueries(queries, CONVERSATIONS_KEY, THREADS_KEY, UNREAD_KEY, NOTIFICATIONS_KEY);
+        refreshQueries(
+          queries,
+          queryKeys.conversations,
+          queryKeys.threads,
+          queryKeys.unread,
+          queryKeys.notifications,
+        );
         checkNotifications();
       },
     );

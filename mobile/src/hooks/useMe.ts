@@ -4,11 +4,9 @@ import { queryOptions, useQueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { changeProfile, fetchMe } from '../services/profiles';
 import { KEPT_OFFLINE } from '../services/query-cache';
+import { queryKeys } from '../services/query-keys';
 
-export const meQuery = queryOptions({ queryKey: ['me'], queryFn: fetchMe, ...KEPT_OFFLINE });
-
-/** Profile pages are cached under `[...PROFILES_KEY, username]`. */
-export const PROFILES_KEY = ['profile'];
+export const meQuery = queryOptions({ queryKey: queryKeys.me, queryFn: fetchMe, ...KEPT_OFFLINE });
 
 export const MeContext = createContext<OwnProfile | undefined>(undefined);
 
@@ -25,7 +23,7 @@ export function useChangeProfile(): (changes: ProfileChanges) => Promise<OwnProf
     const me = await changeProfile(changes);
     await queries.cancelQueries(meQuery);
     queries.setQueryData(meQuery.queryKey, me);
-    void queries.invalidateQueries({ queryKey: [...PROFILES_KEY, me.username] });
+    void queries.invalidateQueries({ queryKey: queryKeys.profile(me.username) });
     return me;
   };
 }

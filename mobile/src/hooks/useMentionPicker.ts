@@ -4,8 +4,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useRef, useState, type RefObject } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { findMentionable } from '../services/posts';
+import { queryKeys } from '../services/query-keys';
 import { useDebounced } from './useDebounced';
-import { POSTS_KEY } from './usePosts';
 
 const MOST_SUGGESTIONS = 8;
 
@@ -24,7 +24,7 @@ export function useMentionPicker(text: string, onChange: (text: string) => void)
   const typed = mentionBeingTyped(text, caret);
   const search = useDebounced(typed) ?? '';
   const { data } = useQuery({
-    queryKey: [...POSTS_KEY, 'mentionable', search],
+    queryKey: queryKeys.mentionable(search),
     queryFn: () => findMentionable(search),
     enabled: search !== '',
     placeholderData: keepPreviousData,

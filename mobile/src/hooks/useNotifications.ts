@@ -4,23 +4,21 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useNotificationTexts } from '../i18n/notifications';
 import { fetchNotifications, fetchProfileViews, markNotificationsRead } from '../services/notifications';
+import { queryKeys } from '../services/query-keys';
 import { refreshQueries } from './refresh-queries';
 import { useInFront } from './useInFront';
 import { usePages, type Pages } from './usePages';
-import { UNREAD_KEY } from './useUnread';
-
-export const NOTIFICATIONS_KEY = ['notifications'];
 
 /** Showing the list marks it read. Its rows keep their unread look until it is next fetched. */
 export function useNotifications(): Pages<Notification> {
   const queries = useQueryClient();
-  const query = usePages([...NOTIFICATIONS_KEY, 'list'], fetchNotifications, { staleTime: 0 });
+  const query = usePages(queryKeys.notificationList, fetchNotifications, { staleTime: 0 });
   const inFront = useInFront();
   const newestId = query.data?.pages[0]?.items[0]?.id;
   const { mutate } = useMutation({
     mutationFn: markNotificationsRead,
     retry: 2,
-    onSuccess: () => refreshQueries(queries, UNREAD_KEY),
+    onSuccess: () => refreshQueries(queries, queryKeys.unread),
   });
   useEffect(() => {
     if (inFront && newestId) mutate(newestId);
@@ -29,8 +27,8 @@ export function useNotifications(): Pages<Notification> {
 }
 
 export function useProfileViewers(): number | undefined {
-  return useQuery({ queryKey: [...NOTIFICATIONS_KEY, 'viewers'], queryFn: fetchProfileViews, staleTime: 0 })
-    .data?.viewers;
+  return useQuery({ queryKey: queryKeys.profileViewers, queryFn: fetchProfileViews, staleTime: 0 }).data
+    ?.viewers;
 }
 
 /** What happened, to show under the name of whoever did it. */

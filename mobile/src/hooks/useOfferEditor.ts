@@ -12,17 +12,16 @@ import { useEffect, useRef, useState } from 'react';
 import { useCommonTexts } from '../i18n/common';
 import { useOfferEditorTexts } from '../i18n/offer-editor';
 import { changeOffer, closeOffer, createOffer, deleteOffer, publishOffer } from '../services/offers';
+import { queryKeys } from '../services/query-keys';
 import { replyOf } from '../services/refusal';
 import { askToConfirm, flashMessage } from '../store/overlays';
 import { deviceDate } from '../utils/plain-date';
 import { refreshQueries } from './refresh-queries';
-import { APPLICATIONS_KEY } from './useApplications';
-import { CONVERSATIONS_KEY } from './useConversations';
 import { useErrorToast } from './useErrorMessage';
 import { useForm, type Form } from './useForm';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useMe } from './useMe';
-import { amendOffer, OFFERS_KEY } from './useOffers';
+import { amendOffer } from './useOffers';
 
 const USUAL_DAYS_OPEN = 30;
 
@@ -88,7 +87,7 @@ export function useOfferEditor(opened: Offer | undefined): OfferEditor {
   function keep(saved: Offer): Offer {
     setOffer(saved);
     amendOffer(queries, saved.id, saved);
-    refreshQueries(queries, OFFERS_KEY, APPLICATIONS_KEY, CONVERSATIONS_KEY);
+    refreshQueries(queries, queryKeys.offers, queryKeys.applications, queryKeys.conversations);
     return saved;
   }
 

@@ -7,37 +7,32 @@ import {
   useQuery,
   useQueryClient,
   type QueryClient,
-  type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { fetchClubOffers, fetchOffers, openOffer } from '../services/offers';
+import { queryKeys } from '../services/query-keys';
 import { replyOf } from '../services/refusal';
 import { meQuery } from './useMe';
 import { changeListed, usePages, type Pages } from './usePages';
 
-export const OFFERS_KEY = ['offers'];
-export const CLUB_OFFERS_KEY = [...OFFERS_KEY, 'own'];
-const LISTED_KEY = [...OFFERS_KEY, 'listed'];
-const offerKey = (id: string): QueryKey => [...OFFERS_KEY, 'detail', id];
-
 /** Waits while `query` is undefined. The last results stay in view while the next ones load. */
 export function useOffers(query: OffersQuery | undefined): Pages<OfferCard> {
-  return usePages([...LISTED_KEY, query], (cursor) => fetchOffers({ ...query, cursor }), {
+  return usePages(queryKeys.offerList(query), (cursor) => fetchOffers({ ...query, cursor }), {
     enabled: query !== undefined,
     placeholderData: keepPreviousData,
   });
 }
 
 export function useClubOffers(status: OfferShelf | undefined): Pages<ClubOffer, ClubOffersPage> {
-  return usePages([...CLUB_OFFERS_KEY, status], (cursor) => fetchClubOffers({ status, cursor }));
+  return usePages(queryKeys.clubShelf(status), (cursor) => fetchClubOffers({ status, cursor }));
 }
 
 /** Reading an offer can spend an open, so it is fetched only when the user opens its screen. */
 export function useOffer(id: string): UseQueryResult<Offer> {
   const queries = useQueryClient();
   const query = useQuery({
-    queryKey: offerKey(id),
+    queryKey: queryKeys.offer(id),
     queryFn: async () => {
       const offer = await openOffer(id);
       if (offer.fit && !offer.applied) void queries.invalidateQueries(meQuery);
@@ -52,7 +47,7 @@ export function useOffer(id: string): UseQueryResult<Offer> {
   useFocusEffect(
     useCallback(
       function openAfterUpgrade() {
-        if (replyOf(queries.getQueryState(offerKey(id))?.error)?.statusCode === 402) void refetch();
+        if (replyOf(queries.getQueryState(queryKeys.offer(id))?.error)?.statusCode === 402) void refetch();
       },
       [queries, id, refetch],
     ),
@@ -62,8 +57,8 @@ export function useOffer(id: string): UseQueryResult<Offer> {
 
 /** Shows a change to an offer on its cards and its screen, without asking the server. */
 export function amendOffer(queries: QueryClient, id: string, changes: Partial<Offer>): void {
-  changeListed<OfferCard>(queries, LISTED_KEY, (cards) =>
+  changeListed<OfferCard>(queries, queryKeys.offerLists, (cards) =>
     cards.map((card) => (card.id === id ? { ...card, ...changes } : card)),
   );
-  queries.setQueryData<Offer>(offerKey(id), (offer) => offer && { ...offer, ...changes });
+  queries.setQueryData<Offer>(queryKeys.offer(id), (offer) => offer && { ...offer, ...changes });
 }

@@ -4,10 +4,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { usePostTexts } from '../i18n/posts';
 import { beginUpload, finishUpload, pickVideo, type PickedVideo } from '../services/media';
 import { changePost } from '../services/posts';
+import { queryKeys } from '../services/query-keys';
 import { flashMessage } from '../store/overlays';
 import { noteUpload } from '../store/video-uploads';
 import { useErrorToast } from './useErrorMessage';
-import { POSTS_KEY } from './usePosts';
 
 export const VIDEO_LIMITS = { seconds: MAX_VIDEO_SECONDS, megabytes: MAX_UPLOAD_MB.video };
 
@@ -39,11 +39,11 @@ export function useSendVideo(): (postId: string, video: PickedVideo, target?: Up
     onProgress(0);
     try {
       await finishUpload(target ?? (await retarget(postId, video)), video, onProgress);
-      await queries.invalidateQueries({ queryKey: POSTS_KEY });
+      await queries.invalidateQueries({ queryKey: queryKeys.posts });
       noteUpload(postId, undefined);
     } catch (error) {
       noteUpload(postId, { video, fraction: 0, error });
-      void queries.invalidateQueries({ queryKey: POSTS_KEY });
+      void queries.invalidateQueries({ queryKey: queryKeys.posts });
     }
   };
 }

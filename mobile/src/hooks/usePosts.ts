@@ -16,41 +16,38 @@ import {
   type ShownPost,
 } from '../services/posts';
 import { KEPT_OFFLINE } from '../services/query-cache';
+import { queryKeys } from '../services/query-keys';
 import { useErrorToast } from './useErrorMessage';
 import { useInstantToggle, type Toggle } from './useInstantToggle';
 import { changeListed, pagesQuery, usePages, type Pages } from './usePages';
 
-export const POSTS_KEY = ['posts'];
-export const POST_LISTS_KEY = [...POSTS_KEY, 'lists'];
-const postKey = (id: string): string[] => [...POSTS_KEY, 'one', id];
-
-export const feedQuery = pagesQuery([...POST_LISTS_KEY, 'feed'], fetchFeed, KEPT_OFFLINE);
+export const feedQuery = pagesQuery(queryKeys.feed, fetchFeed, KEPT_OFFLINE);
 
 export const useFeed = (): Pages<ShownPost> => useInfiniteQuery(feedQuery);
 
 export const useAccountPosts = (userId: string, list: 'posts' | 'highlights'): Pages<ShownPost> =>
   usePages(
-    [...POST_LISTS_KEY, list, userId],
+    queryKeys.accountPosts(list, userId),
     (cursor) => fetchAccountPosts(userId, list, cursor),
     KEPT_OFFLINE,
   );
 
 export const usePost = (id: string): UseQueryResult<ShownPost> =>
-  useQuery({ queryKey: postKey(id), queryFn: () => fetchPost(id), staleTime: 0 });
+  useQuery({ queryKey: queryKeys.post(id), queryFn: () => fetchPost(id), staleTime: 0 });
 
 /** Lets a post's own screen open at once from a list, and offline too. */
 export const rememberPost = (queries: QueryClient, post: ShownPost): void =>
-  void queries.setQueryData(postKey(post.id), post);
+  void queries.setQueryData(queryKeys.post(post.id), post);
 
 export function changeCachedPost(
   queries: QueryClient,
   id: string,
   change: (post: ShownPost) => ShownPost,
 ): void {
-  changeListed<ShownPost>(queries, POST_LISTS_KEY, (posts) =>
+  changeListed<ShownPost>(queries, queryKeys.postLists, (posts) =>
     posts.map((post) => (post.id === id ? change(post) : post)),
   );
-  queries.setQueryData<ShownPost>(postKey(id), (post) => post && change(post));
+  queries.setQueryData<ShownPost>(queryKeys.post(id), (post) => post && change(post));
 }
 
 export function useToggleLike({ id, liked }: ShownPost): Toggle {
@@ -72,7 +69,9 @@ export function useDeletePost(id: string, onDeleted?: () => void): () => void {
   return useMutation({
     mutationFn: () => deletePost(id),
     onSuccess: () => {
-      changeListed<ShownPost>(queries, POST_LISTS_KEY, (posts) => posts.filter((post) => post.id !== id));
+      changeListed<ShownPost>(queries, queryKeys.postLists, (posts) =>
+        posts.filter((post) => post.id !== id),
+      );
       onDeleted?.();
     },
     onError: useErrorToast(),

@@ -3,7 +3,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { openProfile } from '../services/profiles';
 import { KEPT_OFFLINE } from '../services/query-cache';
-import { meQuery, PROFILES_KEY, useMe } from './useMe';
+import { queryKeys } from '../services/query-keys';
+import { meQuery, useMe } from './useMe';
 import { useRereadInView } from './useRereadInView';
 
 /** Fetching records a view and may spend an open, so it happens only while the screen is in front. */
@@ -12,7 +13,7 @@ export function useProfile(username: string): UseQueryResult<ProfilePage> {
   const metered = accountType === 'club' && usage.openLimit !== null;
   const query = useQuery({
     ...KEPT_OFFLINE,
-    queryKey: [...PROFILES_KEY, username.toLowerCase()],
+    queryKey: queryKeys.profile(username),
     queryFn: async ({ client }) => {
       const profile = await openProfile(username);
       if (metered) void client.invalidateQueries(meQuery);

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { beginUpload, type PickedVideo } from '../services/media';
 import { changePost, publishPost, type ShownPost } from '../services/posts';
-import { changeCachedPost, POST_LISTS_KEY, rememberPost } from './usePosts';
+import { queryKeys } from '../services/query-keys';
+import { changeCachedPost, rememberPost } from './usePosts';
 import { useSendVideo } from './usePostVideo';
 
 /** A new video, the one that the post already has, or none. */
@@ -18,7 +19,7 @@ export function useSavePost(postId?: string): (text: string | null, video: Draft
     const post = await (postId ? changePost(postId, input) : publishPost(input));
     rememberPost(queries, post);
     changeCachedPost(queries, post.id, () => post);
-    void queries.invalidateQueries({ queryKey: POST_LISTS_KEY });
+    void queries.invalidateQueries({ queryKey: queryKeys.postLists });
     if (picked && target) void sendVideo(post.id, picked, target);
     return post;
   };

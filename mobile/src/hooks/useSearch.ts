@@ -11,6 +11,7 @@ import type { SearchFilters } from '@cantera/domain/search/filters';
 import { SearchQuery } from '@cantera/domain/search/inputs';
 import { searchFaults } from '@cantera/domain/search/rules';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryKeys } from '../services/query-keys';
 import { searchAccounts } from '../services/search';
 import { usePages, type Pages } from './usePages';
 
@@ -28,7 +29,7 @@ export function filtersFromParams(params: object): SearchFilters {
 
 /** The last results stay in view until the next arrive, so that typing does not flash a skeleton. */
 export const useSearch = (filters: SearchFilters): Pages<Card> =>
-  usePages(['search', 'results', filters], (cursor) => searchAccounts(filters, cursor), {
+  usePages(queryKeys.searchResults(filters), (cursor) => searchAccounts(filters, cursor), {
     placeholderData: keepPreviousData,
   });
 
@@ -38,7 +39,7 @@ const KEPT_LONGEST: FilterName[] = ['radius', 'region', 'specialty', 'position',
 /** The first filter whose removal alone finds someone, or null if none does. */
 export function useFilterToRelax(filters: SearchFilters): UseQueryResult<FilterName | null> {
   return useQuery({
-    queryKey: ['search', 'relax', filters],
+    queryKey: queryKeys.filterToRelax(filters),
     queryFn: async ({ signal }) => {
       const names = activeFilters(filters)
         .reverse()

@@ -8,27 +8,26 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { fetchReports, fetchSuspensions } from '../services/moderation';
+import { queryKeys } from '../services/query-keys';
 import { fetchDocument, fetchVerificationQueue } from '../services/verification';
 import { flashMessage } from '../store/overlays';
 import { useErrorToast } from './useErrorMessage';
 import { usePages, type Pages } from './usePages';
 import { useRereadInView } from './useRereadInView';
 
-const QUEUES = ['staff-queue'];
-
 export const useVerificationQueue = (): Pages<QueuedVerification> =>
-  useRereadInView(usePages([...QUEUES, 'verifications'], fetchVerificationQueue));
+  useRereadInView(usePages(queryKeys.verificationQueue, fetchVerificationQueue));
 
 export const useReportQueue = (status: ReportStatus): Pages<QueuedReport> =>
-  useRereadInView(usePages([...QUEUES, 'reports', status], (cursor) => fetchReports(status, cursor)));
+  useRereadInView(usePages(queryKeys.reportQueue(status), (cursor) => fetchReports(status, cursor)));
 
 export const useSuspensions = (): Pages<Suspension> =>
-  useRereadInView(usePages([...QUEUES, 'suspensions'], fetchSuspensions));
+  useRereadInView(usePages(queryKeys.suspensions, fetchSuspensions));
 
 /** The document stays in memory only while it is shown. */
 export const useDocument = (docUrl: string): UseQueryResult<string> =>
   useQuery({
-    queryKey: ['id-document', docUrl],
+    queryKey: queryKeys.idDocument(docUrl),
     queryFn: () => fetchDocument(docUrl),
     staleTime: Infinity,
     gcTime: 0,
@@ -43,6 +42,6 @@ export function useDecision<Choice = void>(
     mutationFn: decide,
     onSuccess: (message) => flashMessage({ message, tone: 'success' }),
     onError: useErrorToast(),
-    onSettled: () => void queries.invalidateQueries({ queryKey: QUEUES }),
+    onSettled: () => void queries.invalidateQueries({ queryKey: queryKeys.staffQueues }),
   });
 }

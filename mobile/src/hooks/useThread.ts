@@ -6,8 +6,9 @@ import { useStore } from 'zustand';
 import { editMessage, fetchMessages, markMessagesRead } from '../services/messages';
 import { outboxOf, type QueuedMessage } from '../services/outbox';
 import { KEPT_OFFLINE } from '../services/query-cache';
+import { queryKeys } from '../services/query-keys';
 import { refreshQueries } from './refresh-queries';
-import { storeMessage, storeReceipt, threadKey, type Thread } from './thread-cache';
+import { storeMessage, storeReceipt, type Thread } from './thread-cache';
 import { useInFront } from './useInFront';
 import { useMe } from './useMe';
 import { useOnline } from './useOnline';
@@ -30,7 +31,7 @@ function useMarkRead(conversationId: string, upToSequence: number | undefined): 
     onSuccess: (receipt) => {
       storeReceipt(queries, receipt);
       // The text is final now, and an edit may have landed just before the read.
-      refreshQueries(queries, threadKey(conversationId));
+      refreshQueries(queries, queryKeys.thread(conversationId));
     },
   });
   useEffect(() => {
@@ -42,10 +43,14 @@ function useMarkRead(conversationId: string, upToSequence: number | undefined): 
 export function useThread(conversationId: string): OpenThread {
   const me = useMe();
   const queries = useQueryClient();
-  const query = usePages(threadKey(conversationId), (cursor) => fetchMessages(conversationId, cursor), {
-    ...KEPT_OFFLINE,
-    staleTime: 0,
-  });
+  const query = usePages(
+    queryKeys.thread(conversationId),
+    (cursor) => fetchMessages(conversationId, cursor),
+    {
+      ...KEPT_OFFLINE,
+      staleTime: 0,
+    },
+  );
   const messages = useMemo(() => query.data?.pages.flatMap(({ items }) => items) ?? [], [query.data]);
   const queue = useStore(outboxOf(me.id).queue);
   useMarkRead(
@@ -57,7 +62,7 @@ export function useThread(conversationId: string): OpenThread {
   useEffect(
     () => () =>
       void queries.setQueryData<Thread>(
-        threadKey(conversationId),
+        queryKeys.thread(conversationId),
         (thread) => thread && { pages: thread.pages.slice(0, 1), pageParams: thread.pageParams.slice(0, 1) },
       ),
     [queries, conversationId],

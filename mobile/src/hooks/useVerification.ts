@@ -2,12 +2,11 @@ import type { OwnVerification } from '@cantera/domain/verification/replies';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { sendPickedFile } from '../services/media';
+import { queryKeys } from '../services/query-keys';
 import { fetchOwnVerification, requestVerification } from '../services/verification';
 
-const KEY = ['verification'];
-
 export const useOwnVerification = (): UseQueryResult<OwnVerification> =>
-  useQuery({ queryKey: KEY, queryFn: fetchOwnVerification, staleTime: 0 });
+  useQuery({ queryKey: queryKeys.verification, queryFn: fetchOwnVerification, staleTime: 0 });
 
 type Submit = (
   document: ImagePickerAsset,
@@ -20,7 +19,7 @@ export function useRequestVerification(): Submit {
   return async (document, licenceNumber, onProgress) => {
     const { key } = await sendPickedFile('id_document', document, onProgress);
     const latest = await requestVerification({ docKey: key, licenceNumber });
-    await queries.cancelQueries({ queryKey: KEY });
-    queries.setQueryData<OwnVerification>(KEY, { verified: false, latest });
+    await queries.cancelQueries({ queryKey: queryKeys.verification });
+    queries.setQueryData<OwnVerification>(queryKeys.verification, { verified: false, latest });
   };
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useEntryTexts } from '../../i18n/history-entry';
+import { queryKeys } from '../../services/query-keys';
 import { searchAccounts } from '../../services/search';
 import { palette, radius } from '../../theme';
 import { dotted } from '../../utils/text';
@@ -37,7 +38,7 @@ export function ClubField({ linked, onLink, ...field }: Props): ReactElement {
   const [focused, setFocused] = useState(false);
   const searching = !linked && focused && search.length >= SHORTEST_SEARCH;
   const { data } = useQuery({
-    queryKey: ['club-suggestions', search],
+    queryKey: queryKeys.clubSuggestions(search),
     queryFn: () => searchAccounts({ q: search, role: 'club' }),
     enabled: searching,
     placeholderData: keepPreviousData,

@@ -14,10 +14,11 @@ import { Panel } from '../../components/ui/Panel';
 import { useDates } from '../../hooks/useDates';
 import { useEntryWrites } from '../../hooks/useEntryWrites';
 import { useErrorToast } from '../../hooks/useErrorMessage';
-import { HISTORY_KEY, historyQuery, useHistoryCache } from '../../hooks/useHistory';
+import { historyQuery, useHistoryCache } from '../../hooks/useHistory';
 import { useEditorTexts } from '../../i18n/history-editor';
 import type { ScreenProps } from '../../navigation/types';
 import { fetchVersions, restoreVersion } from '../../services/history';
+import { queryKeys } from '../../services/query-keys';
 import { flashMessage } from '../../store/overlays';
 import { dotted } from '../../utils/text';
 
@@ -30,7 +31,7 @@ export default function EntryVersionsScreen({
   const cache = useHistoryCache();
   const history = useQuery(historyQuery);
   const versions = useQuery({
-    queryKey: [...HISTORY_KEY, 'versions', params.id],
+    queryKey: queryKeys.entryVersions(params.id),
     queryFn: () => fetchVersions(params.id),
     staleTime: 0,
   });
