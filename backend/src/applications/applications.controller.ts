@@ -8,6 +8,7 @@ import type {
 } from '@cantera/domain/offers/replies';
 import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { Allow, SignedIn } from '../common/http/access';
+import { Keyed, type Once } from '../common/http/once';
 import { IdParam } from '../common/http/params';
 import type { Viewer } from '../common/viewer';
 import { ApplicationListsService } from './application-lists.service';
@@ -26,8 +27,12 @@ export class ApplicationsController {
     @SignedIn() applicant: Viewer,
     @IdParam() offerId: string,
     @Body() { note }: ApplicationInput,
+    @Keyed() once: Once,
   ): Promise<ApplicationReceipt> {
-    return this.applications.apply(applicant, offerId, note ?? null);
+    return once(
+      () => this.applications.apply(applicant, offerId, note ?? null),
+      (id) => this.applications.receipt(id),
+    );
   }
 
   @Get('offers/:id/applications')

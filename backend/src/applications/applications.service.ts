@@ -83,6 +83,14 @@ export class ApplicationsService {
     });
   }
 
+  async receipt(id: string): Promise<ApplicationReceipt> {
+    return found(
+      await this.db.one<ApplicationReceipt>(
+        sql`SELECT id, status, "conversationId" FROM applications WHERE id = ${id}`,
+      ),
+    );
+  }
+
   /** The applicant withdraws; the club shortlists, rejects, or undoes either by going back to `submitted`. */
   changeStatus(viewer: Viewer, id: string, status: ApplicationStatus): Promise<Application> {
     return this.db.transaction(async () => {

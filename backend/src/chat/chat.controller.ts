@@ -5,6 +5,7 @@ import type { Language } from '@cantera/domain/common/wording';
 import { PageQuery } from '@cantera/domain/input/page-query';
 import { Body, Controller, Get, HttpCode, Patch, Post, Query } from '@nestjs/common';
 import { ReplyLanguage, SignedIn } from '../common/http/access';
+import { Keyed, type Once } from '../common/http/once';
 import { IdParam } from '../common/http/params';
 import type { Viewer } from '../common/viewer';
 import { ConversationsService } from './conversations.service';
@@ -31,8 +32,12 @@ export class ChatController {
     @SignedIn() viewer: Viewer,
     @ReplyLanguage() language: Language,
     @Body() { userId }: ConversationInput,
+    @Keyed() once: Once,
   ): Promise<Conversation> {
-    return this.conversations.start(viewer, language, userId);
+    return once(
+      () => this.conversations.start(viewer, language, userId),
+      (id) => this.conversations.read(viewer, language, id),
+    );
   }
 
   @Get('conversations/:id')
@@ -54,8 +59,13 @@ export class ChatController {
   }
 
   @Post('conversations/:id/messages')
-  send(@SignedIn() viewer: Viewer, @IdParam() id: string, @Body() input: MessageInput): Promise<Message> {
-    return this.messages.send(viewer, id, input);
+  send(
+    @SignedIn() viewer: Viewer,
+    @IdParam() id: string,
+    @Body() input: MessageInput,
+    @Keyed() once: Once,
+  ): Promise<Message> {
+    return this.messages.send(viewer, id, input, once);
   }
 
   @Post('conversations/:id/read')

@@ -6,6 +6,7 @@ import sql, { empty } from 'sql-template-tag';
 import { toInstant, toInstantOrNull } from '../common/clock';
 import { Database } from '../common/database/database';
 import { forUpdate } from '../common/database/dialect';
+import { withoutKey } from '../common/http/once';
 import { newId } from '../common/ids';
 import { LiveEvents } from '../common/live-events';
 import { badCursor, PAGE_LIMIT, toPage } from '../common/paging';
@@ -56,11 +57,21 @@ export class MessagesService {
     return toPage(messages, ({ sequence }) => String(sequence));
   }
 
-  async send(viewer: Viewer, conversationId: string, input: MessageInput): Promise<Message> {
+  async send(
+    viewer: Viewer,
+    conversationId: string,
+    input: MessageInput,
+    once = withoutKey,
+  ): Promise<Message> {
     try {
-      return await this.db.transaction(() => this.append(viewer, conversationId, input));
+      return await once(
+        () => this.db.transaction(() => this.append(viewer, conversationId, input)),
+        async (id) =>
+          toMessage(found(await this.db.one<MessageRow>(sql`SELECT * FROM messages WHERE id = ${id}`))),
+      );
     } catch (error) {
-      if (!(error instanceof Problem) || !input.clientId) throw error;
+      if (!(error instanceof Problem) || error.code === 'idempotency_key_reused' || !input.clientId)
+        throw error;
       // A resend gets its message even if the conversation has closed since.
       const earlier = await this.db.one<MessageRow>(sql`
         SELECT * FROM messages

@@ -21,12 +21,14 @@ export class Tallies {
   async hit(name: string, windowMs: number): Promise<{ hits: number; msLeft: number }> {
     const now = this.clock.now();
     const key = createHmac('sha256', this.signingKey).update(`tally ${name}`).digest('base64url');
+    // A count that ends far ahead is from before the clock was set back. The margin is for other servers' clocks.
+    const isRunning = sql`tallies."endsAt" > ${now} AND tallies."endsAt" <= ${now + 2 * windowMs}`;
     const { hits, endsAt } = found(
       await this.db.one<{ hits: number; endsAt: number }>(sql`
         INSERT INTO tallies (key, hits, "endsAt") VALUES (${key}, 1, ${now + windowMs})
         ON CONFLICT (key) DO UPDATE SET
-          hits = CASE WHEN tallies."endsAt" > ${now} THEN tallies.hits + 1 ELSE 1 END,
-          "endsAt" = CASE WHEN tallies."endsAt" > ${now} THEN tallies."endsAt" ELSE excluded."endsAt" END
+          hits = CASE WHEN ${isRunning} THEN tallies.hits + 1 ELSE 1 END,
+          "endsAt" = CASE WHEN ${isRunning} THEN tallies."endsAt" ELSE excluded."endsAt" END
         RETURNING hits, "endsAt"`),
     );
     return { hits, msLeft: endsAt - now };
@@ -39,8 +41,10 @@ export class Tallies {
 
   @Cron(CronExpression.EVERY_HOUR)
   forgetEnded(): Promise<void> {
-    return this.onOneServer('tallies', () =>
-      this.db.run(sql`DELETE FROM tallies WHERE "endsAt" <= ${this.clock.now()}`),
-    );
+    return this.onOneServer('tallies', async () => {
+      const ended = sql`WHERE "endsAt" <= ${this.clock.now()}`;
+      await this.db.run(sql`DELETE FROM tallies ${ended}`);
+      await this.db.run(sql`DELETE FROM idempotency_keys ${ended}`);
+    });
   }
 }

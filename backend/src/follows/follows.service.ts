@@ -3,6 +3,7 @@ import type { Card } from '@cantera/domain/profiles/replies';
 import { Injectable } from '@nestjs/common';
 import { millisecondsInWeek } from 'date-fns/constants';
 import sql, { empty, raw } from 'sql-template-tag';
+import { DailyLimits } from '../common/daily-limits';
 import { visibleTo } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import { PAGE_LIMIT, readRankedCursor, toPage, writeRankedCursor } from '../common/paging';
@@ -22,6 +23,7 @@ const SIDES = {
 export class FollowsService {
   constructor(
     private readonly db: Database,
+    private readonly limits: DailyLimits,
     private readonly cards: Cards,
     private readonly notifier: Notifier,
     private readonly tallies: Tallies,
@@ -41,7 +43,9 @@ export class FollowsService {
       const added = await this.db.run(sql`
         INSERT INTO follows ("followerId", "followeeId", "createdAt")
         VALUES (${viewer.id}, ${accountId}, ${viewer.now}) ON CONFLICT DO NOTHING`);
-      if (added) await this.announce(viewer, accountId);
+      if (!added) return;
+      await this.limits.spend(viewer.id, 'follows');
+      await this.announce(viewer, accountId);
     });
   }
 

@@ -3,6 +3,7 @@ import type { ConfirmationAnswer, ConfirmationsQuery } from '@cantera/domain/his
 import type { ConfirmationRequest, HistoryEntry } from '@cantera/domain/history/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
+import { DailyLimits } from '../common/daily-limits';
 import { visibleTo } from '../profiles/visibility';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
@@ -32,6 +33,7 @@ const notVerified = (): Problem =>
 export class ConfirmationsService {
   constructor(
     private readonly db: Database,
+    private readonly limits: DailyLimits,
     private readonly store: HistoryStore,
     private readonly cards: Cards,
     private readonly notifier: Notifier,
@@ -47,6 +49,7 @@ export class ConfirmationsService {
       if (!row.clubId) throw invalid({ clubId: NO_CLUB });
       const club = await this.cards.one(owner, row.clubId);
       if (row.confirmation === 'none' || row.confirmation === 'declined') {
+        await this.limits.spend(owner.id, 'confirmations');
         await this.store.update(row, { confirmation: 'pending', askedAt: owner.now });
         await this.notifier.send(owner, club.id, {
           type: 'confirmation',

@@ -4,12 +4,13 @@ import { Body, Controller, Get, HttpCode, Post, Put, Req, Res } from '@nestjs/co
 import type { Request, Response } from 'express';
 import { bearerTokenOf } from '../auth/access.guard';
 import { Public, SignedIn } from '../common/http/access';
+import { Keyed, type Once } from '../common/http/once';
 import { IdParam } from '../common/http/params';
 import { PerMinute } from '../common/http/rate-limit.guard';
 import type { Viewer } from '../common/viewer';
 import { DownloadsService } from './downloads.service';
 import { fileName, MediaFiles, type Variant } from './media-files';
-import { UploadsService } from './uploads.service';
+import { UploadsService, uploadTargetOf } from './uploads.service';
 
 // A squad on one Wi-Fi scrolls through many avatars, and these requests carry no account.
 const DOWNLOADS_PER_MINUTE = 6000;
@@ -24,8 +25,11 @@ export class MediaController {
 
   @Post('uploads')
   @PerMinute(30)
-  begin(@SignedIn() viewer: Viewer, @Body() input: UploadInput): Promise<UploadTarget> {
-    return this.uploads.begin(viewer, input);
+  begin(@SignedIn() viewer: Viewer, @Body() input: UploadInput, @Keyed() once: Once): Promise<UploadTarget> {
+    return once(
+      () => this.uploads.begin(viewer, input),
+      async (id) => uploadTargetOf(id),
+    );
   }
 
   @Put(':id/content')

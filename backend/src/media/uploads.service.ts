@@ -31,6 +31,8 @@ function checkSize(kind: MediaKind, bytes: number): void {
 const connectionCut = (): Problem =>
   new Problem(400, 'upload_cut', { es: 'La subida se ha cortado.', en: 'The upload was cut short.' });
 
+export const uploadTargetOf = (id: string): UploadTarget => ({ id, uploadUrl: `${mediaUrl(id)}/content` });
+
 @Injectable()
 export class UploadsService {
   constructor(
@@ -61,7 +63,7 @@ export class UploadsService {
       failsAt: viewer.now + PATIENCE_MS,
       createdAt: viewer.now,
     });
-    return { id, uploadUrl: `${mediaUrl(id)}/content` };
+    return uploadTargetOf(id);
   }
 
   async receive(viewer: Viewer, id: string, body: Readable, declaredBytes: number): Promise<void> {

@@ -4,6 +4,7 @@ import { ReportDecision, ReportInput, ReportQuery } from '@cantera/domain/modera
 import type { FiledReport, QueuedReport, Suspension } from '@cantera/domain/moderation/replies';
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from '@nestjs/common';
 import { Allow, SignedIn } from '../common/http/access';
+import { Keyed, type Once } from '../common/http/once';
 import { IdParam } from '../common/http/params';
 import { PerMinute } from '../common/http/rate-limit.guard';
 import type { Viewer } from '../common/viewer';
@@ -21,8 +22,11 @@ export class ModerationController {
 
   @Post('reports')
   @PerMinute(30)
-  file(@SignedIn() viewer: Viewer, @Body() input: ReportInput): Promise<FiledReport> {
-    return this.reports.file(viewer, input);
+  file(@SignedIn() viewer: Viewer, @Body() input: ReportInput, @Keyed() once: Once): Promise<FiledReport> {
+    return once(
+      () => this.reports.file(viewer, input),
+      (id) => this.reports.filed(id),
+    );
   }
 
   @Get('staff/reports')

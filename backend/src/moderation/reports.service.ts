@@ -37,6 +37,14 @@ export class ReportsService {
     });
   }
 
+  async filed(id: string): Promise<FiledReport> {
+    return found(
+      await this.db.one<FiledReport>(
+        sql`SELECT id, "targetType", "targetId", status FROM reports WHERE id = ${id}`,
+      ),
+    );
+  }
+
   /** Reporting the same thing again, while the report is open, replaces its reason. */
   async file(viewer: Viewer, { targetType, targetId, reason }: ReportInput): Promise<FiledReport> {
     const { accountId, text } = found(

@@ -4,9 +4,10 @@ import { offerFaults } from '@cantera/domain/offers/rules';
 import { OPEN_OFFER_CAPS } from '@cantera/domain/plans/limits';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { DailyLimits } from '../common/daily-limits';
 import { Database } from '../common/database/database';
 import { newId } from '../common/ids';
-import { found, notAllowed, refuseFaults } from '../common/problem';
+import { found, notAllowed, Problem, refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { planLimit } from '../plans/plan-limit';
 import { derivedColumnsOf } from './derived-columns';
@@ -17,10 +18,19 @@ import { isOpenAt, statusAt } from './offer-rows';
 
 type Revision = Partial<OfferRecord>;
 
+const MOST_DRAFTS = 100;
+
+const tooManyDrafts = (): Problem =>
+  new Problem(400, 'too_many_drafts', {
+    es: `Has llegado al límite de ${MOST_DRAFTS} borradores. Publica o elimina alguno.`,
+    en: `You have reached the limit of ${MOST_DRAFTS} drafts. Publish or delete one.`,
+  });
+
 @Injectable()
 export class OfferEditingService {
   constructor(
     private readonly db: Database,
+    private readonly limits: DailyLimits,
     private readonly access: OfferAccess,
   ) {}
 
@@ -28,7 +38,12 @@ export class OfferEditingService {
   async create(club: Viewer, input: OfferInput): Promise<string> {
     refuseFaults({ ...offerFaults(input), ...pinFaults(input), ...lastDayFaults(input, club.now) });
     const draft = { ...input, id: newId(), clubId: club.id, status: 'draft', createdAt: club.now } as const;
-    await this.db.orm.insert(OfferRecord, { ...draft, ...specialtyOf(input), ...derivedColumnsOf(draft) });
+    await this.db.transaction(async () => {
+      await this.db.lockAccounts(club.id);
+      if ((await this.db.orm.countBy(OfferRecord, { clubId: club.id, status: 'draft' })) >= MOST_DRAFTS)
+        throw tooManyDrafts();
+      await this.db.orm.insert(OfferRecord, { ...draft, ...specialtyOf(input), ...derivedColumnsOf(draft) });
+    });
     return draft.id;
   }
 
@@ -58,6 +73,7 @@ export class OfferEditingService {
           en: `Your plan allows ${cap} open offers at once. Close one or upgrade your plan.`,
         });
       }
+      await this.limits.spend(club.id, 'offers');
       return { status: 'open' };
     });
   }

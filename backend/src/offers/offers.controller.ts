@@ -3,6 +3,7 @@ import { ClubOffersQuery, OfferChanges, OfferInput, OffersQuery } from '@cantera
 import type { ClubOffersPage, Offer, OfferCard } from '@cantera/domain/offers/replies';
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from '@nestjs/common';
 import { Allow, SignedIn } from '../common/http/access';
+import { Keyed, type Once } from '../common/http/once';
 import { IdParam } from '../common/http/params';
 import type { Viewer } from '../common/viewer';
 import { ClubOffersService } from './club-offers.service';
@@ -35,8 +36,9 @@ export class OffersController {
 
   @Post('offers')
   @Allow('club')
-  async create(@SignedIn() club: Viewer, @Body() input: OfferInput): Promise<Offer> {
-    return this.reading.open(club, await this.editing.create(club, input));
+  create(@SignedIn() club: Viewer, @Body() input: OfferInput, @Keyed() once: Once): Promise<Offer> {
+    const read = (id: string): Promise<Offer> => this.reading.open(club, id);
+    return once(async () => read(await this.editing.create(club, input)), read);
   }
 
   @Patch('offers/:id')

@@ -4,6 +4,7 @@ import { CommentInput } from '@cantera/domain/posts/inputs';
 import type { Comment } from '@cantera/domain/posts/replies';
 import { Body, Controller, Delete, Get, HttpCode, Post, Query } from '@nestjs/common';
 import { Allow, EVERY_ACCOUNT, SignedIn } from '../common/http/access';
+import { Keyed, type Once } from '../common/http/once';
 import { IdParam } from '../common/http/params';
 import type { Viewer } from '../common/viewer';
 import { CommentsService } from './comments.service';
@@ -23,8 +24,16 @@ export class CommentsController {
   }
 
   @Post('posts/:id/comments')
-  add(@SignedIn() viewer: Viewer, @IdParam() id: string, @Body() input: CommentInput): Promise<Comment> {
-    return this.comments.add(viewer, id, input);
+  add(
+    @SignedIn() viewer: Viewer,
+    @IdParam() id: string,
+    @Body() input: CommentInput,
+    @Keyed() once: Once,
+  ): Promise<Comment> {
+    return once(
+      () => this.comments.add(viewer, id, input),
+      (commentId) => this.comments.one(viewer, commentId),
+    );
   }
 
   @Delete('comments/:id')

@@ -3,6 +3,7 @@ import type { CommentInput } from '@cantera/domain/posts/inputs';
 import type { Comment as CommentReply } from '@cantera/domain/posts/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
+import { DailyLimits } from '../common/daily-limits';
 import { visibleTo } from '../profiles/visibility';
 import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
@@ -22,6 +23,7 @@ import { PostReader } from './post-reader';
 export class CommentsService {
   constructor(
     private readonly db: Database,
+    private readonly limits: DailyLimits,
     private readonly posts: PostReader,
     private readonly mentions: Mentions,
     private readonly notifier: Notifier,
@@ -36,6 +38,7 @@ export class CommentsService {
 
   add(viewer: Viewer, postId: string, { text }: CommentInput): Promise<CommentReply> {
     return this.db.transaction(async () => {
+      await this.limits.spend(viewer.id, 'comments');
       const postAuthorId = await this.posts.holdAndGetAuthor(viewer, postId);
       const mentions = await this.mentions.resolve(viewer, text, postAuthorId);
       const id = newId();
@@ -60,7 +63,7 @@ export class CommentsService {
     await this.removal.removeComment(id);
   }
 
-  private async one(viewer: Viewer, id: string): Promise<CommentReply> {
+  async one(viewer: Viewer, id: string): Promise<CommentReply> {
     return found((await this.read(viewer, sql`c.id = ${id}`))[0]);
   }
 

@@ -4,6 +4,7 @@ import { PostInput } from '@cantera/domain/posts/inputs';
 import type { Post as PostReply } from '@cantera/domain/posts/replies';
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Put, Query } from '@nestjs/common';
 import { Allow, EVERY_ACCOUNT, SignedIn } from '../common/http/access';
+import { Keyed, type Once } from '../common/http/once';
 import { IdParam } from '../common/http/params';
 import type { Viewer } from '../common/viewer';
 import { LikesService } from './likes.service';
@@ -44,8 +45,11 @@ export class PostsController {
   }
 
   @Post('posts')
-  publish(@SignedIn() viewer: Viewer, @Body() input: PostInput): Promise<PostReply> {
-    return this.posts.publish(viewer, input);
+  publish(@SignedIn() viewer: Viewer, @Body() input: PostInput, @Keyed() once: Once): Promise<PostReply> {
+    return once(
+      () => this.posts.publish(viewer, input),
+      (id) => this.reader.one(viewer, id),
+    );
   }
 
   @Get('posts/:id')

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CommonModule } from '../common/common.module';
 import { MediaModule } from '../media/media.module';
 import { NotificationsModule } from '../notifications/notifications.module';
 import { ProfilesModule } from '../profiles/profiles.module';
@@ -12,7 +13,7 @@ import { PostsController } from './posts.controller';
 import { PostsService } from './posts.service';
 
 @Module({
-  imports: [MediaModule, NotificationsModule, ProfilesModule],
+  imports: [CommonModule, MediaModule, NotificationsModule, ProfilesModule],
   controllers: [PostsController, CommentsController],
   providers: [CommentsService, ContentRemoval, LikesService, Mentions, PostReader, PostsService],
   exports: [ContentRemoval],

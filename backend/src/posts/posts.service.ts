@@ -3,6 +3,7 @@ import type { PostInput } from '@cantera/domain/posts/inputs';
 import { editWindowEnd } from '@cantera/domain/posts/limits';
 import type { Post as PostReply } from '@cantera/domain/posts/replies';
 import { Injectable } from '@nestjs/common';
+import { DailyLimits } from '../common/daily-limits';
 import { Database } from '../common/database/database';
 import { newId } from '../common/ids';
 import { found, invalid, notAllowed, Problem } from '../common/problem';
@@ -27,6 +28,7 @@ const editWindowClosed = (): Problem =>
 export class PostsService {
   constructor(
     private readonly db: Database,
+    private readonly limits: DailyLimits,
     private readonly reader: PostReader,
     private readonly mentions: Mentions,
     private readonly media: MediaClaims,
@@ -39,6 +41,7 @@ export class PostsService {
     const videoKey = input.uploadId ?? null;
     refuseEmpty(text, videoKey);
     return this.db.transaction(async () => {
+      await this.limits.spend(viewer.id, 'posts');
       if (videoKey) await this.media.claim(viewer.id, 'video', videoKey, 'uploadId');
       const mentions = await this.mentions.resolve(viewer, text);
       await this.db.orm.insert(Post, {

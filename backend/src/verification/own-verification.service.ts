@@ -49,6 +49,10 @@ export class OwnVerificationService {
     });
   }
 
+  async one(id: string): Promise<VerificationRequest> {
+    return toRequest(found(await this.db.orm.findOneBy(Verification, { id })));
+  }
+
   private latestOf(userId: string): Promise<Verification | undefined> {
     return this.db.one(sql`SELECT * FROM verifications WHERE "userId" = ${userId} ORDER BY id DESC LIMIT 1`);
   }

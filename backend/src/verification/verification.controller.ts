@@ -11,6 +11,7 @@ import type {
 } from '@cantera/domain/verification/replies';
 import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { Allow, SignedIn } from '../common/http/access';
+import { Keyed, type Once } from '../common/http/once';
 import { IdParam } from '../common/http/params';
 import type { Viewer } from '../common/viewer';
 import { OwnVerificationService } from './own-verification.service';
@@ -29,8 +30,15 @@ export class VerificationController {
   }
 
   @Post('me/verification')
-  submit(@SignedIn() viewer: Viewer, @Body() input: VerificationInput): Promise<VerificationRequest> {
-    return this.own.submit(viewer, input);
+  submit(
+    @SignedIn() viewer: Viewer,
+    @Body() input: VerificationInput,
+    @Keyed() once: Once,
+  ): Promise<VerificationRequest> {
+    return once(
+      () => this.own.submit(viewer, input),
+      (id) => this.own.one(id),
+    );
   }
 
   @Get('staff/verifications')
