@@ -7,6 +7,7 @@ import { ConfirmationsService } from './confirmations.service';
 import { ConfirmedNames } from './confirmed-names';
 import { EntryVersions } from './entry-versions';
 import { HistoryAlerts } from './history-alerts';
+import { HistoryImportController } from './history-import.controller';
 import { HistoryImportService } from './history-import.service';
 import { HistoryStore } from './history-store';
 import { HistoryTrustController } from './history-trust.controller';
@@ -15,7 +16,7 @@ import { OwnHistoryService } from './own-history.service';
 
 @Module({
   imports: [CommonModule, NotificationsModule, ProfilesModule],
-  controllers: [HistoryController, HistoryTrustController],
+  controllers: [HistoryController, HistoryImportController, HistoryTrustController],
   providers: [
     ClubMembers,
     ConfirmationsService,

@@ -13,7 +13,7 @@ import {
   type SpellType,
   type TrophyResult,
 } from './enums';
-import { ENTRIES_MAX, ENTRY_NOTE_MAX, PASTE_MAX, TYPED_SEASON_MAX } from './limits';
+import { ENTRIES_MAX, ENTRY_NOTE_MAX, TYPED_SEASON_MAX } from './limits';
 
 const Version = (): PropertyDecorator => Whole({ min: 1, max: 2 ** 31 - 1 });
 const TypedSeason = (): PropertyDecorator => Text({ max: TYPED_SEASON_MAX });
@@ -60,20 +60,6 @@ export class EntryRef {
 /** PUT /me/history/order: entries that tie, in the order wanted. */
 export class OrderInput {
   @ListOf(EntryRef, ENTRIES_MAX) entries!: EntryRef[];
-}
-
-/** POST /me/history/import/preview */
-export class PasteInput {
-  @Text({ max: PASTE_MAX, tidy: 'none' }) text!: string;
-}
-
-export class ImportedEntry extends EntryInput {
-  @Optional() @Text({ max: NAME_MAX }) wonWith?: string | null;
-}
-
-/** POST /me/history/import */
-export class ImportInput {
-  @ListOf(ImportedEntry, ENTRIES_MAX) entries!: ImportedEntry[];
 }
 
 /** The query of GET /me/confirmations: pending requests, unless it says otherwise. */

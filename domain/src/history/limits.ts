@@ -1,7 +1,4 @@
 export const ENTRIES_MAX = 500;
-export const PASTE_MAX = 100_000;
-/** Lines with content in one paste: room for titles and totals around a full history. */
-export const PASTE_LINES_MAX = 2000;
 export const ENTRY_NOTE_MAX = 500;
 export const TYPED_SEASON_MAX = 80;
 /** Earlier versions kept of each entry. */

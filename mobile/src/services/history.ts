@@ -4,9 +4,6 @@ import type {
   EntryFacts,
   HistoryEntry,
   HistoryList,
-  ImportResult,
-  PastedEntry,
-  PastePreview,
   StatList,
   VersionList,
 } from '@cantera/domain/history/replies';
@@ -35,12 +32,6 @@ export const reorderEntries = (entries: HistoryEntry[]): Promise<HistoryList> =>
 
 export const requestConfirmation = (id: string): Promise<HistoryEntry> =>
   api.post(`/me/history/${id}/confirmation`);
-
-export const previewPaste = (text: string): Promise<PastePreview> =>
-  api.post('/me/history/import/preview', { text });
-
-export const importEntries = (entries: PastedEntry[]): Promise<ImportResult> =>
-  api.post('/me/history/import', { entries });
 
 export const fetchHistoryCsv = (): Promise<string> => api.get('/me/history/export');
 

@@ -1,5 +1,5 @@
 import type { TrophyResult } from '../enums';
-import type { ImportedEntry } from '../inputs';
+import type { ImportedEntry } from './inputs';
 import { meansPresent } from '../season-reader';
 import type { Section } from './headings';
 import type { PasteOwner, Statement } from './statement';

@@ -7,7 +7,7 @@ import { catalogOf } from '../../catalog/sports';
 import { readEntry } from '../entry-rules';
 import { ENTRY_KINDS, SPELL_TYPES, TROPHY_RESULTS } from '../enums';
 import cases from '../fixtures/history-cases.json';
-import { PASTE_MAX } from '../limits';
+import { PASTE_MAX } from './limits';
 import { exportCsv } from './export-csv';
 import { readPaste, type PasteRow } from './read-paste';
 

@@ -1,7 +1,7 @@
 import type { Country } from '../../catalog/enums';
 import type { Wording } from '../../common/wording';
 import type { EntryOwner } from '../entry-rules';
-import type { ImportedEntry } from '../inputs';
+import type { ImportedEntry } from './inputs';
 import type { EntryFacts } from '../replies';
 
 export interface PasteOwner extends EntryOwner {

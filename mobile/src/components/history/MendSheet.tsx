@@ -1,10 +1,10 @@
 import { ENTRY_KINDS } from '@cantera/domain/history/enums';
-import type { PastedEntry } from '@cantera/domain/history/replies';
+import type { PastedEntry } from '@cantera/domain/history/paste/replies';
 import { useEffect, type ReactElement } from 'react';
 import { useEntryForm, valuesOf, type EntryValues } from '../../hooks/useEntryForm';
 import { useKeptDraft, type KeptDraft } from '../../hooks/useKeptDraft';
 import { useCommonTexts } from '../../i18n/common';
-import { useEditorTexts } from '../../i18n/history-editor';
+import { usePasteTexts } from '../../i18n/history-paste';
 import { useEntryTexts } from '../../i18n/history-entry';
 import { ChoiceField } from '../form/ChoiceField';
 import { SubmitButton } from '../form/SubmitButton';
@@ -34,7 +34,7 @@ function MendForm({
   onClose,
   draft: { found, keep },
 }: Props & { draft: KeptDraft<MendDraft> }): ReactElement {
-  const t = useEditorTexts();
+  const t = usePasteTexts();
   const fields = useEntryTexts();
   const common = useCommonTexts();
   const source = JSON.stringify(row);

@@ -3,8 +3,8 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useHistoryCache } from '../../hooks/useHistory';
-import { useEditorTexts } from '../../i18n/history-editor';
-import { importEntries } from '../../services/history';
+import { usePasteTexts } from '../../i18n/history-paste';
+import { importEntries } from '../../services/history-paste';
 import { askToConfirm, flashMessage } from '../../store/overlays';
 import { space } from '../../theme';
 import { Screen } from '../layout/Screen';
@@ -25,7 +25,7 @@ interface Props {
 
 /** Nothing can be saved until each faulty row is mended or dropped, so that none is lost unseen. */
 export function PasteReview({ rows, onChangeRow, onBackToText, onSaved }: Props): ReactElement {
-  const t = useEditorTexts();
+  const t = usePasteTexts();
   const cache = useHistoryCache();
   const messageOf = useErrorMessage();
   const [mending, setMending] = useState(-1);

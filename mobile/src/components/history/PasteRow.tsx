@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useEditorTexts } from '../../i18n/history-editor';
+import { usePasteTexts } from '../../i18n/history-paste';
 import { palette, space } from '../../theme';
 import { dotted } from '../../utils/text';
 import { Icon } from '../ui/Icon';
@@ -22,7 +22,7 @@ interface Props {
 
 /** A pasted line as it was read, its problem, or why it is left out. */
 export const PasteRow = memo(function PasteRow({ row, index, onMend, onToggle }: Props): ReactElement {
-  const t = useEditorTexts();
+  const t = usePasteTexts();
   const leftOut = whyLeftOut(row);
   const line = { count: row.line };
   const Body = leftOut ? View : Touchable;

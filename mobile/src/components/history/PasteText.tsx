@@ -1,12 +1,12 @@
-import { PasteInput } from '@cantera/domain/history/inputs';
-import type { PreviewRow } from '@cantera/domain/history/replies';
+import { PasteInput } from '@cantera/domain/history/paste/inputs';
+import type { PreviewRow } from '@cantera/domain/history/paste/replies';
 import { getStringAsync } from 'expo-clipboard';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useForm } from '../../hooks/useForm';
 import { useMe } from '../../hooks/useMe';
-import { useEditorTexts } from '../../i18n/history-editor';
-import { previewPaste } from '../../services/history';
+import { usePasteTexts } from '../../i18n/history-paste';
+import { previewPaste } from '../../services/history-paste';
 import { flashMessage } from '../../store/overlays';
 import { typeScale } from '../../theme';
 import { SubmitButton } from '../form/SubmitButton';
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function PasteText({ text, onType, onRead }: Props): ReactElement {
-  const t = useEditorTexts();
+  const t = usePasteTexts();
   const isClub = useMe().accountType === 'club';
   const form = useForm({
     inputClass: PasteInput,

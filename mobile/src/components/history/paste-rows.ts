@@ -1,4 +1,4 @@
-import type { PastedEntry, PreviewRow, SkipReason } from '@cantera/domain/history/replies';
+import type { PastedEntry, PreviewRow, SkipReason } from '@cantera/domain/history/paste/replies';
 
 export type ReviewRow = PreviewRow & { dropped?: boolean; mended?: boolean };
 

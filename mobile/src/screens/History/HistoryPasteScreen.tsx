@@ -5,7 +5,7 @@ import { PasteReview } from '../../components/history/PasteReview';
 import { PasteText } from '../../components/history/PasteText';
 import { Screen } from '../../components/layout/Screen';
 import { useKeptDraft, type KeptDraft } from '../../hooks/useKeptDraft';
-import { useEditorTexts } from '../../i18n/history-editor';
+import { usePasteTexts } from '../../i18n/history-paste';
 
 function PasteSteps({ found, keep }: KeptDraft<PasteDraft>): ReactElement {
   const navigation = useNavigation();
@@ -37,7 +37,7 @@ function PasteSteps({ found, keep }: KeptDraft<PasteDraft>): ReactElement {
 }
 
 export default function HistoryPasteScreen(): ReactElement {
-  const t = useEditorTexts();
+  const t = usePasteTexts();
   const draft = useKeptDraft<PasteDraft>('history.paste');
   return draft ? <PasteSteps {...draft} /> : <Screen title={t('pasteTitle')}>{null}</Screen>;
 }

@@ -1,0 +1,41 @@
+import type { Language } from '@cantera/domain/common/wording';
+import { exportCsv } from '@cantera/domain/history/paste/export-csv';
+import { ImportInput, PasteInput } from '@cantera/domain/history/paste/inputs';
+import type { ImportResult, PastePreview } from '@cantera/domain/history/paste/replies';
+import { Body, Controller, Get, HttpCode, Post, StreamableFile } from '@nestjs/common';
+import { ReplyLanguage, SignedIn } from '../common/http/access';
+import type { Viewer } from '../common/viewer';
+import { HistoryImportService } from './history-import.service';
+import { HistoryStore } from './history-store';
+
+@Controller('me/history')
+export class HistoryImportController {
+  constructor(
+    private readonly store: HistoryStore,
+    private readonly imports: HistoryImportService,
+  ) {}
+
+  @Post('import/preview')
+  @HttpCode(200)
+  async preview(
+    @SignedIn() viewer: Viewer,
+    @Body() { text }: PasteInput,
+    @ReplyLanguage() language: Language,
+  ): Promise<PastePreview> {
+    return { rows: await this.imports.preview(viewer, text, language) };
+  }
+
+  @Post('import')
+  async import(@SignedIn() viewer: Viewer, @Body() { entries }: ImportInput): Promise<ImportResult> {
+    return { added: await this.imports.addAll(viewer, entries) };
+  }
+
+  @Get('export')
+  async export(@SignedIn() viewer: Viewer, @ReplyLanguage() language: Language): Promise<StreamableFile> {
+    const csv = exportCsv(await this.store.timeline(viewer.id, viewer.id), language);
+    return new StreamableFile(Buffer.from(csv), {
+      type: 'text/csv; charset=utf-8',
+      disposition: `attachment; filename="cantera-${viewer.username}.csv"`,
+    });
+  }
+}
