@@ -1,7 +1,7 @@
 import type { Page } from '@cantera/domain/common/replies';
 import { fitOf, fitRulesOf, type FitRules, type FitTest } from '@cantera/domain/offers/fit';
-import type { ApplicationsQuery } from '@cantera/domain/offers/inputs';
-import type { ReceivedApplicationsPage, SentApplication } from '@cantera/domain/offers/replies';
+import type { ApplicationsQuery } from '@cantera/domain/applications/inputs';
+import type { ReceivedApplicationsPage, SentApplication } from '@cantera/domain/applications/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import { eachVisibleTo, visibleTo } from '../profiles/visibility';

@@ -1,4 +1,4 @@
-import type { Application } from '@cantera/domain/offers/replies';
+import type { Application } from '@cantera/domain/applications/replies';
 import sql from 'sql-template-tag';
 import { toInstant, toInstantOrNull } from '../common/clock';
 import type { ApplicationRecord } from './entities/application.entity';
@@ -22,5 +22,8 @@ export function toApplication(row: ApplicationRow): Application {
     note: row.note,
     createdAt: toInstant(row.createdAt),
     seenAt: toInstantOrNull(row.seenAt),
+    trial: null,
+    season: null,
+    spellId: null,
   };
 }

@@ -1,11 +1,11 @@
 import type { Page } from '@cantera/domain/common/replies';
-import { ApplicationChange, ApplicationInput, ApplicationsQuery } from '@cantera/domain/offers/inputs';
+import { ApplicationChange, ApplicationInput, ApplicationsQuery } from '@cantera/domain/applications/inputs';
 import type {
   Application,
-  ApplicationReceipt,
   ReceivedApplicationsPage,
   SentApplication,
-} from '@cantera/domain/offers/replies';
+} from '@cantera/domain/applications/replies';
+import type { ApplicationReceipt } from '@cantera/domain/offers/replies';
 import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { Allow, SignedIn } from '../common/http/access';
 import { Keyed, type Once } from '../common/http/once';

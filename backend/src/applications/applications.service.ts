@@ -1,5 +1,6 @@
-import type { Application, ApplicationReceipt } from '@cantera/domain/offers/replies';
-import { canDecide, canWithdraw, type ApplicationStatus } from '@cantera/domain/offers/statuses';
+import type { Application } from '@cantera/domain/applications/replies';
+import type { ApplicationReceipt } from '@cantera/domain/offers/replies';
+import { canMove, setsStatus, type ApplicationStatus } from '@cantera/domain/applications/statuses';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { visibleTo } from '../profiles/visibility';
@@ -97,10 +98,10 @@ export class ApplicationsService {
       const isClub = viewer.accountType === 'club';
       const row = await this.findAsParty(viewer, id);
       const current = row.applicationStatus;
-      if (isClub === (status === 'withdrawn')) throw notAllowed();
+      const party = isClub ? 'club' : 'applicant';
+      if (!setsStatus(party, status) || status === 'trial' || status === 'signed') throw notAllowed();
       if (status === current) return toApplication(row);
-      if (isClub && !canDecide(current)) throw alreadyWithdrawn();
-      if (!isClub && !canWithdraw(current)) throw alreadyRejected();
+      if (!canMove(party, toApplication(row), status)) throw isClub ? alreadyWithdrawn() : alreadyRejected();
 
       const seenAt = row.seenAt ?? (isClub ? viewer.now : null);
       const updated = await this.db.run(sql`

@@ -96,7 +96,7 @@ test('each side makes only its own changes, and strangers none', async () => {
   const [rival, stranger] = [await server.club(), await server.player()];
   await setStatus(player, id, 'shortlisted').expect(403);
   await setStatus(club, id, 'withdrawn').expect(403);
-  await setStatus(club, id, 'signed').expect(400);
+  await setStatus(club, id, 'hired').expect(400);
   await setStatus(rival, id, 'rejected').expect(404);
   await setStatus(stranger, id, 'withdrawn').expect(404);
   await rival.get(path).expect(404);

@@ -1,5 +1,5 @@
 import type { ClubOffer } from '@cantera/domain/offers/replies';
-import type { ApplicationStatus } from '@cantera/domain/offers/statuses';
+import type { ApplicationStatus } from '@cantera/domain/applications/statuses';
 import sql from 'sql-template-tag';
 import { eachVisibleTo } from '../profiles/visibility';
 import type { Database } from '../common/database/database';
@@ -26,7 +26,10 @@ export async function countApplications(
     WHERE ${isOneOf(db, 'a."offerId"', offerIds)} AND ${eachVisibleTo(db, clubId, 'a."applicantId"')}
     GROUP BY a."offerId", a.status`);
   return (offerId) => {
-    const tally = { counts: { submitted: 0, shortlisted: 0, rejected: 0, withdrawn: 0 }, unseen: 0 };
+    const tally = {
+      counts: { submitted: 0, shortlisted: 0, trial: 0, signed: 0, rejected: 0, withdrawn: 0 },
+      unseen: 0,
+    };
     for (const { status, total, seen } of rows.filter((row) => row.offerId === offerId)) {
       tally.counts[status] = total;
       if (status !== 'withdrawn') tally.unseen += total - seen;

@@ -1,5 +1,5 @@
 import type { ApplicationReceipt } from '@cantera/domain/offers/replies';
-import type { ApplicationStatus } from '@cantera/domain/offers/statuses';
+import type { ApplicationStatus } from '@cantera/domain/applications/statuses';
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
 import { visibleTo } from '../profiles/visibility';

@@ -53,6 +53,8 @@ function tidy<Input extends object>(
 
 function tidyValue(facts: FieldFacts, value: unknown, path: string, strays: string[]): unknown {
   const { itemClass, schema } = facts;
+  if (itemClass && schema?.type === 'object')
+    return isRecord(value) ? tidy(itemClass, value, `${path}.`, strays) : value;
   if (!itemClass || !Array.isArray(value)) return facts.tidy ? facts.tidy(value) : value;
   // One item past the limit is enough to refuse the list.
   return value

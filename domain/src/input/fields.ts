@@ -1,5 +1,6 @@
 import {
   ArrayMaxSize,
+  ArrayNotEmpty,
   IsArray,
   IsBoolean,
   IsDefined,
@@ -33,6 +34,7 @@ export const NOT_AN_OPTION: Wording = { es: 'Elige una de las opciones.', en: 'C
 export const NOT_WHOLE: Wording = { es: 'Escribe un número entero.', en: 'Enter a whole number.' };
 const NOT_TEXT: Wording = { es: 'Debe ser un texto.', en: 'Must be text.' };
 const NOT_A_LIST: Wording = { es: 'Debe ser una lista.', en: 'Must be a list.' };
+const NOT_AN_ID: Wording = { es: 'No es un identificador válido.', en: 'Not a valid identifier.' };
 const NOT_A_DATE: Wording = {
   es: 'Escribe una fecha real como año-mes-día, por ejemplo 2004-03-27.',
   en: 'Enter a real date as year-month-day, such as 2004-03-27.',
@@ -128,7 +130,7 @@ export const ManyOf = (values: readonly string[]): PropertyDecorator =>
 export const Id = (): PropertyDecorator =>
   field(
     { schema: { type: 'string', format: 'uuid' }, tidy: readLowerCase },
-    IsUUID('loose', saying({ es: 'No es un identificador válido.', en: 'Not a valid identifier.' })),
+    IsUUID('loose', saying(NOT_AN_ID)),
   );
 
 export const CalendarDate = (): PropertyDecorator =>
@@ -180,14 +182,34 @@ export const Decimal = (range: Range): PropertyDecorator =>
 export const Latitude = (): PropertyDecorator => Decimal({ min: -90, max: 90 });
 export const Longitude = (): PropertyDecorator => Decimal({ min: -180, max: 180 });
 
+const AtMost = (max: number): PropertyDecorator =>
+  ArrayMaxSize(max, saying({ es: `Envía como máximo ${max} elementos.`, en: `Send at most ${max} items.` }));
+
+export const Ids = (max: number): PropertyDecorator =>
+  field(
+    {
+      schema: { type: 'array', maxItems: max, items: { type: 'string', format: 'uuid' } },
+      // One item past the limit is enough to refuse the list.
+      tidy: (raw) => (Array.isArray(raw) ? raw.slice(0, max + 1).map(readLowerCase) : raw),
+    },
+    IsArray(saying(NOT_A_LIST)),
+    ArrayNotEmpty(saying(REQUIRED)),
+    AtMost(max),
+    IsUUID('loose', { each: true, ...saying(NOT_AN_ID) }),
+  );
+
+export const Nested = (itemClass: InputClass): PropertyDecorator =>
+  field(
+    { schema: { type: 'object' }, itemClass },
+    IsObject(saying({ es: 'Debe ser un objeto.', en: 'Must be an object.' })),
+    ValidateNested(),
+  );
+
 export const ListOf = (itemClass: InputClass, max: number): PropertyDecorator =>
   field(
     { schema: { type: 'array', maxItems: max }, itemClass },
     IsArray(saying(NOT_A_LIST)),
-    ArrayMaxSize(
-      max,
-      saying({ es: `Envía como máximo ${max} elementos.`, en: `Send at most ${max} items.` }),
-    ),
+    AtMost(max),
     IsObject({
       each: true,
       ...saying({ es: 'Cada elemento debe ser un objeto.', en: 'Each item must be an object.' }),

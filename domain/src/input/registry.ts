@@ -1,7 +1,7 @@
 export type InputClass<Input extends object = object> = new () => Input;
 
 export interface FieldSchema {
-  type: 'string' | 'integer' | 'number' | 'boolean' | 'array';
+  type: 'string' | 'integer' | 'number' | 'boolean' | 'array' | 'object';
   format?: string;
   enum?: readonly string[];
   minimum?: number;
@@ -16,6 +16,7 @@ export interface FieldSchema {
 export interface FieldFacts {
   schema?: FieldSchema;
   tidy?: (raw: unknown) => unknown;
+  /** The class of a list's items, or of a nested object. */
   itemClass?: InputClass;
   presence?: 'optional' | 'omittable';
 }

@@ -25,8 +25,8 @@ import {
 import { PageQuery } from '../input/page-query';
 import { CatalogCode } from '../profiles/inputs';
 import { NAME_MAX } from '../profiles/limits';
-import { APPLICATION_NOTE_MAX, OFFER_AGES, OFFER_TERMS_MAX, OFFER_TEXT_MAX, OFFER_TITLE_MAX } from './limits';
-import { APPLICATION_STATUSES, OFFER_SHELVES, type ApplicationStatus, type OfferShelf } from './statuses';
+import { OFFER_AGES, OFFER_TERMS_MAX, OFFER_TEXT_MAX, OFFER_TITLE_MAX } from './limits';
+import { OFFER_SHELVES, type OfferShelf } from './statuses';
 
 export class OfferInput {
   @Optional() @Text({ max: OFFER_TITLE_MAX }) title?: string | null;
@@ -65,16 +65,4 @@ export class OffersQuery extends PageQuery {
 
 export class ClubOffersQuery extends PageQuery {
   @Optional() @OneOf(OFFER_SHELVES) status?: OfferShelf | null;
-}
-
-export class ApplicationInput {
-  @Optional() @Text({ max: APPLICATION_NOTE_MAX }) note?: string | null;
-}
-
-export class ApplicationChange {
-  @OneOf(APPLICATION_STATUSES) status!: ApplicationStatus;
-}
-
-export class ApplicationsQuery extends PageQuery {
-  @Optional() @OneOf(APPLICATION_STATUSES) status?: ApplicationStatus | null;
 }

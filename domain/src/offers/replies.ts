@@ -1,7 +1,8 @@
+import type { ApplicationStatus } from '../applications/statuses';
 import type { Branch, Level, Sport, TargetRole } from '../catalog/enums';
-import type { Instant, Page, PlainDate } from '../common/replies';
+import type { Page, PlainDate } from '../common/replies';
 import type { Card } from '../profiles/replies';
-import type { ApplicationStatus, OfferStatus } from './statuses';
+import type { OfferStatus } from './statuses';
 
 export type FitCriterion = 'sport' | 'role' | 'position' | 'category' | 'level' | 'branch' | 'age';
 
@@ -78,28 +79,4 @@ export interface ClubOffersPage extends Page<ClubOffer> {
   openCount: number;
   /** Null is unlimited. */
   openCap: number | null;
-}
-
-export interface Application extends ApplicationReceipt {
-  offerId: string;
-  applicantId: string;
-  note: string | null;
-  createdAt: Instant;
-  /** When the club first had it in its list. */
-  seenAt: Instant | null;
-}
-
-export interface SentApplication extends Application {
-  offer: OfferCard;
-}
-
-export interface ReceivedApplication extends Application {
-  applicant: Card;
-  fit: Fit;
-}
-
-export interface ReceivedApplicationsPage extends Page<ReceivedApplication> {
-  offer: OfferSummary;
-  /** On the first page only. */
-  counts?: ApplicationCounts;
 }

@@ -4,12 +4,3 @@ export type OfferStatus = (typeof OFFER_STATUSES)[number];
 /** The parts of a club's list of offers. `deleted` holds the deleted ones that had applications. */
 export const OFFER_SHELVES = [...OFFER_STATUSES, 'deleted'] as const;
 export type OfferShelf = (typeof OFFER_SHELVES)[number];
-
-export const APPLICATION_STATUSES = ['submitted', 'shortlisted', 'rejected', 'withdrawn'] as const;
-export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
-
-/** A rejection stays: withdrawing it would let the applicant apply again. */
-export const canWithdraw = (status: ApplicationStatus): boolean =>
-  status === 'submitted' || status === 'shortlisted';
-
-export const canDecide = (status: ApplicationStatus): boolean => status !== 'withdrawn';

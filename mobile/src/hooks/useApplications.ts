@@ -1,11 +1,11 @@
-import type { ApplicationInput } from '@cantera/domain/offers/inputs';
+import type { ApplicationInput } from '@cantera/domain/applications/inputs';
 import type {
   Application,
   ReceivedApplication,
   ReceivedApplicationsPage,
   SentApplication,
-} from '@cantera/domain/offers/replies';
-import type { ApplicationStatus } from '@cantera/domain/offers/statuses';
+} from '@cantera/domain/applications/replies';
+import type { ApplicationStatus } from '@cantera/domain/applications/statuses';
 import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useApplicationTexts } from '../i18n/applications';

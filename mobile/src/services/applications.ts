@@ -1,12 +1,12 @@
 import type { Page } from '@cantera/domain/common/replies';
-import type { ApplicationInput, ApplicationsQuery } from '@cantera/domain/offers/inputs';
+import type { ApplicationInput, ApplicationsQuery } from '@cantera/domain/applications/inputs';
 import type {
   Application,
-  ApplicationReceipt,
   ReceivedApplicationsPage,
   SentApplication,
-} from '@cantera/domain/offers/replies';
-import type { ApplicationStatus } from '@cantera/domain/offers/statuses';
+} from '@cantera/domain/applications/replies';
+import type { ApplicationReceipt } from '@cantera/domain/offers/replies';
+import type { ApplicationStatus } from '@cantera/domain/applications/statuses';
 import { api } from './api';
 import { offerPath } from './offers';
 

@@ -1,4 +1,4 @@
-import type { ApplicationStatus } from '@cantera/domain/offers/statuses';
+import type { ApplicationStatus } from '@cantera/domain/applications/statuses';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { OfferRecord } from '../../offers/entities/offer.entity';
 import { OfAccount } from '../../profiles/entities/profile.entity';

@@ -14,7 +14,7 @@ function describeInputs(): void {
     for (const [name, { schema, itemClass, presence }] of fieldsOf(inputClass)) {
       const options = {
         ...schema,
-        ...(itemClass && { type: [itemClass] }),
+        ...(itemClass && { type: schema?.type === 'array' ? [itemClass] : itemClass }),
         required: !presence,
         nullable: presence === 'optional',
       };

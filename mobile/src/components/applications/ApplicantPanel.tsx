@@ -1,4 +1,5 @@
-import type { OfferSummary, ReceivedApplication } from '@cantera/domain/offers/replies';
+import type { ReceivedApplication } from '@cantera/domain/applications/replies';
+import type { OfferSummary } from '@cantera/domain/offers/replies';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';

@@ -1,4 +1,4 @@
-import type { ReceivedApplication } from '@cantera/domain/offers/replies';
+import type { ReceivedApplication } from '@cantera/domain/applications/replies';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

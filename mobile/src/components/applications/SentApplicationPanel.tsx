@@ -1,5 +1,5 @@
-import type { SentApplication } from '@cantera/domain/offers/replies';
-import { canWithdraw, type ApplicationStatus } from '@cantera/domain/offers/statuses';
+import type { SentApplication } from '@cantera/domain/applications/replies';
+import { canMove, type ApplicationStatus } from '@cantera/domain/applications/statuses';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,6 +20,8 @@ import { ApplicationNote } from './ApplicationNote';
 const TONE_OF: Record<ApplicationStatus, Tone> = {
   submitted: 'warning',
   shortlisted: 'success',
+  trial: 'info',
+  signed: 'success',
   rejected: 'error',
   withdrawn: 'neutral',
 };
@@ -66,7 +68,7 @@ export function SentApplicationPanel({ application }: { application: SentApplica
           label={t('openChat')}
           onPress={() => navigation.navigate('Thread', { conversationId })}
         />
-        {canWithdraw(status) && (
+        {status !== 'withdrawn' && canMove('applicant', application, 'withdrawn') && (
           <Button grow compact variant="secondary" label={t('withdraw')} onPress={withdraw} />
         )}
       </Row>

@@ -1,4 +1,4 @@
-import { ApplicationInput } from '@cantera/domain/offers/inputs';
+import { ApplicationInput } from '@cantera/domain/applications/inputs';
 import type { Offer } from '@cantera/domain/offers/replies';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';

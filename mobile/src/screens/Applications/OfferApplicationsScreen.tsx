@@ -1,4 +1,4 @@
-import { APPLICATION_STATUSES, type ApplicationStatus } from '@cantera/domain/offers/statuses';
+import { APPLICATION_STATUSES, type ApplicationStatus } from '@cantera/domain/applications/statuses';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
