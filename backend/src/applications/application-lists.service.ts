@@ -46,7 +46,7 @@ export class ApplicationListsService {
     const rows = await this.db.all<ApplicationRow & OfferCardRow>(sql`
       SELECT ${APPLICATION_COLUMNS}, ${offerCardColumns(applicant.id)}
       FROM applications a JOIN offers o ON o.id = a."offerId" JOIN profiles p ON p."userId" = o."clubId"
-      WHERE a."applicantId" = ${applicant.id} ${hasStatus(query)} AND ${visibleTo(applicant.id, 'p')}
+      WHERE a."applicantId" = ${applicant.id} ${hasStatus(query)} AND ${visibleTo(applicant, 'p')}
       ${newestFirst('a.id', query.cursor)}`);
     const sent = rows.map((row) => ({ ...toApplication(row), offer: toOfferCard(row, applicant) }));
     return toPage(sent, ({ id }) => id);
@@ -72,9 +72,7 @@ export class ApplicationListsService {
       })),
       nextCursor,
       offer: toSummary(offer, club.now),
-      counts: query.cursor
-        ? undefined
-        : (await countApplications(this.db, club.id, [offerId]))(offerId).counts,
+      counts: query.cursor ? undefined : (await countApplications(this.db, club, [offerId]))(offerId).counts,
     };
   }
 
@@ -93,7 +91,7 @@ export class ApplicationListsService {
         SELECT id, score FROM (
           SELECT a.id, ${fitScore(rules)} AS score FROM applications a CROSS JOIN profiles p
           WHERE a."offerId" = ${offerId} ${hasStatus(query)} AND p."userId" = a."applicantId"
-            AND ${eachVisibleTo(this.db, club.id, 'a."applicantId"')}
+            AND ${eachVisibleTo(this.db, club, 'a."applicantId"')}
         ) scored
         ${after ? sql`WHERE (score, id) < (${after.rank}, ${after.id})` : empty}
         ORDER BY score DESC, id DESC ${PAGE_LIMIT}

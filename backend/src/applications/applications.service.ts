@@ -122,7 +122,7 @@ export class ApplicationsService {
       await this.db.one<ApplicationRow & { otherId: string }>(sql`
         SELECT ${APPLICATION_COLUMNS}, p."userId" AS "otherId"
         FROM applications a JOIN offers o ON o.id = a."offerId" JOIN profiles p ON p."userId" = ${other}
-        WHERE a.id = ${id} AND ${own} = ${viewer.id} AND ${visibleTo(viewer.id, 'p')}`),
+        WHERE a.id = ${id} AND ${own} = ${viewer.id} AND ${visibleTo(viewer, 'p')}`),
     );
   }
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@cantera/domain/common/replies';
 import { PageQuery } from '@cantera/domain/input/page-query';
-import type { Card } from '@cantera/domain/profiles/replies';
+import type { Card, RestrictedCard } from '@cantera/domain/profiles/replies';
 import { Controller, Delete, Get, HttpCode, Put, Query } from '@nestjs/common';
 import { SignedIn } from '../common/http/access';
 import { IdParam } from '../common/http/params';
@@ -12,7 +12,7 @@ export class BlocksController {
   constructor(private readonly blocks: BlocksService) {}
 
   @Get()
-  list(@SignedIn() viewer: Viewer, @Query() { cursor }: PageQuery): Promise<Page<Card>> {
+  list(@SignedIn() viewer: Viewer, @Query() { cursor }: PageQuery): Promise<Page<Card | RestrictedCard>> {
     return this.blocks.list(viewer, cursor);
   }
 

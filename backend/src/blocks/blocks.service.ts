@@ -1,12 +1,18 @@
 import type { Page } from '@cantera/domain/common/replies';
-import type { Card } from '@cantera/domain/profiles/replies';
+import type { Card, RestrictedCard } from '@cantera/domain/profiles/replies';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../common/database/database';
 import { newestFirst, toPage } from '../common/paging';
 import { found, Problem } from '../common/problem';
 import type { Viewer } from '../common/viewer';
-import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
+import {
+  CARD_COLUMNS,
+  restrictionFor,
+  toCardOrRestricted,
+  type CardRow,
+  type Restriction,
+} from '../profiles/card-rows';
 
 @Injectable()
 export class BlocksService {
@@ -38,12 +44,12 @@ export class BlocksService {
     );
   }
 
-  async list(viewer: Viewer, cursor?: string | null): Promise<Page<Card>> {
-    const rows = await this.db.all<CardRow>(sql`
-      SELECT ${CARD_COLUMNS} FROM blocks b JOIN profiles p ON p."userId" = b."blockedId"
+  async list(viewer: Viewer, cursor?: string | null): Promise<Page<Card | RestrictedCard>> {
+    const rows = await this.db.all<CardRow & Restriction>(sql`
+      SELECT ${CARD_COLUMNS}, ${restrictionFor(viewer)} FROM blocks b JOIN profiles p ON p."userId" = b."blockedId"
       WHERE b."blockerId" = ${viewer.id} AND p.hidden = FALSE ${newestFirst('b."blockedId"', cursor)}`);
     return toPage(
-      rows.map((row) => toCard(row, viewer.today)),
+      rows.map((row) => toCardOrRestricted(row, viewer.today)),
       (card) => card.id,
     );
   }

@@ -54,7 +54,7 @@ describe('conversations', () => {
     await minor.put(`/follows/${followed.id}`);
     await chatBetween(followed, minor);
     await chatBetween(await server.club({ verified: true }), minor);
-    await chatBetween(minor, stranger);
+    await (await chatBetween(minor, stranger)).say(minor, 'Buenas');
     await (await chatBetween(stranger, minor)).say(stranger, 'Hola');
   });
 

@@ -4,9 +4,11 @@ import sql, { type Sql } from 'sql-template-tag';
 import { toInstant } from '../common/clock';
 import type { RawRow } from '../common/database/rows';
 import { thumbnailUrl } from '../common/media-urls';
+import type { Viewer } from '../common/viewer';
 import type { OfferRecord } from '../offers/entities/offer.entity';
+import { restrictionFor, type Restriction } from '../profiles/card-rows';
 import type { Profile } from '../profiles/entities/profile.entity';
-import { isOpenTo, otherThan } from './membership';
+import { isOpenTo, isShieldedFrom, otherThan } from './membership';
 
 const DELETED_USER: Wording = { es: 'Usuario eliminado', en: 'Deleted user' };
 
@@ -14,11 +16,12 @@ type PartnerColumns = 'username' | 'displayName' | 'accountType' | 'verified' | 
 type OfferColumns = 'title' | 'sport' | 'targetRole' | 'positionCode' | 'deletedAt';
 
 export interface ConversationRow
-  extends Pick<RawRow<Profile>, PartnerColumns>, Pick<OfferRecord, OfferColumns> {
+  extends Restriction, Pick<RawRow<Profile>, PartnerColumns>, Pick<OfferRecord, OfferColumns> {
   id: string;
   lastMessageAt: number;
   unreadCount: number;
-  canWrite: boolean | 0 | 1;
+  isOpen: boolean | 0 | 1;
+  shielded: boolean | 0 | 1;
   /** Null, with the partner's columns, once that account is deleted. */
   otherId: string | null;
   /** Null, with the offer's columns, when there is none. */
@@ -28,9 +31,10 @@ export interface ConversationRow
 }
 
 /** `conversations` is that table, or a subquery that picks rows of it. It is aliased `c`. */
-export function selectConversations(viewerId: string, conversations: Sql): Sql {
+export function selectConversations(viewer: Viewer, conversations: Sql): Sql {
+  const viewerId = viewer.id;
   return sql`
-    SELECT c.id, c."lastMessageAt", ${isOpenTo(viewerId)} AS "canWrite",
+    SELECT c.id, c."lastMessageAt", ${isOpenTo(viewerId)} AS "isOpen", ${isShieldedFrom(viewer)} AS shielded, ${restrictionFor(viewer)},
       CASE WHEN c."firstId" = ${viewerId} THEN c."firstUnread" ELSE c."secondUnread" END AS "unreadCount",
       u.id AS "otherId", p.username, p."displayName", p."accountType", p.verified, p."photoKey",
       o.id AS "offerId", o.title, o.sport, o."targetRole", o."positionCode", o."deletedAt",
@@ -49,8 +53,8 @@ function toPartner(row: ConversationRow): ChatPartner | null {
     username: row.username,
     displayName: row.displayName,
     accountType: row.accountType,
-    verified: Boolean(row.verified),
-    thumbnailUrl: row.photoKey && thumbnailUrl(row.photoKey),
+    verified: !row.restricted && Boolean(row.verified),
+    thumbnailUrl: row.restricted ? null : row.photoKey && thumbnailUrl(row.photoKey),
   };
 }
 
@@ -76,10 +80,11 @@ export function toConversation(row: ConversationRow, viewerId: string, language:
     id: row.id,
     title: other?.displayName ?? DELETED_USER[language],
     other,
-    canWrite: Boolean(row.canWrite),
+    canWrite: Boolean(row.isOpen && !row.shielded),
+    shielded: Boolean(row.isOpen && row.shielded),
     offerId: offer?.id ?? null,
     offer,
-    unreadCount: row.canWrite ? row.unreadCount : 0,
+    unreadCount: row.isOpen ? row.unreadCount : 0,
     lastMessage: row.lastBody === null ? null : { senderId, body: row.lastBody },
     lastMessageAt: toInstant(row.lastMessageAt),
   };

@@ -1,18 +1,18 @@
 import type { Conversation } from '@cantera/domain/chat/replies';
 import type { Page } from '@cantera/domain/common/replies';
 import type { Language } from '@cantera/domain/common/wording';
-import { ADULT_AGE } from '@cantera/domain/profiles/age';
 import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
 import { PAGE_LIMIT, readRankedCursor, toPage, writeRankedCursor } from '../common/paging';
-import { found, invalid, Problem } from '../common/problem';
+import { found, invalid } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { Cards } from '../profiles/cards';
+import { minorProtected } from '../profiles/shield';
 import { ConversationOpener } from './conversation-opener';
 import { selectConversations, toConversation, type ConversationRow } from './conversation-rows';
-import { hasMember, isBetween, isOpenTo, onBothSides, otherThan } from './membership';
+import { hasMember, isBetween, isOpenTo, isShieldedFrom, onBothSides, otherThan } from './membership';
 
 const LATEST_FIRST = sql`ORDER BY c."lastMessageAt" DESC, c.id DESC ${PAGE_LIMIT}`;
 
@@ -34,7 +34,7 @@ export class ConversationsService {
       (member) => sql`SELECT * FROM conversations c WHERE ${member} = ${viewer.id} ${after} ${LATEST_FIRST}`,
     );
     const rows = await this.db.all<ConversationRow>(
-      sql`${selectConversations(viewer.id, sql`(${sides})`)} ${LATEST_FIRST}`,
+      sql`${selectConversations(viewer, sql`(${sides})`)} ${LATEST_FIRST}`,
     );
     const page = toPage(rows, ({ lastMessageAt, id }) => writeRankedCursor({ rank: lastMessageAt, id }));
     return { ...page, items: page.items.map((row) => toConversation(row, viewer.id, language)) };
@@ -42,7 +42,7 @@ export class ConversationsService {
 
   async read(viewer: Viewer, language: Language, id: string): Promise<Conversation> {
     const row = await this.db.one<ConversationRow>(
-      sql`${selectConversations(viewer.id, sql`conversations`)} WHERE c.id = ${id} AND ${hasMember(viewer.id)}`,
+      sql`${selectConversations(viewer, sql`conversations`)} WHERE c.id = ${id} AND ${hasMember(viewer.id)}`,
     );
     return toConversation(found(row), viewer.id, language);
   }
@@ -53,11 +53,11 @@ export class ConversationsService {
       throw invalid({
         userId: { es: 'Elige una cuenta que no sea la tuya.', en: 'Choose an account other than your own.' },
       });
-    const { age = ADULT_AGE } = await this.cards.one(viewer, otherId);
+    const { restricted } = await this.cards.oneOrRestricted(viewer, otherId);
     const existing = await this.db.one<{ id: string }>(
-      sql`SELECT id FROM conversations c WHERE ${isBetween(viewer.id, otherId)}`,
+      sql`SELECT id FROM conversations c WHERE ${isBetween(viewer.id, otherId)} AND NOT ${isShieldedFrom(viewer)}`,
     );
-    if (!existing && age < ADULT_AGE) await this.checkMayApproachMinor(viewer, otherId);
+    if (restricted && !existing) throw minorProtected();
     return this.read(viewer, language, existing?.id ?? (await this.opener.open(viewer, otherId)));
   }
 
@@ -69,21 +69,6 @@ export class ConversationsService {
         WHERE ${member} = ${viewer.id} AND ${unread} > 0 AND ${isOpenTo(viewer.id)}`,
     );
     return (await this.db.all<{ total: number }>(sides)).reduce((sum, { total }) => sum + total, 0);
-  }
-
-  /** A club that the minor applied to needs no check: applying opened their conversation. */
-  private async checkMayApproachMinor(viewer: Viewer, minorId: string): Promise<void> {
-    if (viewer.accountType === 'club' && viewer.verified) return;
-    if (
-      await this.db.one(
-        sql`SELECT 1 FROM follows WHERE "followerId" = ${minorId} AND "followeeId" = ${viewer.id}`,
-      )
-    )
-      return;
-    throw new Problem(403, 'minor_protected', {
-      es: 'Es menor de edad. Solo pueden iniciar el chat las cuentas que sigue, los clubes a los que se ha presentado y los clubes verificados.',
-      en: 'This person is under 18. Only accounts they follow, clubs they applied to and verified clubs can start the chat.',
-    });
   }
 
   private async dropWithNoMemberLeft(accountId: string): Promise<void> {

@@ -1,5 +1,6 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { visibleTo } from '../profiles/visibility';
+import { isAbsent, shieldedFrom, type Onlooker } from '../profiles/shield';
+import { existsFor } from '../profiles/visibility';
 
 // Fragments about a `conversations` row aliased `c`.
 
@@ -16,7 +17,13 @@ export const otherThan = (accountId: string): Sql =>
 
 /** No block parts the two, and the other account is neither suspended nor deleted. */
 export const isOpenTo = (accountId: string): Sql =>
-  sql`EXISTS (SELECT 1 FROM profiles peer WHERE peer."userId" = ${otherThan(accountId)} AND ${visibleTo(accountId, 'peer')})`;
+  sql`EXISTS (SELECT 1 FROM profiles peer WHERE peer."userId" = ${otherThan(accountId)} AND ${existsFor(accountId, 'peer')})`;
+
+/** The other is a minor and the viewer an outsider, in a chat whose first message is not the minor's. */
+export const isShieldedFrom = (viewer: Onlooker): Sql => sql`EXISTS (
+  SELECT 1 FROM profiles peer WHERE peer."userId" = ${otherThan(viewer.id)} AND ${shieldedFrom(viewer, 'peer')}
+    AND ${isAbsent(sql`messages opening
+      WHERE opening."conversationId" = c.id AND opening.sequence = 1 AND opening."senderId" = peer."userId"`)})`;
 
 /** One statement for each column that can hold a member, so that each walks its own index. */
 export function onBothSides(select: (member: Sql, unread: Sql) => Sql): Sql {

@@ -13,8 +13,13 @@ import { badCursor, PAGE_LIMIT, toPage } from '../common/paging';
 import { found, notAllowed, Problem } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { Notifier } from '../notifications/notifier';
+import { minorProtected } from '../profiles/shield';
 import type { Message as MessageRow } from './entities/message.entity';
-import { hasMember, isOpenTo, otherThan } from './membership';
+import { hasMember, isOpenTo, isShieldedFrom, otherThan } from './membership';
+
+interface Shielding {
+  shielded: boolean | 0 | 1;
+}
 
 const toMessage = (row: MessageRow): Message => ({
   ...row,
@@ -83,12 +88,14 @@ export class MessagesService {
 
   /** One statement checks and writes, so an edit lands wholly before a read or is refused. */
   async edit(viewer: Viewer, messageId: string, body: string): Promise<Message> {
-    const { senderId, otherId } = found(
-      await this.db.one<{ senderId: string; otherId: string }>(sql`
-        SELECT m."senderId", ${otherThan(viewer.id)} AS "otherId" FROM messages m JOIN conversations c ON c.id = m."conversationId"
+    const { senderId, otherId, shielded } = found(
+      await this.db.one<{ senderId: string; otherId: string } & Shielding>(sql`
+        SELECT m."senderId", ${otherThan(viewer.id)} AS "otherId", ${isShieldedFrom(viewer)} AS shielded
+        FROM messages m JOIN conversations c ON c.id = m."conversationId"
         WHERE m.id = ${messageId} AND ${hasMember(viewer.id)} AND ${isOpenTo(viewer.id)}`),
     );
     if (senderId !== viewer.id) throw notAllowed();
+    if (shielded) throw minorProtected();
     const row = await this.db.one<MessageRow>(sql`
       UPDATE messages
       SET body = ${body}, "editedAt" = CASE WHEN "editedAt" >= ${viewer.now} THEN "editedAt" + 1 ELSE ${viewer.now} END
@@ -140,9 +147,9 @@ export class MessagesService {
       UPDATE conversations AS c SET "lastSequence" = "lastSequence" + 1, "lastMessageAt" = ${viewer.now},
         "firstUnread" = "firstUnread" + CASE WHEN "firstId" = ${viewer.id} THEN 0 ELSE 1 END,
         "secondUnread" = "secondUnread" + CASE WHEN "secondId" = ${viewer.id} THEN 0 ELSE 1 END
-      WHERE c.id = ${conversationId} AND ${hasMember(viewer.id)} AND ${isOpenTo(viewer.id)}
+      WHERE c.id = ${conversationId} AND ${hasMember(viewer.id)} AND ${isOpenTo(viewer.id)} AND NOT ${isShieldedFrom(viewer)}
       RETURNING "firstId", "secondId", "lastSequence"`);
-    if (!conversation) throw cannotSend();
+    if (!conversation) throw await this.refusalFor(viewer, conversationId);
     const { firstId, secondId, lastSequence } = conversation;
     const id = newId();
     const row = await this.db.one<MessageRow>(sql`
@@ -155,5 +162,11 @@ export class MessagesService {
     for (const member of [recipientId, viewer.id]) this.live.send(member, 'message.new', message);
     await this.notifier.send(viewer, recipientId, { type: 'message', targetId: conversationId });
     return message;
+  }
+
+  private async refusalFor(viewer: Viewer, conversationId: string): Promise<Problem> {
+    const isOpen = await this.db.one(sql`
+      SELECT 1 FROM conversations c WHERE c.id = ${conversationId} AND ${hasMember(viewer.id)} AND ${isOpenTo(viewer.id)}`);
+    return isOpen ? minorProtected() : cannotSend();
   }
 }

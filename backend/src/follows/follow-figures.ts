@@ -1,5 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { countNotBlocked } from '../profiles/visibility';
+import type { Database } from '../common/database/database';
+import type { Viewer } from '../common/viewer';
+import { countVisible } from '../profiles/visibility';
 
 export interface FollowFigures {
   following: boolean | 0 | 1;
@@ -8,9 +10,9 @@ export interface FollowFigures {
 }
 
 /** Select-list columns for the `profiles` row aliased `p`. The counts leave out whoever the viewer cannot see. */
-export function followFigures(viewerId: string): Sql {
+export function followFigures(db: Database, viewer: Viewer): Sql {
   return sql`
-    EXISTS (SELECT 1 FROM follows f WHERE f."followerId" = ${viewerId} AND f."followeeId" = p."userId") AS following,
-    ${countNotBlocked(viewerId, sql`FROM follows f WHERE f."followeeId" = p."userId"`, 'f."followerId"')} AS "followerCount",
-    ${countNotBlocked(viewerId, sql`FROM follows f WHERE f."followerId" = p."userId"`, 'f."followeeId"')} AS "followingCount"`;
+    EXISTS (SELECT 1 FROM follows f WHERE f."followerId" = ${viewer.id} AND f."followeeId" = p."userId") AS following,
+    ${countVisible(db, viewer, sql`FROM follows f WHERE f."followeeId" = p."userId"`, 'f."followerId"')} AS "followerCount",
+    ${countVisible(db, viewer, sql`FROM follows f WHERE f."followerId" = p."userId"`, 'f."followeeId"')} AS "followingCount"`;
 }

@@ -1,7 +1,8 @@
 import type { Page } from '@cantera/domain/common/replies';
-import type { Card } from '@cantera/domain/profiles/replies';
+import { ADULT_AGE } from '@cantera/domain/profiles/age';
+import type { Card, RestrictedCard } from '@cantera/domain/profiles/replies';
 import { Injectable } from '@nestjs/common';
-import { millisecondsInWeek } from 'date-fns/constants';
+import { daysInYear, millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 import sql, { empty, raw } from 'sql-template-tag';
 import { DailyLimits } from '../common/daily-limits';
 import { visibleTo } from '../profiles/visibility';
@@ -13,6 +14,8 @@ import type { Viewer } from '../common/viewer';
 import { Notifier } from '../notifications/notifier';
 import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
 import { Cards } from '../profiles/cards';
+
+const WHOLE_CHILDHOOD = ADULT_AGE * Math.ceil(daysInYear) * millisecondsInDay;
 
 const SIDES = {
   followers: { owner: raw('f."followeeId"'), listed: raw('f."followerId"') },
@@ -39,18 +42,18 @@ export class FollowsService {
     await this.db.transaction(async () => {
       // Blocking takes the same locks, so that no follow slips in behind a block.
       await this.db.lockAccounts(viewer.id, accountId);
-      await this.cards.one(viewer, accountId);
+      const card = await this.cards.oneOrRestricted(viewer, accountId);
       const added = await this.db.run(sql`
         INSERT INTO follows ("followerId", "followeeId", "createdAt")
         VALUES (${viewer.id}, ${accountId}, ${viewer.now}) ON CONFLICT DO NOTHING`);
       if (!added) return;
       await this.limits.spend(viewer.id, 'follows');
-      await this.announce(viewer, accountId);
+      await this.announce(viewer, card);
     });
   }
 
   async unfollow(viewer: Viewer, accountId: string): Promise<void> {
-    await this.cards.one(viewer, accountId);
+    await this.cards.oneOrRestricted(viewer, accountId);
     await this.db.run(
       sql`DELETE FROM follows WHERE "followerId" = ${viewer.id} AND "followeeId" = ${accountId}`,
     );
@@ -68,16 +71,18 @@ export class FollowsService {
     const last = cursor ? readRankedCursor(cursor) : null;
     const rows = await this.db.all<CardRow & { createdAt: number }>(sql`
       SELECT ${CARD_COLUMNS}, f."createdAt" FROM follows f JOIN profiles p ON p."userId" = ${listed}
-      WHERE ${owner} = ${accountId} AND ${visibleTo(viewer.id, 'p')}
+      WHERE ${owner} = ${accountId} AND ${visibleTo(viewer, 'p')}
         ${last ? sql`AND (f."createdAt", ${listed}) < (${last.rank}, ${last.id})` : empty}
       ORDER BY f."createdAt" DESC, ${listed} DESC ${PAGE_LIMIT}`);
     const page = toPage(rows, (row) => writeRankedCursor({ rank: row.createdAt, id: row.userId }));
     return { ...page, items: page.items.map((row) => toCard(row, viewer.today)) };
   }
 
-  /** Following and unfollowing over and over notifies once a week. */
-  private async announce(viewer: Viewer, accountId: string): Promise<void> {
-    const { hits } = await this.tallies.hit(`follow ${viewer.id} ${accountId}`, millisecondsInWeek);
-    if (hits === 1) await this.notifier.send(viewer, accountId, { type: 'follow', targetId: viewer.id });
+  /** Following and unfollowing over and over notifies once a week, and a minor once in all if it is an outsider's. */
+  private async announce(viewer: Viewer, { id, restricted }: Card | RestrictedCard): Promise<void> {
+    const { hits } = await (restricted
+      ? this.tallies.hit(`outsider's follow ${viewer.id} ${id}`, WHOLE_CHILDHOOD)
+      : this.tallies.hit(`follow ${viewer.id} ${id}`, millisecondsInWeek));
+    if (hits === 1) await this.notifier.send(viewer, id, { type: 'follow', targetId: viewer.id });
   }
 }

@@ -32,7 +32,7 @@ export class ClubMembers {
     const { items, nextCursor } = await twoTierPage(cursor, 'e."userId"', (current, ending) =>
       this.db.all<{ id: string }>(sql`
         SELECT DISTINCT e."userId" AS id FROM history_entries e JOIN profiles p ON p."userId" = e."userId"
-        WHERE ${confirmedSpell('e', clubId)} AND e.current = ${current} AND ${visibleTo(viewer.id, 'p')}
+        WHERE ${confirmedSpell('e', clubId)} AND e.current = ${current} AND ${visibleTo(viewer, 'p')}
           AND (${current} OR NOT EXISTS (SELECT 1 FROM history_entries other
             WHERE ${confirmedSpell('other', clubId)} AND other.current = TRUE AND other."userId" = e."userId"))
         ${ending}`),

@@ -103,7 +103,7 @@ export class ConfirmationsService {
     const rows = await this.db.all<EntryReadRow>(sql`
       ${selectEntries(club.id)} JOIN profiles p ON p."userId" = e."userId"
       WHERE e."clubId" = ${club.id} AND e.confirmation = ${confirmation ?? 'pending'} AND e."deletedAt" IS NULL
-        AND ${visibleTo(club.id, 'p')} ${after ? sql`AND (e."askedAt", e.id) < (${after.rank}, ${after.id})` : empty}
+        AND ${visibleTo(club, 'p')} ${after ? sql`AND (e."askedAt", e.id) < (${after.rank}, ${after.id})` : empty}
       ORDER BY e."askedAt" DESC, e.id DESC ${PAGE_LIMIT}`);
     const { items, nextCursor } = toPage(rows, ({ askedAt, id }) =>
       writeRankedCursor({ rank: askedAt ?? 0, id }),

@@ -1,7 +1,7 @@
 import { factsOf, FACT_FIELDS } from '@cantera/domain/history/changes';
 import type { HistoryEntry } from '@cantera/domain/history/replies';
 import sql, { type Sql } from 'sql-template-tag';
-import { visibleTo } from '../profiles/visibility';
+import { existsFor } from '../profiles/visibility';
 import { columnsOf, type RawRow } from '../common/database/rows';
 import type { StoredEntry } from './entities/stored-entry.entity';
 import { shownName } from './stored-rows';
@@ -24,7 +24,7 @@ export const selectEntries = (viewerId: string): Sql => sql`
     club.username AS "clubUsername", club."displayName" AS "clubName", club.verified AS "clubVerified"
   FROM history_entries e
   LEFT JOIN history_entries spell ON spell.id = e."spellId" AND spell."deletedAt" IS NULL
-  LEFT JOIN profiles club ON club."userId" = e."clubId" AND ${visibleTo(viewerId, 'club')}`;
+  LEFT JOIN profiles club ON club."userId" = e."clubId" AND ${existsFor(viewerId, 'club')}`;
 
 export function toEntry(row: EntryReadRow): HistoryEntry {
   const { id, clubId, clubUsername, confirmation, confirmedBy, version } = row;

@@ -3,7 +3,7 @@ import { inTimelineOrder } from '@cantera/domain/history/timeline';
 import { Injectable } from '@nestjs/common';
 import sql, { join } from 'sql-template-tag';
 import { ProfileEvents } from '../profiles/profile-events';
-import { visibleTo } from '../profiles/visibility';
+import { existsFor } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import { insertMany } from '../common/database/insert-many';
 import type { RawRow } from '../common/database/rows';
@@ -41,7 +41,7 @@ export class HistoryStore {
     if (wanted.length === 0) return new Set();
     const clubs = await this.db.all<{ userId: string }>(sql`
       SELECT p."userId" FROM profiles p
-      WHERE p."userId" IN (${join(wanted)}) AND p."accountType" = 'club' AND ${visibleTo(viewerId, 'p')}`);
+      WHERE p."userId" IN (${join(wanted)}) AND p."accountType" = 'club' AND ${existsFor(viewerId, 'p')}`);
     return new Set(clubs.map(({ userId }) => userId));
   }
 

@@ -2,7 +2,7 @@ import type { ReportInput } from '@cantera/domain/moderation/inputs';
 import type { FiledReport, ReportTarget } from '@cantera/domain/moderation/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
-import { visibleTo } from '../profiles/visibility';
+import { existsFor, visibleTo } from '../profiles/visibility';
 import { isBetween } from '../chat/membership';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
@@ -12,18 +12,18 @@ import type { Viewer } from '../common/viewer';
 import type { Report } from './entities/report.entity';
 
 /** Each finds a target's owner and text, if the viewer has a way to know of it. */
-const TARGETS: Record<ReportTarget, (viewerId: string, id: string) => Sql> = {
-  user: (viewerId, id) => sql`
+const TARGETS: Record<ReportTarget, (viewer: Viewer, id: string) => Sql> = {
+  user: (viewer, id) => sql`
     SELECT p."userId" AS "accountId", p.bio AS text FROM profiles p JOIN users u ON u.id = p."userId"
-    WHERE p."userId" = ${id} AND u."deletedAt" IS NULL AND (${visibleTo(viewerId, 'p')}
-      OR EXISTS (SELECT 1 FROM conversations c WHERE ${isBetween(viewerId, id)}))`,
-  post: (viewerId, id) => sql`
+    WHERE p."userId" = ${id} AND u."deletedAt" IS NULL AND (${existsFor(viewer.id, 'p')}
+      OR EXISTS (SELECT 1 FROM conversations c WHERE ${isBetween(viewer.id, id)}))`,
+  post: (viewer, id) => sql`
     SELECT p."userId" AS "accountId", post.text FROM posts post JOIN profiles p ON p."userId" = post."authorId"
-    WHERE post.id = ${id} AND ${visibleTo(viewerId, 'p')}`,
-  comment: (viewerId, id) => sql`
+    WHERE post.id = ${id} AND ${visibleTo(viewer, 'p')}`,
+  comment: (viewer, id) => sql`
     SELECT p."userId" AS "accountId", c.text FROM comments c JOIN profiles p ON p."userId" = c."authorId"
     JOIN posts post ON post.id = c."postId" JOIN profiles poster ON poster."userId" = post."authorId"
-    WHERE c.id = ${id} AND ${visibleTo(viewerId, 'p')} AND ${visibleTo(viewerId, 'poster')}`,
+    WHERE c.id = ${id} AND ${existsFor(viewer.id, 'p')} AND ${visibleTo(viewer, 'poster')}`,
 };
 
 @Injectable()
@@ -48,7 +48,7 @@ export class ReportsService {
   /** Reporting the same thing again, while the report is open, replaces its reason. */
   async file(viewer: Viewer, { targetType, targetId, reason }: ReportInput): Promise<FiledReport> {
     const { accountId, text } = found(
-      await this.db.one<Pick<Report, 'accountId' | 'text'>>(TARGETS[targetType](viewer.id, targetId)),
+      await this.db.one<Pick<Report, 'accountId' | 'text'>>(TARGETS[targetType](viewer, targetId)),
     );
     if (accountId === viewer.id) {
       throw new Problem(400, 'own_account', {

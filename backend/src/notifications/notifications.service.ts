@@ -7,21 +7,27 @@ import {
 import { Injectable } from '@nestjs/common';
 import { millisecondsInDay } from 'date-fns/constants';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
-import { visibleTo } from '../profiles/visibility';
+import { existsFor, visibleTo } from '../profiles/visibility';
 import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
 import type { RawRow } from '../common/database/rows';
 import { newestFirst, toPage } from '../common/paging';
 import { found } from '../common/problem';
 import type { Viewer } from '../common/viewer';
-import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
+import {
+  CARD_COLUMNS,
+  restrictionFor,
+  toCardOrRestricted,
+  type CardRow,
+  type Restriction,
+} from '../profiles/card-rows';
 import type { Notification as StoredNotification } from './entities/notification.entity';
 
-type Row = Omit<RawRow<StoredNotification>, 'userId' | 'actorId'> & CardRow;
+type Row = Omit<RawRow<StoredNotification>, 'userId' | 'actorId'> & CardRow & Restriction;
 
-/** The viewer's notifications from accounts that they can see, aliased `n`, with each actor as `p`. */
+/** The viewer's notifications from accounts that exist for them, aliased `n`, with each actor as `p`. */
 const shownTo = ({ id }: Viewer): Sql =>
-  sql`FROM notifications n JOIN profiles p ON p."userId" = n."actorId" WHERE n."userId" = ${id} AND ${visibleTo(id, 'p')}`;
+  sql`FROM notifications n JOIN profiles p ON p."userId" = n."actorId" WHERE n."userId" = ${id} AND ${existsFor(id, 'p')}`;
 
 function toNotification(row: Row, viewer: Viewer): Notification {
   return {
@@ -31,7 +37,7 @@ function toNotification(row: Row, viewer: Viewer): Notification {
     detail: row.detail ? JSON.parse(row.detail) : undefined,
     read: Boolean(row.read),
     createdAt: toInstant(row.createdAt),
-    actor: toCard(row, viewer.today),
+    actor: toCardOrRestricted(row, viewer.today),
   };
 }
 
@@ -41,7 +47,7 @@ export class NotificationsService {
 
   async list(viewer: Viewer, cursor?: string | null): Promise<Page<Notification>> {
     const rows = await this.db.all<Row>(sql`
-      SELECT n.id, n.type, n."targetId", n.detail, n.read, n."createdAt", ${CARD_COLUMNS}
+      SELECT n.id, n.type, n."targetId", n.detail, n.read, n."createdAt", ${CARD_COLUMNS}, ${restrictionFor(viewer)}
       ${shownTo(viewer)} ${newestFirst('n.id', cursor)}`);
     return toPage(
       rows.map((row) => toNotification(row, viewer)),
@@ -61,10 +67,11 @@ export class NotificationsService {
       WHERE "userId" = ${viewer.id} AND read = FALSE ${upToId ? sql`AND id <= ${upToId}` : empty}`);
   }
 
-  countProfileViewers({ id, now }: Viewer): Promise<number> {
+  countProfileViewers(viewer: Viewer): Promise<number> {
+    const { id, now } = viewer;
     return this.count(sql`
       FROM profile_views v JOIN profiles p ON p."userId" = v."viewerId"
-      WHERE v."viewedId" = ${id} AND v."viewedAt" > ${now - PROFILE_VIEW_DAYS * millisecondsInDay} AND ${visibleTo(id, 'p')}`);
+      WHERE v."viewedId" = ${id} AND v."viewedAt" > ${now - PROFILE_VIEW_DAYS * millisecondsInDay} AND ${visibleTo(viewer, 'p')}`);
   }
 
   private async count(rows: Sql): Promise<number> {

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { eachVisibleTo } from '../profiles/visibility';
 import type { Database } from '../common/database/database';
 import { isOneOf } from '../common/database/lists';
+import type { Viewer } from '../common/viewer';
 
 type Tally = Pick<ClubOffer, 'counts' | 'unseen'>;
 
@@ -17,13 +18,13 @@ interface CountRow {
 /** Counts in one statement the applications that a club can see, and gives a look-up by offer. */
 export async function countApplications(
   db: Database,
-  clubId: string,
+  club: Viewer,
   offerIds: string[],
 ): Promise<(offerId: string) => Tally> {
   const rows = await db.all<CountRow>(sql`
     SELECT a."offerId", a.status, COUNT(*) AS total, COUNT(a."seenAt") AS seen
     FROM applications a
-    WHERE ${isOneOf(db, 'a."offerId"', offerIds)} AND ${eachVisibleTo(db, clubId, 'a."applicantId"')}
+    WHERE ${isOneOf(db, 'a."offerId"', offerIds)} AND ${eachVisibleTo(db, club, 'a."applicantId"')}
     GROUP BY a."offerId", a.status`);
   return (offerId) => {
     const tally = {

@@ -40,7 +40,7 @@ export class ClubOffersService {
       WHERE o."clubId" = ${club.id} AND ${isOnShelf(status, club.now)} ${newestFirst('o.id', cursor)}`);
     const { items, nextCursor } = toPage(rows, ({ id }) => id);
     const offerIds = items.map(({ id }) => id);
-    const tallyOf = await countApplications(this.db, club.id, offerIds);
+    const tallyOf = await countApplications(this.db, club, offerIds);
     return {
       items: items.map((row) => ({ ...toSummary(row, club.now), ...tallyOf(row.id) })),
       nextCursor,

@@ -37,7 +37,7 @@ export class OfferAccess {
           ) AS "everApplied"
         FROM offers o JOIN profiles p ON p."userId" = o."clubId"
         LEFT JOIN applications mine ON ${isActiveApplicationOf(viewer.id)}
-        WHERE o.id = ${id} AND o."deletedAt" IS NULL AND ${visibleTo(viewer.id, 'p')}
+        WHERE o.id = ${id} AND o."deletedAt" IS NULL AND ${visibleTo(viewer, 'p')}
           AND (o.status <> 'draft' OR o."clubId" = ${viewer.id})`),
     );
     const { applicationId, applicationStatus, conversationId } = row;

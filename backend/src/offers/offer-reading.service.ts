@@ -89,7 +89,7 @@ export class OfferReadingService {
     // CROSS JOIN tells SQLite to start from the offers.
     const rows = await this.db.all<OfferCardRow>(sql`
       SELECT ${offerCardColumns(viewer.id)} FROM offers o CROSS JOIN profiles p
-      WHERE p."userId" = o."clubId" AND ${visibleTo(viewer.id, 'p')} AND ${where}`);
+      WHERE p."userId" = o."clubId" AND ${visibleTo(viewer, 'p')} AND ${where}`);
     return rows.map((row) => toOfferCard(row, viewer));
   }
 }

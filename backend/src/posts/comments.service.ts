@@ -4,7 +4,7 @@ import type { Comment as CommentReply } from '@cantera/domain/posts/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
 import { DailyLimits } from '../common/daily-limits';
-import { visibleTo } from '../profiles/visibility';
+import { existsFor } from '../profiles/visibility';
 import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
 import type { RawRow } from '../common/database/rows';
@@ -13,7 +13,13 @@ import { newestFirst, toPage } from '../common/paging';
 import { found, notAllowed } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { Notifier } from '../notifications/notifier';
-import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
+import {
+  CARD_COLUMNS,
+  restrictionFor,
+  toCardOrRestricted,
+  type CardRow,
+  type Restriction,
+} from '../profiles/card-rows';
 import { ContentRemoval } from './content-removal';
 import { Comment } from './entities/comment.entity';
 import { Mentions } from './mentions';
@@ -68,15 +74,15 @@ export class CommentsService {
   }
 
   private async read(viewer: Viewer, condition: Sql): Promise<CommentReply[]> {
-    const rows = await this.db.all<CardRow & RawRow<Comment>>(sql`
-      SELECT c.id, c."postId", c."authorId", c.text, c.mentions, c."createdAt", ${CARD_COLUMNS}
-      FROM comments c JOIN profiles p ON p."userId" = c."authorId" WHERE ${visibleTo(viewer.id, 'p')} AND ${condition}`);
+    const rows = await this.db.all<CardRow & Restriction & RawRow<Comment>>(sql`
+      SELECT c.id, c."postId", c."authorId", c.text, c.mentions, c."createdAt", ${CARD_COLUMNS}, ${restrictionFor(viewer)}
+      FROM comments c JOIN profiles p ON p."userId" = c."authorId" WHERE ${existsFor(viewer.id, 'p')} AND ${condition}`);
     const mentionsOf = await this.mentions.shownTo(viewer, rows);
     return rows.map((row) => ({
       id: row.id,
       postId: row.postId,
       authorId: row.authorId,
-      author: toCard(row, viewer.today),
+      author: toCardOrRestricted(row, viewer.today),
       text: row.text,
       ...mentionsOf(row),
       createdAt: toInstant(row.createdAt),

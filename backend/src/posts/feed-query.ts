@@ -1,6 +1,9 @@
 import { PAGE_SIZE } from '@cantera/domain/common/replies';
 import sql, { raw, type Sql } from 'sql-template-tag';
+import type { Database } from '../common/database/database';
 import { newestFirst, PAGE_LIMIT } from '../common/paging';
+import type { Viewer } from '../common/viewer';
+import { eachUnshielded } from '../profiles/visibility';
 
 const LOWEST_ID = raw(`'00000000-0000-0000-0000-000000000000'`);
 const LAST_OF_PAGE = raw(`LIMIT 1 OFFSET ${PAGE_SIZE}`);
@@ -9,15 +12,16 @@ const LAST_OF_PAGE = raw(`LIMIT 1 OFFSET ${PAGE_SIZE}`);
  * The ids of a feed page, at the cost of one index seek for each followed account, however much they have posted.
  * Only the authors with the newest posts can reach the page, and no post older than the last of those posts can.
  */
-export function feedIds(viewerId: string, before: Sql): Sql {
+export function feedIds(db: Database, viewer: Viewer, before: Sql): Sql {
   return sql`
     WITH heads AS MATERIALIZED (
       SELECT author.id AS "authorId", (
         SELECT post.id FROM posts post WHERE post."authorId" = author.id ${before} ORDER BY post.id DESC LIMIT 1
       ) AS newest
       FROM (
-        SELECT "followeeId" AS id FROM follows WHERE "followerId" = ${viewerId}
-        UNION ALL SELECT "userId" FROM profiles WHERE "userId" = ${viewerId}
+        SELECT f."followeeId" AS id FROM follows f
+        WHERE f."followerId" = ${viewer.id} AND ${eachUnshielded(db, viewer, 'f."followeeId"')}
+        UNION ALL SELECT "userId" FROM profiles WHERE "userId" = ${viewer.id}
       ) author
       ORDER BY newest DESC NULLS LAST ${PAGE_LIMIT}
     ), cutoff AS MATERIALIZED (

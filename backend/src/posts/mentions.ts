@@ -2,6 +2,7 @@ import type { Writing } from '@cantera/domain/posts/replies';
 import { usernamesIn } from '@cantera/domain/posts/text-parts';
 import { Injectable } from '@nestjs/common';
 import sql, { join } from 'sql-template-tag';
+import { shieldedFromRow } from '../profiles/shield';
 import { notBlocked, visibleTo } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import type { Viewer } from '../common/viewer';
@@ -18,13 +19,14 @@ export class Mentions {
     private readonly notifier: Notifier,
   ) {}
 
-  /** The accounts that a text names, among those that can see both its writer and the post. */
+  /** The accounts that a text names, among those that its writer can see and that can see the post. */
   async resolve(writer: Viewer, text: string, postAuthorId = writer.id): Promise<string[]> {
     const usernames = usernamesIn(text);
     if (usernames.length === 0) return [];
     const rows = await this.db.all<{ userId: string; username: string }>(sql`
-      SELECT p."userId", p.username FROM profiles p WHERE p.username IN (${join(usernames)})
-        AND ${visibleTo(writer.id, 'p')} AND ${notBlocked(postAuthorId, 'p."userId"')}`);
+      SELECT p."userId", p.username FROM profiles p JOIN profiles poster ON poster."userId" = ${postAuthorId}
+      WHERE p.username IN (${join(usernames)}) AND NOT ${shieldedFromRow('p', 'poster', writer)}
+        AND ${visibleTo(writer, 'p')} AND ${notBlocked(postAuthorId, 'p."userId"')}`);
     const ids = new Map(rows.map((row) => [row.username, row.userId]));
     return usernames.flatMap((username) => ids.get(username) ?? []);
   }
@@ -55,7 +57,7 @@ export class Mentions {
       ids.length === 0
         ? []
         : await this.db.all<{ userId: string; username: string }>(sql`
-          SELECT p."userId", p.username FROM profiles p WHERE p."userId" IN (${join(ids)}) AND ${visibleTo(reader.id, 'p')}`);
+          SELECT p."userId", p.username FROM profiles p WHERE p."userId" IN (${join(ids)}) AND ${visibleTo(reader, 'p')}`);
     const usernames = new Map(visible.map((row) => [row.userId, row.username]));
     return (row) => ({
       mentions: idsIn(row).filter((id) => usernames.has(id)),

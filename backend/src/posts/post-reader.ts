@@ -5,7 +5,7 @@ import { Injectable } from '@nestjs/common';
 import { isUUID } from 'class-validator';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { keptFromDeletion } from '../common/database/dialect';
-import { countNotBlocked, eachVisibleTo, visibleTo } from '../profiles/visibility';
+import { countVisible, eachExistsFor, visibleTo } from '../profiles/visibility';
 import { toInstant, toInstantOrNull } from '../common/clock';
 import { Database } from '../common/database/database';
 import type { RawRow } from '../common/database/rows';
@@ -67,7 +67,7 @@ export class PostReader {
 
   feed(viewer: Viewer, cursor?: string | null): Promise<Page<Post>> {
     if (cursor && !isUUID(cursor, 'loose')) throw badCursor();
-    return this.page(viewer, feedIds(viewer.id, cursor ? sql`AND post.id < ${cursor}` : empty));
+    return this.page(viewer, feedIds(this.db, viewer, cursor ? sql`AND post.id < ${cursor}` : empty));
   }
 
   async postsBy(viewer: Viewer, accountId: string, cursor?: string | null): Promise<Page<Post>> {
@@ -92,7 +92,7 @@ export class PostReader {
   async holdAndGetAuthor(viewer: Viewer, id: string): Promise<string> {
     const row = await this.db.one<{ authorId: string }>(sql`
       SELECT post."authorId" FROM posts post JOIN profiles p ON p."userId" = post."authorId"
-      WHERE post.id = ${id} AND ${visibleTo(viewer.id, 'p')} ${keptFromDeletion(this.db, 'post')}`);
+      WHERE post.id = ${id} AND ${visibleTo(viewer, 'p')} ${keptFromDeletion(this.db, 'post')}`);
     return found(row).authorId;
   }
 
@@ -101,11 +101,11 @@ export class PostReader {
     const rows = await this.db.all<PostRow>(sql`
       SELECT post.id, post.text, post.mentions, post."videoKey", post."createdAt", post."editedAt", ${CARD_COLUMNS},
         video.ready, video."failsAt", video.seconds, video."aspectRatio",
-        (${visibleTo(viewer.id, 'p')} AND (post.text <> '' OR video.ready OR p."userId" = ${viewer.id})) AS shown,
+        (${visibleTo(viewer, 'p')} AND (post.text <> '' OR video.ready OR p."userId" = ${viewer.id})) AS shown,
         EXISTS (SELECT 1 FROM likes l WHERE l."postId" = post.id AND l."userId" = ${viewer.id}) AS liked,
-        ${countNotBlocked(viewer.id, sql`FROM likes l WHERE l."postId" = post.id`, 'l."userId"')} AS "likeCount",
+        ${countVisible(this.db, viewer, sql`FROM likes l WHERE l."postId" = post.id`, 'l."userId"')} AS "likeCount",
         (SELECT COUNT(*) FROM comments c
-          WHERE c."postId" = post.id AND ${eachVisibleTo(this.db, viewer.id, 'c."authorId"')}) AS "commentCount"
+          WHERE c."postId" = post.id AND ${eachExistsFor(this.db, viewer.id, 'c."authorId"')}) AS "commentCount"
       FROM (${ids}) picked CROSS JOIN posts post CROSS JOIN profiles p LEFT JOIN uploads video ON video.id = post."videoKey"
       WHERE post.id = picked.id AND p."userId" = post."authorId"
       ORDER BY post.id DESC`);

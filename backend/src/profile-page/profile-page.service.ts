@@ -1,7 +1,7 @@
-import type { ProfilePage } from '@cantera/domain/profiles/replies';
+import type { ProfilePage, RestrictedProfile } from '@cantera/domain/profiles/replies';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { visibleTo } from '../profiles/visibility';
+import { existsFor } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import { found } from '../common/problem';
 import { isDiskFull } from '../common/to-problem';
@@ -10,7 +10,14 @@ import { followFigures, type FollowFigures } from '../follows/follow-figures';
 import { HistoryStore } from '../history/history-store';
 import { OpenQuota } from '../plans/open-quota';
 import { StatsService } from '../stats/stats.service';
-import { DETAIL_COLUMNS, toDetails, type DetailsRow } from '../profiles/card-rows';
+import {
+  DETAIL_COLUMNS,
+  restrictionFor,
+  toDetails,
+  toRestrictedCard,
+  type DetailsRow,
+  type Restriction,
+} from '../profiles/card-rows';
 import { ProfileViews } from './profile-views';
 
 @Injectable()
@@ -23,12 +30,13 @@ export class ProfilePageService {
     private readonly stats: StatsService,
   ) {}
 
-  async open(viewer: Viewer, username: string): Promise<ProfilePage> {
+  async open(viewer: Viewer, username: string): Promise<ProfilePage | RestrictedProfile> {
     const row = found(
-      await this.db.one<DetailsRow & FollowFigures>(sql`
-        SELECT ${DETAIL_COLUMNS}, ${followFigures(viewer.id)}
-        FROM profiles p WHERE p.username = ${username} AND ${visibleTo(viewer.id, 'p')}`),
+      await this.db.one<DetailsRow & FollowFigures & Restriction>(sql`
+        SELECT ${DETAIL_COLUMNS}, ${followFigures(this.db, viewer)}, ${restrictionFor(viewer)}
+        FROM profiles p WHERE p.username = ${username} AND ${existsFor(viewer.id, 'p')}`),
     );
+    if (row.restricted) return { ...toRestrictedCard(row), following: Boolean(row.following) };
     const isVisit = row.userId !== viewer.id && viewer.accountType !== 'moderator';
     const [, history, stats] = await Promise.all([
       // Beside the reads, since it waits for the disk. If the plan refuses the visit, nothing is sent.

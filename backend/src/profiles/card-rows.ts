@@ -1,10 +1,12 @@
 import type { PlainDate } from '@cantera/domain/common/replies';
 import type { CareerSummary } from '@cantera/domain/history/replies';
 import { ageOn } from '@cantera/domain/profiles/age';
-import type { Card, ProfileDetails } from '@cantera/domain/profiles/replies';
+import type { Card, ProfileDetails, RestrictedCard } from '@cantera/domain/profiles/replies';
+import sql, { type Sql } from 'sql-template-tag';
 import { columnsOf, type RawRow } from '../common/database/rows';
 import { mediaUrl, thumbnailUrl } from '../common/media-urls';
 import type { Profile } from './entities/profile.entity';
+import { shieldedFrom, type Onlooker } from './shield';
 
 const CARD_FIELDS = [
   'userId',
@@ -58,6 +60,21 @@ export function toCard(row: CardRow, today: PlainDate): Card {
     age: row.birthDate ? ageOn(today, row.birthDate) : undefined,
     career: row.career ? (JSON.parse(row.career) as CareerSummary) : undefined,
   };
+}
+
+export interface Restriction {
+  restricted: boolean | 0 | 1;
+}
+
+/** The select-list column that `toCardOrRestricted` needs, for a `profiles` row aliased `p`. */
+export const restrictionFor = (viewer: Onlooker): Sql => sql`${shieldedFrom(viewer, 'p')} AS restricted`;
+
+export function toRestrictedCard({ userId, username, displayName, accountType }: CardRow): RestrictedCard {
+  return { id: userId, username, displayName, accountType, restricted: true };
+}
+
+export function toCardOrRestricted(row: CardRow & Restriction, today: PlainDate): Card | RestrictedCard {
+  return row.restricted ? toRestrictedCard(row) : toCard(row, today);
 }
 
 export function toDetails(row: DetailsRow, today: PlainDate): ProfileDetails {

@@ -1,11 +1,19 @@
-import type { Card } from '@cantera/domain/profiles/replies';
+import type { Card, RestrictedCard } from '@cantera/domain/profiles/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { join, type Sql } from 'sql-template-tag';
-import { visibleTo } from './visibility';
+import { existsFor, visibleTo } from './visibility';
 import { Database } from '../common/database/database';
 import { found } from '../common/problem';
 import type { Viewer } from '../common/viewer';
-import { CARD_COLUMNS, toCard, type CardRow } from './card-rows';
+import {
+  CARD_COLUMNS,
+  restrictionFor,
+  toCard,
+  toCardOrRestricted,
+  type CardRow,
+  type Restriction,
+} from './card-rows';
+import { minorProtected } from './shield';
 
 @Injectable()
 export class Cards {
@@ -16,12 +24,27 @@ export class Cards {
     return found((await this.byId(viewer, [accountId])).get(accountId));
   }
 
-  /** Leaves out accounts that the viewer cannot see. */
-  byId(viewer: Viewer, accountIds: string[]): Promise<Map<string, Card>> {
-    return this.load(viewer, accountIds, visibleTo(viewer.id, 'p'));
+  /** As `one`, but an outsider gets a minor's restricted card. */
+  async oneOrRestricted(viewer: Viewer, accountId: string): Promise<Card | RestrictedCard> {
+    const row = await this.db.one<CardRow & Restriction>(sql`
+      SELECT ${CARD_COLUMNS}, ${restrictionFor(viewer)} FROM profiles p
+      WHERE p."userId" = ${accountId} AND ${existsFor(viewer.id, 'p')}`);
+    return toCardOrRestricted(found(row), viewer.today);
   }
 
-  /** Ignores blocks and hiding: for staff, the list of blocked accounts and old chats. */
+  /** For getting in touch. As `one`, but a minor's outsider gets a 403 that says who can. */
+  async toApproach(viewer: Viewer, accountId: string): Promise<Card> {
+    const card = await this.oneOrRestricted(viewer, accountId);
+    if (card.restricted) throw minorProtected();
+    return card;
+  }
+
+  /** Leaves out accounts that the viewer cannot see. */
+  byId(viewer: Viewer, accountIds: string[]): Promise<Map<string, Card>> {
+    return this.load(viewer, accountIds, visibleTo(viewer, 'p'));
+  }
+
+  /** Ignores blocks, hiding and the shield: for staff. */
   evenIfHidden(viewer: Viewer, accountIds: string[]): Promise<Map<string, Card>> {
     return this.load(viewer, accountIds, sql`TRUE`);
   }

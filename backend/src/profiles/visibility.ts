@@ -1,43 +1,57 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Database } from '../common/database/database';
 import { usingIndex } from '../common/database/dialect';
+import { isAbsent, seesEveryMinor, shieldedFrom, type Onlooker } from './shield';
 
-/**
- * Looks up one unique key. PostgreSQL turns NOT EXISTS into a join which, where it expects few blocks or hidden
- * accounts, reads all of them again for every row.
- */
-const isAbsent = (row: Sql): Sql => sql`(SELECT 1 FROM ${row}) IS NULL`;
+// `alias` names a `profiles` row. `accountColumn` is a column such as `post."authorId"`.
 
-/** Neither account has blocked the other. `accountColumn` is a column such as `post."authorId"`. */
+/** The one rule for whether a viewer may see an account and all that it owns: hiding, blocks and the minors' shield. */
+export function visibleTo(viewer: Onlooker, alias: string): Sql {
+  return sql`${existsFor(viewer.id, alias)} AND NOT ${shieldedFrom(viewer, alias)}`;
+}
+
+/** `visibleTo` without the shield. Show no more of what it finds than `toCardOrRestricted` gives. */
+export function existsFor(viewerId: string, alias: string): Sql {
+  return sql`${raw(alias)}.hidden = FALSE AND ${notBlocked(viewerId, `${alias}."userId"`)}`;
+}
+
+/** Neither account has blocked the other. */
 export function notBlocked(viewerId: string, accountColumn: string): Sql {
   const account = raw(accountColumn);
   return sql`${isAbsent(sql`blocks b WHERE b."blockerId" = ${viewerId} AND b."blockedId" = ${account}`)}
     AND ${isAbsent(sql`blocks b WHERE b."blockedId" = ${viewerId} AND b."blockerId" = ${account}`)}`;
 }
 
-/** The one rule for whether an account, and all that it owns, exists for a viewer. `alias` is a `profiles` row. */
-export function visibleTo(viewerId: string, alias: string): Sql {
-  return sql`${raw(alias)}.hidden = FALSE AND ${notBlocked(viewerId, `${alias}."userId"`)}`;
-}
-
 const blockedEitherWay = (viewerId: string): Sql => sql`(
   SELECT "blockedId" FROM blocks WHERE "blockerId" = ${viewerId}
   UNION ALL SELECT "blockerId" FROM blocks WHERE "blockedId" = ${viewerId})`;
 
-/** `visibleTo` for thousands of rows: it reads the viewer's blocks once, and only the index of hidden profiles. */
-export function eachVisibleTo(db: Database, viewerId: string, accountColumn: string): Sql {
+// The rest are for thousands of rows. They read the viewer's blocks once, and small indexes in place of profiles,
+// which SQLite must be told to take.
+
+export function eachVisibleTo(db: Database, viewer: Onlooker, accountColumn: string): Sql {
+  return sql`${eachExistsFor(db, viewer.id, accountColumn)} AND ${eachUnshielded(db, viewer, accountColumn)}`;
+}
+
+export function eachExistsFor(db: Database, viewerId: string, accountColumn: string): Sql {
   const account = raw(accountColumn);
-  // SQLite would take the primary key, and so read each profile.
   const index = usingIndex(db, 'profiles_hidden');
   return sql`${account} NOT IN ${blockedEitherWay(viewerId)}
     AND ${isAbsent(sql`profiles gone ${index} WHERE gone."userId" = ${account} AND gone.hidden = TRUE`)}`;
 }
 
+export function eachUnshielded(db: Database, viewer: Onlooker, accountColumn: string): Sql {
+  if (seesEveryMinor(viewer)) return sql`TRUE`;
+  return isAbsent(sql`profiles young ${usingIndex(db, 'profiles_players')}
+    WHERE young."userId" = ${raw(accountColumn)} AND ${shieldedFrom(viewer, 'young')}`);
+}
+
 /**
- * How many of `rows` (a FROM and a WHERE clause) name an account with no block between it and the viewer.
- * It counts them all and takes away the viewer's few blocks, which is far quicker than testing each row.
+ * How many of `rows` (a FROM and a WHERE clause, with no hidden account) name an account that the viewer can see.
+ * Taking away the viewer's few blocks is far quicker than testing each row for one.
  */
-export function countNotBlocked(viewerId: string, rows: Sql, accountColumn: string): Sql {
-  return sql`((SELECT COUNT(*) ${rows})
-    - (SELECT COUNT(*) ${rows} AND ${raw(accountColumn)} IN ${blockedEitherWay(viewerId)}))`;
+export function countVisible(db: Database, viewer: Onlooker, rows: Sql, accountColumn: string): Sql {
+  const unshielded = sql`${rows} AND ${eachUnshielded(db, viewer, accountColumn)}`;
+  return sql`((SELECT COUNT(*) ${unshielded})
+    - (SELECT COUNT(*) ${unshielded} AND ${raw(accountColumn)} IN ${blockedEitherWay(viewer.id)}))`;
 }

@@ -96,7 +96,8 @@ export class SearchService {
   private async matchingCards(viewer: Viewer, criteria: Criteria, ids: string[]): Promise<Map<string, Card>> {
     const rows = await this.db.all<CardRow>(sql`
       SELECT ${CARD_COLUMNS} FROM profiles p
-      WHERE ${isOneOf(this.db, 'p."userId"', ids)} AND ${visibleTo(viewer.id, 'p')} AND ${opaque(criteria.history())}`);
+      WHERE ${isOneOf(this.db, 'p."userId"', ids)} AND ${visibleTo(viewer, 'p')} AND p.region IS NOT NULL
+        AND (p."accountType" <> 'player' OR p."birthDate" IS NOT NULL) AND ${opaque(criteria.history())}`);
     const cards = rows.map((row) => toCard(row, viewer.today)).filter((card) => criteria.accepts(card));
     return new Map(cards.map((card) => [card.id, card]));
   }

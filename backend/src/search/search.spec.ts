@@ -68,7 +68,7 @@ test('age counts whole years as of today, with a 29 February birthday on 1 March
     await server.setProfile(id, { birthDate });
   }
   server.clock.set('2031-02-28T12:00:00Z');
-  const young = await server.signIn(scout.email);
+  const young = await server.club({ verified: true, region: 'ES-CE' });
   expect(await find({ ageMin: 18, ageMax: 22 }, young)).toEqual(['age_18', 'age_22']);
   expect(await find({ ageMax: 17 }, young)).toEqual(['age_17']);
   expect(await find({ q: 'age', ageMin: 23 }, young)).toEqual(['age_23']);

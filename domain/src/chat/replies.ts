@@ -35,8 +35,10 @@ export interface Conversation {
   title: string;
   /** Null once that account is deleted. */
   other: ChatPartner | null;
-  /** False across a block, and when the other account is suspended or deleted. */
+  /** False across a block, when the other account is suspended or deleted, and when `shielded`. */
   canWrite: boolean;
+  /** The other is a minor whom the viewer may not write to. */
+  shielded: boolean;
   offerId: string | null;
   offer: ChatOffer | null;
   unreadCount: number;

@@ -1,11 +1,11 @@
 import type { Instant } from '../common/replies';
-import type { Card } from '../profiles/replies';
+import type { Card, RestrictedCard } from '../profiles/replies';
 import type { NotificationSubject } from './types';
 
 /** The payload of `notification.new`. */
 export type NewNotification = NotificationSubject & { id: string; read: boolean; createdAt: Instant };
 
-export type Notification = NewNotification & { actor: Card };
+export type Notification = NewNotification & { actor: Card | RestrictedCard };
 
 /** A badge shows "99+" from here on, so notifications are counted no further. */
 export const MOST_COUNTED_NOTIFICATIONS = 100;

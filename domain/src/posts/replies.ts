@@ -1,5 +1,5 @@
 import type { Instant } from '../common/replies';
-import type { Card } from '../profiles/replies';
+import type { Card, RestrictedCard } from '../profiles/replies';
 
 export type VideoStatus = 'none' | 'uploading' | 'ready' | 'failed';
 
@@ -7,7 +7,7 @@ export type VideoStatus = 'none' | 'uploading' | 'ready' | 'failed';
 export interface Writing {
   id: string;
   authorId: string;
-  author: Card;
+  author: Card | RestrictedCard;
   text: string;
   /** The ids of the mentioned accounts that the reader can see. */
   mentions: string[];
@@ -17,6 +17,7 @@ export interface Writing {
 }
 
 export interface Post extends Writing {
+  author: Card;
   editedAt: Instant | null;
   /** How long the reader could still edit it when the reply was made, so that no device's clock matters. */
   editableForMs: number;

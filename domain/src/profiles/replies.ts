@@ -28,7 +28,17 @@ export interface Card {
   age?: number;
   distanceKm?: number;
   career?: CareerSummary;
+  restricted?: undefined;
 }
+
+/** All that someone outside a minor's circle learns of them. */
+export interface RestrictedCard extends Pick<Card, 'id' | 'username' | 'displayName' | 'accountType'> {
+  restricted: true;
+  verified?: undefined;
+  thumbnailUrl?: undefined;
+}
+
+export type RestrictedProfile = RestrictedCard & { following: boolean };
 
 export interface ProfileDetails extends Card {
   bio: string | null;

@@ -16,6 +16,7 @@ import { User } from './user.entity';
 @Entity('profiles')
 @Index('profiles_username', ['username'], { unique: true })
 @Index('profiles_hidden', ['userId'], { where: 'hidden = TRUE' })
+@Index('profiles_players', ['userId', 'birthDate', 'accountType'], { where: `"accountType" = 'player'` })
 export class Profile {
   @PrimaryColumn('uuid') @ForeignKey(() => User, { onDelete: 'CASCADE' }) userId!: string;
   @Column('text') username!: string;

@@ -1,4 +1,4 @@
-import type { Card } from '@cantera/domain/profiles/replies';
+import type { Card, RestrictedCard } from '@cantera/domain/profiles/replies';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonTexts } from '../../i18n/common';
@@ -8,7 +8,7 @@ import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
 interface Props {
-  account: Pick<Card, 'displayName' | 'verified'>;
+  account: Pick<Card | RestrictedCard, 'displayName' | 'verified'>;
   variant?: TextVariant;
   /** Wraps a long name instead of cutting it. */
   whole?: boolean;
