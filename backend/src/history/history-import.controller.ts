@@ -4,6 +4,7 @@ import { ImportInput, PasteInput } from '@cantera/domain/history/paste/inputs';
 import type { ImportResult, PastePreview } from '@cantera/domain/history/paste/replies';
 import { Body, Controller, Get, HttpCode, Post, StreamableFile } from '@nestjs/common';
 import { ReplyLanguage, SignedIn } from '../common/http/access';
+import { Keyed, type Once } from '../common/http/once';
 import type { Viewer } from '../common/viewer';
 import { HistoryImportService } from './history-import.service';
 import { HistoryStore } from './history-store';
@@ -26,8 +27,13 @@ export class HistoryImportController {
   }
 
   @Post('import')
-  async import(@SignedIn() viewer: Viewer, @Body() { entries }: ImportInput): Promise<ImportResult> {
-    return { added: await this.imports.addAll(viewer, entries) };
+  async import(
+    @SignedIn() viewer: Viewer,
+    @Body() { entries }: ImportInput,
+    @Keyed() once: Once,
+  ): Promise<ImportResult> {
+    const addAll = (): Promise<number> => this.imports.addAll(viewer, entries);
+    return { added: await once(addAll, async (count) => Number(count), String) };
   }
 
   @Get('export')
