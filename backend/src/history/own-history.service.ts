@@ -135,7 +135,7 @@ export class OwnHistoryService {
       ...after,
       // A tie to a deleted spell reads as none, and must outlive edits that leave it so.
       spellId: after.spellId === before.spellId ? row.spellId : after.spellId,
-      ...(dropsConfirmation(before, after)
+      ...(dropsConfirmation(before, after, viewer.today)
         ? { confirmation: 'none', confirmedBy: null, askedAt: null }
         : { name: row.name }),
       factsVersion: row.version + 1,

@@ -1,6 +1,7 @@
 import { nameWordsOf } from '@cantera/domain/common/words';
-import { summariseCareer } from '@cantera/domain/history/career';
-import type { CareerSummary, EntryFacts } from '@cantera/domain/history/replies';
+import { summariseCareer, type StoredCareer } from '@cantera/domain/history/career';
+import type { EntryFacts } from '@cantera/domain/history/replies';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { SpellWord } from './entities/spell-word.entity';
 import type { StoredEntry } from './entities/stored-entry.entity';
 
@@ -37,8 +38,12 @@ export function wordRowsOf(row: StoredEntry): SpellWord[] {
 }
 
 /** The value of `profiles.career`, from an account's rows in the order of their `position`. */
-export const careerOf = (rows: StoredEntry[]): CareerSummary | null =>
-  summariseCareer(rows.filter(isLive).map((row) => ({ ...row, name: shownName(row) })));
+export function careerOf(rows: StoredEntry[]): StoredCareer | null {
+  // No reader's date, in any time zone, is earlier than the eve of the last edit.
+  const eve = Math.max(0, ...rows.map(({ savedAt }) => savedAt)) - millisecondsInDay;
+  const shown = rows.filter(isLive).map((row) => ({ ...row, name: shownName(row) }));
+  return summariseCareer(shown, new Date(eve).toISOString().slice(0, 10));
+}
 
 /** The first free position after rows in the order of their `position`. */
 export const nextPosition = (rows: StoredEntry[]): number => (rows.at(-1)?.position ?? -1) + 1;

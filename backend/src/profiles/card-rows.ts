@@ -1,5 +1,5 @@
 import type { PlainDate } from '@cantera/domain/common/replies';
-import type { CareerSummary } from '@cantera/domain/history/replies';
+import { careerOn, type StoredCareer } from '@cantera/domain/history/career';
 import { ageOn } from '@cantera/domain/profiles/age';
 import type { Card, ProfileDetails, RestrictedCard } from '@cantera/domain/profiles/replies';
 import sql, { type Sql } from 'sql-template-tag';
@@ -58,7 +58,7 @@ export function toCard(row: CardRow, today: PlainDate): Card {
     branch: row.branch,
     available: Boolean(row.available),
     age: row.birthDate ? ageOn(today, row.birthDate) : undefined,
-    career: row.career ? (JSON.parse(row.career) as CareerSummary) : undefined,
+    career: row.career ? careerOn(today, JSON.parse(row.career) as StoredCareer) : undefined,
   };
 }
 

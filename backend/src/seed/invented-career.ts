@@ -77,6 +77,6 @@ export function inventStats(dice: Dice, { userId, sport }: Profile, season: stri
     .metrics.slice(0, 3)
     .map(({ code, min, max, decimals }, index) => {
       const value = Number((min + (max - min) * share * (1 - index / 8)).toFixed(decimals));
-      return { id: dice.idAt(now), userId, sport, season, metricCode: code, value };
+      return { id: dice.idAt(now), userId, sport, season, spellId: null, metricCode: code, value };
     });
 }

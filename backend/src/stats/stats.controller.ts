@@ -1,4 +1,4 @@
-import { SeasonStatsInput } from '@cantera/domain/history/inputs';
+import { SeasonStatsInput } from '@cantera/domain/history/stat-inputs';
 import type { StatList } from '@cantera/domain/history/replies';
 import { Body, Controller, Get, Put } from '@nestjs/common';
 import { SignedIn } from '../common/http/access';
@@ -15,7 +15,7 @@ export class StatsController {
   }
 
   @Put()
-  async saveSeason(@SignedIn() viewer: Viewer, @Body() input: SeasonStatsInput): Promise<StatList> {
-    return { items: await this.stats.saveSeason(viewer, input) };
+  async saveLine(@SignedIn() viewer: Viewer, @Body() input: SeasonStatsInput): Promise<StatList> {
+    return { items: await this.stats.saveLine(viewer, input) };
   }
 }

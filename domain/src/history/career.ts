@@ -1,6 +1,7 @@
+import type { PlainDate } from '../common/replies';
 import { fold } from '../common/words';
 import type { CareerSummary, EntryFacts, HistoryEntry } from './replies';
-import { startYearOf } from './seasons';
+import { halfOf, spanOf, startYearOf } from './seasons';
 import { inTimelineOrder } from './timeline';
 
 /** "C.D. Alcalá" and "CD Alcala" give the same key. */
@@ -14,18 +15,54 @@ function countClubs(spells: EntryFacts[]): number {
   return new Set(linked.map(({ clubId }) => clubId)).size + new Set(typedNames).size;
 }
 
-/** Null for an empty history. Selections are not clubs. */
-export function summariseCareer(
-  entries: (EntryFacts & Pick<HistoryEntry, 'confirmation'>)[],
-): CareerSummary | null {
+type Summarised = EntryFacts & Pick<HistoryEntry, 'confirmation'>;
+type Clubs = Pick<CareerSummary, 'currentClub' | 'lastClub'>;
+
+/** A summary that stays right as time passes, with no job to renew it. */
+export interface StoredCareer extends CareerSummary {
+  /** The clubs from each half-year in which an announced spell begins, earliest first. */
+  later?: (Clubs & { from: number })[];
+}
+
+/** Selections are not clubs. */
+const isAtClub = ({ kind, spellType }: EntryFacts): boolean => kind === 'club' && spellType !== 'selection';
+
+/** The current spell, or else the last one, among those that have begun by a half-year. */
+export const latestSpell = <Entry extends EntryFacts>(entries: Entry[], half: number): Entry | undefined =>
+  inTimelineOrder(entries.filter((entry) => isAtClub(entry) && spanOf(entry.season).from <= half))[0];
+
+function clubsIn(spells: EntryFacts[], half: number): Clubs {
+  const latest = latestSpell(spells, half);
+  const name = latest?.name ?? null;
+  return latest?.current ? { currentClub: name, lastClub: null } : { currentClub: null, lastClub: name };
+}
+
+/** Null for an empty history. The summary holds from `date` on. */
+export function summariseCareer(entries: Summarised[], date: PlainDate): StoredCareer | null {
   if (entries.length === 0) return null;
-  const spells = entries.filter(({ kind, spellType }) => kind === 'club' && spellType !== 'selection');
+  const spells = entries.filter(isAtClub);
+  const years = entries
+    .filter(({ kind }) => kind !== 'qualification')
+    .map(({ season }) => startYearOf(season));
+  const half = halfOf(date);
+  const ahead = new Set(spells.map(({ season }) => spanOf(season).from).filter((from) => from > half));
   return {
-    currentClub: inTimelineOrder(spells.filter(({ current }) => current))[0]?.name ?? null,
+    ...clubsIn(spells, half),
     clubs: countClubs(spells),
     trophies: entries.filter(({ kind }) => kind === 'trophy').length,
-    since: Math.min(...entries.map(({ season }) => startYearOf(season))),
+    titles: entries.filter(({ result }) => result === 'champion').length,
+    since: years.length > 0 ? Math.min(...years) : null,
     federated: entries.some(({ federated }) => federated),
     confirmed: entries.some(({ confirmation }) => confirmation === 'confirmed'),
+    ...(ahead.size > 0 && {
+      later: [...ahead].sort((a, b) => a - b).map((from) => ({ from, ...clubsIn(spells, from) })),
+    }),
   };
+}
+
+export function careerOn(today: PlainDate, stored: StoredCareer): CareerSummary {
+  if (!stored.later) return stored;
+  const { later, ...summary } = stored;
+  const { currentClub, lastClub } = later.filter(({ from }) => from <= halfOf(today)).pop() ?? summary;
+  return { ...summary, currentClub, lastClub };
 }

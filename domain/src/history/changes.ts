@@ -1,5 +1,7 @@
+import type { PlainDate } from '../common/replies';
 import { nameKey } from './career';
 import type { EntryFacts } from './replies';
+import { halfOf, spanOf } from './seasons';
 
 /** What a club vouches for when it confirms an entry. */
 const CONFIRMED_FIELDS = [
@@ -25,9 +27,13 @@ export const factsOf = (entry: EntryFacts): EntryFacts =>
 export const changedFields = (before: EntryFacts, after: EntryFacts): FactField[] =>
   FACT_FIELDS.filter((field) => before[field] !== after[field]);
 
-/** Whether a change takes away a confirmation, or a request for one. */
-export const dropsConfirmation = (before: EntryFacts, after: EntryFacts): boolean =>
-  CONFIRMED_FIELDS.some((field) => before[field] !== after[field]);
+/** Whether a change takes away a confirmation, or a request for one. Leaving the club, by this season, does not. */
+export function dropsConfirmation(before: EntryFacts, after: EntryFacts, today: PlainDate): boolean {
+  const changed = CONFIRMED_FIELDS.filter((field) => before[field] !== after[field]);
+  if (changed.some((field) => field !== 'current' && field !== 'endSeason')) return true;
+  const leaves = before.current && spanOf(after.endSeason ?? after.season).from <= halfOf(today);
+  return changed.length > 0 && !leaves;
+}
 
 /** Null stands for an entry that is not there: before it is added, or after it is deleted. */
 export function alertsModerators(

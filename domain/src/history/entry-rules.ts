@@ -35,14 +35,14 @@ const TROPHIES_ONLY: Wording = {
   en: 'A club adds only trophies, such as "Copa Federación 2023/24".',
 };
 const KIND_IS_FIXED: Wording = {
-  es: 'Una etapa no puede convertirse en título, ni al revés. Añade una entrada nueva.',
-  en: 'A spell cannot become a trophy, nor the reverse. Add a new entry.',
+  es: 'El tipo de una entrada no puede cambiar. Añade una entrada nueva.',
+  en: 'The kind of an entry cannot change. Add a new entry.',
 };
 
 type RangeReading = SeasonRange | { field: 'season' | 'endSeason'; fault: SeasonFault };
 
 function readRange({ kind, season, endSeason, current }: EntryInput, today: PlainDate): RangeReading {
-  const start = (kind === 'trophy' ? readOneSeason : readSeasons)(season, today);
+  const start = (kind === 'club' ? readSeasons : readOneSeason)(season, today);
   if (start.fault) return { field: 'season', fault: start.fault };
   const saysPresent = Boolean(endSeason && meansPresent(endSeason));
   const end = endSeason && !saysPresent ? readOneSeason(endSeason, today) : undefined;
@@ -50,7 +50,7 @@ function readRange({ kind, season, endSeason, current }: EntryInput, today: Plai
 
   const last = end?.season ?? start.endSeason;
   const stillThere = start.current || saysPresent || Boolean(current);
-  if (kind === 'trophy' && (stillThere || (last && last !== start.season)))
+  if (kind !== 'club' && (stillThere || (last && last !== start.season)))
     return { field: 'season', fault: 'notSingle' };
   if ((stillThere && last) || (start.endSeason && last !== start.endSeason))
     return { field: 'endSeason', fault: 'twoEnds' };
@@ -58,9 +58,12 @@ function readRange({ kind, season, endSeason, current }: EntryInput, today: Plai
   return range.fault ? { field: 'endSeason', fault: range.fault } : range;
 }
 
-/** Turns a checked input into what is stored: labels for seasons, defaults, and no field of the other kind. */
+/** Turns a checked input into what is stored: labels for seasons, defaults, and no field of another kind. */
 export function readEntry(input: EntryInput, owner: EntryOwner): EntryReading {
   const isSpell = input.kind === 'club';
+  const isTrophy = input.kind === 'trophy';
+  // No club or federation stands behind a qualification.
+  const withClub = isSpell || isTrophy;
   const range = readRange(input, owner.today);
   const facts: EntryFacts = {
     kind: input.kind,
@@ -68,20 +71,20 @@ export function readEntry(input: EntryInput, owner: EntryOwner): EntryReading {
     ...('field' in range
       ? { season: input.season, endSeason: input.endSeason ?? null, current: Boolean(input.current) }
       : range),
-    categoryCode: input.categoryCode ?? null,
-    federated: Boolean(input.federated),
+    categoryCode: withClub ? (input.categoryCode ?? null) : null,
+    federated: withClub && Boolean(input.federated),
     sport: input.sport ?? owner.sport,
     note: input.note?.replace(/\r\n?/g, '\n') ?? null,
     spellType: isSpell ? (input.spellType ?? 'team') : null,
     role: isSpell ? (input.role ?? null) : null,
-    clubId: input.clubId ?? null,
-    result: isSpell ? null : (input.result ?? 'champion'),
-    spellId: isSpell ? null : (input.spellId ?? null),
+    clubId: withClub ? (input.clubId ?? null) : null,
+    result: isTrophy ? (input.result ?? 'champion') : null,
+    spellId: isTrophy ? (input.spellId ?? null) : null,
   };
   const { categories, positions } = catalogOf(facts.sport);
   const faults: FieldFaults = {};
   if ('field' in range) faults[range.field] = SEASON_FAULTS[range.fault];
-  if (isSpell && owner.accountType === 'club') faults.kind = TROPHIES_ONLY;
+  if (!isTrophy && owner.accountType === 'club') faults.kind = TROPHIES_ONLY;
   if (facts.categoryCode && !findTerm(categories, facts.categoryCode)) faults.categoryCode = NOT_A_CATEGORY;
   if (facts.role && !findTerm(positions, facts.role) && !PRO_ROLES.some((role) => role === facts.role))
     faults.role = NOT_A_ROLE;

@@ -1,4 +1,4 @@
-export const ENTRY_KINDS = ['club', 'trophy'] as const;
+export const ENTRY_KINDS = ['club', 'trophy', 'qualification'] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 export const SPELL_TYPES = ['team', 'loan', 'selection'] as const;
@@ -9,6 +9,6 @@ export type TrophyResult = (typeof TROPHY_RESULTS)[number];
 
 export type Confirmation = 'none' | 'pending' | 'confirmed' | 'declined';
 
-/** What a club can answer. `none` takes a confirmation back. */
-export const CLUB_ANSWERS = ['confirmed', 'declined', 'none'] as const;
+/** What a club can answer. `none` takes a confirmation back, and `pending` undoes an answer. */
+export const CLUB_ANSWERS = ['confirmed', 'declined', 'none', 'pending'] as const;
 export type ClubAnswer = (typeof CLUB_ANSWERS)[number];

@@ -1,5 +1,5 @@
 import { SPORTS, type Sport } from '../catalog/enums';
-import { changesTo, Decimal, Flag, Id, ListOf, OneOf, Optional, Text, Whole } from '../input/fields';
+import { changesTo, Flag, Id, ListOf, OneOf, Optional, Text, Whole } from '../input/fields';
 import { PageQuery } from '../input/page-query';
 import { CatalogCode } from '../profiles/inputs';
 import { NAME_MAX } from '../profiles/limits';
@@ -77,17 +77,4 @@ export class ConfirmationAnswer {
 /** POST /staff/history-alerts/:id/close. With `version`, an alert that has grown since stays open (409). */
 export class AlertClosing {
   @Optional() @Version() version?: number | null;
-}
-
-export class StatValue {
-  @CatalogCode() metricCode!: string;
-  @Decimal({ min: -1e9, max: 1e9 }) value!: number;
-}
-
-/** PUT /me/stats: replaces one season's values. An empty list removes the season. */
-export class SeasonStatsInput {
-  @TypedSeason() season!: string;
-  /** The profile's, unless given. */
-  @Optional() @OneOf(SPORTS) sport?: Sport | null;
-  @ListOf(StatValue, 50) values!: StatValue[];
 }

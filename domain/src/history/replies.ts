@@ -10,7 +10,7 @@ export interface SeasonRange {
   current: boolean;
 }
 
-/** All that the owner states about a spell or a trophy. */
+/** All that the owner states about a spell, a trophy or a qualification. */
 export interface EntryFacts extends SeasonRange {
   kind: EntryKind;
   name: string;
@@ -94,21 +94,37 @@ export interface HistoryAlert {
 }
 
 export interface CareerSummary {
+  /** A spell that has not begun is not the current club. */
   currentClub: string | null;
+  /** The latest club of someone with no current one. */
+  lastClub: string | null;
   clubs: number;
+  /** Every trophy, whatever its result. */
   trophies: number;
+  /** The trophies won as champion. */
+  titles: number;
   /** The year in which the career starts. */
   since: number | null;
   federated: boolean;
   confirmed: boolean;
 }
 
-export interface StatEntry {
-  id: string;
-  sport: Sport;
-  season: string;
+export interface StatValue {
   metricCode: string;
   value: number;
+}
+
+/** One season's figures, at one spell or none. */
+export interface StatLine {
+  sport: Sport;
+  /** Null for the total of a whole spell. */
+  season: string | null;
+  spellId: string | null;
+  values: StatValue[];
+}
+
+export interface StatEntry extends Omit<StatLine, 'values'>, StatValue {
+  id: string;
 }
 
 /** GET and PUT /me/stats: newest season first, and metrics in the catalog's order. */

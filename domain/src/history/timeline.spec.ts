@@ -45,17 +45,22 @@ test('a loan nests under the spell that contains it, and a trophy under its own'
 });
 
 test('the summary counts a return to a club once, and no selection', () => {
-  expect(summariseCareer([])).toBeNull();
+  expect(summariseCareer([], '2026-03-01')).toBeNull();
   expect(
-    summariseCareer([
-      entry('C.D. Peñón', '2012/13'),
-      entry('CD Penon', '2020-'),
-      entry('Río Añil', '2015', { federated: true }),
-      entry('Selección Andaluza', '2022-', { spellType: 'selection' }),
-      entry('Copa', '2015', { kind: 'trophy' }),
-    ]),
+    summariseCareer(
+      [
+        entry('C.D. Peñón', '2012/13'),
+        entry('CD Penon', '2020-'),
+        entry('Río Añil', '2015', { federated: true }),
+        entry('Selección Andaluza', '2022-', { spellType: 'selection' }),
+        entry('Copa', '2015', { kind: 'trophy' }),
+      ],
+      '2026-03-01',
+    ),
   ).toEqual({
     currentClub: 'CD Penon',
+    lastClub: null,
+    titles: 1,
     clubs: 2,
     trophies: 1,
     since: 2012,

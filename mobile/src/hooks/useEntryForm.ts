@@ -34,7 +34,7 @@ export function useEntryForm(
   const owner = useEntryOwner();
 
   function spread(values: EntryValues): EntryValues {
-    if (values.kind === 'trophy') return { ...values, endSeason: '', current: false };
+    if (values.kind !== 'club') return { ...values, endSeason: '', current: false };
     const typed = readSeasons(values.season, owner.today);
     if (typed.fault || !(typed.endSeason || typed.current)) return values;
     return { ...values, season: typed.season, endSeason: typed.endSeason ?? '', current: typed.current };

@@ -5,7 +5,7 @@ import { useEditorTexts } from '../i18n/history-editor';
 import { conflictOf, deleteEntry, undoDelete } from '../services/history';
 import { askToConfirm, flashMessage } from '../store/overlays';
 import { useErrorToast } from './useErrorMessage';
-import { useHistoryCache } from './useHistory';
+import { useEntryOwner, useHistoryCache } from './useHistory';
 
 export interface OpenConflict {
   /** Null stands for a deleted entry, on either side. */
@@ -32,12 +32,13 @@ interface EntryWrites {
 export function useEntryWrites(onSettled?: () => void): EntryWrites {
   const t = useEditorTexts();
   const cache = useHistoryCache();
+  const { today } = useEntryOwner();
   const showError = useErrorToast();
   const [conflict, setConflict] = useState<OpenConflict>();
   const close = (): void => setConflict(undefined);
 
   const warningFor: EntryWrites['warningFor'] = (entry, after) => {
-    if (!dropsConfirmation(entry, after)) return undefined;
+    if (!dropsConfirmation(entry, after, today)) return undefined;
     if (entry.confirmation === 'confirmed') return t('dropsConfirmed');
     return entry.confirmation === 'pending' ? t('dropsPending') : undefined;
   };

@@ -42,7 +42,7 @@ export function useAnswer(
     mutationFn: (answer: ClubAnswer) => answerRequest(request, answer),
     onSuccess: (_, answer) => {
       changeListed(queries, queryKeys.confirmationQueues, without(request.id));
-      flashMessage({ message: t(`answered-${answer}`) });
+      flashMessage({ message: t(`answered-${answer === 'pending' ? 'none' : answer}`) });
     },
     onError: useErrorToast(),
     onSettled: () => refreshQueries(queries, queryKeys.history, queryKeys.profile(request.owner.username)),

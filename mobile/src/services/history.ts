@@ -1,4 +1,4 @@
-import type { SeasonStatsInput } from '@cantera/domain/history/inputs';
+import type { SeasonStatsInput } from '@cantera/domain/history/stat-inputs';
 import type {
   EntryConflict,
   EntryFacts,

@@ -7,7 +7,7 @@ import type {
   ProRole,
   Sport,
 } from '@cantera/domain/catalog/enums';
-import type { CareerSummary } from '@cantera/domain/history/replies';
+import type { StoredCareer } from '@cantera/domain/history/career';
 import type { NotificationType } from '@cantera/domain/notifications/types';
 import type { Plan } from '@cantera/domain/plans/limits';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
@@ -46,7 +46,7 @@ export class Profile {
   @Column('text', { nullable: true }) dominantSide!: DominantSide | null;
   @Column('simple-json') mutedNotifications!: NotificationType[];
   /** Kept in step with the history, so that a card needs no other table. */
-  @Column('simple-json', { nullable: true }) career!: CareerSummary | null;
+  @Column('simple-json', { nullable: true }) career!: StoredCareer | null;
   @Column('text', { nullable: true }) bio!: string | null;
 }
 

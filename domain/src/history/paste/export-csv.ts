@@ -14,6 +14,7 @@ const HEADER: Record<Language, string> = {
 const WORDS: Record<EntryKind | SpellType | TrophyResult | 'present' | 'yes' | 'no', Wording> = {
   club: { es: 'Club', en: 'Club' },
   trophy: { es: 'Título', en: 'Trophy' },
+  qualification: { es: 'Titulación', en: 'Qualification' },
   team: { es: 'Equipo', en: 'Team' },
   loan: { es: 'Cesión', en: 'Loan' },
   selection: { es: 'Selección', en: 'Selection' },

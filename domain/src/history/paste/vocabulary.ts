@@ -19,6 +19,7 @@ export function lookUp<Meaning extends string>(
 export const kindNamed = lookUp<EntryKind>({
   club: 'club|etapa|spell|equipo|team',
   trophy: 'trophy|trofeo|titulo|title|palmares|honou?r|premio|award',
+  qualification: 'titulacion|qualification',
 });
 
 export const LOAN_WORDS = '(?:en |a |on )?(?:cedid[oa]|cesion|prestamo|loan(?:ed)?)';

@@ -1,6 +1,7 @@
 import type { Sport } from '@cantera/domain/catalog/enums';
 import { catalogOf, type Metric } from '@cantera/domain/catalog/sports';
-import { SeasonStatsInput, type StatValue } from '@cantera/domain/history/inputs';
+import type { StatValue } from '@cantera/domain/history/replies';
+import { SeasonStatsInput } from '@cantera/domain/history/stat-inputs';
 import { SEASON_FAULTS } from '@cantera/domain/history/season-faults';
 import { readOneSeason } from '@cantera/domain/history/season-reader';
 import { statValueFault } from '@cantera/domain/history/stat-rules';

@@ -25,7 +25,7 @@ export function bySeason(stats: StatEntry[]): StatSeason[] {
   const seasons = new Map<string, StatSeason>();
   for (const stat of stats) {
     const id = `${stat.sport} ${stat.season}`;
-    const group = seasons.get(id) ?? { id, sport: stat.sport, season: stat.season, stats: [] };
+    const group = seasons.get(id) ?? { id, sport: stat.sport, season: stat.season ?? '', stats: [] };
     group.stats.push(stat);
     seasons.set(id, group);
   }
