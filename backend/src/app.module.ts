@@ -11,6 +11,7 @@ import { ChatModule } from './chat/chat.module';
 import { PlatformModule } from './common/platform.module';
 import { FollowsModule } from './follows/follows.module';
 import { HistoryModule } from './history/history.module';
+import { MatchingModule } from './matching/matching.module';
 import { MediaModule } from './media/media.module';
 import { ModerationModule } from './moderation/moderation.module';
 import { NotificationsModule } from './notifications/notifications.module';
@@ -37,6 +38,7 @@ const FEATURES = [
   ChatModule,
   FollowsModule,
   HistoryModule,
+  MatchingModule,
   MediaModule,
   ModerationModule,
   NotificationsModule,

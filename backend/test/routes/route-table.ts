@@ -123,6 +123,8 @@ export const ROUTES: Record<string, Entry> = {
   'POST /offers': ['club', ['otherClub'], 'unrelated', () => ({ input: offerFields() })],
   'GET /me/offers': ['club', ['otherClub'], 'unrelated'],
   'GET /offers/{id}': ['player', MEMBERS, 'hides', on('offer')],
+  'GET /offers/{id}/card': ['player', MEMBERS, 'hides', on('offer')],
+  'GET /place': ['player', MEMBERS, 'unrelated', given({ lat: 21.16, lng: -86.84 })],
   'PATCH /offers/{id}': ['club', NO_ONE, 'unrelated', on('offer', { title: 'Portera' })],
   'DELETE /offers/{id}': ['club', NO_ONE, 'unrelated', on('offer')],
   'POST /offers/{id}/publish': ['club', NO_ONE, 'unrelated', on('draft')],

@@ -7,6 +7,8 @@ export const NOTIFICATION_TYPES = [
   'status',
   'message',
   'confirmation',
+  'match',
+  'invitation',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
@@ -26,6 +28,14 @@ export type NotificationSubject =
     }
   /** `targetId` is the conversation. */
   | { type: 'message'; targetId: string; detail?: undefined }
+  /** `targetId` is the offer, or the saved search of people, whose actor is its own owner. */
+  | {
+      type: 'match';
+      targetId: string;
+      detail: { of: 'offer'; title: string | null } | { of: 'people'; name: string | null; count: number };
+    }
+  /** `targetId` is the offer. */
+  | { type: 'invitation'; targetId: string; detail?: undefined }
   /** `targetId` is the history entry. The club hears of `pending`, and the owner of the rest. */
   | {
       type: 'confirmation';

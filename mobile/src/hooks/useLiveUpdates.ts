@@ -18,6 +18,8 @@ const MADE_STALE_BY: Record<NotificationType, QueryKey[]> = {
   follow: [queryKeys.profiles],
   mention: [queryKeys.posts],
   comment: [queryKeys.posts],
+  match: [queryKeys.offerLists, queryKeys.search, queryKeys.savedSearches],
+  invitation: [],
 };
 
 /** Gives a function that reports the unread notifications listed since its first call, each once. */

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useNotificationTexts } from '../i18n/notifications';
+import { notificationText } from '../services/notification-text';
 import { fetchNotifications, fetchProfileViews, markNotificationsRead } from '../services/notifications';
 import { queryKeys } from '../services/query-keys';
 import { refreshQueries } from './refresh-queries';
@@ -34,10 +35,7 @@ export function useProfileViewers(): number | undefined {
 /** What happened, to show under the name of whoever did it. */
 export function useNotificationText(): (notification: Notification) => string {
   const t = useNotificationTexts();
-  return ({ type, detail }) => {
-    if (type === 'status') return t(`status-${detail.status}`);
-    return t(type === 'confirmation' ? `confirmation-${detail.confirmation}` : type);
-  };
+  return (notification) => notificationText(notification, t);
 }
 
 export function useOpenNotification(): (notification: Notification) => void {
@@ -52,6 +50,9 @@ export function useOpenNotification(): (notification: Notification) => void {
         return navigation.navigate('PostDetail', { postId: targetId });
       case 'message':
         return navigation.navigate('Thread', { conversationId: targetId });
+      case 'match':
+      case 'invitation':
+        return navigation.navigate('OfferCard', { offerId: targetId });
       case 'confirmation':
         return navigation.navigate(detail.confirmation === 'pending' ? 'ConfirmationQueue' : 'HistoryEditor');
       case 'application':

@@ -1,3 +1,4 @@
+import type { OfferPreview } from '@cantera/domain/matching/replies';
 import type { OffersQuery } from '@cantera/domain/offers/inputs';
 import type { ClubOffer, ClubOffersPage, Offer, OfferCard } from '@cantera/domain/offers/replies';
 import type { OfferShelf } from '@cantera/domain/offers/statuses';
@@ -10,7 +11,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { fetchClubOffers, fetchOffers, openOffer } from '../services/offers';
+import { fetchClubOffers, fetchOfferPreview, fetchOffers, openOffer } from '../services/offers';
 import { queryKeys } from '../services/query-keys';
 import { replyOf } from '../services/refusal';
 import { meQuery } from './useMe';
@@ -27,6 +28,9 @@ export function useOffers(query: OffersQuery | undefined): Pages<OfferCard> {
 export function useClubOffers(status: OfferShelf | undefined): Pages<ClubOffer, ClubOffersPage> {
   return usePages(queryKeys.clubShelf(status), (cursor) => fetchClubOffers({ status, cursor }));
 }
+
+export const useOfferPreview = (id: string): UseQueryResult<OfferPreview> =>
+  useQuery({ queryKey: queryKeys.offerPreview(id), queryFn: () => fetchOfferPreview(id), staleTime: 0 });
 
 /** Reading an offer can spend an open, so it is fetched only when the user opens its screen. */
 export function useOffer(id: string): UseQueryResult<Offer> {
@@ -60,5 +64,6 @@ export function amendOffer(queries: QueryClient, id: string, changes: Partial<Of
   changeListed<OfferCard>(queries, queryKeys.offerLists, (cards) =>
     cards.map((card) => (card.id === id ? { ...card, ...changes } : card)),
   );
-  queries.setQueryData<Offer>(queryKeys.offer(id), (offer) => offer && { ...offer, ...changes });
+  for (const key of [queryKeys.offer(id), queryKeys.offerPreview(id)])
+    queries.setQueryData<OfferPreview>(key, (offer) => offer && { ...offer, ...changes });
 }

@@ -19,16 +19,24 @@ interface Catalogue<Spanish> {
   en: Record<keyof NoInfer<Spanish>, string>;
 }
 
+interface TextsHook<Key> {
+  (): Translate<Key>;
+  /** For work that runs with no screen open. */
+  outsideScreens: Translate<Key>;
+}
+
 /** Registers an area's texts, which then load with its screens, and gives the hook that reads them. */
 export function defineTexts<Spanish extends Record<string, string>>(
   area: string,
   { es, mx = {}, en }: Catalogue<Spanish>,
-): () => Translate<KeyOf<Spanish>> {
+): TextsHook<KeyOf<Spanish>> {
   i18n
     .addResourceBundle('es', area, es)
     .addResourceBundle('es-MX', area, mx)
     .addResourceBundle('en', area, en);
-  return function useTexts() {
+  function useTexts(): Translate<KeyOf<Spanish>> {
     return useTranslation(area, { i18n }).t as unknown as Translate<KeyOf<Spanish>>;
-  };
+  }
+  useTexts.outsideScreens = i18n.getFixedT(null, area) as unknown as Translate<KeyOf<Spanish>>;
+  return useTexts;
 }

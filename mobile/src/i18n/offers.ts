@@ -3,6 +3,7 @@ import { defineTexts } from './define-texts';
 export const useOfferTexts = defineTexts('offers', {
   es: {
     offer: 'Oferta',
+    readOn: 'Leer descripción y requisitos',
     showList: 'Lista',
     showMap: 'Mapa',
     filters: 'Filtros',
@@ -46,6 +47,7 @@ export const useOfferTexts = defineTexts('offers', {
   },
   en: {
     offer: 'Offer',
+    readOn: 'Read description and requirements',
     showList: 'List',
     showMap: 'Map',
     filters: 'Filters',

@@ -1,4 +1,5 @@
 import type { Page } from '@cantera/domain/common/replies';
+import type { OfferPreview } from '@cantera/domain/matching/replies';
 import type { ClubOffersQuery, OfferInput, OffersQuery } from '@cantera/domain/offers/inputs';
 import type { ClubOffersPage, Offer, OfferCard } from '@cantera/domain/offers/replies';
 import { api } from './api';
@@ -9,6 +10,8 @@ export const fetchOffers = (query: OffersQuery): Promise<Page<OfferCard>> => api
 
 export const fetchClubOffers = (query: ClubOffersQuery): Promise<ClubOffersPage> =>
   api.get('/me/offers', query);
+
+export const fetchOfferPreview = (id: string): Promise<OfferPreview> => api.get(`${offerPath(id)}/card`);
 
 /** Spends one of a free account's monthly opens. */
 export const openOffer = (id: string): Promise<Offer> => api.get(offerPath(id));

@@ -5,6 +5,7 @@
 export const queryKeys = {
   about: ['about'],
   devicePosition: ['device-position'],
+  place: (point: object | null) => ['place', point],
 
   me: ['me'],
   unread: ['unread'],
@@ -17,6 +18,7 @@ export const queryKeys = {
   search: ['search'],
   searchResults: (filters: object) => ['search', 'results', filters],
   filterToRelax: (filters: object) => ['search', 'relax', filters],
+  savedSearches: ['saved-searches'],
 
   offers: ['offers'],
   offerLists: ['offers', 'listed'],
@@ -24,6 +26,7 @@ export const queryKeys = {
   clubOffers: ['offers', 'own'],
   clubShelf: (shelf: string | undefined) => ['offers', 'own', shelf],
   offer: (id: string) => ['offers', 'detail', id],
+  offerPreview: (id: string) => ['offers', 'preview', id],
 
   applications: ['applications'],
   sentApplications: ['applications', 'sent'],

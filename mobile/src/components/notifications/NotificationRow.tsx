@@ -19,6 +19,8 @@ const ICONS: Record<NotificationType, IconName> = {
   status: 'clipboard-outline',
   message: 'chatbubbles-outline',
   confirmation: 'ribbon-outline',
+  match: 'megaphone-outline',
+  invitation: 'megaphone-outline',
 };
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {

@@ -1,5 +1,5 @@
 import { ApplicationInput } from '@cantera/domain/applications/inputs';
-import type { Offer } from '@cantera/domain/offers/replies';
+import type { OfferPreview } from '@cantera/domain/matching/replies';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,7 +16,7 @@ import { Notice } from '../ui/Notice';
 import { ApplyButton } from './ApplyButton';
 
 /** The foot of an offer for a player or professional: Apply with its optional note, and afterwards the chat. */
-export function ApplyBar({ offer }: { offer: Offer }): ReactElement {
+export function ApplyBar({ offer }: { offer: OfferPreview }): ReactElement {
   const t = useApplicationTexts();
   const offerText = useOfferTexts();
   const navigation = useNavigation();

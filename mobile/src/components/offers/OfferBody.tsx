@@ -1,6 +1,6 @@
-import type { Offer } from '@cantera/domain/offers/replies';
+import type { OfferCard, Offer } from '@cantera/domain/offers/replies';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useOfferWording } from '../../hooks/useOfferWording';
@@ -18,7 +18,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Fact } from './Fact';
 
-function Criteria({ offer }: { offer: Offer }): ReactElement {
+function Criteria({ offer }: { offer: OfferCard }): ReactElement {
   const t = useOfferTexts();
   const names = useSportTexts();
   const criteria = useOfferWording().criteria(offer);
@@ -58,7 +58,13 @@ function Criteria({ offer }: { offer: Offer }): ReactElement {
   );
 }
 
-export function OfferBody({ offer }: { offer: Offer }): ReactElement {
+interface Props {
+  offer: OfferCard & Partial<Offer>;
+  /** In place of the description, where the offer has not been opened. */
+  children?: ReactNode;
+}
+
+export function OfferBody({ offer, children }: Props): ReactElement {
   const t = useOfferTexts();
   const navigation = useNavigation();
   const wording = useOfferWording();
@@ -84,6 +90,7 @@ export function OfferBody({ offer }: { offer: Offer }): ReactElement {
         </Row>
       </Column>
       <Criteria offer={offer} />
+      {children}
       {(['description', 'requirements', 'terms'] as const).map(
         (part) =>
           offer[part] && (

@@ -2,6 +2,7 @@ import { onDemand, type RouteTable } from '../route-table';
 
 export type OfferParams = {
   OfferDetail: { offerId: string };
+  OfferCard: { offerId: string };
   OfferEditor: { offerId?: string } | undefined;
   OfferApplications: { offerId: string };
   MyApplications: undefined;
@@ -9,6 +10,7 @@ export type OfferParams = {
 
 export const OFFER_ROUTES: RouteTable<OfferParams> = {
   OfferDetail: onDemand('offers/:offerId', () => import('../../screens/Offers/OfferDetailScreen')),
+  OfferCard: onDemand('offers/:offerId/card', () => import('../../screens/Offers/OfferCardScreen')),
   OfferEditor: onDemand('offer-editor', () => import('../../screens/Offers/OfferEditorScreen')),
   OfferApplications: onDemand(
     'offers/:offerId/applications',

@@ -18,7 +18,7 @@ export default function NotificationSettingsScreen(): ReactElement {
         {t('notificationsHint')}
       </Text>
       <Panel gap="sm">
-        {NOTIFICATION_TYPES.filter((type) => isClub || type !== 'application').map((type) => (
+        {NOTIFICATION_TYPES.filter((type) => type !== (isClub ? 'invitation' : 'application')).map((type) => (
           <SwitchField
             key={type}
             label={t(type)}
