@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FaultBoundary } from './components/layout/FaultBoundary';
 import { GestureRoot } from './components/layout/GestureRoot';
 import { Overlays } from './components/layout/Overlays';
+import { TapShield } from './components/ui/TapShield';
 import { Root } from './navigation/Root';
 import { watchConnectivity } from './services/connectivity';
 import { useAccounts } from './store/accounts';
@@ -37,6 +38,7 @@ export function App(): ReactElement {
           <FaultBoundary>{ready && <Root />}</FaultBoundary>
           <Overlays />
         </View>
+        <TapShield />
       </SafeAreaProvider>
     </GestureRoot>
   );

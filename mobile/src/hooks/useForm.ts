@@ -1,9 +1,12 @@
 import { checkInput, type FieldFaults } from '@cantera/domain/input/check';
 import type { InputClass } from '@cantera/domain/input/registry';
 import { useFormik, type FormikErrors } from 'formik';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useCommonTexts } from '../i18n/common';
 import { replyOf } from '../services/refusal';
+import { revealFirstFault } from '../store/field-faults';
+import { changedFields } from '../utils/changed-fields';
 import { useErrorMessage } from './useErrorMessage';
 import { useLocale } from './useLocale';
 
@@ -13,8 +16,11 @@ interface FormOptions<Input extends object, Values> {
   initialValues: Values;
   /** Rules beyond the class's own. */
   moreFaults?: (input: Input, values: Values) => FieldFaults;
-  /** Gets the tidied input. If it throws, the server's messages appear beside their fields and nothing typed is lost. */
-  onSubmit: (input: Input, values: Values) => Promise<unknown>;
+  /**
+   * Gets the tidied input, and for an edit to send, the part of it that differs from what was last saved.
+   * If it throws, the server's messages appear beside their fields and nothing typed is lost.
+   */
+  onSubmit: (input: Input, values: Values, changes: Partial<Input>) => Promise<unknown>;
 }
 
 export interface FieldBinding<Value> {
@@ -44,6 +50,8 @@ export function useForm<Input extends object, Values extends object>(
   const { language } = useLocale();
   const messageOf = useErrorMessage();
   const [rejection, setRejection] = useState<{ error: unknown; values: Values }>();
+  const [saved, setSaved] = useState(initialValues);
+  const [tries, setTries] = useState(0);
 
   const formik = useFormik<Values>({
     initialValues,
@@ -55,7 +63,9 @@ export function useForm<Input extends object, Values extends object>(
     onSubmit: async (values, { resetForm }) => {
       setRejection(undefined);
       try {
-        await onSubmit(checkInput(inputClass, values).input, values);
+        const { input } = checkInput(inputClass, values);
+        await onSubmit(input, values, changedFields(checkInput(inputClass, saved).input, input));
+        setSaved(values);
         resetForm({ values });
       } catch (error) {
         setRejection({ error, values });
@@ -69,6 +79,14 @@ export function useForm<Input extends object, Values extends object>(
   const refusedFields = replyOf(rejection?.error)?.fields ?? {};
   const marked = Object.keys(errors).length > 0 || Object.keys(refusedFields).some((name) => name in values);
   const change: Form<Values>['change'] = (changes) => void setValues({ ...values, ...changes });
+  const failure = marked ? t('checkFields') : rejection && messageOf(rejection.error);
+
+  const showFailure = useEffectEvent(async () => {
+    if (failure && !(await revealFirstFault())) AccessibilityInfo.announceForAccessibility(failure);
+  });
+  useEffect(() => {
+    if (tries > 0) void showFailure();
+  }, [tries]);
 
   return {
     values,
@@ -78,9 +96,9 @@ export function useForm<Input extends object, Values extends object>(
       onChange: (value) => void formik.setFieldValue(name, value),
       error: errors[name] ?? (rejection?.values[name] === values[name] ? refusedFields[name] : undefined),
     }),
-    submit: () => void (formik.isSubmitting || formik.submitForm()),
+    submit: () => void (formik.isSubmitting || formik.submitForm().then(() => setTries(tries + 1))),
     submitting: formik.isSubmitting,
     unsaved: formik.dirty && !formik.isSubmitting,
-    failure: marked ? t('checkFields') : rejection && messageOf(rejection.error),
+    failure,
   };
 }

@@ -1,5 +1,6 @@
 import type { Page } from '@cantera/domain/common/replies';
 import {
+  hashKey,
   useInfiniteQuery,
   type InfiniteData,
   type QueryClient,
@@ -7,9 +8,15 @@ import {
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useWhileShown } from './useShownQuery';
 
 export type Cursor = string | undefined;
-export type Pages<Item, Reply extends Page<Item> = Page<Item>> = UseInfiniteQueryResult<InfiniteData<Reply>>;
+export type Pages<Item, Reply extends Page<Item> = Page<Item>> = UseInfiniteQueryResult<
+  InfiniteData<Reply>
+> & {
+  /** Changes with the list's filters. */
+  listKey: string;
+};
 
 type Options<Reply> = UseInfiniteQueryOptions<Reply, Error, InfiniteData<Reply>, QueryKey, Cursor>;
 
@@ -28,11 +35,15 @@ export function pagesQuery<Reply extends Page<unknown>>(
   };
 }
 
-/** A list that the API gives as `{items, nextCursor}`. Show it with `PagedList`. */
+/** A list that the API gives as `{items, nextCursor}`, read whenever its screen comes to the front. Show it with `PagedList`. */
 export function usePages<Reply extends Page<unknown>>(
   ...query: Parameters<typeof pagesQuery<Reply>>
-): UseInfiniteQueryResult<InfiniteData<Reply>> {
-  return useInfiniteQuery(pagesQuery(...query));
+): Pages<Reply['items'][number], Reply> {
+  const options = pagesQuery(...query);
+  return {
+    ...useInfiniteQuery({ ...options, ...useWhileShown(options) }),
+    listKey: hashKey(options.queryKey),
+  };
 }
 
 /** Changes the items of every cached list under a key, so that a tap shows before the server answers. */

@@ -1,11 +1,4 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type QueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import {
   deletePost,
@@ -20,10 +13,18 @@ import { queryKeys } from '../services/query-keys';
 import { useErrorToast } from './useErrorMessage';
 import { useInstantToggle, type Toggle } from './useInstantToggle';
 import { changeListed, pagesQuery, usePages, type Pages } from './usePages';
+import { useShownQuery } from './useShownQuery';
 
 export const feedQuery = pagesQuery(queryKeys.feed, fetchFeed, KEPT_OFFLINE);
 
-export const useFeed = (): Pages<ShownPost> => useInfiniteQuery(feedQuery);
+/** The launch has asked for the feed just before its screen opens. */
+const JUST_READ_MS = 2000;
+
+export const useFeed = (): Pages<ShownPost> =>
+  usePages(queryKeys.feed, fetchFeed, {
+    ...KEPT_OFFLINE,
+    refetchOnMount: ({ state }) => state.isInvalidated || Date.now() - state.dataUpdatedAt > JUST_READ_MS,
+  });
 
 export const useAccountPosts = (userId: string, list: 'posts' | 'highlights'): Pages<ShownPost> =>
   usePages(
@@ -33,7 +34,7 @@ export const useAccountPosts = (userId: string, list: 'posts' | 'highlights'): P
   );
 
 export const usePost = (id: string): UseQueryResult<ShownPost> =>
-  useQuery({ queryKey: queryKeys.post(id), queryFn: () => fetchPost(id), staleTime: 0 });
+  useShownQuery({ queryKey: queryKeys.post(id), queryFn: () => fetchPost(id) });
 
 /** Lets a post's own screen open at once from a list, and offline too. */
 export const rememberPost = (queries: QueryClient, post: ShownPost): void =>

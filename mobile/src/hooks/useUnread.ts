@@ -8,5 +8,12 @@ const NOTHING: Unread = { messages: 0, notifications: 0 };
 
 /** `LiveConnection` keeps it current. */
 export function useUnread(): Unread {
-  return useQuery({ queryKey: queryKeys.unread, queryFn: fetchUnread, ...KEPT_OFFLINE }).data ?? NOTHING;
+  return (
+    useQuery({
+      queryKey: queryKeys.unread,
+      queryFn: fetchUnread,
+      refetchOnWindowFocus: 'always',
+      ...KEPT_OFFLINE,
+    }).data ?? NOTHING
+  );
 }

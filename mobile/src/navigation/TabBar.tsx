@@ -1,5 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '../components/ui/CountBadge';
 import { Icon } from '../components/ui/Icon';
@@ -7,6 +9,7 @@ import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { useUnread } from '../hooks/useUnread';
 import { useCommonTexts } from '../i18n/common';
+import { queryKeys } from '../services/query-keys';
 import { palette, radius, space } from '../theme';
 import { TABS, type TabName } from './routes/tabs';
 
@@ -14,8 +17,18 @@ function UnreadMessages(): ReactElement {
   return <CountBadge count={useUnread().messages} style={styles.badge} />;
 }
 
+/** Reading on another device sends no event, so the badges are read again whenever a tab comes into view. */
+function useFreshBadges(tab: number): void {
+  const queries = useQueryClient();
+  const inView = useIsFocused();
+  useEffect(() => {
+    if (inView) void queries.invalidateQueries({ queryKey: queryKeys.unread }, { cancelRefetch: false });
+  }, [queries, inView, tab]);
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const t = useCommonTexts();
+  useFreshBadges(state.index);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
       {state.routes.map(({ key, name }, index) => {

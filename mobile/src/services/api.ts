@@ -1,4 +1,5 @@
 import type { AxiosRequestConfig } from 'axios';
+import { createOnce, type Draft } from './creation';
 import { activeClient } from './session';
 
 async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
@@ -9,6 +10,9 @@ async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
 export const api = {
   get: <Reply>(url: string, params?: object) => send<Reply>({ method: 'get', url, params }),
   post: <Reply = void>(url: string, data?: object) => send<Reply>({ method: 'post', url, data }),
+  /** A POST that makes something. Sent again after a lost reply, it still makes only one. */
+  create: <Made>(url: string, data?: object, draft?: Draft<Made>) =>
+    createOnce(activeClient(), url, data, draft),
   put: <Reply = void>(url: string, data?: object) => send<Reply>({ method: 'put', url, data }),
   patch: <Reply = void>(url: string, data: object) => send<Reply>({ method: 'patch', url, data }),
   delete: <Reply = void>(url: string, options?: Pick<AxiosRequestConfig, 'params' | 'data'>) =>

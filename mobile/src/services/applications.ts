@@ -11,7 +11,7 @@ import { api } from './api';
 import { offerPath } from './offers';
 
 export const sendApplication = (offerId: string, input: ApplicationInput): Promise<ApplicationReceipt> =>
-  api.post(`${offerPath(offerId)}/applications`, input);
+  api.create(`${offerPath(offerId)}/applications`, input);
 
 export const fetchReceivedApplications = (
   offerId: string,

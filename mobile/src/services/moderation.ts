@@ -9,7 +9,7 @@ import type {
 } from '@cantera/domain/moderation/replies';
 import { api } from './api';
 
-export const fileReport = (input: ReportInput): Promise<FiledReport> => api.post('/reports', input);
+export const fileReport = (input: ReportInput): Promise<FiledReport> => api.create('/reports', input);
 
 export const fetchReports = (status: ReportStatus, cursor?: string): Promise<Page<QueuedReport>> =>
   api.get('/staff/reports', { status, cursor });

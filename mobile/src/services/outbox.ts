@@ -4,6 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { useAccounts } from '../store/accounts';
 import { backoff } from '../utils/backoff';
+import { uniqueToken } from '../utils/unique-token';
 import { accountKey } from './account-storage';
 import { sendMessage } from './messages';
 import { replyOf } from './refusal';
@@ -49,8 +50,7 @@ class Outbox {
   async add(conversationId: string, body: string): Promise<void> {
     await this.loaded;
     const queuedAt = Math.max(Date.now(), (this.queue.getState().at(-1)?.queuedAt ?? 0) + 1);
-    // Not a UUID: browsers make those on https only.
-    const clientId = `${queuedAt}-${Math.random().toString(36).slice(2)}`;
+    const clientId = uniqueToken();
     await this.keep({ clientId, conversationId, body, queuedAt });
   }
 

@@ -31,8 +31,8 @@ const postPath = (id: string): string => `/posts/${encodeURIComponent(id)}`;
 
 export const fetchPost = (id: string): Promise<ShownPost> => api.get<Post>(postPath(id)).then(received);
 
-export const publishPost = (input: PostInput): Promise<ShownPost> =>
-  api.post<Post>('/posts', input).then(received);
+export const publishPost = (input: PostInput, draftId: string): Promise<ShownPost> =>
+  api.create<Post>('/posts', input, { id: draftId, amend: ({ id }) => changePost(id, input) }).then(received);
 
 export const changePost = (id: string, input: PostInput): Promise<ShownPost> =>
   api.patch<Post>(postPath(id), input).then(received);
@@ -45,8 +45,12 @@ export const setLiked = (id: string, liked: boolean): Promise<void> =>
 export const fetchComments = (postId: string, cursor?: string): Promise<Page<Comment>> =>
   api.get(`${postPath(postId)}/comments`, { cursor });
 
-export const addComment = (postId: string, input: CommentInput): Promise<Comment> =>
-  api.post(`${postPath(postId)}/comments`, input);
+export const addComment = (postId: string, input: CommentInput, draftId: string): Promise<Comment> =>
+  api.create<Comment>(`${postPath(postId)}/comments`, input, {
+    id: draftId,
+    // A comment cannot be edited.
+    amend: ({ id }) => deleteComment(id).then(() => api.create(`${postPath(postId)}/comments`, input)),
+  });
 
 export const deleteComment = (id: string): Promise<void> => api.delete(`/comments/${id}`);
 

@@ -12,7 +12,7 @@ import { activeClient } from './session';
 export const fetchOwnVerification = (): Promise<OwnVerification> => api.get('/me/verification');
 
 export const requestVerification = (input: VerificationInput): Promise<VerificationRequest> =>
-  api.post('/me/verification', input);
+  api.create('/me/verification', input);
 
 export const fetchVerificationQueue = (cursor?: string): Promise<Page<QueuedVerification>> =>
   api.get('/staff/verifications', { cursor });

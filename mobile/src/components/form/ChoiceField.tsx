@@ -24,19 +24,21 @@ export function ChoiceField<Value extends string>({
 }: OptionFieldProps<Value>): ReactElement {
   return (
     <Field {...field}>
-      <Row wrap role="radiogroup" aria-label={field.label} style={styles.chips}>
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            role="radio"
-            label={option.label}
-            selected={option.value === value}
-            onPress={() =>
-              onChange(option.value === value && (field.optional || clearable) ? null : option.value)
-            }
-          />
-        ))}
-      </Row>
+      {(described) => (
+        <Row {...described} wrap role="radiogroup" aria-label={field.label} style={styles.chips}>
+          {options.map((option) => (
+            <Chip
+              key={option.value}
+              role="radio"
+              label={option.label}
+              selected={option.value === value}
+              onPress={() =>
+                onChange(option.value === value && (field.optional || clearable) ? null : option.value)
+              }
+            />
+          ))}
+        </Row>
+      )}
     </Field>
   );
 }

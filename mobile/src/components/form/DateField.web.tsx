@@ -8,18 +8,23 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
   const [focused, setFocused] = useState(false);
   return (
     <Field {...field}>
-      <View style={[boxStyles.box, focused && boxStyles.focused, Boolean(field.error) && boxStyles.invalid]}>
-        <input
-          type="date"
-          aria-label={field.label}
-          max="2999-12-31"
-          value={value}
-          onChange={(event) => onChange(event.target.value)}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          style={input}
-        />
-      </View>
+      {(described) => (
+        <View
+          style={[boxStyles.box, focused && boxStyles.focused, Boolean(field.error) && boxStyles.invalid]}
+        >
+          <input
+            {...described}
+            type="date"
+            aria-label={field.label}
+            max="2999-12-31"
+            value={value}
+            onChange={(event) => onChange(event.target.value)}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            style={input}
+          />
+        </View>
+      )}
     </Field>
   );
 }

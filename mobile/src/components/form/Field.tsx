@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useId, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { useCommonTexts } from '../../i18n/common';
 import { palette, radius, space } from '../../theme';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { useFieldFault } from './useFieldFault';
 
 export interface FieldProps {
   label: string;
@@ -12,24 +13,26 @@ export interface FieldProps {
   error?: string;
 }
 
+interface Props extends FieldProps {
+  /** A function gets the props that tie its control to the error or hint, for screen readers. */
+  children: ReactNode | ((described: { 'aria-describedby'?: string }) => ReactNode);
+  input?: RefObject<TextInput | null>;
+}
+
 /** A control with its label above, and its error or hint below. */
-export function Field({
-  label,
-  optional,
-  hint,
-  error,
-  children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+export function Field({ label, optional, hint, error, input, children }: Props): ReactElement {
   const t = useCommonTexts();
+  const id = useId();
+  const ref = useFieldFault(label, error, input);
   return (
-    <Column gap="xs">
+    <Column ref={ref} collapsable={false} gap="xs">
       <Text variant="label">
         {label}
         {optional && <Text variant="small" ink="muted">{` (${t('optional')})`}</Text>}
       </Text>
-      {children}
+      {typeof children === 'function' ? children(error || hint ? { 'aria-describedby': id } : {}) : children}
       {error || hint ? (
-        <Text variant="small" ink={error ? 'error' : 'muted'} role={error ? 'alert' : undefined}>
+        <Text id={id} variant="small" ink={error ? 'error' : 'muted'} role={error ? 'alert' : undefined}>
           {error ?? hint}
         </Text>
       ) : null}

@@ -25,16 +25,19 @@ export function PickerBox({
   const text = shown ?? placeholder ?? t('choose');
   return (
     <Field {...field}>
-      <Touchable
-        aria-label={`${field.label}: ${text}`}
-        onPress={onPress}
-        style={[boxStyles.box, Boolean(field.error) && boxStyles.invalid]}
-      >
-        <Text ink={shown ? 'text' : 'muted'} numberOfLines={2} style={styles.value}>
-          {text}
-        </Text>
-        <Icon name={icon} ink="muted" />
-      </Touchable>
+      {(described) => (
+        <Touchable
+          {...described}
+          aria-label={`${field.label}: ${text}`}
+          onPress={onPress}
+          style={[boxStyles.box, Boolean(field.error) && boxStyles.invalid]}
+        >
+          <Text ink={shown ? 'text' : 'muted'} numberOfLines={2} style={styles.value}>
+            {text}
+          </Text>
+          <Icon name={icon} ink="muted" />
+        </Touchable>
+      )}
     </Field>
   );
 }

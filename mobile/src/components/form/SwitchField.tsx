@@ -5,6 +5,7 @@ import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import type { FieldProps } from './Field';
+import { useFieldFault } from './useFieldFault';
 
 interface Props extends FieldProps {
   value: boolean;
@@ -13,8 +14,10 @@ interface Props extends FieldProps {
 
 /** The whole row is the switch, so that it is easy to hit. */
 export function SwitchField({ label, hint, error, value, onChange }: Props): ReactElement {
+  const ref = useFieldFault(label, error);
   return (
     <Touchable
+      ref={ref}
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -24,7 +27,7 @@ export function SwitchField({ label, hint, error, value, onChange }: Props): Rea
       <Column grow gap="none">
         <Text variant="strong">{label}</Text>
         {error || hint ? (
-          <Text variant="small" ink={error ? 'error' : 'muted'}>
+          <Text variant="small" ink={error ? 'error' : 'muted'} role={error ? 'alert' : undefined}>
             {error ?? hint}
           </Text>
         ) : null}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { palette, space, typeScale } from '../../theme';
 import { Icon, type IconName } from '../ui/Icon';
@@ -11,7 +11,7 @@ export interface TextBoxProps extends Omit<TextInputProps, 'onChange' | 'value'>
   invalid?: boolean;
   icon?: IconName;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
+  ref?: RefObject<TextInput | null>;
 }
 
 /** A text input whose label only screen readers get: for search boxes and message bars. */
@@ -39,6 +39,7 @@ export function TextBox({
       {icon && <Icon name={icon} ink="muted" />}
       <TextInput
         aria-label={label}
+        aria-invalid={invalid}
         placeholderTextColor={palette.muted}
         keyboardAppearance="dark"
         {...props}

@@ -11,15 +11,18 @@ export function OfflineBanner(): ReactElement | null {
   const t = useCommonTexts();
   if (useOnline()) return null;
   return (
-    <Row role="status" style={styles.banner}>
+    <Row wrap role="status" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} ink="warning" />
       <Text variant="label" ink="warning">
         {t('offline')}
+      </Text>
+      <Text variant="small" ink="warning">
+        {t('mayBeOld')}
       </Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { justifyContent: 'center', padding: space.xs, backgroundColor: palette.warningTint },
+  banner: { justifyContent: 'center', rowGap: 0, padding: space.xs, backgroundColor: palette.warningTint },
 });

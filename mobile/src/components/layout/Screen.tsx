@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, space } from '../../theme';
 import { Column } from '../ui/Layout';
+import { Scroller } from '../ui/Scroller';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -25,9 +26,9 @@ export function Screen({ children, scroll, footer, ...header }: Props): ReactEle
         <Header {...header} isTab={isTab} />
         <OfflineBanner />
         {scroll ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.padded}>
+          <Scroller tabIndex={0} contentContainerStyle={styles.padded}>
             {children}
-          </ScrollView>
+          </Scroller>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../theme';
 
@@ -6,6 +6,7 @@ interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
   /** Takes the room that its neighbours leave. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Column({ gap = 'md', grow, style, ...props }: Props): ReactElement {

@@ -4,11 +4,20 @@ import { isRefusal } from '../../services/refusal';
 import { LoadFailure } from './LoadFailure';
 import { Skeleton } from './Skeleton';
 
-type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch: () => unknown };
+type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'isPlaceholderData'> & {
+  refetch: () => unknown;
+};
 
-/** Cached data outlives a network failure, but not a refusal: the thing may since have been hidden. */
-export const showableData = <Data,>({ data, error }: Query<Data>): Data | undefined =>
-  isRefusal(error) ? undefined : data;
+/**
+ * Cached data outlives a network failure, but not a refusal: the thing may since have been hidden.
+ * The last filters' results stand in only while the next are on their way.
+ */
+export const showableData = <Data,>({
+  data,
+  error,
+  isPaused,
+  isPlaceholderData,
+}: Query<Data>): Data | undefined => (isRefusal(error) || (isPlaceholderData && isPaused) ? undefined : data);
 
 /** Draws a query's loading, offline and error states, and its data through `children`. */
 export function Loaded<Data>({

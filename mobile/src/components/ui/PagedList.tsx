@@ -1,11 +1,14 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View, type FlatListProps } from 'react-native';
 import type { Pages } from '../../hooks/usePages';
 import { useCommonTexts } from '../../i18n/common';
 import { palette, space } from '../../theme';
 import { Button } from './Button';
+import { RowContext, useHeldRows } from './held-rows';
 import { Loaded, showableData } from './Loaded';
 import { Skeleton } from './Skeleton';
+import { StaleNotice } from './StaleNotice';
 
 const SCREENFUL = { panels: 5, rows: 10 };
 
@@ -20,7 +23,10 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
   spaced?: boolean;
 }
 
-/** A virtualised list with its loading, empty and error states, pull to refresh and further pages. */
+/**
+ * A virtualised list with its loading, empty, error and stale states, pull to refresh and further pages.
+ * Other filters start at the top. A row that was acted on through `useRowAction` stays until the list is left.
+ */
 export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
@@ -35,8 +41,12 @@ export function PagedList<Item extends { id: string }>({
   const [pulled, setPulled] = useState(false);
   const data = showableData(query);
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const { rows, holdOf, release } = useHeldRows(items, `${query.listKey} ${useIsFocused()}`);
+  const list = useRef<FlatList<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query.listKey]);
 
   const refresh = (): void => {
+    release();
     setPulled(true);
     void query.refetch().finally(() => setPulled(false));
   };
@@ -50,29 +60,36 @@ export function PagedList<Item extends { id: string }>({
   );
 
   return (
-    <FlatList
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) =>
-        spaced ? <View style={styles.spaced}>{renderItem(item)}</View> : renderItem(item)
-      }
-      ListHeaderComponent={header}
-      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-      ListFooterComponent={<>{items.length > 0 && (query.hasNextPage ? more : footer)}</>}
-      onEndReached={fetchMore}
-      refreshControl={
-        <RefreshControl
-          refreshing={pulled && !query.isPaused}
-          onRefresh={refresh}
-          tintColor={palette.accent}
-        />
-      }
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={spaced ? SCREENFUL.panels : SCREENFUL.rows}
-      windowSize={9}
-      contentContainerStyle={[styles.content, contentContainerStyle]}
-      {...props}
-    />
+    <>
+      <StaleNotice query={query} />
+      <FlatList
+        ref={list}
+        data={rows}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => (
+          <RowContext value={holdOf(item, index)}>
+            {spaced ? <View style={styles.spaced}>{renderItem(item)}</View> : renderItem(item)}
+          </RowContext>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+        ListFooterComponent={<>{rows.length > 0 && (query.hasNextPage ? more : footer)}</>}
+        // Asking for a page would cancel a refetch.
+        onEndReached={query.isFetching || query.isFetchNextPageError ? undefined : fetchMore}
+        refreshControl={
+          <RefreshControl
+            refreshing={pulled && !query.isPaused}
+            onRefresh={refresh}
+            tintColor={palette.accent}
+          />
+        }
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={spaced ? SCREENFUL.panels : SCREENFUL.rows}
+        windowSize={9}
+        contentContainerStyle={[styles.content, contentContainerStyle]}
+        {...props}
+      />
+    </>
   );
 }
 

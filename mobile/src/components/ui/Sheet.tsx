@@ -1,11 +1,19 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
+  Linking,
   Modal,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -14,6 +22,8 @@ import { useCommonTexts } from '../../i18n/common';
 import { COLUMN_WIDTH, palette, radius, space } from '../../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { Scroller } from './Scroller';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 interface Props {
@@ -28,16 +38,34 @@ interface Props {
   flush?: boolean;
 }
 
+/** A sheet lies over every screen. It hides while its own is covered, and closes when a link leads to that one. */
+function useGivingWay(onClose: () => void): boolean {
+  const navigation = use(NavigationContext);
+  const isInFront = (): boolean => navigation?.isFocused() ?? true;
+  const closeIfInFront = useEffectEvent(() => isInFront() && onClose());
+  useEffect(() => {
+    // The navigator takes the link first.
+    const links = Linking.addEventListener('url', () => setTimeout(() => closeIfInFront()));
+    return () => links.remove();
+  }, []);
+  return useSyncExternalStore((notify) => {
+    const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
+    return () => stops.forEach((stop) => stop?.());
+  }, isInFront);
+}
+
 /** A bottom sheet, open for as long as it is rendered. */
 export function Sheet({ title, onClose, children, toolbar, footer, flush }: Props): ReactElement {
   const t = useCommonTexts();
   const { top, bottom } = useSafeAreaInsets();
+  const isShowing = useGivingWay(onClose);
   // KeyboardAvoidingView makes no room for a keyboard that was open before it.
   useEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
   return (
     <Modal
+      visible={isShowing}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -61,9 +89,7 @@ export function Sheet({ title, onClose, children, toolbar, footer, flush }: Prop
             <IconButton bare icon="close" label={t('close')} onPress={onClose} />
           </Row>
           {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.padded}>
-            {children}
-          </ScrollView>
+          <Scroller contentContainerStyle={!flush && styles.padded}>{children}</Scroller>
           {footer && (
             <Column gap="sm" style={styles.footer}>
               {footer}
@@ -71,6 +97,7 @@ export function Sheet({ title, onClose, children, toolbar, footer, flush }: Prop
           )}
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }
