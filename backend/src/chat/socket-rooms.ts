@@ -7,7 +7,7 @@ import { isOneOf } from '../common/database/lists';
 import { LiveEvents, type LiveEvent } from '../common/live-events';
 import type { Viewer } from '../common/viewer';
 import { Config } from '../config/config';
-import { PostgresLink } from './postgres-link';
+import { PostgresLink } from '../common/database/postgres-link';
 
 const SESSION_CHECK_MS = 5000;
 

@@ -1,18 +1,18 @@
-import Sqlite from 'better-sqlite3';
+import { DatabaseSync, type DatabaseSyncInstance } from '@photostructure/sqlite';
 import type { Command } from 'commander';
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Config, OperatorError } from '../config/config';
-import { sqliteFile } from '../config/data-source';
+import { sqliteFile } from '../common/database/data-source';
 import { secretFile } from '../config/signing-key';
 import type { Upload } from '../media/entities/upload.entity';
 import { mediaFolder, servedNames } from '../media/media-files';
 
 const TRIES = 3;
 
-function withSqlite<Result>(file: string, work: (sqlite: Sqlite.Database) => Result): Result {
-  const sqlite = new Sqlite(file, { readonly: true });
+function withSqlite<Result>(file: string, work: (sqlite: DatabaseSyncInstance) => Result): Result {
+  const sqlite = new DatabaseSync(file, { readOnly: true, timeout: 5000 });
   try {
     return work(sqlite);
   } finally {
@@ -21,8 +21,10 @@ function withSqlite<Result>(file: string, work: (sqlite: Sqlite.Database) => Res
 }
 
 function mediaNamedIn(snapshot: string): string[] {
-  return withSqlite(snapshot, (sqlite) =>
-    sqlite.prepare<[], Pick<Upload, 'id' | 'kind'>>('SELECT id, kind FROM uploads WHERE ready').all(),
+  return withSqlite(
+    snapshot,
+    (sqlite) =>
+      sqlite.prepare('SELECT id, kind FROM uploads WHERE ready').all() as Pick<Upload, 'id' | 'kind'>[],
   ).flatMap(servedNames);
 }
 

@@ -1,8 +1,9 @@
-import Sqlite from 'better-sqlite3';
+import { DatabaseSync, type DatabaseSyncInstance } from '@photostructure/sqlite';
 import { join } from 'node:path';
+import { codeOf } from '../common/error-code';
 import { OperatorError } from '../config/config';
 
-const held: Sqlite.Database[] = [];
+const held: DatabaseSyncInstance[] = [];
 
 /**
  * Two servers on one SQLite folder would not hear each other's socket events, so the second is refused.
@@ -10,15 +11,14 @@ const held: Sqlite.Database[] = [];
  */
 export function lockDataFolder(dataDir: string): void {
   try {
-    const lock = new Sqlite(join(dataDir, 'server.lock'), { timeout: 0 });
+    const lock = new DatabaseSync(join(dataDir, 'server.lock'), { timeout: 0 });
     lock.exec('PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE');
     held.push(lock);
   } catch (error) {
-    const { code, message } = error as NodeJS.ErrnoException;
     throw new OperatorError(
-      code === 'SQLITE_BUSY'
+      codeOf(error) === 'SQLITE_BUSY'
         ? `Another server is using DATA_DIR ${dataDir}. Stop it, or set DATABASE_URL to run several on PostgreSQL.`
-        : `Bad setting DATA_DIR: ${message}`,
+        : `Bad setting DATA_DIR: ${(error as Error).message}`,
       { cause: error },
     );
   }

@@ -1,4 +1,5 @@
 import { HttpException, Logger } from '@nestjs/common';
+import { codeOf } from './error-code';
 import { notFound, Problem } from './problem';
 
 export const JSON_BODY_MB = 1;
@@ -6,12 +7,12 @@ export const JSON_BODY_MB = 1;
 // The codes of the system, SQLite and PostgreSQL. pg reports a lost connection by message alone.
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|SQLITE_IOERR_SHMSIZE|53100)$/;
 const DATABASE_AWAY =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY|57P0\d|08\w{3}|53300)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY|57P0\d|08\w{3}|53300|25P03|40P01)$/;
 const CONNECTION_LOST = /connection (terminated|error)|timeout exceeded|runner already released/i;
 
 export function isDiskFull(error: unknown): boolean {
-  const { code = '', cause } = (error ?? {}) as NodeJS.ErrnoException;
-  return DISK_FULL.test(code) || (cause !== undefined && isDiskFull(cause));
+  const { cause } = (error ?? {}) as Error;
+  return DISK_FULL.test(codeOf(error)) || (cause !== undefined && isDiskFull(cause));
 }
 
 function statusOf(error: unknown): unknown {
@@ -36,14 +37,14 @@ export function toProblem(error: unknown): Problem {
     });
   }
   new Logger('Fault').error(error);
-  const { code = '', message = '' } = error instanceof Error ? (error as NodeJS.ErrnoException) : {};
+  const message = error instanceof Error ? error.message : '';
   if (isDiskFull(error)) {
     return new Problem(507, 'storage_full', {
       es: 'El servidor se ha quedado sin espacio y no se ha guardado nada. Inténtalo más tarde.',
       en: 'The server has run out of space, and nothing was saved. Try again later.',
     });
   }
-  if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message)) {
+  if (DATABASE_AWAY.test(codeOf(error)) || CONNECTION_LOST.test(message)) {
     return new Problem(503, 'unavailable', {
       es: 'El servicio no está disponible en este momento. Inténtalo de nuevo en unos segundos.',
       en: 'The service is not available right now. Try again in a few seconds.',

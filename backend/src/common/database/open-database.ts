@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { MigrationExecutor, type DataSource } from 'typeorm';
 import { OperatorError, type Config } from '../../config/config';
-import { createDataSource } from '../../config/data-source';
+import { createDataSource } from './data-source';
 import { Database } from './database';
 
 /** Any number will do, so long as every server uses the same. */

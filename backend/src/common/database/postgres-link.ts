@@ -1,15 +1,13 @@
 import { Logger } from '@nestjs/common';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import { Pool } from 'pg';
-import { SurvivingClient } from '../config/data-source';
-
-const CONNECT_TIMEOUT_MS = 15_000;
+import { Pool, type ClientConfig } from 'pg';
+import { CONNECTION_SETTINGS, WatchedClient } from './postgres-client';
 
 /** Joins this server's Socket.IO to the others', over two connections: one to publish and one to listen. */
 export class PostgresLink {
   readonly adapter: ReturnType<typeof createAdapter>;
   private readonly publisher: Pool;
-  private listener: SurvivingClient | undefined;
+  private listener: WatchedClient | undefined;
   private closed = false;
 
   constructor(
@@ -17,7 +15,7 @@ export class PostgresLink {
     private readonly onRestored: () => void,
   ) {
     // With one connection, events leave in the order in which they were announced.
-    this.publisher = new Pool({ ...this.connection, Client: SurvivingClient, max: 1 }).on(
+    this.publisher = new Pool({ ...this.connection, Client: WatchedClient, max: 1 }).on(
       'error',
       () => undefined,
     );
@@ -33,18 +31,18 @@ export class PostgresLink {
     await Promise.all([this.stopListening(), this.publisher.end()]);
   }
 
-  private get connection(): { connectionString: string; connectionTimeoutMillis: number; keepAlive: true } {
-    return { connectionString: this.url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
+  private get connection(): ClientConfig {
+    return { connectionString: this.url, ...CONNECTION_SETTINGS };
   }
 
   private async stopListening(): Promise<void> {
     await this.listener?.removeAllListeners('end').end();
   }
 
-  private async listen(): Promise<SurvivingClient> {
+  private async listen(): Promise<WatchedClient> {
     const isFirst = !this.listener;
     void this.stopListening();
-    const client = (this.listener = new SurvivingClient(this.connection));
+    const client = (this.listener = new WatchedClient(this.connection));
     const connected = await client.connect().then(
       () => true,
       () => false,
@@ -52,6 +50,7 @@ export class PostgresLink {
     // The adapter tries again after any failure, even once closed, so then it gets no answer at all.
     if (this.closed) return new Promise(() => undefined);
     if (!connected) throw new Error('PostgreSQL is not reachable');
+    client.pingWhenIdle();
     // Once the adapter has sent its LISTEN, which is the first query on this connection.
     if (!isFirst) client.once('drain', this.onRestored);
     return Object.assign(client, { release: () => undefined });
