@@ -6,6 +6,7 @@ import type { NextFunction, Request, Response } from 'express';
 import helmet from 'helmet';
 import { AppModule } from './app.module';
 import { Clock } from './common/clock';
+import { Database } from './common/database/database';
 import { InputPipe } from './common/http/input.pipe';
 import { serveOpenApi } from './common/http/open-api';
 import { ProblemFilter } from './common/http/problem.filter';
@@ -45,6 +46,10 @@ export async function startServer(config: Config, clock = new Clock()): Promise<
   app.set('trust proxy', config.trustedProxies).set('etag', false);
   app.use(securityHeaders, webApp(), noStore);
   app.useBodyParser('json', { limit: `${JSON_BODY_MB}mb` });
+  const db = app.get(Database);
+  app.use((request: Request, _response: Response, next: NextFunction) =>
+    request.method === 'GET' ? next() : db.asRequest(next),
+  );
   app.setGlobalPrefix('api').useGlobalPipes(new InputPipe()).useGlobalFilters(new ProblemFilter());
   serveOpenApi(app);
   // Node's default of five minutes would cut a 200 MB video on a slow connection.

@@ -21,6 +21,7 @@ export class AccountStanding {
   close(accountId: string, stage: 'suspended' | 'deleted', now: number): Promise<boolean> {
     const since = raw(`"${stage}At"`);
     return this.db.transaction(async () => {
+      await this.db.awaitWritesOf(accountId);
       const closed = await this.db.run(
         sql`UPDATE users SET ${since} = ${now} WHERE id = ${accountId} AND ${since} IS NULL`,
       );

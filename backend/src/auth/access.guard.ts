@@ -1,5 +1,6 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { Database } from '../common/database/database';
 import { ACCESS, MEMBERS, type Access, type ViewerRequest } from '../common/http/access';
 import { notAllowed } from '../common/problem';
 import { AccessTokens } from './access-tokens';
@@ -11,6 +12,7 @@ export const bearerTokenOf = (request: ViewerRequest): string =>
 @Injectable()
 export class AccessGuard implements CanActivate {
   constructor(
+    private readonly db: Database,
     private readonly reflector: Reflector,
     private readonly accessTokens: AccessTokens,
   ) {}
@@ -25,6 +27,7 @@ export class AccessGuard implements CanActivate {
     const request = context.switchToHttp().getRequest<ViewerRequest>();
     request.viewer = await this.accessTokens.viewerOf(bearerTokenOf(request));
     if (!access.includes(request.viewer.accountType)) throw notAllowed();
+    this.db.actFor(request.viewer.id);
     return true;
   }
 }

@@ -44,7 +44,7 @@ import * as backend from '../testing';
     const dropped = next(socket, 'disconnect');
     await first.db.run(sql`
       SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-      WHERE datname = current_database() AND (query LIKE 'LISTEN%' OR query LIKE 'SELECT pg_notify%')`);
+      WHERE datname = current_database() AND (query LIKE 'LISTEN%' OR query = 'SELECT ''listening''' OR query LIKE 'SELECT pg_notify%')`);
     await dropped;
     const again = await connect(second.url, club.token());
     const [heard] = await Promise.all([next(again, 'message.new'), chat.say(ana, 'Sigo aquí')]);

@@ -1,9 +1,17 @@
 import { Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { Mutex } from 'async-mutex';
 import { AsyncLocalStorage } from 'node:async_hooks';
-import sql, { type Sql } from 'sql-template-tag';
+import { escapeLiteral, type PoolClient } from 'pg';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { DataSource, EntityManager, QueryResult, QueryRunner } from 'typeorm';
+import { signedOut } from '../problem';
 import { PreparedStatements } from './prepared-statements';
+
+const OPEN_ACCOUNT = 'SELECT 1 FROM users WHERE "deletedAt" IS NULL AND "suspendedAt" IS NULL AND id =';
+
+/** Not the account's row, which transactions lock in an order of their own. */
+const turnOf = (accountId: string): string =>
+  `SELECT pg_advisory_xact_lock(hashtextextended(${escapeLiteral(accountId)}, 0))`;
 
 interface Transaction {
   runner: QueryRunner;
@@ -20,6 +28,7 @@ interface Transaction {
 export class Database implements OnApplicationShutdown {
   readonly isPostgres: boolean;
   private readonly ambient = new AsyncLocalStorage<Transaction>();
+  private readonly request = new AsyncLocalStorage<{ accountId?: string }>();
   private readonly sqliteLock = new Mutex();
   private readonly statements = new PreparedStatements();
 
@@ -54,8 +63,23 @@ export class Database implements OnApplicationShutdown {
     const attempt = (): Promise<Result> =>
       this.ambient.run(transaction, () => this.commit(transaction, work));
     const result = await (this.isPostgres ? attempt() : this.sqliteLock.runExclusive(attempt));
-    for (const effect of transaction.effects) await runEffect(effect);
+    for (const effect of transaction.effects) await this.request.run({}, runEffect, effect);
     return result;
+  }
+
+  /** Handles a request that writes. Once it has called `actFor`, its transactions refuse an account that has closed. */
+  asRequest(handle: () => void): void {
+    this.request.run({}, handle);
+  }
+
+  actFor(accountId: string): void {
+    const request = this.request.getStore();
+    if (request) request.accountId = accountId;
+  }
+
+  /** Before closing an account: waits for its own writes in flight, and holds later ones until the transaction ends. */
+  async awaitWritesOf(accountId: string): Promise<void> {
+    if (this.isPostgres) await this.run(raw(turnOf(accountId)));
   }
 
   /** Runs `effect` once the current transaction has committed, or now if there is none. */
@@ -84,8 +108,7 @@ export class Database implements OnApplicationShutdown {
   private async commit<Result>(transaction: Transaction, work: () => Promise<Result>): Promise<Result> {
     const { runner } = transaction;
     try {
-      // IMMEDIATE waits for an operator's command in another process, instead of failing on the first write.
-      await runner.query(this.isPostgres ? 'BEGIN' : 'BEGIN IMMEDIATE');
+      if (!(await this.begin(runner, this.request.getStore()?.accountId))) throw signedOut();
       const result = await work();
       await runner.query('COMMIT');
       return result;
@@ -97,6 +120,21 @@ export class Database implements OnApplicationShutdown {
       transaction.open = false;
       await runner.release();
     }
+  }
+
+  /** Gives false if the acting account was suspended or deleted since its request arrived. */
+  private async begin(runner: QueryRunner, accountId?: string): Promise<boolean> {
+    if (this.isPostgres && accountId) {
+      // One round trip, which takes no parameters.
+      const statements = `BEGIN; ${turnOf(accountId)}; ${OPEN_ACCOUNT} ${escapeLiteral(accountId)}`;
+      const results = (await ((await runner.connect()) as PoolClient).query(statements)) as unknown as {
+        rowCount: number;
+      }[];
+      return results.at(-1)?.rowCount === 1;
+    }
+    // IMMEDIATE waits for an operator's command in another process, instead of failing on the first write.
+    await runner.query(this.isPostgres ? 'BEGIN' : 'BEGIN IMMEDIATE');
+    return !accountId || Boolean(await this.one(sql`${raw(OPEN_ACCOUNT)} ${accountId}`));
   }
 
   private async execute(statement: Sql): Promise<QueryResult> {

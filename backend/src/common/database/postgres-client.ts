@@ -31,7 +31,10 @@ export class WatchedClient extends Client {
 
   /** For a connection that only listens, whose silence would otherwise go unnoticed. */
   pingWhenIdle(): void {
-    this.socket.on('timeout', () => this.readyForQuery && this.query('SELECT 1').catch(() => undefined));
+    this.socket.on(
+      'timeout',
+      () => this.readyForQuery && this.query("SELECT 'listening'").catch(() => undefined),
+    );
   }
 
   private get socket(): Socket {
