@@ -39,6 +39,7 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { iosGoogleMapsApiKey: mapsKey, androidGoogleMapsApiKey: mapsKey }],
+    'expo-background-task',
     'expo-font',
     // Android draws only the icon's outline, and the app icon's is a full square.
     ['expo-notifications', { icon: MARK, color: ACCENT }],

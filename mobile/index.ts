@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
+import './src/services/background-check';
 import { resumeSession } from './src/services/session';
 
 resumeSession();

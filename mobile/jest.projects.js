@@ -1,3 +1,5 @@
+const [untransformed, ...others] = require('jest-expo/jest-preset').transformIgnorePatterns;
+
 module.exports = ['ios', 'android'].map((platform) => ({
   displayName: platform,
   rootDir: __dirname,
@@ -9,5 +11,7 @@ module.exports = ['ios', 'android'].map((platform) => ({
       { configFile: `${__dirname}/babel.config.js`, caller: { name: 'metro', bundler: 'metro', platform } },
     ],
   },
+  // These two ship as ES modules only.
+  transformIgnorePatterns: [untransformed.replace('(?!(', '(?!(supercluster|kdbush|'), ...others],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
 }));

@@ -2,8 +2,9 @@ import type { Notification } from '@cantera/domain/notifications/replies';
 import type { NotificationType } from '@cantera/domain/notifications/types';
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
 import { keepSocketOpen } from '../services/live-socket';
-import { fetchNotifications } from '../services/notifications';
+import { takeNewNotifications } from '../services/new-notifications';
 import { outboxOf } from '../services/outbox';
 import { queryKeys } from '../services/query-keys';
 import { refreshQueries } from './refresh-queries';
@@ -22,26 +23,21 @@ const MADE_STALE_BY: Record<NotificationType, QueryKey[]> = {
   invitation: [],
 };
 
-/** Gives a function that reports the unread notifications listed since its first call, each once. */
-function watchNotifications(report: (notification: Notification) => void): () => void {
-  let newestId: string | undefined;
+/** Gives a function that reports new notifications. What came before its first call is left to the bell. */
+function watchNotifications(userId: string, report: (notification: Notification) => void): () => void {
+  let hasChecked = false;
   let lastCheck = Promise.resolve();
   let isDue = false;
   async function check(): Promise<void> {
     isDue = false;
-    const { items } = await fetchNotifications();
-    const seenId = newestId;
-    newestId = items[0]?.id ?? '';
-    if (seenId !== undefined)
-      items
-        .filter(({ id, read }) => id > seenId && !read)
-        .reverse()
-        .forEach(report);
+    const arrived = await takeNewNotifications(userId);
+    // iOS starts the whole app for a background task, and then no one sees the bell.
+    if (hasChecked || AppState.currentState === 'background') arrived.forEach(report);
+    hasChecked = true;
   }
   return () => {
     if (isDue) return;
     isDue = true;
-    // After a failure, the next check finds the same ones.
     lastCheck = lastCheck.then(check).catch(() => undefined);
   };
 }
@@ -54,7 +50,7 @@ export function useLiveUpdates(userId: string, onNotification: (notification: No
   useEffect(() => outboxOf(userId).run((message) => storeMessage(queries, message)), [userId, queries]);
 
   useEffect(() => {
-    const checkNotifications = watchNotifications((notification) => {
+    const checkNotifications = watchNotifications(userId, (notification) => {
       refreshQueries(queries, ...MADE_STALE_BY[notification.type]);
       notify(notification);
     });

@@ -3,6 +3,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { use, useEffect, useEffectEvent } from 'react';
 import type { ChatParams } from '../navigation/routes/chat';
+import { scheduleBackgroundCheck } from '../services/background-check';
 import { localPush } from '../services/local-push';
 import { useNotificationText, useOpenNotification } from './useNotifications';
 
@@ -16,7 +17,10 @@ export function useLocalPush(userId: string): (notification: Notification) => vo
   const open = useEffectEvent(useOpenNotification());
 
   useEffect(() => {
-    localPush.register(userId).catch(ignore);
+    localPush
+      .register(userId)
+      .then((allowed) => (allowed ? scheduleBackgroundCheck() : undefined))
+      .catch(ignore);
     const stopReceiving = localPush.onReceive((notification) => open(notification));
     return () => {
       stopReceiving();

@@ -8,6 +8,7 @@ export const useMapTexts = defineTexts('map', {
     pickerMap: 'Mapa. Toca un punto, o muévelo con las flechas y pulsa Intro.',
     chosenPlace: 'Lugar elegido',
     zoomIn: 'Acercar',
+    pinsHere: '{{count}} ofertas aquí',
     zoomOut: 'Alejar',
     unavailable: 'El mapa no está disponible.',
     pickWithoutMap: 'El mapa no está disponible. Usa tu ubicación o la capital de la zona.',
@@ -24,6 +25,7 @@ export const useMapTexts = defineTexts('map', {
     licence: 'Ver la licencia CC BY 4.0',
   },
   mx: {
+    pinsHere: '{{count}} vacantes aquí',
     pickerMap: 'Mapa. Toca un punto, o muévelo con las flechas y presiona Enter.',
     noPosition: 'No se pudo obtener tu ubicación. Revisa el permiso en la configuración.',
   },
@@ -34,6 +36,7 @@ export const useMapTexts = defineTexts('map', {
     pickerMap: 'Map. Tap a point, or move it with the arrow keys and press Enter.',
     chosenPlace: 'Chosen place',
     zoomIn: 'Zoom in',
+    pinsHere: '{{count}} offers here',
     zoomOut: 'Zoom out',
     unavailable: 'The map is not available.',
     pickWithoutMap: "The map is not available. Use your position or the region's capital.",

@@ -18,7 +18,6 @@ export const useOfferTexts = defineTexts('offers', {
     emptyHint: 'Prueba con otra zona, o vuelve en unos días.',
     widen: 'Buscar a {{count}} km',
     changeFilters: 'Cambiar filtros',
-    offersHere: '{{count}} ofertas en este lugar',
     mapPartial: 'El mapa muestra las {{count}} primeras. Afina la búsqueda para ver el resto.',
     closesOn: 'Hasta el {{date}}',
     draft: 'Borrador',
@@ -42,7 +41,6 @@ export const useOfferTexts = defineTexts('offers', {
     inRegion: 'Vacantes en {{region}}',
     emptyNear: 'No hay vacantes a menos de {{count}} km',
     emptyRegion: 'No hay vacantes en {{region}}',
-    offersHere: '{{count}} vacantes en este lugar',
     closedHint: 'Esta vacante está cerrada y ya no recibe solicitudes.',
   },
   en: {
@@ -62,7 +60,6 @@ export const useOfferTexts = defineTexts('offers', {
     emptyHint: 'Try another area, or come back in a few days.',
     widen: 'Search within {{count}} km',
     changeFilters: 'Change filters',
-    offersHere: '{{count}} offers at this place',
     mapPartial: 'The map shows the first {{count}}. Narrow the search to see the rest.',
     closesOn: 'Until {{date}}',
     draft: 'Draft',

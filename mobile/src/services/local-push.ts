@@ -54,8 +54,7 @@ export const localPush: LocalPushGateway = {
     return () => subscription.remove();
   },
 
-  async raise(notification, text) {
-    const token = registered;
+  async raise(notification, text, token = registered) {
     // Asked each time, since the user can change it in the system's settings.
     if (!token || !(await Notifications.getPermissionsAsync()).granted) return;
     await Notifications.scheduleNotificationAsync({

@@ -10,5 +10,6 @@ export interface PushGateway {
 
 /** No vendor sends anything, so the app raises each notification itself, from its in-app list. */
 export interface LocalPushGateway extends PushGateway {
-  raise(notification: Notification, text: string): Promise<void>;
+  /** `token` is the registered one unless given. With no screen open, none is registered. */
+  raise(notification: Notification, text: string, token?: string): Promise<void>;
 }

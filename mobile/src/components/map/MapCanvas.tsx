@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, {
   Circle,
-  Marker,
   PROVIDER_GOOGLE,
   type LatLng,
   type MapStyleElement,
@@ -11,6 +10,8 @@ import MapView, {
 import type { Point } from '@cantera/domain/geography/distance';
 import { palette } from '../../theme';
 import { boundsOf, keyOf, type Bounds } from './area-bounds';
+import { ClusterMarker } from './ClusterMarker';
+import { clusterPins, WORLD_POINTS, type PinCluster } from './clusters';
 import type { MapProps } from './map-props';
 
 const MARGIN = 1.1;
@@ -32,7 +33,10 @@ const toRegion = ({ south, west, north, east }: Bounds): Region => ({
   longitudeDelta: (east - west) * MARGIN,
 });
 
-export default function MapCanvas({ label, area, pins, onPinPress, onPress, use }: MapProps): ReactElement {
+const zoomOf = (shownDegrees: number, width: number): number =>
+  Math.log2((360 * width) / (WORLD_POINTS * shownDegrees));
+
+export default function MapCanvas({ label, area, pins, onPinsPress, onPress, use }: MapProps): ReactElement {
   const map = useRef<MapView>(null);
   const framed = toRegion(boundsOf(area, pins));
   const frame = useEffectEvent(() => map.current?.animateToRegion(framed));
@@ -43,6 +47,14 @@ export default function MapCanvas({ label, area, pins, onPinPress, onPress, use 
     if (ready) frame();
   }, [areaKey, ready]);
 
+  const { width } = useWindowDimensions();
+  const [shownDegrees, setShownDegrees] = useState(framed.longitudeDelta);
+  const press = (cluster: PinCluster): void =>
+    cluster.splitsAt
+      ? // A little past the zoom that parts it, which the map's rounding could otherwise miss.
+        map.current?.animateCamera({ center: toLatLng(cluster), zoom: cluster.splitsAt + 0.25 })
+      : onPinsPress?.(cluster.pins.map(({ id }) => id));
+
   const pick = ({ latitude, longitude }: LatLng): void => onPress?.({ lat: latitude, lng: longitude });
   return (
     <MapView
@@ -51,6 +63,7 @@ export default function MapCanvas({ label, area, pins, onPinPress, onPress, use 
       accessibilityLabel={label}
       initialRegion={framed}
       onMapReady={() => setReady(true)}
+      onRegionChangeComplete={({ longitudeDelta }) => setShownDegrees(longitudeDelta)}
       customMapStyle={DARK}
       scrollEnabled={use !== 'picture'}
       zoomEnabled={use !== 'picture'}
@@ -71,14 +84,12 @@ export default function MapCanvas({ label, area, pins, onPinPress, onPress, use 
           fillColor={palette.accentWash}
         />
       )}
-      {pins.map((pin) => (
-        <Marker
-          // Android does not repaint a marker whose colour changes.
-          key={`${pin.id} ${pin.selected}`}
-          coordinate={toLatLng(pin)}
-          accessibilityLabel={pin.label}
-          pinColor={pin.selected ? palette.info : palette.accent}
-          onPress={() => onPinPress?.(pin.id)}
+      {clusterPins(pins, zoomOf(shownDegrees, width)).map((cluster) => (
+        <ClusterMarker
+          // Android does not repaint a marker whose colour or count changes.
+          key={`${cluster.pins[0]?.id} ${cluster.pins.length} ${cluster.selected}`}
+          cluster={cluster}
+          onPress={() => press(cluster)}
         />
       ))}
     </MapView>

@@ -1,23 +1,25 @@
 import { layerGroup, map as createMap, type LatLng, type Map as LeafletMap } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
-import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMapTexts } from '../../i18n/map';
 import { palette, space } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { Column } from '../ui/Layout';
 import { boundsOf, keyOf } from './area-bounds';
-import { areaLayer, cityLayer, pinMarker } from './leaflet-layers';
+import { CLOSEST_ZOOM, clusterPins, labelOf, type PinCluster } from './clusters';
+import { areaLayer, cityLayer, clusterMarker } from './leaflet-layers';
 import type { MapProps } from './map-props';
 import { MapCredits } from './MapCredits';
 
-const ZOOMS = { minZoom: 4, maxZoom: 13, zoomSnap: 0.25 };
+const ZOOMS = { minZoom: 4, maxZoom: CLOSEST_ZOOM, zoomSnap: 0.25 };
 
 /** Leaflet over the bundled outlines and city names. It asks no host for tiles. */
-export default function MapCanvas({ label, area, pins, onPinPress, onPress, use }: MapProps): ReactElement {
+export default function MapCanvas({ label, area, pins, onPinsPress, onPress, use }: MapProps): ReactElement {
   const t = useMapTexts();
   const container = useRef<HTMLDivElement>(null);
   const map = useRef<LeafletMap>(null);
+  const [zoom, setZoom] = useState(0);
 
   const pick = useEffectEvent((spot: LatLng) => onPress?.({ lat: spot.lat, lng: spot.wrap().lng }));
   const start = useEffectEvent((element: HTMLElement) => {
@@ -38,6 +40,7 @@ export default function MapCanvas({ label, area, pins, onPinPress, onPress, use 
     made.on('zoomend', () => {
       cities.remove();
       cities = cityLayer(made).addTo(made);
+      setZoom(Math.floor(made.getZoom()));
     });
     return made;
   });
@@ -73,15 +76,23 @@ export default function MapCanvas({ label, area, pins, onPinPress, onPress, use 
     return () => void layer?.remove();
   }, [areaKey]);
 
-  const pressPin = useEffectEvent((id: string) => onPinPress?.(id));
-  const drawPins = useEffectEvent((on: LeafletMap) =>
-    layerGroup(pins.map((pin) => pinMarker(pin, onPinPress && (() => pressPin(pin.id))))).addTo(on),
+  const press = useEffectEvent((cluster: PinCluster) =>
+    cluster.splitsAt
+      ? map.current?.setView(cluster, cluster.splitsAt)
+      : onPinsPress?.(cluster.pins.map(({ id }) => id)),
   );
+  const drawPins = useEffectEvent((on: LeafletMap) => {
+    const markers = clusterPins(pins, on.getZoom()).map((cluster) => {
+      const name = labelOf(cluster, (count) => t('pinsHere', { count }));
+      return clusterMarker(cluster, name, onPinsPress && (() => press(cluster)));
+    });
+    return layerGroup(markers).addTo(on);
+  });
   const pinsKey = JSON.stringify(pins);
   useEffect(() => {
     const layer = map.current && drawPins(map.current);
     return () => void layer?.remove();
-  }, [pinsKey]);
+  }, [pinsKey, zoom]);
 
   return (
     <>

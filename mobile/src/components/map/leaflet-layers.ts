@@ -11,7 +11,8 @@ import {
   type Marker,
 } from 'leaflet';
 import { palette, TOUCH_TARGET, typeScale } from '../../theme';
-import type { MapArea, MapPin } from './map-props';
+import type { PinCluster } from './clusters';
+import type { MapArea } from './map-props';
 
 /** The room in pixels that a city's name keeps to itself. */
 const NAME_BOX = { x: 96, y: 30 };
@@ -76,16 +77,17 @@ export function cityLayer(map: LeafletMap): LayerGroup {
   return layerGroup(names);
 }
 
-export function pinMarker(pin: MapPin, onPress?: () => void): Marker {
-  const size = pin.selected ? 32 : 24;
-  const html = element(pin.count && pin.count > 1 ? String(pin.count) : '', {
+export function clusterMarker(cluster: PinCluster, label: string, onPress?: () => void): Marker {
+  const { pins, selected } = cluster;
+  const size = selected || pins.length > 1 ? 32 : 24;
+  const html = element(pins.length > 1 ? String(pins.length) : '', {
     display: 'grid',
     placeContent: 'center',
     boxSizing: 'border-box',
     width: `${size}px`,
     height: `${size}px`,
     margin: `${(TOUCH_TARGET - size) / 2}px`,
-    border: `2px solid ${pin.selected ? palette.text : palette.ground}`,
+    border: `2px solid ${selected ? palette.text : palette.ground}`,
     borderRadius: '50%',
     background: palette.accent,
     boxShadow: `0 0 0 4px ${palette.accentGlow}`,
@@ -93,15 +95,15 @@ export function pinMarker(pin: MapPin, onPress?: () => void): Marker {
   });
   const icon = divIcon({ html, className: '', iconSize: [TOUCH_TARGET, TOUCH_TARGET] });
   const pressable = onPress !== undefined;
-  const made = marker(pin, {
+  const made = marker(cluster, {
     icon,
-    title: pin.label,
+    title: label,
     interactive: pressable,
     keyboard: pressable,
-    zIndexOffset: pin.selected ? 1000 : 0,
+    zIndexOffset: selected ? 1000 : 0,
   });
   if (pressable) {
-    made.on('add', () => made.getElement()?.setAttribute('aria-label', pin.label));
+    made.on('add', () => made.getElement()?.setAttribute('aria-label', label));
     made
       .on('click', onPress)
       .on('keypress', ({ originalEvent }) => ['Enter', ' '].includes(originalEvent.key) && onPress());

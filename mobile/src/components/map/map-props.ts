@@ -5,8 +5,6 @@ export type MapArea = { region: string } | { centre: Point; radiusKm: number };
 export interface MapPin extends Point {
   id: string;
   label: string;
-  /** How many things are at this spot. */
-  count?: number;
   selected?: boolean;
 }
 
@@ -15,7 +13,8 @@ export interface MapProps {
   /** What the map frames. A radius is drawn as a circle. */
   area: MapArea;
   pins: MapPin[];
-  onPinPress?: (id: string) => void;
+  /** Gets one pin, or several that no zoom would part. A tap on any other cluster zooms in. */
+  onPinsPress?: (ids: string[]) => void;
   onPress?: (point: Point) => void;
   /** `picture` takes no gestures, and `field` leaves the mouse wheel to the page around it. */
   use: 'picture' | 'field' | 'screen';

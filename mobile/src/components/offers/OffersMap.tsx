@@ -14,14 +14,12 @@ import { OfferPanel } from './OfferPanel';
 
 const MOST_PAGES = 5;
 
-const spotOf = ({ lat, lng }: OfferCard): string => `${lat},${lng}`;
-
-/** The list's own offers as pins, one for each spot. A tap shows that spot's cards under the map. */
+/** The list's own offers as pins. A tap shows a pin's cards under the map. */
 export function OffersMap({ area, query }: { area: MapArea; query: Pages<OfferCard> }): ReactElement {
   const t = useOfferTexts();
   const mapText = useMapTexts();
   const wording = useOfferWording();
-  const [chosenSpot, setChosenSpot] = useState<string>();
+  const [chosenIds, setChosenIds] = useState<string[]>([]);
   const pages = query.data?.pages ?? [];
   const offers = pages.flatMap(({ items }) => items);
 
@@ -31,14 +29,11 @@ export function OffersMap({ area, query }: { area: MapArea; query: Pages<OfferCa
     if (wantsMore) void fetchNextPage();
   }, [wantsMore, pages.length, fetchNextPage]);
 
-  const pins = new Map<string, MapPin>();
-  for (const offer of offers) {
-    const id = spotOf(offer);
-    const count = (pins.get(id)?.count ?? 0) + 1;
-    const label = count > 1 ? t('offersHere', { count }) : wording.title(offer);
-    pins.set(id, { id, lat: offer.lat, lng: offer.lng, count, label, selected: id === chosenSpot });
-  }
-  const chosen = offers.filter((offer) => spotOf(offer) === chosenSpot);
+  const pins = offers.map((offer): MapPin => {
+    const { id, lat, lng } = offer;
+    return { id, lat, lng, label: wording.title(offer), selected: chosenIds.includes(id) };
+  });
+  const chosen = offers.filter(({ id }) => chosenIds.includes(id));
 
   return (
     <Loaded query={query}>
@@ -48,9 +43,9 @@ export function OffersMap({ area, query }: { area: MapArea; query: Pages<OfferCa
             use="screen"
             label={mapText('map')}
             area={area}
-            pins={[...pins.values()]}
-            onPinPress={setChosenSpot}
-            onPress={() => setChosenSpot(undefined)}
+            pins={pins}
+            onPinsPress={setChosenIds}
+            onPress={() => setChosenIds([])}
             style={styles.fill}
           />
           {query.hasNextPage && pages.length >= MOST_PAGES && (
@@ -59,7 +54,7 @@ export function OffersMap({ area, query }: { area: MapArea; query: Pages<OfferCa
             </Text>
           )}
           {chosen.length > 0 && (
-            <ScrollView key={chosenSpot} style={styles.drawer} contentContainerStyle={styles.cards}>
+            <ScrollView key={chosenIds[0]} style={styles.drawer} contentContainerStyle={styles.cards}>
               {chosen.map((offer) => (
                 <OfferPanel key={offer.id} offer={offer} />
               ))}
