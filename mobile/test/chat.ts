@@ -16,6 +16,7 @@ export const aConversation = (fields: Partial<Conversation> = {}): Conversation 
   title: CLUB.displayName,
   other: CLUB,
   canWrite: true,
+  shielded: false,
   offerId: null,
   offer: null,
   unreadCount: 0,

@@ -1,5 +1,5 @@
 import { ProfileChanges } from '@cantera/domain/profiles/inputs';
-import type { OwnProfile, ProfilePage, RestrictedProfile } from '@cantera/domain/profiles/replies';
+import type { OpenedProfile, OwnProfile } from '@cantera/domain/profiles/replies';
 import { Body, Controller, Get, Patch } from '@nestjs/common';
 import { Allow, EVERY_ACCOUNT, SignedIn } from '../common/http/access';
 import { UsernameParam } from '../common/http/params';
@@ -27,10 +27,7 @@ export class ProfilePageController {
 
   @Get('profiles/:username')
   @Allow(...EVERY_ACCOUNT)
-  open(
-    @SignedIn() viewer: Viewer,
-    @UsernameParam() username: string,
-  ): Promise<ProfilePage | RestrictedProfile> {
+  open(@SignedIn() viewer: Viewer, @UsernameParam() username: string): Promise<OpenedProfile> {
     return this.pages.open(viewer, username);
   }
 }

@@ -1,4 +1,4 @@
-import type { ProfilePage, RestrictedProfile } from '@cantera/domain/profiles/replies';
+import type { OpenedProfile } from '@cantera/domain/profiles/replies';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { existsFor } from '../profiles/visibility';
@@ -30,7 +30,7 @@ export class ProfilePageService {
     private readonly stats: StatsService,
   ) {}
 
-  async open(viewer: Viewer, username: string): Promise<ProfilePage | RestrictedProfile> {
+  async open(viewer: Viewer, username: string): Promise<OpenedProfile> {
     const row = found(
       await this.db.one<DetailsRow & FollowFigures & Restriction>(sql`
         SELECT ${DETAIL_COLUMNS}, ${followFigures(this.db, viewer)}, ${restrictionFor(viewer)}

@@ -54,6 +54,9 @@ export interface ProfilePage extends ProfileDetails {
   followingCount: number;
 }
 
+/** What opening a username gives. */
+export type OpenedProfile = ProfilePage | RestrictedProfile;
+
 export interface OwnProfile extends ProfileDetails {
   email: string;
   birthDate: PlainDate | null;

@@ -1,4 +1,4 @@
-import type { Card, ProfilePage } from '@cantera/domain/profiles/replies';
+import type { Card, OpenedProfile } from '@cantera/domain/profiles/replies';
 import { useQueryClient } from '@tanstack/react-query';
 import { fetchFollows, setFollowing, type FollowList } from '../services/network';
 import { queryKeys } from '../services/query-keys';
@@ -10,21 +10,22 @@ import { usePages, type Pages } from './usePages';
 export const useFollowList = (userId: string, list: FollowList): Pages<Card> =>
   usePages(queryKeys.follows(list, userId), (cursor) => fetchFollows(userId, list, cursor), { staleTime: 0 });
 
-export function useToggleFollow({ id, username, following }: ProfilePage): Toggle {
+function withFollowing(page: OpenedProfile, following: boolean): OpenedProfile {
+  if (page.restricted) return { ...page, following };
+  const followerCount = page.followerCount + Number(following) - Number(page.following);
+  return { ...page, following, followerCount };
+}
+
+export function useToggleFollow({ id, username, following }: OpenedProfile): Toggle {
   const queries = useQueryClient();
   const me = useMe();
   return useInstantToggle(following, {
     name: `follow ${id}`,
     save: (next) => setFollowing(id, next),
     remember: (next) =>
-      void queries.setQueryData<ProfilePage>(
+      void queries.setQueryData<OpenedProfile>(
         queryKeys.profile(username),
-        (page) =>
-          page && {
-            ...page,
-            following: next,
-            followerCount: page.followerCount + Number(next) - Number(page.following),
-          },
+        (page) => page && withFollowing(page, next),
       ),
     onSaved: () => refreshQueries(queries, queryKeys.posts, queryKeys.profile(me.username)),
   });

@@ -1,4 +1,4 @@
-import type { ProfilePage } from '@cantera/domain/profiles/replies';
+import type { OpenedProfile } from '@cantera/domain/profiles/replies';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { openProfile } from '../services/profiles';
@@ -8,7 +8,7 @@ import { meQuery, useMe } from './useMe';
 import { useRereadInView } from './useRereadInView';
 
 /** Fetching records a view and may spend an open, so it happens only while the screen is in front. */
-export function useProfile(username: string): UseQueryResult<ProfilePage> {
+export function useProfile(username: string): UseQueryResult<OpenedProfile> {
   const { accountType, usage } = useMe();
   const metered = accountType === 'club' && usage.openLimit !== null;
   const query = useQuery({

@@ -16,14 +16,17 @@ export const useLegalTexts = defineTexts('legal', {
       'La aplicación es gratuita, con un límite mensual de ofertas o perfiles abiertos. Los planes de pago lo quitan, y se compran y cancelan en la tienda de aplicaciones.',
     minors: 'Menores',
     minorsText:
-      'Profesionales y clubes deben ser mayores de edad. Un chat con un menor solo pueden empezarlo el propio menor, un club al que se haya presentado, una cuenta a la que siga o un club verificado.',
+      'Profesionales y clubes deben ser mayores de edad. El perfil de un jugador menor de 18 años, o sin fecha de nacimiento, solo lo ven los clubes verificados, las cuentas a las que sigue y, durante 90 días, los clubes a los que se presenta. Los demás solo ven su nombre y su usuario, no lo encuentran al buscar y no pueden escribirle si no ha empezado el chat. La distancia a un menor se calcula con un margen de unos 10 km. La protección termina al cumplir los 18.',
+    childSafety: 'Seguridad infantil',
+    childSafetyText:
+      'Están prohibidos el abuso y la explotación sexual de menores, cualquier contenido que los sexualice y todo intento de ganarse su confianza con ese fin, de pedirles imágenes o de quedar con ellos a espaldas de su familia. Moderación retira ese contenido y suspende la cuenta. Usa Denunciar en el menú del perfil, la publicación, el comentario o el chat, o escribe al contacto de abajo. Si un menor está en peligro, llama al 112 en España o al 911 en México.',
     minimumAge: 'La edad mínima de un jugador es de {{ES}} años en España y de {{MX}} en México.',
     stored: 'Qué guardamos',
     storedText:
       'Tu correo, una huella de tu contraseña, tu perfil y trayectoria, tus publicaciones, mensajes y candidaturas, a quién sigues o bloqueas, tus denuncias, tu plan y los perfiles y ofertas que abres. Sirven para que la aplicación funcione. Los mensajes no llevan cifrado de extremo a extremo.',
     shown: 'Qué ven los demás',
     shownText:
-      'Quien tiene cuenta ve tu perfil, tu trayectoria y tus publicaciones, con tu edad y tu provincia o estado. Ningún otro miembro ve tu correo, tu fecha de nacimiento ni tus coordenadas. Si un club abre tu perfil, te avisamos.',
+      'Si eres mayor de edad, quien tiene cuenta ve tu perfil, tu trayectoria y tus publicaciones, con tu edad y tu provincia o estado. Ningún otro miembro ve tu correo, tu fecha de nacimiento ni tus coordenadas. Si un club abre tu perfil, te avisamos. Tras un bloqueo, el chat conserva el nombre y la foto de ese momento.',
     place: 'Ubicación, fotos y documentos',
     placeText:
       'La ubicación es opcional y se redondea a unos 2 km antes de guardarla; los demás solo ven una distancia. Quitamos los datos de ubicación de fotos y vídeos. Solo moderación ve un documento de identidad, que se borra al resolver la solicitud. En el móvil, los mapas son de Google.',
@@ -36,7 +39,9 @@ export const useLegalTexts = defineTexts('legal', {
   },
   mx: {
     minorsText:
-      'Profesionales y clubes deben ser mayores de edad. Un chat con un menor solo pueden empezarlo el propio menor, un club al que se haya postulado, una cuenta a la que siga o un club verificado.',
+      'Profesionales y clubes deben ser mayores de edad. El perfil de un jugador menor de 18 años, o sin fecha de nacimiento, solo lo ven los clubes verificados, las cuentas a las que sigue y, durante 90 días, los clubes a los que se postula. Los demás solo ven su nombre y su usuario, no lo encuentran al buscar y no pueden escribirle si no empezó el chat. La distancia a un menor se calcula con un margen de unos 10 km. La protección termina al cumplir los 18.',
+    childSafetyText:
+      'Están prohibidos el abuso y la explotación sexual de menores, cualquier contenido que los sexualice y todo intento de ganarse su confianza con ese fin, de pedirles imágenes o de citarlos a escondidas de su familia. Moderación retira ese contenido y suspende la cuenta. Usa Reportar en el menú del perfil, la publicación, el comentario o el chat, o escribe al contacto de abajo. Si un menor está en peligro, llama al 911 en México o al 112 en España.',
     deletionText:
       'Puedes corregir tus datos en tu perfil y eliminar la cuenta en Configuración. Se oculta al momento, y su contenido y sus archivos se borran en un máximo de 30 días, o de un día si eres menor.',
     conductText:
@@ -63,14 +68,17 @@ export const useLegalTexts = defineTexts('legal', {
       'The app is free, with a monthly limit on the offers or profiles that you open. Paid plans lift it, and are bought and cancelled in the app store.',
     minors: 'Minors',
     minorsText:
-      'Professionals and clubs must be adults. A chat with someone under 18 can be started only by that person, a club they applied to, an account they follow, or a verified club.',
+      'Professionals and clubs must be adults. The profile of a player under 18, or with no birth date, is seen only by verified clubs, the accounts they follow and, for 90 days, the clubs they apply to. Everyone else sees only their name and username, cannot find them in a search, and cannot write to them unless the minor began the chat. The distance to a minor is worked out to within about 10 km. The protection ends on the 18th birthday.',
+    childSafety: 'Child safety',
+    childSafetyText:
+      'Child sexual abuse and exploitation are forbidden, as is any content that sexualises a minor, and any attempt to groom one, to ask them for images or to meet them without their family knowing. Moderators remove such content and suspend the account. Use Report in the menu of the profile, post, comment or chat, or write to the contact below. If a child is in danger, call 112 in Spain or 911 in Mexico.',
     minimumAge: 'A player must be at least {{ES}} in Spain and {{MX}} in Mexico.',
     stored: 'What we store',
     storedText:
       'Your e-mail, a hash of your password, your profile and career, your posts, messages and applications, whom you follow or block, your reports, your plan, and the profiles and offers that you open. They are used to run the app. Messages are not end-to-end encrypted.',
     shown: 'What others see',
     shownText:
-      'Anyone with an account sees your profile, career and posts, with your age and your province or state. No other member sees your e-mail, birth date or coordinates. When a club opens your profile, we tell you.',
+      'If you are an adult, anyone with an account sees your profile, career and posts, with your age and your province or state. No other member sees your e-mail, birth date or coordinates. When a club opens your profile, we tell you. After a block, the chat keeps the name and photo of that moment.',
     place: 'Location, photos and documents',
     placeText:
       'Location is optional, and is rounded to about 2 km before it is stored; others see only a distance. We strip location data from photos and videos. Only moderators see an identity document, which is erased once the request is decided. On a phone, the maps are Google’s.',

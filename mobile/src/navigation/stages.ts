@@ -20,7 +20,10 @@ const Legal = onDemand('legal/:page', () => import('../screens/Legal/LegalScreen
 /** The screens of each stage, its home first. A member's lie over the tabs, so that each has one URL from any tab. */
 export const STAGES: Record<Stage, Record<string, Route>> = {
   visitor: { ...VISITOR_ROUTES, Legal },
-  onboarding: { Onboarding: onDemand('onboarding', () => import('../screens/Onboarding/OnboardingScreen')) },
+  onboarding: {
+    Onboarding: onDemand('onboarding', () => import('../screens/Onboarding/OnboardingScreen')),
+    DeleteAccount: SETTINGS_ROUTES.DeleteAccount,
+  },
   member: {
     Tabs: { path: '', screen: TabNavigator },
     ...CHAT_ROUTES,

@@ -1,5 +1,5 @@
 import type { ProfileChanges } from '@cantera/domain/profiles/inputs';
-import type { OwnProfile, ProfilePage } from '@cantera/domain/profiles/replies';
+import type { OpenedProfile, OwnProfile } from '@cantera/domain/profiles/replies';
 import { api } from './api';
 
 export const fetchMe = (): Promise<OwnProfile> => api.get('/me');
@@ -7,5 +7,5 @@ export const fetchMe = (): Promise<OwnProfile> => api.get('/me');
 export const changeProfile = (changes: ProfileChanges): Promise<OwnProfile> => api.patch('/me', changes);
 
 /** Records a view and may spend an open, so it is never prefetched. */
-export const openProfile = (username: string): Promise<ProfilePage> =>
+export const openProfile = (username: string): Promise<OpenedProfile> =>
   api.get(`/profiles/${encodeURIComponent(username)}`);

@@ -17,14 +17,14 @@ import { PartnerAvatar, PartnerName } from './Partner';
 
 export function ThreadTitle({ conversation }: { conversation: Conversation }): ReactElement {
   const navigation = useNavigation();
-  const { other, canWrite } = conversation;
+  const { other, canWrite, shielded } = conversation;
   const title = (
     <Row>
       <PartnerAvatar conversation={conversation} size={40} />
       <PartnerName conversation={conversation} />
     </Row>
   );
-  if (!other || !canWrite) return title;
+  if (!other || !(canWrite || shielded)) return title;
   return (
     <Touchable
       role="link"

@@ -1,10 +1,10 @@
-import type { ProfilePage } from '@cantera/domain/profiles/replies';
+import type { OpenedProfile } from '@cantera/domain/profiles/replies';
 import type { ReactElement } from 'react';
 import { useToggleFollow } from '../../hooks/useFollows';
 import { usePostTexts } from '../../i18n/posts';
 import { Button } from '../ui/Button';
 
-export function FollowButton({ profile }: { profile: ProfilePage }): ReactElement {
+export function FollowButton({ profile }: { profile: OpenedProfile }): ReactElement {
   const t = usePostTexts();
   const [following, toggle] = useToggleFollow(profile);
   return following ? (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useMe } from '../../hooks/useMe';
 import { useProfileTexts } from '../../i18n/profile';
+import { OwnShieldNotice } from '../shield/ShieldNotices';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
 
@@ -37,6 +38,7 @@ export function OwnActions(): ReactElement {
           onPress={() => navigation.navigate('MyApplications')}
         />
       )}
+      <OwnShieldNotice />
     </Column>
   );
 }

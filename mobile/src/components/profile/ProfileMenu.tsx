@@ -1,11 +1,11 @@
-import type { Card } from '@cantera/domain/profiles/replies';
+import type { OpenedProfile } from '@cantera/domain/profiles/replies';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useBlockAccount } from '../../hooks/useBlockAccount';
 import { useProfileTexts } from '../../i18n/profile';
 import { MenuButton } from '../ui/MenuButton';
 
-export function ProfileMenu({ profile }: { profile: Card }): ReactElement {
+export function ProfileMenu({ profile }: { profile: OpenedProfile }): ReactElement {
   const t = useProfileTexts();
   const navigation = useNavigation();
   const blockAccount = useBlockAccount();

@@ -5,6 +5,7 @@ import { MessageEditor } from '../../components/chat/MessageEditor';
 import { MessageList } from '../../components/chat/MessageList';
 import { ThreadMenu, ThreadOffer, ThreadTitle } from '../../components/chat/ThreadHeader';
 import { Screen } from '../../components/layout/Screen';
+import { ShieldedChatNotice } from '../../components/shield/ShieldNotices';
 import { Loaded, showableData } from '../../components/ui/Loaded';
 import { MenuSheet } from '../../components/ui/MenuButton';
 import { Notice } from '../../components/ui/Notice';
@@ -25,7 +26,7 @@ function Thread({ conversation }: { conversation: Conversation }): ReactElement 
   const [draft, setDraft] = useState('');
   const [held, setHeld] = useState<Message>();
   const [editing, setEditing] = useState<Message>();
-  const { id, other, offer, canWrite } = conversation;
+  const { id, other, offer, canWrite, shielded } = conversation;
   useLeaveGuard(canWrite && draft.trim() !== '');
 
   function send(body: string): void {
@@ -34,6 +35,7 @@ function Thread({ conversation }: { conversation: Conversation }): ReactElement 
   }
 
   function footer(): ReactElement {
+    if (shielded) return <ShieldedChatNotice />;
     if (!canWrite) return <Notice message={t('closed')} />;
     if (editing)
       return <MessageEditor key={editing.id} message={editing} onClose={() => setEditing(undefined)} />;
@@ -53,7 +55,7 @@ function Thread({ conversation }: { conversation: Conversation }): ReactElement 
       actions={other && <ThreadMenu other={other} />}
       footer={footer()}
     >
-      {offer && <ThreadOffer offer={offer} reachable={canWrite} />}
+      {offer && <ThreadOffer offer={offer} reachable={canWrite || shielded} />}
       <MessageList conversationId={id} canWrite={canWrite} onHold={setHeld} />
       {held && (
         <MenuSheet

@@ -9,7 +9,7 @@ import { useLegalTexts } from '../../i18n/legal';
 import type { ScreenProps } from '../../navigation/types';
 
 const SECTIONS = {
-  terms: ['meetingPoint', 'account', 'minors', 'conduct', 'plans'],
+  terms: ['meetingPoint', 'account', 'minors', 'childSafety', 'conduct', 'plans'],
   privacy: ['stored', 'shown', 'place', 'minors', 'deletion'],
 } as const;
 

@@ -1,4 +1,5 @@
 import type { SignUpAccountType } from '@cantera/domain/catalog/enums';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { SubmitButton } from '../../components/form/SubmitButton';
@@ -53,7 +54,7 @@ export default function OnboardingScreen(): ReactElement {
   const { topic, form, action } = steps[index];
 
   const back = index > 0 ? () => setIndex(index === 2 ? 1 : 0) : undefined;
-  useAndroidBack(back);
+  useAndroidBack(useIsFocused() ? back : undefined);
   const title = t('step', { step: index + 1, steps: steps.length });
 
   return (

@@ -32,7 +32,7 @@ export default function OwnProfileScreen(): ReactElement {
   );
   return (
     <Screen title={t('title')} actions={actions}>
-      <Loaded query={query}>{(profile) => <ProfileView profile={profile} />}</Loaded>
+      <Loaded query={query}>{(profile) => !profile.restricted && <ProfileView profile={profile} />}</Loaded>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { ProfileMenu } from '../../components/profile/ProfileMenu';
 import { ProfileView } from '../../components/profile/ProfileView';
+import { RestrictedProfileView } from '../../components/shield/RestrictedProfileView';
 import { Loaded, showableData } from '../../components/ui/Loaded';
 import { useMe } from '../../hooks/useMe';
 import { useProfile } from '../../hooks/useProfile';
@@ -18,7 +19,11 @@ export default function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactE
   );
   return (
     <Screen title={t('title')} actions={menu}>
-      <Loaded query={query}>{(profile) => <ProfileView profile={profile} />}</Loaded>
+      <Loaded query={query}>
+        {(profile) =>
+          profile.restricted ? <RestrictedProfileView profile={profile} /> : <ProfileView profile={profile} />
+        }
+      </Loaded>
     </Screen>
   );
 }
