@@ -25,7 +25,8 @@ export interface StoredCareer extends CareerSummary {
 }
 
 /** Selections are not clubs. */
-const isAtClub = ({ kind, spellType }: EntryFacts): boolean => kind === 'club' && spellType !== 'selection';
+export const isAtClub = ({ kind, spellType }: EntryFacts): boolean =>
+  kind === 'club' && spellType !== 'selection';
 
 /** The current spell, or else the last one, among those that have begun by a half-year. */
 export const latestSpell = <Entry extends EntryFacts>(entries: Entry[], half: number): Entry | undefined =>

@@ -27,6 +27,17 @@ export const factsOf = (entry: EntryFacts): EntryFacts =>
 export const changedFields = (before: EntryFacts, after: EntryFacts): FactField[] =>
   FACT_FIELDS.filter((field) => before[field] !== after[field]);
 
+const RANGE_FIELDS: FactField[] = ['season', 'endSeason', 'current'];
+
+/** What an edit sends, so that it leaves another device's changes to other fields. Seasons go together. */
+export function changesBetween(before: EntryFacts, after: EntryFacts): Partial<EntryFacts> {
+  const changed = changedFields(before, after);
+  const fields = changed.some((field) => RANGE_FIELDS.includes(field))
+    ? [...changed, ...RANGE_FIELDS]
+    : changed;
+  return Object.fromEntries(fields.map((field) => [field, after[field]]));
+}
+
 /** Whether a change takes away a confirmation, or a request for one. Leaving the club, by this season, does not. */
 export function dropsConfirmation(before: EntryFacts, after: EntryFacts, today: PlainDate): boolean {
   const changed = CONFIRMED_FIELDS.filter((field) => before[field] !== after[field]);

@@ -45,6 +45,15 @@ export interface HistoryList {
   items: HistoryEntry[];
 }
 
+export interface DeletedEntry extends HistoryEntry {
+  deletedAt: Instant;
+}
+
+/** GET /me/history/deleted: the entries that can be brought back, last deleted first. */
+export interface DeletedList {
+  items: DeletedEntry[];
+}
+
 /** The 409 for a stale copy. `entry` is the current one. */
 export interface EntryConflict extends ErrorReply {
   code: 'stale_entry' | 'entry_deleted';

@@ -43,6 +43,12 @@ export const overlaps = (a: Span, b: Span): boolean => a.from <= b.to && b.from 
 export const contains = (outer: Span, inner: Span): boolean =>
   outer.from <= inner.from && inner.to <= outer.to;
 
+export const hasBegun = ({ season }: Pick<SeasonRange, 'season'>, today: PlainDate): boolean =>
+  spanOf(season).from <= halfOf(today);
+
+export const isCurrentOn = (today: PlainDate, range: SeasonRange): boolean =>
+  range.current && hasBegun(range, today);
+
 export const startYearOf = (label: string): number => spanOf(label).from >> 1;
 
 function labelAt(form: SeasonForm, half: number): string {
@@ -70,6 +76,13 @@ export function seasonOptions(form: SeasonForm, today: PlainDate, years = 40): s
   return Array.from({ length: (years * 2) / step }, (_, index) =>
     labelAt(form, halfOf(today) + step * (1 - index)),
   );
+}
+
+/** The last season of a spell, or the present one if it goes on. */
+export function latestSeasonOf(range: SeasonRange, today: PlainDate): string {
+  return isCurrentOn(today, range)
+    ? seasonOn(today, formOf(range.season))
+    : (range.endSeason ?? range.season);
 }
 
 /** Where "Add next club" starts: after the spell's end, or now if it has none. */

@@ -1,6 +1,8 @@
+import type { Sport } from '../catalog/enums';
 import { catalogOf } from '../catalog/sports';
-import type { StatEntry, StatLine } from './replies';
-import { spanOf, type Span } from './seasons';
+import { isAtClub } from './career';
+import type { HistoryEntry, StatEntry, StatLine } from './replies';
+import { spanOf, spanOfRange, type Span } from './seasons';
 
 type LineName = Omit<StatLine, 'values'>;
 
@@ -37,4 +39,47 @@ export function inStatOrder(stats: StatEntry[]): StatEntry[] {
         (a.line === b.line ? a.place - b.place : a.line < b.line ? -1 : 1),
     )
     .map(({ stat }) => stat);
+}
+
+/**
+ * The spell that a line shows under. One saved with no spell goes to the club spell that covers most of its season
+ * and, of two, to the shorter: a loan, not its lender.
+ */
+export function spellOfLine(line: LineName, entries: HistoryEntry[]): HistoryEntry | undefined {
+  if (line.spellId || !line.season) return entries.find(({ id }) => id === line.spellId);
+  const { from, to } = spanOf(line.season);
+  return entries
+    .filter((entry) => isAtClub(entry) && entry.sport === line.sport)
+    .map((entry) => {
+      const span = spanOfRange(entry);
+      return {
+        entry,
+        shared: Math.min(to, span.to) - Math.max(from, span.from),
+        length: span.to - span.from,
+      };
+    })
+    .filter(({ shared }) => shared >= 0)
+    .sort((a, b) => b.shared - a.shared || a.length - b.length)[0]?.entry;
+}
+
+export interface PlacedLine {
+  line: StatLine;
+  spell: HistoryEntry | undefined;
+}
+
+/** The lines of a sport's latest season, clubs first; or the total of a spell that is later than any season's line. */
+export function latestLines(stats: StatEntry[], timeline: HistoryEntry[], sport: Sport): PlacedLine[] {
+  const lines = statLinesOf(stats.filter((stat) => stat.sport === sport));
+  const newest = lines[0]?.season;
+  const totals = new Map(lines.filter(({ season }) => !season).map((line) => [line.spellId, line]));
+  const totalled = timeline.find((entry) => isAtClub(entry) && totals.has(entry.id));
+  const total = totalled && totals.get(totalled.id);
+  if (total && (!newest || spanOf(totalled.season).from > spanOf(newest).to))
+    return [{ line: total, spell: totalled }];
+  const place = ({ spell }: PlacedLine): number =>
+    spell && isAtClub(spell) ? timeline.indexOf(spell) : timeline.length;
+  return lines
+    .filter(({ season }) => season === newest)
+    .map((line) => ({ line, spell: spellOfLine(line, timeline) }))
+    .sort((a, b) => place(a) - place(b));
 }

@@ -27,7 +27,7 @@ const OUTSIDE_SPELL: Wording = {
 };
 
 /** Averages, percentages and best marks do not add up over seasons. */
-const addsUp = ({ code, unit, decimals }: Metric): boolean =>
+export const addsUp = ({ code, unit, decimals }: Metric): boolean =>
   ['', 'min', 'yd'].includes(unit) && (decimals === 0 || code === 'innings_pitched' || code === 'sacks');
 
 /** `seasons` is how many the figure covers. */

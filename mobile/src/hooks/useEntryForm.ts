@@ -3,6 +3,7 @@ import { readEntry, type EntryReading } from '@cantera/domain/history/entry-rule
 import { EntryInput } from '@cantera/domain/history/inputs';
 import type { EntryFacts, LinkedClub } from '@cantera/domain/history/replies';
 import { readSeasons } from '@cantera/domain/history/season-reader';
+import { halfOf, spanOf } from '@cantera/domain/history/seasons';
 import { useForm, type Form } from './useForm';
 import { useEntryOwner } from './useHistory';
 
@@ -11,6 +12,8 @@ export interface EntryValues extends Omit<EntryFacts, 'endSeason' | 'note'> {
   endSeason: string;
   note: string;
   club: LinkedClub | null;
+  /** Until the owner says whether a new spell goes on, it does unless its season is past. */
+  currentBySeason?: boolean;
 }
 
 export interface EntryForm extends Form<EntryValues> {
@@ -36,8 +39,11 @@ export function useEntryForm(
   function spread(values: EntryValues): EntryValues {
     if (values.kind !== 'club') return { ...values, endSeason: '', current: false };
     const typed = readSeasons(values.season, owner.today);
-    if (typed.fault || !(typed.endSeason || typed.current)) return values;
-    return { ...values, season: typed.season, endSeason: typed.endSeason ?? '', current: typed.current };
+    if (!typed.fault && (typed.endSeason || typed.current))
+      return { ...values, season: typed.season, endSeason: typed.endSeason ?? '', current: typed.current };
+    if (!values.currentBySeason) return values;
+    const goesOn = !typed.fault && !values.endSeason && spanOf(typed.season).to >= halfOf(owner.today);
+    return { ...values, current: goesOn };
   }
 
   function read(values: EntryValues): EntryReading {

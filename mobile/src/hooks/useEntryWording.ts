@@ -1,8 +1,9 @@
 import { PRO_ROLES, type Sport } from '@cantera/domain/catalog/enums';
 import type { EntryFacts, SeasonRange } from '@cantera/domain/history/replies';
-import { rangeLabel } from '@cantera/domain/history/seasons';
+import { hasBegun, rangeLabel } from '@cantera/domain/history/seasons';
 import { useCareerTexts } from '../i18n/career';
 import { useSportTexts } from '../i18n/sport';
+import { deviceDate } from '../utils/plain-date';
 import { dotted } from '../utils/text';
 import { useCatalog } from './useCatalog';
 
@@ -23,7 +24,10 @@ export function useEntryWording(): EntryWording {
   };
   return {
     role,
-    seasons: (range) => rangeLabel(range, t('present')),
+    seasons: (range) =>
+      range.current && !hasBegun(range, deviceDate())
+        ? t('startsIn', { season: range.season })
+        : rangeLabel(range, t('present')),
     details: (entry, profileSport = entry.sport) =>
       dotted(
         entry.result && t(entry.result),

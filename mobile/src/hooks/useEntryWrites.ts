@@ -18,13 +18,14 @@ export interface OpenConflict {
   close: () => void;
 }
 
+type Changes = Partial<EntryFacts>;
 type Send = (current: HistoryEntry) => Promise<unknown>;
 
 interface EntryWrites {
   conflict: OpenConflict | undefined;
   warningFor: (entry: HistoryEntry, after: EntryFacts) => string | undefined;
   /** Asks first if the change drops a confirmation. A stale copy opens `conflict`; other failures are thrown. */
-  change: (entry: HistoryEntry, after: EntryFacts, send: Send) => Promise<void>;
+  change: (entry: HistoryEntry, changes: Changes, send: Send) => Promise<void>;
   remove: (entry: HistoryEntry) => void;
 }
 
@@ -43,7 +44,7 @@ export function useEntryWrites(onSettled?: () => void): EntryWrites {
     return entry.confirmation === 'pending' ? t('dropsPending') : undefined;
   };
 
-  async function write(entry: HistoryEntry, mine: EntryFacts | null, send: Send): Promise<void> {
+  async function write(entry: HistoryEntry, changes: Changes | null, send: Send): Promise<void> {
     try {
       await send(entry);
       onSettled?.();
@@ -52,8 +53,10 @@ export function useEntryWrites(onSettled?: () => void): EntryWrites {
       if (!refusal) throw error;
       cache.refresh();
       const theirs = refusal.code === 'entry_deleted' ? null : refusal.entry;
+      const mine = changes && { ...refusal.entry, ...changes };
       if (!theirs && !mine) return onSettled?.();
-      const overwrite = async (): Promise<void> => write(theirs ?? (await undoDelete(entry.id)), mine, send);
+      const overwrite = async (): Promise<void> =>
+        write(theirs ?? (await undoDelete(entry.id)), changes, send);
       setConflict({
         theirs,
         mine,
@@ -83,13 +86,13 @@ export function useEntryWrites(onSettled?: () => void): EntryWrites {
   return {
     conflict,
     warningFor,
-    change: async (entry, after, send) => {
-      const hint = warningFor(entry, after);
+    change: async (entry, changes, send) => {
+      const hint = warningFor(entry, { ...entry, ...changes });
       if (
         !hint ||
         (await askToConfirm({ title: t('dropsTitle'), hint, confirmLabel: t('goAhead'), destructive: true }))
       )
-        await write(entry, after, send);
+        await write(entry, changes, send);
     },
     remove: (entry) => void write(entry, null, sendDelete).catch(showError),
   };

@@ -1,5 +1,6 @@
 import type { EntryOwner } from '@cantera/domain/history/entry-rules';
 import type { HistoryEntry, HistoryList, StatList } from '@cantera/domain/history/replies';
+import { isSpellAsPlayer } from '@cantera/domain/history/stat-rules';
 import { inTimelineOrder } from '@cantera/domain/history/timeline';
 import { queryOptions, useQueryClient } from '@tanstack/react-query';
 import { fetchHistory, fetchStats } from '../services/history';
@@ -24,6 +25,12 @@ export const statsQuery = queryOptions({
 export function useEntryOwner(): EntryOwner {
   const { accountType, sport } = useMe();
   return { accountType, sport, today: deviceDate() };
+}
+
+/** A professional is offered a player's metrics only once they have a spell as a player. */
+export function useTakesStats(entries: HistoryEntry[]): boolean {
+  const { accountType } = useMe();
+  return accountType === 'player' || entries.some((entry) => isSpellAsPlayer(entry, accountType));
 }
 
 interface HistoryCache {

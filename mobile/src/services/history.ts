@@ -1,9 +1,10 @@
-import type { SeasonStatsInput } from '@cantera/domain/history/stat-inputs';
 import type {
+  DeletedList,
   EntryConflict,
   EntryFacts,
   HistoryEntry,
   HistoryList,
+  StatLine,
   StatList,
   VersionList,
 } from '@cantera/domain/history/replies';
@@ -12,13 +13,18 @@ import { replyOf } from './refusal';
 
 export const fetchHistory = (): Promise<HistoryList> => api.get('/me/history');
 
-export const addEntry = (facts: EntryFacts): Promise<HistoryEntry> => api.post('/me/history', facts);
+export const addEntry = (facts: EntryFacts, draftId: string): Promise<HistoryEntry> =>
+  api.create<HistoryEntry>('/me/history', facts, { id: draftId, amend: (made) => changeEntry(made, facts) });
 
-export const changeEntry = ({ id, version }: HistoryEntry, facts: EntryFacts): Promise<HistoryEntry> =>
-  api.patch(`/me/history/${id}`, { ...facts, version });
+export const changeEntry = (
+  { id, version }: HistoryEntry,
+  changes: Partial<EntryFacts>,
+): Promise<HistoryEntry> => api.patch(`/me/history/${id}`, { ...changes, version });
 
 export const deleteEntry = ({ id, version }: HistoryEntry): Promise<void> =>
   api.delete(`/me/history/${id}`, { params: { expectedVersion: version } });
+
+export const fetchDeleted = (): Promise<DeletedList> => api.get('/me/history/deleted');
 
 export const undoDelete = (id: string): Promise<HistoryEntry> => api.post(`/me/history/${id}/restore`, {});
 
@@ -37,7 +43,7 @@ export const fetchHistoryCsv = (): Promise<string> => api.get('/me/history/expor
 
 export const fetchStats = (): Promise<StatList> => api.get('/me/stats');
 
-export const putSeasonStats = (input: SeasonStatsInput): Promise<StatList> => api.put('/me/stats', input);
+export const putStatLine = (line: StatLine): Promise<StatList> => api.put('/me/stats', line);
 
 export function conflictOf(error: unknown): EntryConflict | undefined {
   const reply = replyOf(error);

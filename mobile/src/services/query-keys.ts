@@ -34,6 +34,7 @@ export const queryKeys = {
 
   history: ['history'],
   historyEntries: ['history', 'entries'],
+  deletedEntries: ['history', 'deleted'],
   stats: ['history', 'stats'],
   entryVersions: (id: string) => ['history', 'versions', id],
   confirmationQueues: ['history', 'requests'],

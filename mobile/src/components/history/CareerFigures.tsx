@@ -1,27 +1,34 @@
-import { summariseCareer } from '@cantera/domain/history/career';
-import type { HistoryEntry } from '@cantera/domain/history/replies';
-import { useMemo, type ReactElement } from 'react';
+import type { CareerSummary } from '@cantera/domain/history/replies';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCareerTexts } from '../../i18n/career';
-import { deviceDate } from '../../utils/plain-date';
-import { FigureStrip } from '../ui/FigureStrip';
-import { Column } from '../ui/Layout';
-import { Tag } from '../ui/Tag';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
 
-export function CareerFigures({ entries }: { entries: HistoryEntry[] }): ReactElement | null {
+/** Clubs, titles and since when, in one line. */
+export function CareerFigures({ career: { clubs, titles, since } }: { career: CareerSummary }): ReactElement {
   const t = useCareerTexts();
-  const career = useMemo(() => summariseCareer(entries, deviceDate()), [entries]);
-  if (!career) return null;
-  const { currentClub, clubs, trophies, since } = career;
+  const figure = (value: number): ReactElement => <Text variant="heading">{value}</Text>;
+  const look = { variant: 'small', ink: 'muted' } as const;
   return (
-    <Column gap="sm">
-      {currentClub && <Tag tone="accent" icon="shirt" label={`${t('currentClub')}: ${currentClub}`} />}
-      <FigureStrip
-        figures={[
-          ...(clubs > 0 ? [{ value: clubs, label: t('clubs', { count: clubs }) }] : []),
-          { value: trophies, label: t('trophies', { count: trophies }) },
-          ...(since ? [{ value: since, label: t('since') }] : []),
-        ]}
-      />
-    </Column>
+    <Row wrap style={styles.figures}>
+      {clubs > 0 && (
+        <Text {...look}>
+          {figure(clubs)} {t('clubs', { count: clubs })}
+        </Text>
+      )}
+      {titles > 0 && (
+        <Text {...look}>
+          {figure(titles)} {t('titles', { count: titles })}
+        </Text>
+      )}
+      {since !== null && (
+        <Text {...look}>
+          {t('since')} {figure(since)}
+        </Text>
+      )}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ figures: { columnGap: 20, rowGap: 0 } });

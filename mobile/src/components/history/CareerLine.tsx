@@ -12,17 +12,19 @@ import { MARKS } from './Marks';
 export function CareerLine({ card: { career } }: { card: Card }): ReactElement | null {
   const t = useCareerTexts();
   if (!career) return null;
-  const { currentClub, clubs, trophies, since } = career;
+  const { currentClub, lastClub, clubs, titles, since } = career;
+  // Qualifications alone make no career.
+  if (since === null) return null;
   const mark = career.confirmed ? 'confirmed' : career.federated ? 'federated' : 'declared';
   return (
     <Row gap="xs" style={styles.line}>
       <Icon name={MARKS[mark].icon} size={16} ink={MARKS[mark].ink} label={t(mark)} />
       <Text variant="caption" numberOfLines={2} style={styles.text}>
         {dotted(
-          currentClub,
+          currentClub ?? (lastClub && `${t('lastClub')}: ${lastClub}`),
           clubs > 0 && `${clubs} ${t('clubs', { count: clubs })}`,
-          trophies > 0 && `${trophies} ${t('trophies', { count: trophies })}`,
-          since !== null && `${t('since')} ${since}`,
+          titles > 0 && `${titles} ${t('titles', { count: titles })}`,
+          `${t('since')} ${since}`,
         )}
       </Text>
     </Row>

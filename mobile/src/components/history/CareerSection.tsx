@@ -8,12 +8,11 @@ import { IconButton } from '../ui/IconButton';
 import { Column } from '../ui/Layout';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
-import { CareerFigures } from './CareerFigures';
 import { CareerShortcuts } from './CareerShortcuts';
 import { ClubMembers } from './ClubMembers';
 import { MarksLegend } from './Marks';
 import { ShownInSteps } from './ShownInSteps';
-import { timelineLines } from './timeline-rows';
+import { isQualification, timelineLines } from './timeline-rows';
 import { TimelineRow } from './TimelineRow';
 import { TrophyCabinet } from './TrophyCabinet';
 
@@ -30,7 +29,14 @@ function EditButton({ label }: { label: string }): ReactElement {
 function PersonCareer({ profile: { history, stats, sport }, own }: Props): ReactElement {
   const t = useCareerTexts();
   const navigation = useNavigation();
-  const lines = useMemo(() => timelineLines(history, stats), [history, stats]);
+  const lines = useMemo(
+    () =>
+      timelineLines(
+        history.filter((entry) => !isQualification(entry)),
+        stats,
+      ),
+    [history, stats],
+  );
   return (
     <Column>
       <Panel title={t('career')} action={own && history.length > 0 && <EditButton label={t('editCareer')} />}>
@@ -39,7 +45,6 @@ function PersonCareer({ profile: { history, stats, sport }, own }: Props): React
             {t(own ? 'emptyCareerHint' : 'nothingYet')}
           </Text>
         )}
-        <CareerFigures entries={history} />
         {own && <CareerShortcuts />}
         {lines.length > 0 && (
           <ShownInSteps items={lines} first={15}>
@@ -64,7 +69,7 @@ function PersonCareer({ profile: { history, stats, sport }, own }: Props): React
             )}
           </ShownInSteps>
         )}
-        {history.length > 0 && <MarksLegend />}
+        {lines.some(({ entry }) => entry) && <MarksLegend />}
       </Panel>
       {history.some(({ kind }) => kind === 'trophy') && (
         <Panel title={t('cabinet')}>

@@ -28,7 +28,8 @@ function QueueShortcut(): ReactElement {
 export function CareerShortcuts(): ReactElement {
   const t = useCareerTexts();
   const navigation = useNavigation();
-  const isClub = useMe().accountType === 'club';
+  const { accountType } = useMe();
+  const isClub = accountType === 'club';
   const look = { compact: true, variant: 'secondary', style: styles.shortcut } as const;
   return (
     <Row wrap>
@@ -52,14 +53,21 @@ export function CareerShortcuts(): ReactElement {
         label={t('paste')}
         onPress={() => navigation.navigate('HistoryPaste')}
       />
-      {isClub ? (
-        <QueueShortcut />
-      ) : (
+      {isClub && <QueueShortcut />}
+      {accountType === 'player' && (
         <Button
           {...look}
           icon="stats-chart-outline"
           label={t('stats')}
           onPress={() => navigation.navigate('Stats')}
+        />
+      )}
+      {accountType === 'professional' && (
+        <Button
+          {...look}
+          icon="school-outline"
+          label={t('addQualification')}
+          onPress={() => navigation.navigate('NewEntry', { kind: 'qualification' })}
         />
       )}
     </Row>

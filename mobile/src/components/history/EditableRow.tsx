@@ -10,6 +10,7 @@ import { requestConfirmation } from '../../services/history';
 import { flashMessage } from '../../store/overlays';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { statParamsOf } from './stat-params';
 import type { TimelineLine } from './timeline-rows';
 import { TimelineRow } from './TimelineRow';
 
@@ -52,7 +53,8 @@ export const EditableRow = memo(function EditableRow({ line, last, onMenu }: Pro
       line={line}
       last={last}
       profileSport={useMe().sport}
-      onPress={() => navigation.navigate('EditEntry', { id })}
+      onPress={entry && (() => navigation.navigate('EditEntry', { id }))}
+      onEditStats={(stats) => navigation.navigate('SeasonStats', statParamsOf(stats))}
       action={
         entry && (
           <IconButton

@@ -1,7 +1,7 @@
-import { alertsModerators } from '@cantera/domain/history/changes';
+import { alertsModerators, changesBetween } from '@cantera/domain/history/changes';
 import type { HistoryEntry } from '@cantera/domain/history/replies';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useId, useRef, useState, type ReactElement } from 'react';
 import { useEntryForm, type EntryValues } from '../../hooks/useEntryForm';
 import { useEntryWrites } from '../../hooks/useEntryWrites';
 import { useHistoryCache } from '../../hooks/useHistory';
@@ -48,6 +48,7 @@ function EntryFormScreen({
   const { verified } = useMe();
   const cache = useHistoryCache();
   const [{ values: initialValues, entry }] = useState(found ?? fresh);
+  const draftId = useId();
   const finished = useRef(false);
 
   const finish = (): void => {
@@ -60,11 +61,11 @@ function EntryFormScreen({
     flashMessage({ message: t('saved') });
   };
   const writes = useEntryWrites(finish);
-  const form = useEntryForm(initialValues, (facts) =>
-    entry
-      ? writes.change(entry, facts, (current) => changeEntry(current, facts).then(saved))
-      : addEntry(facts).then(saved).then(finish),
-  );
+  const form = useEntryForm(initialValues, (facts) => {
+    if (!entry) return addEntry(facts, draftId).then(saved).then(finish);
+    const changes = changesBetween(entry, facts);
+    return writes.change(entry, changes, (current) => changeEntry(current, changes).then(saved));
+  });
 
   const { values, reading } = form;
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { PRO_ROLES } from '@cantera/domain/catalog/enums';
 import { SPELL_TYPES, TROPHY_RESULTS } from '@cantera/domain/history/enums';
 import type { HistoryEntry } from '@cantera/domain/history/replies';
+import { isSpellAtClubOf } from '@cantera/domain/history/won-with';
 import { useState, type ReactElement } from 'react';
 import { useCatalogOptions } from '../../hooks/useCatalogOptions';
 import type { EntryForm } from '../../hooks/useEntryForm';
@@ -64,8 +65,9 @@ function TrophyFields({ form, spells = [], autoFocus }: Props): ReactElement {
   const isClub = useMe().accountType === 'club';
   const [search, setSearch] = useState('');
   const tieTo = (spellId: string | null): void => {
-    const club = form.values.club ?? spells.find(({ id }) => id === spellId)?.club;
-    form.change({ spellId, ...(club && { club, clubId: club.id }) });
+    const spell = spells.find(({ id }) => id === spellId);
+    const movesClub = spell && !isSpellAtClubOf(spell, form.values);
+    form.change({ spellId, ...(movesClub && { club: spell.club, clubId: spell.club?.id ?? null }) });
   };
   return (
     <>
@@ -110,13 +112,36 @@ function TrophyFields({ form, spells = [], autoFocus }: Props): ReactElement {
   );
 }
 
-/** Every field of a spell or a trophy, the ones that most entries need first. */
+function QualificationFields({ form, autoFocus }: Props): ReactElement {
+  const t = useEntryTexts();
+  return (
+    <>
+      <TextField
+        label={t('qualification')}
+        placeholder={t('qualificationExample')}
+        autoFocus={autoFocus}
+        {...form.field('name')}
+      />
+      <TextField label={t('year')} inputMode="numeric" selectTextOnFocus {...form.field('season')} />
+      <TextField
+        optional
+        multiline
+        label={t('note')}
+        placeholder={t('issuerExample')}
+        {...form.field('note')}
+      />
+    </>
+  );
+}
+
+/** Every field of an entry, the ones that most entries need first. */
 export function EntryFields(props: Props): ReactElement {
   const { form } = props;
   const t = useEntryTexts();
   const options = useCatalogOptions();
   const { country } = useMe();
   const { kind, sport } = form.values;
+  if (kind === 'qualification') return <QualificationFields {...props} />;
   const local = options.categories(sport, country);
   const abroad = options
     .categories(sport)

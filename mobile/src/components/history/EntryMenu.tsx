@@ -1,4 +1,5 @@
 import type { HistoryEntry } from '@cantera/domain/history/replies';
+import { isSpellAsPlayer } from '@cantera/domain/history/stat-rules';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useErrorToast } from '../../hooks/useErrorMessage';
@@ -24,7 +25,7 @@ export function EntryMenu({ entry, tied, onDelete, onClose }: Props): ReactEleme
   const navigation = useNavigation();
   const cache = useHistoryCache();
   const showError = useErrorToast();
-  const isClub = useMe().accountType === 'club';
+  const { accountType } = useMe();
   const { id } = entry;
   const place = tied.indexOf(entry);
 
@@ -45,7 +46,13 @@ export function EntryMenu({ entry, tied, onDelete, onClose }: Props): ReactEleme
           icon: 'trophy-outline',
           onPress: () => navigation.navigate('NewEntry', { kind: 'trophy', spellId: id }),
         },
-        !isClub &&
+        isSpellAsPlayer(entry, accountType) && {
+          label: t('addStats'),
+          icon: 'stats-chart-outline',
+          onPress: () => navigation.navigate('SeasonStats', { spellId: id }),
+        },
+        accountType !== 'club' &&
+          entry.kind !== 'qualification' &&
           !entry.clubId &&
           entry.confirmation !== 'confirmed' && { label: t('linkToAsk'), icon: 'link', onPress: edit },
         place > 0 && { label: t('moveUp'), icon: 'arrow-up', onPress: () => moveTo(place - 1) },

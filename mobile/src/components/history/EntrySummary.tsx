@@ -1,7 +1,9 @@
 import type { Sport } from '@cantera/domain/catalog/enums';
+import { isCurrentOn } from '@cantera/domain/history/seasons';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEntryWording } from '../../hooks/useEntryWording';
+import { deviceDate } from '../../utils/plain-date';
 import { dotted } from '../../utils/text';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -21,7 +23,7 @@ export function EntrySummary({ entry, profileSport, compact, children }: Props):
   return (
     <Column gap="none" style={styles.lines}>
       <Text variant={compact ? 'label' : 'strong'}>{entry.name}</Text>
-      <Text variant="small" ink={entry.current ? 'accentText' : 'muted'}>
+      <Text variant="small" ink={isCurrentOn(deviceDate(), entry) ? 'accentText' : 'muted'}>
         {dotted(wording.seasons(entry), details)}
       </Text>
       {entry.note ? <Text variant="small">{entry.note}</Text> : null}

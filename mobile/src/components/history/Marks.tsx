@@ -1,4 +1,4 @@
-import type { EntryFacts, HistoryEntry } from '@cantera/domain/history/replies';
+import type { CareerSummary, EntryFacts, HistoryEntry } from '@cantera/domain/history/replies';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCareerTexts } from '../../i18n/career';
@@ -44,6 +44,17 @@ export function Marks({ entry, own }: { entry: ShownEntry; own?: boolean }): Rea
       {own && (confirmation === 'pending' || confirmation === 'declined') && (
         <Mark mark={confirmation} label={t(confirmation)} />
       )}
+    </Row>
+  );
+}
+
+export function CareerMarks({ career: { confirmed, federated } }: { career: CareerSummary }): ReactElement {
+  const t = useCareerTexts();
+  return (
+    <Row wrap style={styles.marks}>
+      {confirmed && <Mark mark="confirmed" label={t('someConfirmed')} />}
+      {federated && <Mark mark="federated" label={t('someFederated')} />}
+      {!confirmed && !federated && <Mark mark="declared" label={t('declared')} />}
     </Row>
   );
 }

@@ -52,7 +52,9 @@ export function SpellSeasons({ form }: { form: EntryForm }): ReactElement {
       <SwitchField
         label={t('current')}
         value={spread.current}
-        onChange={(current) => form.change({ season: spread.season, endSeason: '', current })}
+        onChange={(current) =>
+          form.change({ season: spread.season, endSeason: '', current, currentBySeason: false })
+        }
       />
     </Column>
   );

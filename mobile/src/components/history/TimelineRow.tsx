@@ -1,4 +1,5 @@
 import type { Sport } from '@cantera/domain/catalog/enums';
+import type { StatLine } from '@cantera/domain/history/replies';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCareerTexts } from '../../i18n/career';
@@ -9,7 +10,7 @@ import { Touchable } from '../ui/Touchable';
 import { Emblem } from './Emblem';
 import { EntrySummary } from './EntrySummary';
 import { Marks } from './Marks';
-import { SeasonFigures } from './SeasonFigures';
+import { StatRows } from './StatFigures';
 import type { TimelineLine } from './timeline-rows';
 
 const RAIL_WIDTH = 40;
@@ -22,6 +23,7 @@ interface Props {
   last: boolean;
   own: boolean;
   onPress?: () => void;
+  onEditStats?: (line: StatLine) => void;
   /** A button beside the entry. */
   action?: ReactNode;
   /** Under the entry. */
@@ -34,11 +36,12 @@ export function TimelineRow({
   last,
   own,
   onPress,
+  onEditStats,
   action,
   children,
 }: Props): ReactElement {
   const t = useCareerTexts();
-  const { entry, depth, seasons } = line;
+  const { entry, depth, stats } = line;
   const nested = depth > 0;
   const Body = onPress ? Touchable : View;
   return (
@@ -56,7 +59,7 @@ export function TimelineRow({
             {nested && <Emblem entry={entry} size={NESTED_EMBLEM} />}
             {entry ? (
               <EntrySummary entry={entry} profileSport={profileSport} compact={nested}>
-                <Marks entry={entry} own={own} />
+                {entry.kind !== 'qualification' && <Marks entry={entry} own={own} />}
               </EntrySummary>
             ) : (
               <Text variant="strong">{t('stats')}</Text>
@@ -65,9 +68,7 @@ export function TimelineRow({
           {action}
         </Row>
         {children}
-        {seasons.map((season) => (
-          <SeasonFigures key={season.id} season={season} namesSport={season.sport !== profileSport} />
-        ))}
+        {stats.length > 0 && <StatRows lines={stats} profileSport={profileSport} onEdit={onEditStats} />}
       </Column>
     </View>
   );

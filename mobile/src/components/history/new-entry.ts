@@ -1,6 +1,6 @@
 import type { EntryKind } from '@cantera/domain/history/enums';
 import type { HistoryEntry } from '@cantera/domain/history/replies';
-import { halfOf, seasonAfter, seasonFormsOf, seasonOn, spanOf } from '@cantera/domain/history/seasons';
+import { latestSeasonOf, seasonAfter, seasonFormsOf, seasonOn } from '@cantera/domain/history/seasons';
 import type { OwnProfile } from '@cantera/domain/profiles/replies';
 import type { EntryValues } from '../../hooks/useEntryForm';
 
@@ -35,11 +35,12 @@ export function newEntryValues({ kind, spellId, entries, me, today }: Start): En
   if (kind === 'club') {
     const last = entries.find(({ spellType }) => spellType === 'team');
     const season = last ? seasonAfter(last, today) : blank.season;
-    return { ...blank, season, current: spanOf(season).to >= halfOf(today) };
+    return { ...blank, season, role: me.proRole, currentBySeason: true };
   }
+  if (kind === 'qualification') return { ...blank, season: seasonOn(today, 'year') };
   const spell = entries.find(({ id }) => id === spellId);
   if (!spell) return blank;
   const { sport, categoryCode, club } = spell;
-  const season = spell.current ? seasonAfter(spell, today) : (spell.endSeason ?? spell.season);
+  const season = latestSeasonOf(spell, today);
   return { ...blank, season, sport, categoryCode, club, clubId: club?.id ?? null, spellId: spell.id };
 }

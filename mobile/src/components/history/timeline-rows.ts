@@ -1,14 +1,6 @@
-import type { Sport } from '@cantera/domain/catalog/enums';
-import type { HistoryEntry, SeasonRange, StatEntry } from '@cantera/domain/history/replies';
-import { spanOf, spanOfRange } from '@cantera/domain/history/seasons';
+import type { HistoryEntry, SeasonRange, StatEntry, StatLine } from '@cantera/domain/history/replies';
+import { spellOfLine, statLineKey, statLinesOf } from '@cantera/domain/history/stat-lines';
 import { inTimelineOrder, nestTimeline, ties, type TimelineNode } from '@cantera/domain/history/timeline';
-
-export interface StatSeason {
-  id: string;
-  sport: Sport;
-  season: string;
-  stats: StatEntry[];
-}
 
 /** One line of the timeline. Nesting is flattened, so that a list can be virtualised. */
 export interface TimelineLine {
@@ -16,43 +8,19 @@ export interface TimelineLine {
   /** Absent for a season that has stats and no spell. */
   entry?: HistoryEntry;
   depth: number;
-  seasons: StatSeason[];
+  stats: StatLine[];
   /** Its siblings that tie with it, itself included, in order. */
   tied: HistoryEntry[];
 }
 
-export function bySeason(stats: StatEntry[]): StatSeason[] {
-  const seasons = new Map<string, StatSeason>();
-  for (const stat of stats) {
-    const id = `${stat.sport} ${stat.season}`;
-    const group = seasons.get(id) ?? { id, sport: stat.sport, season: stat.season ?? '', stats: [] };
-    group.stats.push(stat);
-    seasons.set(id, group);
-  }
-  return [...seasons.values()];
-}
-
-/** The club spell that covers most of a season. Of two, the shorter is the likelier: a loan, not its lender. */
-function spellOf({ sport, season }: StatSeason, entries: HistoryEntry[]): HistoryEntry | undefined {
-  const { from, to } = spanOf(season);
-  return entries
-    .filter((entry) => entry.kind === 'club' && entry.spellType !== 'selection' && entry.sport === sport)
-    .map((entry) => {
-      const span = spanOfRange(entry);
-      return {
-        entry,
-        shared: Math.min(to, span.to) - Math.max(from, span.from),
-        length: span.to - span.from,
-      };
-    })
-    .filter(({ shared }) => shared >= 0)
-    .sort((a, b) => b.shared - a.shared || a.length - b.length)[0]?.entry;
-}
+export const isQualification = ({ kind }: HistoryEntry): boolean => kind === 'qualification';
 
 export function timelineLines(entries: HistoryEntry[], stats: StatEntry[] = []): TimelineLine[] {
-  const placed = bySeason(stats).map((season) => ({ season, spell: spellOf(season, entries) }));
-  const seasonsOf = (entry?: HistoryEntry): StatSeason[] =>
-    placed.filter(({ spell }) => spell === entry).map(({ season }) => season);
+  const statsBySpell = new Map<HistoryEntry | undefined, StatLine[]>();
+  for (const line of statLinesOf(stats)) {
+    const spell = spellOfLine(line, entries);
+    statsBySpell.set(spell, [...(statsBySpell.get(spell) ?? []), line]);
+  }
 
   function linesOf(node: TimelineNode, siblings: TimelineNode[], depth: number): TimelineLine[] {
     const { entry, loans } = node;
@@ -62,7 +30,7 @@ export function timelineLines(entries: HistoryEntry[], stats: StatEntry[] = []):
         id: entry.id,
         entry,
         depth,
-        seasons: seasonsOf(entry),
+        stats: statsBySpell.get(entry) ?? [],
         // Only an open menu needs it, so a long timeline does not pay for every pair.
         get tied() {
           return siblings.map((sibling) => sibling.entry).filter((sibling) => ties(sibling, entry));
@@ -75,12 +43,17 @@ export function timelineLines(entries: HistoryEntry[], stats: StatEntry[] = []):
   const roots = nestTimeline(entries);
   const blocks: (SeasonRange & { lines: TimelineLine[] })[] = [
     ...roots.map((root) => ({ ...root.entry, lines: linesOf(root, roots, 0) })),
-    ...seasonsOf(undefined).map((season) => ({
-      season: season.season,
-      endSeason: null,
-      current: false,
-      lines: [{ id: season.id, depth: 0, seasons: [season], tied: [] }],
-    })),
+    // A line whose spell has just been deleted goes with it.
+    ...(statsBySpell.get(undefined) ?? []).flatMap((line) =>
+      line.season && !line.spellId
+        ? {
+            season: line.season,
+            endSeason: null,
+            current: false,
+            lines: [{ id: statLineKey(line), depth: 0, stats: [line], tied: [] }],
+          }
+        : [],
+    ),
   ];
   return inTimelineOrder(blocks).flatMap(({ lines }) => lines);
 }

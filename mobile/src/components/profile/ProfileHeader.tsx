@@ -9,21 +9,26 @@ import { Column, Row } from '../ui/Layout';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { AccountName } from './AccountName';
+import { hasVitals } from './Vitals';
 
 export function ProfileHeader({ profile }: { profile: ProfileDetails }): ReactElement {
   const terms = useSportTexts();
   const common = useCommonTexts();
   const labels = useCatalog();
-  const { age, bio, verified } = profile;
+  const { age, verified } = profile;
   const available = profile.available && profile.accountType !== 'club';
   return (
     <>
       <Row gap="md">
-        <Avatar account={profile} size={88} />
+        <Avatar account={profile} size={76} />
         <Column grow gap="xs">
           <AccountName account={profile} variant="title" whole />
           <Text variant="label" ink="accentText">
-            {dotted(labels.occupation(profile), age !== undefined && terms('years', { count: age }))}
+            {dotted(
+              labels.occupation(profile),
+              labels.specialty(profile.specialty),
+              age !== undefined && !hasVitals(profile) && terms('years', { count: age }),
+            )}
           </Text>
           <Text variant="small" ink="muted">
             {dotted(`@${profile.username}`, labels.region(profile.region))}
@@ -36,7 +41,6 @@ export function ProfileHeader({ profile }: { profile: ProfileDetails }): ReactEl
           {verified && <Tag tone="info" icon="shield-checkmark" label={common('verified')} />}
         </Row>
       )}
-      {bio && <Text selectable>{bio}</Text>}
     </>
   );
 }

@@ -13,15 +13,12 @@ export function SportFacts({ profile }: { profile: ProfileDetails }): ReactEleme
   const t = useProfileTexts();
   const terms = useSportTexts();
   const labels = useCatalog();
-  const { sport, level, branch, heightCm, dominantSide } = profile;
+  const { sport, level, branch } = profile;
   const facts = [
     { label: terms('sport'), value: labels.sport(sport) },
-    { label: terms('specialty'), value: labels.specialty(profile.specialty) },
     { label: terms('category'), value: labels.category(sport, profile.categoryCode) },
     { label: terms('level'), value: level && terms(level) },
     { label: terms('branch'), value: branch && terms(branch) },
-    { label: t('height'), value: heightCm && t('centimetres', { count: heightCm }) },
-    { label: t('dominantSide'), value: dominantSide && t(dominantSide) },
   ].filter(({ value }) => value);
   return (
     <Panel title={t('sportData')}>

@@ -9,7 +9,9 @@ export type HistoryParams = {
   EntryVersions: { id: string };
   HistoryPaste: undefined;
   Stats: undefined;
-  SeasonStats: { season?: string; sport?: Sport } | undefined;
+  DeletedEntries: undefined;
+  /** With `sport`, the line to edit. With `spellId` alone, a new line for that spell. */
+  SeasonStats: { season?: string; sport?: Sport; spellId?: string } | undefined;
   ConfirmationQueue: undefined;
 };
 
@@ -21,6 +23,7 @@ export const HISTORY_ROUTES: RouteTable<HistoryParams> = {
     'history/entries/:id/versions',
     () => import('../../screens/History/EntryVersionsScreen'),
   ),
+  DeletedEntries: onDemand('history/deleted', () => import('../../screens/History/DeletedEntriesScreen')),
   HistoryPaste: onDemand('history/paste', () => import('../../screens/History/HistoryPasteScreen')),
   Stats: onDemand('stats', () => import('../../screens/History/StatsScreen')),
   SeasonStats: onDemand('stats/season', () => import('../../screens/History/SeasonStatsScreen')),

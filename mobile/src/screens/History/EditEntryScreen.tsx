@@ -12,6 +12,8 @@ import { useCommonTexts } from '../../i18n/common';
 import { useEditorTexts } from '../../i18n/history-editor';
 import type { ScreenProps } from '../../navigation/types';
 
+const TITLES = { club: 'editClub', trophy: 'editTrophy', qualification: 'editQualification' } as const;
+
 export default function EditEntryScreen({ route: { params } }: ScreenProps<'EditEntry'>): ReactElement {
   const t = useEditorTexts();
   const common = useCommonTexts();
@@ -32,7 +34,7 @@ export default function EditEntryScreen({ route: { params } }: ScreenProps<'Edit
     );
   return (
     <EntryEditor
-      title={t(entry.kind === 'club' ? 'editClub' : 'editTrophy')}
+      title={t(TITLES[entry.kind])}
       draft={draft}
       entries={history.data.items}
       fresh={{ entry, values: valuesOf(entry) }}

@@ -43,6 +43,7 @@ const goalsIn = (season: string) => ({
   id: season,
   sport: 'football',
   season,
+  spellId: null,
   metricCode: 'goals',
   value: 7,
 });
@@ -55,7 +56,7 @@ test('stats sit under the loan of their season, or alone where there is no spell
   const loan = anEntry({ id: 'loan', spellType: 'loan', season: '2019/20', endSeason: null });
   const lines = timelineLines([anEntry(), loan], ['2023/24', '2019/20', '2018/19'].map(goalsIn));
   expect(
-    lines.map(({ entry, depth, seasons }) => [entry?.id, depth, seasons.map(({ season }) => season)]),
+    lines.map(({ entry, depth, stats }) => [entry?.id, depth, stats.map(({ season }) => season)]),
   ).toEqual([
     [undefined, 0, ['2023/24']],
     ['ribera', 0, ['2018/19']],
@@ -106,6 +107,7 @@ test('entries that tie are reordered, and the export goes to the share sheet', a
   const items = [anEntry(), anEntry({ id: 'paramo', name: 'UD Páramo' })];
   serve({
     'GET /me/history': { items },
+    'GET /me/stats': { items: [] },
     'PUT /me/history/order': { items },
     'GET /me/history/export': 'a,b',
   });

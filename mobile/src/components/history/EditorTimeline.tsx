@@ -1,0 +1,137 @@
+import { summariseCareer } from '@cantera/domain/history/career';
+import type { HistoryEntry, StatEntry } from '@cantera/domain/history/replies';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useEntryWrites } from '../../hooks/useEntryWrites';
+import { useEntryOwner, useTakesStats } from '../../hooks/useHistory';
+import { useCareerTexts } from '../../i18n/career';
+import { space } from '../../theme';
+import { Chip } from '../ui/Chip';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { CareerFigures } from './CareerFigures';
+import { ConflictSheet } from './ConflictSheet';
+import { EditableRow } from './EditableRow';
+import { EntryMenu } from './EntryMenu';
+import { MarksLegend } from './Marks';
+import { isQualification, timelineLines, type TimelineLine } from './timeline-rows';
+
+interface Props {
+  entries: HistoryEntry[];
+  stats: StatEntry[] | undefined;
+  /** Shown in place of an empty list. */
+  empty: ReactElement;
+}
+
+interface EditorRow {
+  id: string;
+  line: TimelineLine;
+  last: boolean;
+  heading?: 'career' | 'qualifications';
+}
+
+/** The career and the qualifications, in the order of the profile, under headings if there are both. */
+function editorRows(
+  entries: HistoryEntry[],
+  stats: StatEntry[] | undefined,
+  isProfessional: boolean,
+): EditorRow[] {
+  const qualifications = entries.filter(isQualification);
+  const rowsOf = (heading: EditorRow['heading'], lines: TimelineLine[]): EditorRow[] =>
+    lines.map((line, index) => ({
+      id: line.id,
+      line,
+      last: index === lines.length - 1,
+      heading: index === 0 && qualifications.length > 0 ? heading : undefined,
+    }));
+  const career = rowsOf(
+    'career',
+    timelineLines(
+      entries.filter((entry) => !isQualification(entry)),
+      stats,
+    ),
+  );
+  const studies = rowsOf('qualifications', timelineLines(qualifications));
+  return isProfessional ? [...studies, ...career] : [...career, ...studies];
+}
+
+function Overview({ entries }: Pick<Props, 'entries'>): ReactElement {
+  const t = useCareerTexts();
+  const navigation = useNavigation();
+  const { accountType, today } = useEntryOwner();
+  const career = useMemo(() => summariseCareer(entries, today), [entries, today]);
+  const takesStats = useTakesStats(entries);
+  return (
+    <Column gap="xs" style={styles.overview}>
+      {career && <CareerFigures career={career} />}
+      {accountType !== 'club' && (
+        <Row wrap style={styles.chips}>
+          {takesStats && (
+            <Chip
+              icon="stats-chart-outline"
+              label={t('stats')}
+              onPress={() => navigation.navigate('Stats')}
+            />
+          )}
+          <Chip
+            icon="school-outline"
+            label={t('addQualification')}
+            onPress={() => navigation.navigate('NewEntry', { kind: 'qualification' })}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+/** The owner's whole history, each entry with its menu. */
+export function EditorTimeline({ entries, stats, empty }: Props): ReactElement {
+  const t = useCareerTexts();
+  const isProfessional = useEntryOwner().accountType === 'professional';
+  const rows = useMemo(() => editorRows(entries, stats, isProfessional), [entries, stats, isProfessional]);
+  const [menuId, setMenuId] = useState<string>();
+  const menuLine = rows.find(({ id }) => id === menuId)?.line;
+  const menuEntry = menuLine?.entry;
+  const writes = useEntryWrites();
+  return (
+    <>
+      <FlatList
+        data={rows}
+        // The default window holds a long career whole. It fills a row at a time, before the scroll gets there.
+        maxToRenderPerBatch={1}
+        updateCellsBatchingPeriod={10}
+        contentContainerStyle={styles.list}
+        renderItem={({ item: { line, last, heading } }) => (
+          <>
+            {heading && (
+              <Text variant="heading" role="heading" aria-level={2} style={styles.heading}>
+                {t(heading)}
+              </Text>
+            )}
+            <EditableRow line={line} last={last} onMenu={setMenuId} />
+          </>
+        )}
+        ListHeaderComponent={<Overview entries={entries} />}
+        ListEmptyComponent={empty}
+        ListFooterComponent={entries.every(isQualification) ? null : MarksLegend}
+      />
+      {menuEntry && (
+        <EntryMenu
+          entry={menuEntry}
+          tied={menuLine.tied}
+          onDelete={() => writes.remove(menuEntry)}
+          onClose={() => setMenuId(undefined)}
+        />
+      )}
+      <ConflictSheet conflict={writes.conflict} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.md, paddingTop: space.sm },
+  overview: { marginBottom: space.md },
+  chips: { rowGap: 0 },
+  heading: { marginBottom: 12 },
+});

@@ -1,0 +1,16 @@
+import type { ProfilePage } from '@cantera/domain/profiles/replies';
+import type { ReactElement } from 'react';
+import { useMe } from '../../hooks/useMe';
+import { MessageButton } from '../chat/MessageButton';
+import { FollowButton } from '../posts/FollowButton';
+import { Row } from '../ui/Layout';
+
+export function VisitorActions({ profile }: { profile: ProfilePage }): ReactElement | null {
+  if (useMe().accountType === 'moderator') return null;
+  return (
+    <Row>
+      <MessageButton userId={profile.id} />
+      <FollowButton profile={profile} />
+    </Row>
+  );
+}
