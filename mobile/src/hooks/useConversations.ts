@@ -2,7 +2,6 @@ import type { Conversation } from '@cantera/domain/chat/replies';
 import type { Page } from '@cantera/domain/common/replies';
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type InfiniteData,
   type UseMutationResult,
@@ -13,6 +12,7 @@ import { KEPT_OFFLINE } from '../services/query-cache';
 import { queryKeys } from '../services/query-keys';
 import { useErrorToast } from './useErrorMessage';
 import { usePages, type Pages } from './usePages';
+import { useShownQuery } from './useShownQuery';
 
 export const useConversations = (): Pages<Conversation> =>
   usePages(queryKeys.chatList, fetchConversations, KEPT_OFFLINE);
@@ -20,7 +20,7 @@ export const useConversations = (): Pages<Conversation> =>
 /** Starts from the list's copy, so that a thread opens at once, and offline. */
 export function useConversation(id: string): UseQueryResult<Conversation> {
   const queries = useQueryClient();
-  return useQuery({
+  return useShownQuery({
     queryKey: queryKeys.conversation(id),
     queryFn: () => fetchConversation(id),
     initialData: () =>
@@ -28,7 +28,6 @@ export function useConversation(id: string): UseQueryResult<Conversation> {
         .getQueryData<InfiniteData<Page<Conversation>>>(queryKeys.chatList)
         ?.pages.flatMap(({ items }) => items)
         .find((listed) => listed.id === id),
-    staleTime: 0,
     ...KEPT_OFFLINE,
   });
 }

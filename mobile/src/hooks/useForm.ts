@@ -31,6 +31,8 @@ export interface FieldBinding<Value> {
 
 export interface Form<Values> {
   values: Values;
+  /** As the form opened, or was last saved. */
+  saved: Values;
   /** Spread it into a field: `<TextField label="…" {...form.field('bio')} />`. */
   field: <Name extends keyof Values & string>(name: Name) => FieldBinding<Values[Name]>;
   change: (changes: Partial<Values>) => void;
@@ -40,6 +42,8 @@ export interface Form<Values> {
   unsaved: boolean;
   /** Why the last submission failed, to show by the button. */
   failure: string | undefined;
+  /** What a change did to other fields, to show there too. */
+  notice?: string;
 }
 
 export function useForm<Input extends object, Values extends object>(
@@ -78,7 +82,7 @@ export function useForm<Input extends object, Values extends object>(
   const errors = (formik.submitCount > 0 ? formik.errors : {}) as Record<string, string | undefined>;
   const refusedFields = replyOf(rejection?.error)?.fields ?? {};
   const marked = Object.keys(errors).length > 0 || Object.keys(refusedFields).some((name) => name in values);
-  const change: Form<Values>['change'] = (changes) => void setValues({ ...values, ...changes });
+  const change: Form<Values>['change'] = (changes) => void setValues((now) => ({ ...now, ...changes }));
   const failure = marked ? t('checkFields') : rejection && messageOf(rejection.error);
 
   const showFailure = useEffectEvent(async () => {
@@ -90,6 +94,7 @@ export function useForm<Input extends object, Values extends object>(
 
   return {
     values,
+    saved,
     change,
     field: (name) => ({
       value: values[name],

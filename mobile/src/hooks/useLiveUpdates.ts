@@ -9,6 +9,8 @@ import { outboxOf } from '../services/outbox';
 import { queryKeys } from '../services/query-keys';
 import { refreshQueries } from './refresh-queries';
 import { storeMessage, storeReceipt } from './thread-cache';
+import { settleReads } from './useMarkSeen';
+import { useOnline } from './useOnline';
 
 const MADE_STALE_BY: Record<NotificationType, QueryKey[]> = {
   view: [],
@@ -48,6 +50,11 @@ export function useLiveUpdates(userId: string, onNotification: (notification: No
   const notify = useEffectEvent(onNotification);
 
   useEffect(() => outboxOf(userId).run((message) => storeMessage(queries, message)), [userId, queries]);
+
+  const online = useOnline();
+  useEffect(() => {
+    if (online) void settleReads(queries, userId);
+  }, [online, userId, queries]);
 
   useEffect(() => {
     const checkNotifications = watchNotifications(userId, (notification) => {

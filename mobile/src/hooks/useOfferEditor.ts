@@ -1,5 +1,6 @@
-import { homeRegion } from '@cantera/domain/catalog/regions';
-import { pointOf } from '@cantera/domain/geography/distance';
+import { homeRegion, regionOf } from '@cantera/domain/catalog/regions';
+import { pointOf, type Point } from '@cantera/domain/geography/distance';
+import { checkInput } from '@cantera/domain/input/check';
 import { OfferInput } from '@cantera/domain/offers/inputs';
 import type { Offer } from '@cantera/domain/offers/replies';
 import { offerFaults } from '@cantera/domain/offers/rules';
@@ -8,27 +9,41 @@ import type { OwnProfile } from '@cantera/domain/profiles/replies';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { addDays } from 'date-fns/addDays';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 import { useCommonTexts } from '../i18n/common';
 import { useOfferEditorTexts } from '../i18n/offer-editor';
 import { changeOffer, closeOffer, createOffer, deleteOffer, publishOffer } from '../services/offers';
 import { queryKeys } from '../services/query-keys';
 import { replyOf } from '../services/refusal';
 import { askToConfirm, flashMessage } from '../store/overlays';
+import { changedFields } from '../utils/changed-fields';
 import { deviceDate } from '../utils/plain-date';
 import { refreshQueries } from './refresh-queries';
+import { useDependentFields } from './useDependentFields';
 import { useErrorToast } from './useErrorMessage';
 import { useForm, type Form } from './useForm';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useMe } from './useMe';
 import { amendOffer } from './useOffers';
+import { useSportDependencies } from './useSportDependencies';
 
 const USUAL_DAYS_OPEN = 30;
 
 type TypedField = 'title' | 'specialty' | 'ageMin' | 'ageMax' | 'requirements' | 'terms';
-export type OfferValues = Omit<OfferInput, TypedField> & Record<TypedField, string>;
+/** A new offer has no pin until the club gives it one. */
+type Unpinned = Omit<OfferInput, keyof Point> & Partial<Point>;
+export type OfferValues = Omit<Unpinned, TypedField> & Record<TypedField, string>;
 
-function valuesOf(offer: OfferInput): OfferValues {
+/** What the server checks as one. */
+const COMPANIONS = {
+  sport: ['positionCode', 'categoryCode'],
+  targetRole: ['positionCode', 'specialty'],
+  region: ['lat', 'lng'],
+  lat: ['lng', 'region'],
+  lng: ['lat', 'region'],
+} satisfies Record<string, (keyof OfferInput)[]>;
+
+function valuesOf(offer: Unpinned): OfferValues {
   return {
     ...offer,
     title: offer.title ?? '',
@@ -41,9 +56,8 @@ function valuesOf(offer: OfferInput): OfferValues {
 }
 
 /** A new offer starts from what the club's profile says. */
-function blankOffer(club: OwnProfile): OfferInput {
+function blankOffer(club: OwnProfile): Unpinned {
   const region = homeRegion(club);
-  const { lat, lng } = pointOf(club) ?? region;
   const closesAt = deviceDate(addDays(Date.now(), USUAL_DAYS_OPEN));
   return {
     sport: club.sport,
@@ -51,8 +65,7 @@ function blankOffer(club: OwnProfile): OfferInput {
     targetRole: 'player',
     description: '',
     region: region.code,
-    lat,
-    lng,
+    ...pointOf(club),
     closesAt,
   };
 }
@@ -83,6 +96,9 @@ export function useOfferEditor(opened: Offer | undefined): OfferEditor {
     valuesOf(opened ? { ...opened, description: opened.description ?? '' } : blankOffer(me)),
   );
   const publishing = useRef(false);
+  const draftId = useId();
+  // Not the form's own record: an offer can be saved, and then fail to be published.
+  const [sent, setSent] = useState(() => checkInput(OfferInput, initialValues).input);
 
   function keep(saved: Offer): Offer {
     setOffer(saved);
@@ -93,7 +109,12 @@ export function useOfferEditor(opened: Offer | undefined): OfferEditor {
 
   async function submit(input: OfferInput): Promise<void> {
     setCap(undefined);
-    const saved = keep(await (offer ? changeOffer(offer.id, input) : createOffer(input)));
+    const saved = keep(
+      await (offer
+        ? changeOffer(offer.id, changedFields(sent, input, COMPANIONS))
+        : createOffer(input, draftId)),
+    );
+    setSent(input);
     try {
       if (publishing.current) keep(await publishOffer(saved.id));
     } catch (error) {
@@ -107,12 +128,14 @@ export function useOfferEditor(opened: Offer | undefined): OfferEditor {
     navigation.goBack();
   }
 
-  const form = useForm({
-    inputClass: OfferInput,
-    initialValues,
-    moreFaults: offerFaults,
-    onSubmit: submit,
-  });
+  const form = useDependentFields(
+    useForm({ inputClass: OfferInput, initialValues, moreFaults: offerFaults, onSubmit: submit }),
+    useSportDependencies(({ sport, region, targetRole }: OfferValues) => ({
+      sport,
+      country: regionOf(region).country,
+      role: targetRole,
+    })),
+  );
   const submitAs = (intent: 'save' | 'publish') => (): void => {
     if (!form.submitting) publishing.current = intent === 'publish';
     form.submit();

@@ -1,14 +1,20 @@
+import type { Country } from '@cantera/domain/catalog/enums';
 import { pointOf, type Point } from '@cantera/domain/geography/distance';
-import type { FieldFaults } from '@cantera/domain/input/check';
+import { checkInput, type FieldFaults } from '@cantera/domain/input/check';
 import { NOT_AN_OPTION } from '@cantera/domain/input/fields';
 import { profileChangeFaults } from '@cantera/domain/profiles/change-rules';
 import { ProfileChanges } from '@cantera/domain/profiles/inputs';
 import type { OwnProfile } from '@cantera/domain/profiles/replies';
+import { useProfileTexts } from '../i18n/profile';
+import { useSportTexts } from '../i18n/sport';
+import { changedFields } from '../utils/changed-fields';
 import { deviceDate } from '../utils/plain-date';
 import { useAbout } from './useAbout';
+import { useDependentFields } from './useDependentFields';
 import { useForm, type Form } from './useForm';
 import { useChangeProfile, useMe } from './useMe';
 import { usePhotoUpload, type PhotoUpload } from './usePhotoUpload';
+import { useSportDependencies } from './useSportDependencies';
 
 type Choice =
   'sport' | 'country' | 'region' | 'positionCode' | 'proRole' | 'categoryCode' | 'level' | 'branch';
@@ -51,8 +57,22 @@ function requiredOf({ accountType, birthDate, onboarded }: OwnProfile): ProfileF
   ];
 }
 
+const requestOf = ({ place, ...values }: Partial<Draft>): ProfileChanges =>
+  checkInput(ProfileChanges, { ...values, ...(place !== undefined && (place ?? { lat: null, lng: null })) })
+    .input;
+
+/** The server clears what depends on a new sport or country, unless it comes along. */
+const COMPANIONS = {
+  sport: ['positionCode', 'categoryCode'],
+  country: ['categoryCode', 'region', 'lat', 'lng'],
+  lat: ['lng'],
+  lng: ['lat'],
+} satisfies Record<string, (keyof ProfileChanges)[]>;
+
 /** A form over some of the profile's fields, which it saves together. Draw it with `ProfileFields`. */
 export function useProfileForm(names: ProfileFieldName[], onSaved?: (me: OwnProfile) => void): ProfileForm {
+  const t = useProfileTexts();
+  const terms = useSportTexts();
   const me = useMe();
   const changeProfile = useChangeProfile();
   const minPlayerAge = useAbout().data?.minPlayerAge;
@@ -64,14 +84,8 @@ export function useProfileForm(names: ProfileFieldName[], onSaved?: (me: OwnProf
     ...(minPlayerAge && profileChangeFaults(me, changes, deviceDate(), minPlayerAge)),
     ...(positionCode === null && required.includes('positionCode') && { positionCode: NOT_AN_OPTION }),
   });
-  const save = async (input: ProfileChanges, { place }: Partial<Draft>): Promise<void> => {
-    const saved = await changeProfile({
-      ...input,
-      ...(place !== undefined && (place ?? { lat: null, lng: null })),
-      // Sending the old one again would take back a change that is waiting for a moderator.
-      ...(input.displayName === me.displayName && { displayName: undefined }),
-      ...(input.birthDate === me.birthDate && { birthDate: undefined }),
-    });
+  const save = async (_input: ProfileChanges, values: Partial<Draft>): Promise<void> => {
+    const saved = await changeProfile(changedFields(requestOf(form.saved), requestOf(values), COMPANIONS));
     onSaved?.(saved);
   };
   const isLeftOut = (name: ProfileFieldName): boolean => name === 'birthDate' && !required.includes(name);
@@ -84,6 +98,16 @@ export function useProfileForm(names: ProfileFieldName[], onSaved?: (me: OwnProf
     moreFaults: faultsOf,
     onSubmit: save,
   });
+  const countryOf = (values: Partial<Draft>): Country => values.country ?? me.country;
+  const dependent = useDependentFields(form, {
+    ...useSportDependencies((values: Partial<Draft>) => ({
+      sport: values.sport ?? me.sport,
+      country: countryOf(values),
+      role: me.accountType === 'player' ? 'player' : values.proRole,
+    })),
+    region: { label: terms('region'), fits: (before, now) => countryOf(before) === countryOf(now) },
+    place: { label: t('place'), fits: (before, now) => countryOf(before) === countryOf(now) },
+  });
   const photo = usePhotoUpload(form.field('photoUrl').onChange);
-  return { ...form, photo, isOptional: (name) => !required.includes(name) };
+  return { ...dependent, photo, isOptional: (name) => !required.includes(name) };
 }

@@ -3,15 +3,13 @@ import type { Message } from '@cantera/domain/chat/replies';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { editMessage, fetchMessages, markMessagesRead } from '../services/messages';
+import { editMessage, fetchMessages } from '../services/messages';
 import { outboxOf, type QueuedMessage } from '../services/outbox';
 import { KEPT_OFFLINE } from '../services/query-cache';
 import { queryKeys } from '../services/query-keys';
-import { refreshQueries } from './refresh-queries';
-import { storeMessage, storeReceipt, type Thread } from './thread-cache';
-import { useInFront } from './useInFront';
+import { storeMessage, type Thread } from './thread-cache';
+import { useMarkSeen } from './useMarkSeen';
 import { useMe } from './useMe';
-import { useOnline } from './useOnline';
 import { usePages, type Pages } from './usePages';
 
 interface OpenThread {
@@ -21,42 +19,19 @@ interface OpenThread {
   queued: QueuedMessage[];
 }
 
-function useMarkRead(conversationId: string, upToSequence: number | undefined): void {
-  const queries = useQueryClient();
-  const inFront = useInFront();
-  const online = useOnline();
-  const { mutate } = useMutation({
-    mutationFn: markMessagesRead,
-    retry: 2,
-    onSuccess: (receipt) => {
-      storeReceipt(queries, receipt);
-      // The text is final now, and an edit may have landed just before the read.
-      refreshQueries(queries, queryKeys.thread(conversationId));
-    },
-  });
-  useEffect(() => {
-    if (inFront && online && upToSequence) mutate({ conversationId, upToSequence });
-  }, [inFront, online, conversationId, upToSequence, mutate]);
-}
-
-/** A conversation's messages, sent and queued. Those received are marked read while the screen is in front. */
-export function useThread(conversationId: string): OpenThread {
+/** A conversation's messages, sent and queued. Those received are marked read once the newest is in view. */
+export function useThread(conversationId: string, isAtNewest: boolean): OpenThread {
   const me = useMe();
   const queries = useQueryClient();
   const query = usePages(
     queryKeys.thread(conversationId),
     (cursor) => fetchMessages(conversationId, cursor),
-    {
-      ...KEPT_OFFLINE,
-      staleTime: 0,
-    },
+    KEPT_OFFLINE,
   );
   const messages = useMemo(() => query.data?.pages.flatMap(({ items }) => items) ?? [], [query.data]);
   const queue = useStore(outboxOf(me.id).queue);
-  useMarkRead(
-    conversationId,
-    messages.find(({ senderId, readAt }) => senderId !== me.id && !readAt)?.sequence,
-  );
+  const unread = messages.find(({ senderId, readAt }) => senderId !== me.id && !readAt);
+  useMarkSeen(unread && isAtNewest ? { conversationId, upToSequence: unread.sequence } : undefined);
 
   // Opening the thread again then costs one page, however far back it was read.
   useEffect(

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
+import { useOverlays } from '../store/overlays';
 import { palette } from '../theme';
 import { useLanding } from './landing';
 import { ScreenPreloader } from './ScreenPreloader';
@@ -17,6 +18,9 @@ const THEME: Theme = {
   colors: { ...DarkTheme.colors, primary: palette.accent, background: palette.ground },
 };
 
+/** A question is about the screen that asked it, and would cover the one that a link opens. */
+const DROPPING_QUESTIONS = { blur: () => useOverlays.getState().question?.answer(false) };
+
 /** Give it a new key for each stage. */
 export function StageNavigator({ stage }: { stage: Stage }): ReactElement {
   const linking = useMemo(() => linkingFor(stage), [stage]);
@@ -29,6 +33,7 @@ export function StageNavigator({ stage }: { stage: Stage }): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
+        screenListeners={DROPPING_QUESTIONS}
         UNSTABLE_router={stackOverSameScreen}
         screenLayout={screenLayout}
         screenOptions={{ headerShown: false }}

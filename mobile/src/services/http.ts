@@ -1,5 +1,6 @@
 import { create, isAxiosError, type AxiosInstance } from 'axios';
 import { currentLocale } from '../i18n/setup';
+import { eitherSignal } from '../utils/either-signal';
 import { probeIfOffline, reportReachable } from './connectivity';
 import { isNetworkFailure, replyOf } from './refusal';
 import { onServer } from './server-address';
@@ -15,7 +16,7 @@ export function createHttp(signal?: AbortSignal): AxiosInstance {
   const http = create({ baseURL: onServer('/api'), timeout: TIMEOUT_MS, withXSRFToken: false });
   http.interceptors.request.use((request) => {
     request.headers.set('Accept-Language', currentLocale().tag);
-    request.signal ??= signal;
+    request.signal = eitherSignal(request.signal as AbortSignal | undefined, signal);
     return request;
   });
   http.interceptors.response.use(

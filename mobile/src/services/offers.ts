@@ -16,9 +16,11 @@ export const fetchOfferPreview = (id: string): Promise<OfferPreview> => api.get(
 /** Spends one of a free account's monthly opens. */
 export const openOffer = (id: string): Promise<Offer> => api.get(offerPath(id));
 
-export const createOffer = (input: OfferInput): Promise<Offer> => api.post('/offers', input);
+export const createOffer = (input: OfferInput, draftId: string): Promise<Offer> =>
+  api.create<Offer>('/offers', input, { id: draftId, amend: ({ id }) => changeOffer(id, input) });
 
-export const changeOffer = (id: string, input: OfferInput): Promise<Offer> => api.patch(offerPath(id), input);
+export const changeOffer = (id: string, changes: Partial<OfferInput>): Promise<Offer> =>
+  api.patch(offerPath(id), changes);
 
 export const publishOffer = (id: string): Promise<Offer> => api.post(`${offerPath(id)}/publish`);
 

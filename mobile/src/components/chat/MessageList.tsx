@@ -1,5 +1,5 @@
 import type { Message } from '@cantera/domain/chat/replies';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useMe } from '../../hooks/useMe';
@@ -15,6 +15,9 @@ import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { MessageBubble, QueuedBubble } from './Bubble';
 
+/** Less than the height of the shortest bubble. */
+const NEWEST_IN_VIEW_WITHIN = 40;
+
 type Line = Message | QueuedMessage;
 
 interface Props {
@@ -29,7 +32,8 @@ export function MessageList({ conversationId, canWrite, onHold }: Props): ReactE
   const common = useCommonTexts();
   const me = useMe();
   const { day } = useDates();
-  const { query, messages, queued } = useThread(conversationId);
+  const [isAtNewest, setAtNewest] = useState(true);
+  const { query, messages, queued } = useThread(conversationId, isAtNewest);
   const lines: Line[] = [...queued, ...messages];
 
   const list = useRef<FlatList<Line>>(null);
@@ -86,6 +90,8 @@ export function MessageList({ conversationId, canWrite, onHold }: Props): ReactE
           <Skeleton rows={1} />
         ) : null
       }
+      onScroll={({ nativeEvent }) => setAtNewest(nativeEvent.contentOffset.y < NEWEST_IN_VIEW_WITHIN)}
+      scrollEventThrottle={50}
       initialNumToRender={20}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

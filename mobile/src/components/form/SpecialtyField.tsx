@@ -1,6 +1,6 @@
 import { PRO_ROLES, type Role } from '@cantera/domain/catalog/enums';
 import { matchesName } from '@cantera/domain/common/words';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useCatalogOptions } from '../../hooks/useCatalogOptions';
@@ -20,14 +20,21 @@ interface Props extends FieldProps {
 /** Free text, over the role's suggestions that match it. A tapped suggestion is kept as its code. */
 export function SpecialtyField({ role, value, onChange, ...field }: Props): ReactElement {
   const options = useCatalogOptions();
-  const text = useCatalog().specialty(value) ?? '';
+  // What is typed can spell a code on its way to something else, and must not turn into that code's name.
+  const [typed, setTyped] = useState<string>();
+  const name = useCatalog().specialty(value) ?? '';
+  const text = typed !== undefined && typed === value ? typed : name;
+  const change = (next: string, isTyped: boolean): void => {
+    setTyped(isTyped ? next : undefined);
+    onChange(next);
+  };
   const proRole = PRO_ROLES.find((known) => known === role);
   const ofRole = proRole ? options.specialties(proRole) : [];
   const chosen = ofRole.some((option) => option.value === value);
   const suggestions = ofRole.filter(({ label }) => chosen || matchesName(label, text));
   return (
     <Column gap="xs">
-      <TextField {...field} value={text} onChange={onChange} />
+      <TextField {...field} value={text} onChange={(next) => change(next, true)} />
       <Row wrap style={styles.chips}>
         {suggestions.map((option) => (
           <Chip
@@ -35,7 +42,7 @@ export function SpecialtyField({ role, value, onChange, ...field }: Props): Reac
             role="checkbox"
             label={option.label}
             selected={option.value === value}
-            onPress={() => onChange(option.value === value ? '' : option.value)}
+            onPress={() => change(option.value === value ? '' : option.value, false)}
           />
         ))}
       </Row>

@@ -4,7 +4,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
 interface Props {
-  form: Pick<Form<object>, 'submit' | 'submitting' | 'failure'>;
+  form: Pick<Form<object>, 'submit' | 'submitting' | 'failure' | 'notice'>;
   label: string;
   disabled?: boolean;
 }
@@ -13,6 +13,7 @@ interface Props {
 export function SubmitButton({ form, label, disabled }: Props): ReactElement {
   return (
     <>
+      <Notice announced tone="warning" message={form.notice} />
       <Notice tone="error" message={form.failure} />
       <Button label={label} busy={form.submitting} disabled={disabled} onPress={form.submit} />
     </>

@@ -6,6 +6,7 @@ import { useEntryTexts } from '../../i18n/history-entry';
 import { useReviewTexts } from '../../i18n/history-review';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
+import { RowActions, useRowAction } from '../ui/RowActions';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { AccountPanel } from './AccountPanel';
@@ -42,19 +43,22 @@ function Change({ change: { before, after, at } }: { change: AlertChange }): Rea
 export function AlertCard({ alert }: { alert: HistoryAlert }): ReactElement {
   const t = useReviewTexts();
   const close = useCloseAlert(alert);
+  const { run, busy } = useRowAction();
   return (
     <AccountPanel card={alert.account} subtitle={`@${alert.account.username}`} onPress={undefined}>
       <ShownInSteps items={alert.changes} first={5}>
         {(changes) => changes.map((change, index) => <Change key={index} change={change} />)}
       </ShownInSteps>
-      <Button
-        compact
-        variant="secondary"
-        icon="checkmark"
-        label={t('closeAlert')}
-        busy={close.isPending}
-        onPress={() => close.mutate()}
-      />
+      <RowActions>
+        <Button
+          compact
+          variant="secondary"
+          icon="checkmark"
+          label={t('closeAlert')}
+          busy={busy}
+          onPress={() => run(() => close().then(() => ({ message: t('alertClosed') })))}
+        />
+      </RowActions>
     </AccountPanel>
   );
 }

@@ -6,6 +6,7 @@ import { useReviewTexts } from '../../i18n/history-review';
 import { askToConfirm } from '../../store/overlays';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
+import { RowActions, useRowAction } from '../ui/RowActions';
 import { Text } from '../ui/Text';
 import { AccountPanel } from './AccountPanel';
 import { Emblem } from './Emblem';
@@ -15,7 +16,10 @@ import { Marks } from './Marks';
 export function RequestCard({ request }: { request: ConfirmationRequest }): ReactElement {
   const t = useReviewTexts();
   const me = useMe();
-  const answer = useAnswer(request);
+  const send = useAnswer(request);
+  const { run, busy } = useRowAction();
+  const answer = (given: 'confirmed' | 'declined' | 'none'): void =>
+    run(() => send(given).then(() => ({ message: t(`answered-${given}`) })));
   const { confirmation, owner } = request;
   const renames = confirmation === 'pending' && request.kind === 'club' && request.name !== me.displayName;
 
@@ -24,7 +28,7 @@ export function RequestCard({ request }: { request: ConfirmationRequest }): Reac
     if (
       await askToConfirm({ title: t('takeBackTitle'), hint, confirmLabel: t('takeBack'), destructive: true })
     )
-      answer.mutate('none');
+      answer('none');
   }
   return (
     <AccountPanel card={owner}>
@@ -39,36 +43,38 @@ export function RequestCard({ request }: { request: ConfirmationRequest }): Reac
           {t('shownAs', { club: me.displayName })}
         </Text>
       )}
-      {confirmation === 'pending' && (
-        <Row>
+      <RowActions>
+        {confirmation === 'pending' && (
+          <Row>
+            <Button
+              grow
+              compact
+              variant="secondary"
+              label={t('decline')}
+              disabled={busy}
+              onPress={() => answer('declined')}
+            />
+            <Button
+              grow
+              compact
+              variant="success"
+              icon="shield-checkmark"
+              label={t('confirm')}
+              disabled={busy || !me.verified}
+              onPress={() => answer('confirmed')}
+            />
+          </Row>
+        )}
+        {confirmation === 'confirmed' && (
           <Button
-            grow
             compact
             variant="secondary"
-            label={t('decline')}
-            disabled={answer.isPending}
-            onPress={() => answer.mutate('declined')}
+            label={t('takeBack')}
+            busy={busy}
+            onPress={() => void takeBack()}
           />
-          <Button
-            grow
-            compact
-            variant="success"
-            icon="shield-checkmark"
-            label={t('confirm')}
-            disabled={answer.isPending || !me.verified}
-            onPress={() => answer.mutate('confirmed')}
-          />
-        </Row>
-      )}
-      {confirmation === 'confirmed' && (
-        <Button
-          compact
-          variant="secondary"
-          label={t('takeBack')}
-          busy={answer.isPending}
-          onPress={() => void takeBack()}
-        />
-      )}
+        )}
+      </RowActions>
     </AccountPanel>
   );
 }

@@ -24,6 +24,7 @@ export function OfferEditorBar({ editor }: { editor: OfferEditor }): ReactElemen
           <Button compact variant="outline" label={common('seePlans')} onPress={seePlans} />
         </Notice>
       )}
+      <Notice announced tone="warning" message={form.notice} />
       <Notice tone="error" message={form.failure} />
       {status === 'open' ? (
         <Button label={common('save')} busy={form.submitting} onPress={editor.save} />

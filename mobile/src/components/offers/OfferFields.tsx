@@ -1,5 +1,6 @@
 import { TARGET_ROLES } from '@cantera/domain/catalog/enums';
 import { regionOf } from '@cantera/domain/catalog/regions';
+import { pointOf } from '@cantera/domain/geography/distance';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCatalogOptions } from '../../hooks/useCatalogOptions';
@@ -14,6 +15,7 @@ import { Field } from '../form/Field';
 import { SelectField } from '../form/SelectField';
 import { SpecialtyField } from '../form/SpecialtyField';
 import { TextField } from '../form/TextField';
+import { ElsewhereNotice } from '../map/ElsewhereNotice';
 import { hasMap } from '../map/has-map';
 import { PlacePicker } from '../map/PlacePicker';
 import { Column, Row } from '../ui/Layout';
@@ -47,17 +49,13 @@ export function OfferCriteriaFields({ form }: Props): ReactElement {
         label={names('sport')}
         options={options.sports}
         value={sport}
-        onChange={(next) =>
-          next && next !== sport && form.change({ sport: next, positionCode: null, categoryCode: null })
-        }
+        onChange={(next) => next && form.change({ sport: next })}
       />
       <SelectField
         label={names('role')}
         options={options.roles(TARGET_ROLES)}
         value={targetRole}
-        onChange={(next) =>
-          next && next !== targetRole && form.change({ targetRole: next, positionCode: null, specialty: '' })
-        }
+        onChange={(next) => next && form.change({ targetRole: next })}
       />
       {targetRole === 'player' ? (
         <SelectField
@@ -93,26 +91,24 @@ export function OfferPlaceFields({ form }: Props): ReactElement {
   const names = useSportTexts();
   const offerText = useOfferTexts();
   const options = useCatalogOptions();
-  const { region, lat, lng } = form.values;
-  const moveTo = (code: string | null): void => {
-    if (!code || code === region) return;
-    const capital = regionOf(code);
-    form.change({ region: code, lat: capital.lat, lng: capital.lng });
-  };
+  const { region } = form.values;
+  const pin = pointOf(form.values);
+  const { error } = form.field('lat');
   return (
     <Panel title={t('whereSection')}>
       <SelectField
         label={names('region')}
         options={options.regions(regionOf(region).country)}
         value={region}
-        onChange={moveTo}
+        onChange={(next) => next && form.change({ region: next })}
       />
       <Field
         label={offerText('place')}
         hint={hasMap() ? t('placeHint') : undefined}
-        error={form.field('lat').error}
+        error={error && (pin ? error : t('placeMissing'))}
       >
-        <PlacePicker region={region} value={{ lat, lng }} onChange={form.change} />
+        <PlacePicker region={region} value={pin} onChange={({ lat, lng }) => form.change({ lat, lng })} />
+        {pin && !error && <ElsewhereNotice point={pin} region={region} />}
       </Field>
       <DateField label={t('closesAt')} hint={t('closesAtHint')} {...form.field('closesAt')} />
     </Panel>

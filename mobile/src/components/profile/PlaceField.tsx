@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useProfileTexts } from '../../i18n/profile';
 import { findDevice } from '../../services/location';
 import { Field } from '../form/Field';
+import { ElsewhereNotice } from '../map/ElsewhereNotice';
 import { PlacePicker } from '../map/PlacePicker';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
@@ -14,10 +15,11 @@ interface Props {
   onChange: (place: Point | null) => void;
   /** Where the map starts. Without one, no map is offered. */
   region: string | null | undefined;
+  withMap: boolean;
 }
 
 /** A rough place, from the device or from a tap on the map. The exact one never leaves the device. */
-export function PlaceField({ value, onChange, region }: Props): ReactElement {
+export function PlaceField({ value, onChange, region, withMap }: Props): ReactElement {
   const t = useProfileTexts();
   const [mapOpen, setMapOpen] = useState(false);
   const choose = (point: Point | null): void => {
@@ -39,7 +41,7 @@ export function PlaceField({ value, onChange, region }: Props): ReactElement {
             onPress={() => locate.mutate()}
           />
         )}
-        {region && !mapOpen && (
+        {region && withMap && !mapOpen && (
           <Button
             compact
             variant="secondary"
@@ -50,6 +52,7 @@ export function PlaceField({ value, onChange, region }: Props): ReactElement {
         )}
         {!value && locate.data === null && <Notice tone="warning" message={t('noLocation')} />}
         {value && <Notice tone="success" icon="location" message={t('placeSet')} />}
+        {value && region && <ElsewhereNotice point={value} region={region} />}
         {value && <Button compact variant="ghost" label={t('removePlace')} onPress={() => onChange(null)} />}
       </Column>
     </Field>

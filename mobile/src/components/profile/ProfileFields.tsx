@@ -28,7 +28,7 @@ export function ProfileFields({
   const terms = useSportTexts();
   const options = useCatalogOptions();
   const me = useMe();
-  const { values, field, change, isOptional } = form;
+  const { values, field, isOptional } = form;
   const sport = values.sport ?? me.sport;
   const country = values.country ?? me.country;
   const isClub = me.accountType === 'club';
@@ -36,18 +36,6 @@ export function ProfileFields({
   const text = (name: 'displayName' | 'bio' | 'birthDate' | 'heightCm'): FieldBinding<string> => ({
     ...field(name),
     value: values[name] ?? '',
-  });
-  /** A choice that empties the fields that depend on it. */
-  const resetting = <Name extends ProfileFieldName>(
-    name: Name,
-    dependents: ProfileFieldName[],
-  ): FieldBinding<ProfileForm['values'][Name]> => ({
-    ...field(name),
-    onChange: (value) => {
-      const emptied = dependents.filter((dependent) => values[name] && dependent in values);
-      if (value !== values[name])
-        change({ ...Object.fromEntries(emptied.map((dependent) => [dependent, null])), [name]: value });
-    },
   });
 
   const fields: Record<ProfileFieldName, ReactElement> = {
@@ -84,7 +72,7 @@ export function ProfileFields({
         label={terms('sport')}
         hint={t('sportHint')}
         options={options.sports}
-        {...resetting('sport', ['positionCode', 'categoryCode'])}
+        {...field('sport')}
       />
     ),
     positionCode: (
@@ -118,23 +106,12 @@ export function ProfileFields({
         {...field('dominantSide')}
       />
     ),
-    country: (
-      <ChoiceField
-        label={terms('country')}
-        options={options.countries}
-        {...resetting('country', ['region', 'categoryCode', 'place'])}
-      />
-    ),
-    region: (
-      <SelectField
-        label={terms('region')}
-        options={options.regions(country)}
-        {...resetting('region', ['place'])}
-      />
-    ),
+    country: <ChoiceField label={terms('country')} options={options.countries} {...field('country')} />,
+    region: <SelectField label={terms('region')} options={options.regions(country)} {...field('region')} />,
     place: (
       <PlaceField
-        region={me.onboarded ? values.region : null}
+        region={values.region}
+        withMap={me.onboarded}
         value={values.place ?? null}
         onChange={field('place').onChange}
       />

@@ -11,14 +11,20 @@ interface Props {
   message: string | undefined;
   tone?: Tone;
   icon?: IconName;
+  /** Screen readers say it as it appears, as they do any error. */
+  announced?: boolean;
   children?: ReactNode;
 }
 
-export function Notice({ message, tone = 'info', icon, children }: Props): ReactElement | null {
+export function Notice({ message, tone = 'info', icon, announced, children }: Props): ReactElement | null {
   if (!message) return null;
   const { ink, tint } = TONES[tone];
   return (
-    <Row role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: tint }]}>
+    <Row
+      aria-live={announced ? 'polite' : undefined}
+      role={announced || tone === 'error' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: tint }]}
+    >
       <Icon name={icon ?? (tone === 'error' ? 'alert-circle' : 'information-circle')} ink={ink} />
       <Column grow gap="sm">
         <Text variant="small">{message}</Text>

@@ -7,7 +7,6 @@ import { NothingHere } from '../../components/ui/NothingHere';
 import { PagedList } from '../../components/ui/PagedList';
 import { useConversations } from '../../hooks/useConversations';
 import { useMe } from '../../hooks/useMe';
-import { useRereadInView } from '../../hooks/useRereadInView';
 import { useChatTexts } from '../../i18n/chat';
 import { useCommonTexts } from '../../i18n/common';
 
@@ -16,8 +15,7 @@ export default function ChatsScreen(): ReactElement {
   const common = useCommonTexts();
   const navigation = useNavigation();
   const isClub = useMe().accountType === 'club';
-  // A block, a deletion or a new name changes the list, and no event tells of them.
-  const query = useRereadInView(useConversations());
+  const query = useConversations();
   const action = {
     label: common(isClub ? 'search' : 'offersTab'),
     onPress: () => navigation.navigate('Tabs', { screen: isClub ? 'SearchTab' : 'Offers' }),
