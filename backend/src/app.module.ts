@@ -22,6 +22,7 @@ import { SearchModule } from './search/search.module';
 import { StatsModule } from './stats/stats.module';
 import { SystemModule } from './system/system.module';
 import { VerificationModule } from './verification/verification.module';
+import { WatchlistModule } from './watchlist/watchlist.module';
 import { AccessGuard } from './auth/access.guard';
 import type { Clock } from './common/clock';
 import { CommonModule } from './common/common.module';
@@ -49,6 +50,7 @@ const FEATURES = [
   StatsModule,
   SystemModule,
   VerificationModule,
+  WatchlistModule,
 ];
 
 @Module({})

@@ -26,3 +26,10 @@ export async function publishOffer(club: Actor, fields?: object): Promise<string
 
 export const applyTo = async (applicant: Actor, offerId: string, note?: string) =>
   (await applicant.post(`/offers/${offerId}/applications`, { note }).expect(201)).body;
+
+export const trialFields = (fields: object = {}) => ({
+  date: `${NEXT_YEAR}-02-10`,
+  time: '18:30',
+  place: 'Campo municipal',
+  ...fields,
+});

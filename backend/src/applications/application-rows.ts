@@ -1,16 +1,47 @@
-import type { Application } from '@cantera/domain/applications/replies';
-import sql from 'sql-template-tag';
+import type { Application, Trial } from '@cantera/domain/applications/replies';
+import type { ApplicationStatus } from '@cantera/domain/applications/statuses';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import { toInstant, toInstantOrNull } from '../common/clock';
+import type { RawRow } from '../common/database/rows';
+import type { Viewer } from '../common/viewer';
+import type { Signing } from '../history/signed-spells';
+import { isShielded } from '../profiles/shield';
 import type { ApplicationRecord } from './entities/application.entity';
+import type { TrialPlan } from './trial-plan';
 
-export type ApplicationRow = Omit<ApplicationRecord, 'id' | 'status'> & {
+type Unread = 'id' | 'status' | 'score' | 'scoredBy' | 'toldClosedAt';
+
+export type ApplicationRow = Omit<RawRow<ApplicationRecord>, Unread> & {
   applicationId: string;
-  applicationStatus: ApplicationRecord['status'];
+  applicationStatus: ApplicationStatus;
+  isMinor: boolean | 0 | 1;
 };
 
-/** For an `applications` row aliased `a`. Two columns are renamed, so that they can sit beside an offer's. */
-export const APPLICATION_COLUMNS = sql`a.id AS "applicationId", a.status AS "applicationStatus",
-  a."offerId", a."applicantId", a."conversationId", a.note, a."createdAt", a."seenAt"`;
+/**
+ * For an `applications` row aliased `a`, with its applicant's profile under the alias given.
+ * Two columns are renamed, so that they can sit beside an offer's.
+ */
+export const applicationColumns = ({ today }: Viewer, applicantAlias: string): Sql =>
+  sql`a.id AS "applicationId", a.status AS "applicationStatus", a."offerId", a."applicantId", a."conversationId", a.note,
+    a."createdAt", a."seenAt", a.trial, a."trialAnswer", a."trialRevision", a.signing, a."spellId",
+    ${isShielded(today, applicantAlias)} AS "isMinor"`;
+
+export const statusIn = (statuses: readonly ApplicationStatus[]): Sql =>
+  raw(`status IN ('${statuses.join("', '")}')`);
+
+export const signingOf = ({ applicationStatus, signing }: ApplicationRow): Signing | null =>
+  applicationStatus === 'signed' && signing ? (JSON.parse(signing) as Signing) : null;
+
+function trialOf(row: ApplicationRow): Trial | null {
+  if (!row.trial || !['trial', 'signed'].includes(row.applicationStatus)) return null;
+  const plan = JSON.parse(row.trial) as TrialPlan;
+  return {
+    ...plan,
+    answer: row.trialAnswer,
+    revision: row.trialRevision,
+    withGuardian: Boolean(row.isMinor),
+  };
+}
 
 export function toApplication(row: ApplicationRow): Application {
   return {
@@ -22,8 +53,8 @@ export function toApplication(row: ApplicationRow): Application {
     note: row.note,
     createdAt: toInstant(row.createdAt),
     seenAt: toInstantOrNull(row.seenAt),
-    trial: null,
-    season: null,
-    spellId: null,
+    trial: trialOf(row),
+    season: signingOf(row)?.season ?? null,
+    spellId: row.spellId,
   };
 }

@@ -1,24 +1,43 @@
-import type { Page } from '@cantera/domain/common/replies';
-import { ApplicationChange, ApplicationInput, ApplicationsQuery } from '@cantera/domain/applications/inputs';
+import {
+  ApplicationChange,
+  ApplicationInput,
+  ApplicationsQuery,
+  DecisionsInput,
+  SentApplicationsQuery,
+  TrialAnswerInput,
+} from '@cantera/domain/applications/inputs';
 import type {
   Application,
   ReceivedApplicationsPage,
   SentApplication,
 } from '@cantera/domain/applications/replies';
+import type { Page } from '@cantera/domain/common/replies';
+import type { Language } from '@cantera/domain/common/wording';
+import type { HistoryEntry } from '@cantera/domain/history/replies';
 import type { ApplicationReceipt } from '@cantera/domain/offers/replies';
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
-import { Allow, SignedIn } from '../common/http/access';
+import { Body, Controller, Get, HttpCode, Patch, Post, Query, StreamableFile } from '@nestjs/common';
+import { Allow, ReplyLanguage, SignedIn } from '../common/http/access';
 import { Keyed, type Once } from '../common/http/once';
 import { IdParam } from '../common/http/params';
 import type { Viewer } from '../common/viewer';
-import { ApplicationListsService } from './application-lists.service';
+import { ApplicantsService } from './applicants.service';
 import { ApplicationsService } from './applications.service';
+import { DecisionsService } from './decisions.service';
+import { OutcomesService } from './outcomes.service';
+
+const download = (text: string, type: string, name: string): StreamableFile =>
+  new StreamableFile(Buffer.from(text), {
+    type: `${type}; charset=utf-8`,
+    disposition: `attachment; filename="${name}"`,
+  });
 
 @Controller()
 export class ApplicationsController {
   constructor(
     private readonly applications: ApplicationsService,
-    private readonly lists: ApplicationListsService,
+    private readonly applicants: ApplicantsService,
+    private readonly decisions: DecisionsService,
+    private readonly outcomes: OutcomesService,
   ) {}
 
   @Post('offers/:id/applications')
@@ -42,21 +61,76 @@ export class ApplicationsController {
     @IdParam() offerId: string,
     @Query() query: ApplicationsQuery,
   ): Promise<ReceivedApplicationsPage> {
-    return this.lists.received(club, offerId, query);
+    return this.applicants.list(club, offerId, query);
+  }
+
+  @Get('offers/:id/applications/export')
+  @Allow('club')
+  async export(
+    @SignedIn() club: Viewer,
+    @IdParam() offerId: string,
+    @ReplyLanguage() language: Language,
+  ): Promise<StreamableFile> {
+    return download(await this.applicants.csv(club, offerId, language), 'text/csv', `cantera-${offerId}.csv`);
+  }
+
+  @Post('offers/:id/decisions')
+  @Allow('club')
+  @HttpCode(204)
+  decide(
+    @SignedIn() club: Viewer,
+    @IdParam() offerId: string,
+    @Body() input: DecisionsInput,
+    @Keyed() once: Once,
+  ): Promise<void> {
+    return once(
+      () => this.decisions.decideMany(club, offerId, input),
+      () => Promise.resolve(),
+      () => offerId,
+    );
   }
 
   @Get('me/applications')
   @Allow('player', 'professional')
-  sent(@SignedIn() applicant: Viewer, @Query() query: ApplicationsQuery): Promise<Page<SentApplication>> {
-    return this.lists.sent(applicant, query);
+  sent(@SignedIn() applicant: Viewer, @Query() query: SentApplicationsQuery): Promise<Page<SentApplication>> {
+    return this.applications.sent(applicant, query);
   }
 
   @Patch('applications/:id')
   change(
     @SignedIn() viewer: Viewer,
     @IdParam() id: string,
-    @Body() { status }: ApplicationChange,
+    @Body() change: ApplicationChange,
   ): Promise<Application> {
-    return this.applications.changeStatus(viewer, id, status);
+    return this.decisions.changeOne(viewer, id, change);
+  }
+
+  @Post('applications/:id/trial')
+  @Allow('player', 'professional')
+  @HttpCode(200)
+  answerTrial(
+    @SignedIn() applicant: Viewer,
+    @IdParam() id: string,
+    @Body() input: TrialAnswerInput,
+  ): Promise<Application> {
+    return this.outcomes.answerTrial(applicant, id, input);
+  }
+
+  @Get('applications/:id/trial.ics')
+  async trialCalendar(
+    @SignedIn() viewer: Viewer,
+    @IdParam() id: string,
+    @ReplyLanguage() language: Language,
+  ): Promise<StreamableFile> {
+    return download(await this.outcomes.trialCalendar(viewer, id, language), 'text/calendar', 'cantera.ics');
+  }
+
+  @Post('applications/:id/spell')
+  @Allow('player', 'professional')
+  addSpell(@SignedIn() applicant: Viewer, @IdParam() id: string, @Keyed() once: Once): Promise<HistoryEntry> {
+    return once(
+      () => this.outcomes.addSpell(applicant, id),
+      (spellId) => this.outcomes.spell(applicant, spellId),
+    );
   }
 }

@@ -1,43 +1,31 @@
-import type { Application } from '@cantera/domain/applications/replies';
+import type { SentApplicationsQuery } from '@cantera/domain/applications/inputs';
+import type { SentApplication } from '@cantera/domain/applications/replies';
+import { UNDECIDED } from '@cantera/domain/applications/statuses';
+import type { Page } from '@cantera/domain/common/replies';
 import type { ApplicationReceipt } from '@cantera/domain/offers/replies';
-import { canMove, setsStatus, type ApplicationStatus } from '@cantera/domain/applications/statuses';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
-import { visibleTo } from '../profiles/visibility';
+import sql, { empty } from 'sql-template-tag';
 import { ConversationOpener } from '../chat/conversation-opener';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
+import { keptFromChange } from '../common/database/dialect';
 import { newId } from '../common/ids';
-import { found, notAllowed, Problem } from '../common/problem';
+import { newestFirst, toPage } from '../common/paging';
+import { found } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { Notifier } from '../notifications/notifier';
 import type { OfferRecord } from '../offers/entities/offer.entity';
 import { OfferAccess } from '../offers/offer-access';
-import { statusAt } from '../offers/offer-rows';
+import { offerCardColumns, statusAt, toOfferCard, type OfferCardRow } from '../offers/offer-rows';
 import { OpenQuota } from '../plans/open-quota';
-import { APPLICATION_COLUMNS, toApplication, type ApplicationRow } from './application-rows';
+import { visibleTo } from '../profiles/visibility';
+import { applicationColumns, statusIn, toApplication, type ApplicationRow } from './application-rows';
+import { offerClosed } from './refusals';
 
 type OfferState = Pick<OfferRecord, 'clubId' | 'status' | 'endsAt'>;
 const OFFER_STATE = sql`o."clubId", o.status, o."endsAt"`;
 
-const offerClosed = (): Problem =>
-  new Problem(409, 'offer_closed', {
-    es: 'Esta oferta ya está cerrada.',
-    en: 'This offer is closed and takes no more applications.',
-  });
-
-const alreadyRejected = (): Problem =>
-  new Problem(409, 'application_rejected', {
-    es: 'El club ya respondió, así que no se puede retirar.',
-    en: 'The club has already answered, so this cannot be withdrawn.',
-  });
-
-const alreadyWithdrawn = (): Problem =>
-  new Problem(409, 'application_withdrawn', {
-    es: 'Esta persona ya se retiró.',
-    en: 'This application has been withdrawn.',
-  });
-
+/** Applying, and the applicant's own list. */
 @Injectable()
 export class ApplicationsService {
   constructor(
@@ -49,9 +37,9 @@ export class ApplicationsService {
     lifecycle: AccountLifecycle,
   ) {
     lifecycle.on(['deleted'], async (accountId) => {
-      await db.run(sql`
-        UPDATE applications SET status = 'withdrawn'
-        WHERE "applicantId" = ${accountId} AND status IN ('submitted', 'shortlisted')`);
+      await db.run(
+        sql`UPDATE applications SET status = 'withdrawn' WHERE "applicantId" = ${accountId} AND ${statusIn(UNDECIDED)}`,
+      );
     });
   }
 
@@ -63,17 +51,20 @@ export class ApplicationsService {
         offerId,
         OFFER_STATE,
       );
+      if (application && note) await this.addLateNote(application.id, note);
       if (application) return application;
       if (statusAt(row, applicant.now) !== 'open') throw offerClosed();
       if (!everApplied) await this.quota.spend(applicant, 'offer', offerId);
 
       const id = newId();
       const conversationId = await this.conversations.forOffer(applicant, row.clubId, offerId);
+      // The offer cannot close before this commits, or its closing would miss this applicant.
       const inserted = await this.db.run(sql`
         INSERT INTO applications (id, "offerId", "applicantId", "conversationId", status, "createdAt", note)
-        VALUES (${id}, ${offerId}, ${applicant.id}, ${conversationId}, 'submitted', ${applicant.now}, ${note})
+        SELECT ${id}, o.id, ${applicant.id}, ${conversationId}, 'submitted', ${applicant.now}, ${note}
+        FROM offers o WHERE o.id = ${offerId} AND o.status = 'open' ${keptFromChange(this.db)}
         ON CONFLICT DO NOTHING`);
-      // A parallel request has just committed its own, which a second look finds.
+      // A parallel request has just applied or closed the offer, which a second look finds.
       if (!inserted) return this.apply(applicant, offerId, note);
       await this.notifier.send(applicant, row.clubId, {
         type: 'application',
@@ -84,6 +75,13 @@ export class ApplicationsService {
     });
   }
 
+  /** After a lost reply, the applicant may write or mend the note and try again. One that the club has read stays. */
+  private async addLateNote(id: string, note: string): Promise<void> {
+    await this.db.run(sql`
+      UPDATE applications SET note = ${note}
+      WHERE id = ${id} AND status = 'submitted' AND (note IS NULL OR "seenAt" IS NULL)`);
+  }
+
   async receipt(id: string): Promise<ApplicationReceipt> {
     return found(
       await this.db.one<ApplicationReceipt>(
@@ -92,37 +90,18 @@ export class ApplicationsService {
     );
   }
 
-  /** The applicant withdraws; the club shortlists, rejects, or undoes either by going back to `submitted`. */
-  changeStatus(viewer: Viewer, id: string, status: ApplicationStatus): Promise<Application> {
-    return this.db.transaction(async () => {
-      const isClub = viewer.accountType === 'club';
-      const row = await this.findAsParty(viewer, id);
-      const current = row.applicationStatus;
-      const party = isClub ? 'club' : 'applicant';
-      if (!setsStatus(party, status) || status === 'trial' || status === 'signed') throw notAllowed();
-      if (status === current) return toApplication(row);
-      if (!canMove(party, toApplication(row), status)) throw isClub ? alreadyWithdrawn() : alreadyRejected();
-
-      const seenAt = row.seenAt ?? (isClub ? viewer.now : null);
-      const updated = await this.db.run(sql`
-        UPDATE applications SET status = ${status}, "seenAt" = COALESCE("seenAt", ${seenAt})
-        WHERE id = ${id} AND status = ${current}`);
-      // The other side has just changed it, so the rules are asked again.
-      if (!updated) return this.changeStatus(viewer, id, status);
-      const detail = { offerId: row.offerId, status };
-      await this.notifier.send(viewer, row.otherId, { type: 'status', targetId: id, detail });
-      return toApplication({ ...row, applicationStatus: status, seenAt });
-    });
-  }
-
-  private async findAsParty(viewer: Viewer, id: string): Promise<ApplicationRow & { otherId: string }> {
-    const [applicant, club] = [sql`a."applicantId"`, sql`o."clubId"`];
-    const [own, other] = viewer.accountType === 'club' ? [club, applicant] : [applicant, club];
-    return found(
-      await this.db.one<ApplicationRow & { otherId: string }>(sql`
-        SELECT ${APPLICATION_COLUMNS}, p."userId" AS "otherId"
-        FROM applications a JOIN offers o ON o.id = a."offerId" JOIN profiles p ON p."userId" = ${other}
-        WHERE a.id = ${id} AND ${own} = ${viewer.id} AND ${visibleTo(viewer, 'p')}`),
-    );
+  async sent(
+    applicant: Viewer,
+    { status, offerId, cursor }: SentApplicationsQuery,
+  ): Promise<Page<SentApplication>> {
+    const rows = await this.db.all<ApplicationRow & OfferCardRow>(sql`
+      SELECT ${applicationColumns(applicant, 'me')}, ${offerCardColumns(applicant.id)}
+      FROM applications a JOIN offers o ON o.id = a."offerId" JOIN profiles p ON p."userId" = o."clubId"
+      JOIN profiles me ON me."userId" = a."applicantId"
+      WHERE a."applicantId" = ${applicant.id} AND ${visibleTo(applicant, 'p')}
+        ${status ? sql`AND a.status = ${status}` : empty} ${offerId ? sql`AND o.id = ${offerId}` : empty}
+      ${newestFirst('a.id', cursor)}`);
+    const sent = rows.map((row) => ({ ...toApplication(row), offer: toOfferCard(row, applicant) }));
+    return toPage(sent, ({ id }) => id);
   }
 }

@@ -5,6 +5,7 @@ import { NotificationsModule } from '../notifications/notifications.module';
 import { ProfilesModule } from '../profiles/profiles.module';
 import { ChatController } from './chat.controller';
 import { ChatGateway } from './chat.gateway';
+import { Circulars } from './circulars';
 import { ConversationOpener } from './conversation-opener';
 import { ConversationsService } from './conversations.service';
 import { MessagesService } from './messages.service';
@@ -17,12 +18,13 @@ import { UnreadController } from './unread.controller';
   controllers: [ChatController, UnreadController],
   providers: [
     ChatGateway,
+    Circulars,
     ConversationOpener,
     ConversationsService,
     MessagesService,
     SocketAccess,
     SocketRooms,
   ],
-  exports: [ConversationOpener],
+  exports: [Circulars, ConversationOpener],
 })
 export class ChatModule {}

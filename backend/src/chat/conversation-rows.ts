@@ -1,11 +1,11 @@
-import type { ChatOffer, ChatPartner, Conversation } from '@cantera/domain/chat/replies';
+import type { ChatPartner, Conversation } from '@cantera/domain/chat/replies';
 import type { Language, Wording } from '@cantera/domain/common/wording';
 import sql, { type Sql } from 'sql-template-tag';
 import { toInstant } from '../common/clock';
 import type { RawRow } from '../common/database/rows';
 import { thumbnailUrl } from '../common/media-urls';
+import { OFFER_NAME_COLUMNS, toOfferName, type OfferNameRow } from '../common/offer-names';
 import type { Viewer } from '../common/viewer';
-import type { OfferRecord } from '../offers/entities/offer.entity';
 import { restrictionFor, type Restriction } from '../profiles/card-rows';
 import type { Profile } from '../profiles/entities/profile.entity';
 import { isOpenTo, isShieldedFrom, otherThan } from './membership';
@@ -13,10 +13,8 @@ import { isOpenTo, isShieldedFrom, otherThan } from './membership';
 const DELETED_USER: Wording = { es: 'Usuario eliminado', en: 'Deleted user' };
 
 type PartnerColumns = 'username' | 'displayName' | 'accountType' | 'verified' | 'photoKey';
-type OfferColumns = 'title' | 'sport' | 'targetRole' | 'positionCode' | 'deletedAt';
 
-export interface ConversationRow
-  extends Restriction, Pick<RawRow<Profile>, PartnerColumns>, Pick<OfferRecord, OfferColumns> {
+export interface ConversationRow extends Restriction, Pick<RawRow<Profile>, PartnerColumns>, OfferNameRow {
   id: string;
   lastMessageAt: number;
   unreadCount: number;
@@ -24,8 +22,6 @@ export interface ConversationRow
   shielded: boolean | 0 | 1;
   /** Null, with the partner's columns, once that account is deleted. */
   otherId: string | null;
-  /** Null, with the offer's columns, when there is none. */
-  offerId: string | null;
   lastSenderId: string | null;
   lastBody: string | null;
 }
@@ -37,7 +33,7 @@ export function selectConversations(viewer: Viewer, conversations: Sql): Sql {
     SELECT c.id, c."lastMessageAt", ${isOpenTo(viewerId)} AS "isOpen", ${isShieldedFrom(viewer)} AS shielded, ${restrictionFor(viewer)},
       CASE WHEN c."firstId" = ${viewerId} THEN c."firstUnread" ELSE c."secondUnread" END AS "unreadCount",
       u.id AS "otherId", p.username, p."displayName", p."accountType", p.verified, p."photoKey",
-      o.id AS "offerId", o.title, o.sport, o."targetRole", o."positionCode", o."deletedAt",
+      ${OFFER_NAME_COLUMNS},
       m."senderId" AS "lastSenderId", SUBSTR(m.body, 1, 200) AS "lastBody"
     FROM ${conversations} c
     LEFT JOIN users u ON u.id = ${otherThan(viewerId)} AND u."deletedAt" IS NULL
@@ -58,23 +54,10 @@ function toPartner(row: ConversationRow): ChatPartner | null {
   };
 }
 
-function toOffer({
-  offerId,
-  title,
-  sport,
-  targetRole,
-  positionCode,
-  deletedAt,
-}: ConversationRow): ChatOffer | null {
-  return offerId
-    ? { id: offerId, title, sport, targetRole, positionCode, deleted: deletedAt !== null }
-    : null;
-}
-
 export function toConversation(row: ConversationRow, viewerId: string, language: Language): Conversation {
   const other = toPartner(row);
   // A deleted club's offer would tell who it was.
-  const offer = other && toOffer(row);
+  const offer = other && toOfferName(row);
   const senderId = other || row.lastSenderId === viewerId ? row.lastSenderId : null;
   return {
     id: row.id,

@@ -10,6 +10,7 @@ import { found, invalid } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { Cards } from '../profiles/cards';
 import { minorProtected } from '../profiles/shield';
+import { appliedOffers } from './applied-offers';
 import { ConversationOpener } from './conversation-opener';
 import { selectConversations, toConversation, type ConversationRow } from './conversation-rows';
 import { hasMember, isBetween, isOpenTo, isShieldedFrom, onBothSides, otherThan } from './membership';
@@ -44,7 +45,8 @@ export class ConversationsService {
     const row = await this.db.one<ConversationRow>(
       sql`${selectConversations(viewer, sql`conversations`)} WHERE c.id = ${id} AND ${hasMember(viewer.id)}`,
     );
-    return toConversation(found(row), viewer.id, language);
+    const conversation = toConversation(found(row), viewer.id, language);
+    return { ...conversation, offers: await appliedOffers(this.db, viewer, conversation) };
   }
 
   /** Gives the pair's conversation, which is made if they have none. */

@@ -3,7 +3,7 @@ import type { Message, ReadReceipt } from '@cantera/domain/chat/replies';
 import type { Page } from '@cantera/domain/common/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
-import { toInstant, toInstantOrNull } from '../common/clock';
+import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
 import { forUpdate } from '../common/database/dialect';
 import { withoutKey } from '../common/http/once';
@@ -16,17 +16,11 @@ import { Notifier } from '../notifications/notifier';
 import { minorProtected } from '../profiles/shield';
 import type { Message as MessageRow } from './entities/message.entity';
 import { hasMember, isOpenTo, isShieldedFrom, otherThan } from './membership';
+import { countNewMessage, takesMessageFrom, toMessage } from './message-rows';
 
 interface Shielding {
   shielded: boolean | 0 | 1;
 }
-
-const toMessage = (row: MessageRow): Message => ({
-  ...row,
-  createdAt: toInstant(row.createdAt),
-  editedAt: toInstantOrNull(row.editedAt),
-  readAt: toInstantOrNull(row.readAt),
-});
 
 /** The same answer for a block, a closed account and a conversation that is not the sender's or does not exist. */
 const cannotSend = (): Problem =>
@@ -144,10 +138,7 @@ export class MessagesService {
     { body, clientId }: MessageInput,
   ): Promise<Message> {
     const conversation = await this.db.one<{ firstId: string; secondId: string; lastSequence: number }>(sql`
-      UPDATE conversations AS c SET "lastSequence" = "lastSequence" + 1, "lastMessageAt" = ${viewer.now},
-        "firstUnread" = "firstUnread" + CASE WHEN "firstId" = ${viewer.id} THEN 0 ELSE 1 END,
-        "secondUnread" = "secondUnread" + CASE WHEN "secondId" = ${viewer.id} THEN 0 ELSE 1 END
-      WHERE c.id = ${conversationId} AND ${hasMember(viewer.id)} AND ${isOpenTo(viewer.id)} AND NOT ${isShieldedFrom(viewer)}
+      UPDATE conversations AS c SET ${countNewMessage(viewer)} WHERE c.id = ${conversationId} AND ${takesMessageFrom(viewer)}
       RETURNING "firstId", "secondId", "lastSequence"`);
     if (!conversation) throw await this.refusalFor(viewer, conversationId);
     const { firstId, secondId, lastSequence } = conversation;

@@ -13,6 +13,7 @@ import { HistoryStore } from './history-store';
 import { HistoryTrustController } from './history-trust.controller';
 import { HistoryController } from './history.controller';
 import { OwnHistoryService } from './own-history.service';
+import { SignedSpells } from './signed-spells';
 
 @Module({
   imports: [CommonModule, NotificationsModule, ProfilesModule],
@@ -26,7 +27,8 @@ import { OwnHistoryService } from './own-history.service';
     HistoryImportService,
     HistoryStore,
     OwnHistoryService,
+    SignedSpells,
   ],
-  exports: [ConfirmedNames, HistoryStore],
+  exports: [ConfirmedNames, HistoryStore, SignedSpells],
 })
 export class HistoryModule {}

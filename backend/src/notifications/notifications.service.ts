@@ -1,3 +1,4 @@
+import type { ApplicationStatus } from '@cantera/domain/applications/statuses';
 import type { Page } from '@cantera/domain/common/replies';
 import {
   MOST_COUNTED_NOTIFICATIONS,
@@ -11,6 +12,7 @@ import { existsFor, visibleTo } from '../profiles/visibility';
 import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
 import type { RawRow } from '../common/database/rows';
+import { OFFER_NAME_COLUMNS, toOfferName, type OfferNameRow } from '../common/offer-names';
 import { newestFirst, toPage } from '../common/paging';
 import { found } from '../common/problem';
 import type { Viewer } from '../common/viewer';
@@ -23,11 +25,17 @@ import {
 } from '../profiles/card-rows';
 import type { Notification as StoredNotification } from './entities/notification.entity';
 
-type Row = Omit<RawRow<StoredNotification>, 'userId' | 'actorId'> & CardRow & Restriction;
+type Row = Omit<RawRow<StoredNotification>, 'userId' | 'actorId'> &
+  CardRow &
+  Restriction &
+  OfferNameRow & { applicationStatus: ApplicationStatus | null };
 
 /** The viewer's notifications from accounts that exist for them, aliased `n`, with each actor as `p`. */
-const shownTo = ({ id }: Viewer): Sql =>
-  sql`FROM notifications n JOIN profiles p ON p."userId" = n."actorId" WHERE n."userId" = ${id} AND ${existsFor(id, 'p')}`;
+const shownTo = ({ id }: Viewer, joins = empty): Sql =>
+  sql`FROM notifications n JOIN profiles p ON p."userId" = n."actorId" ${joins} WHERE n."userId" = ${id} AND ${existsFor(id, 'p')}`;
+
+/** Ids are unique across tables, so a notice that is about neither an application nor an offer finds none. */
+const WITH_OFFER = sql`LEFT JOIN applications a ON a.id = n."targetId" LEFT JOIN offers o ON o.id = COALESCE(a."offerId", n."targetId")`;
 
 function toNotification(row: Row, viewer: Viewer): Notification {
   return {
@@ -38,6 +46,8 @@ function toNotification(row: Row, viewer: Viewer): Notification {
     read: Boolean(row.read),
     createdAt: toInstant(row.createdAt),
     actor: toCardOrRestricted(row, viewer.today),
+    offer: toOfferName(row) ?? undefined,
+    applicationStatus: row.applicationStatus ?? undefined,
   };
 }
 
@@ -47,8 +57,9 @@ export class NotificationsService {
 
   async list(viewer: Viewer, cursor?: string | null): Promise<Page<Notification>> {
     const rows = await this.db.all<Row>(sql`
-      SELECT n.id, n.type, n."targetId", n.detail, n.read, n."createdAt", ${CARD_COLUMNS}, ${restrictionFor(viewer)}
-      ${shownTo(viewer)} ${newestFirst('n.id', cursor)}`);
+      SELECT n.id, n.type, n."targetId", n.detail, n.read, n."createdAt", ${CARD_COLUMNS}, ${restrictionFor(viewer)},
+        ${OFFER_NAME_COLUMNS}, a.status AS "applicationStatus"
+      ${shownTo(viewer, WITH_OFFER)} ${newestFirst('n.id', cursor)}`);
     return toPage(
       rows.map((row) => toNotification(row, viewer)),
       ({ id }) => id,

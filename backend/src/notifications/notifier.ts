@@ -5,12 +5,19 @@ import sql from 'sql-template-tag';
 import { existsFor, visibleTo } from '../profiles/visibility';
 import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
+import { jsonRows } from '../common/database/json-rows';
 import { newId } from '../common/ids';
 import { LiveEvents } from '../common/live-events';
-import type { Viewer } from '../common/viewer';
+import { found } from '../common/problem';
+import type { Onlooker } from '../profiles/shield';
 
-/** What an outsider can send a minor: their one follow notice, and a reply in a chat that the minor began. */
-const PAST_THE_SHIELD: NotificationType[] = ['follow', 'message'];
+/**
+ * What an outsider can send a minor: their one follow notice, a reply in a chat that the minor began,
+ * and word that an offer which they applied to long ago has closed.
+ */
+const PAST_THE_SHIELD: NotificationType[] = ['follow', 'message', 'status'];
+
+export type AddressedNotice = NotificationSubject & { recipientId: string };
 
 @Injectable()
 export class Notifier {
@@ -23,21 +30,39 @@ export class Notifier {
    * Joins the caller's transaction. Nothing goes to the actor, across a block or the shield, or to someone who muted the type.
    * A conversation has one notification for each member, which a new message brings back to the top.
    */
-  async send(actor: Viewer, recipientId: string, subject: NotificationSubject): Promise<void> {
-    if (recipientId === actor.id) return;
-    const id = newId();
-    const { type, targetId, detail } = subject;
+  send(actor: Onlooker, recipientId: string, subject: NotificationSubject): Promise<void> {
+    return this.sendMany(actor, [{ ...subject, recipientId }]);
+  }
+
+  /** `send` for many notices of one type, in one statement. */
+  async sendMany(actor: Onlooker, notices: AddressedNotice[]): Promise<void> {
+    const byId = new Map(
+      notices.filter(({ recipientId }) => recipientId !== actor.id).map((notice) => [newId(), notice]),
+    );
+    const type = notices[0]?.type;
+    if (!type || byId.size === 0) return;
+    const rows = [...byId].map(([id, { recipientId, targetId, detail }]) => ({
+      id,
+      recipientId,
+      targetId,
+      detail: detail ? JSON.stringify(detail) : null,
+    }));
+    const types = { id: 'uuid', recipientId: 'uuid', targetId: 'uuid', detail: 'text' } as const;
     const reached = PAST_THE_SHIELD.includes(type) ? existsFor(actor.id, 'p') : visibleTo(actor, 'p');
-    const stored = await this.db.run(sql`
+    const stored = await this.db.all<{ id: string }>(sql`
       INSERT INTO notifications (id, "userId", "actorId", type, "targetId", detail, read, "createdAt")
-      SELECT ${id}, p."userId", ${actor.id}, ${type}, ${targetId}, ${detail ? JSON.stringify(detail) : null}, FALSE, ${actor.now}
-      FROM profiles p
-      WHERE p."userId" = ${recipientId} AND ${reached} AND p."mutedNotifications" NOT LIKE ${`%"${type}"%`}
+      SELECT n.id, p."userId", ${actor.id}, ${type}, n."targetId", n.detail, FALSE, ${actor.now}
+      FROM ${jsonRows(this.db, 'n', types, rows)} CROSS JOIN profiles p
+      WHERE p."userId" = n."recipientId" AND ${reached} AND p."mutedNotifications" NOT LIKE ${`%"${type}"%`}
       ON CONFLICT ("userId", "targetId") WHERE type = 'message'
-        DO UPDATE SET id = excluded.id, read = FALSE, "createdAt" = excluded."createdAt"`);
-    if (!stored) return;
-    const notification: NewNotification = { ...subject, id, read: false, createdAt: toInstant(actor.now) };
-    this.live.send(recipientId, 'notification.new', notification);
+        DO UPDATE SET id = excluded.id, read = FALSE, "createdAt" = excluded."createdAt"
+      RETURNING id`);
+    const createdAt = toInstant(actor.now);
+    for (const { id } of stored) {
+      const { recipientId, ...subject } = found(byId.get(id));
+      const notification: NewNotification = { ...subject, id, read: false, createdAt };
+      this.live.send(recipientId, 'notification.new', notification);
+    }
   }
 
   async markConversationRead(readerId: string, conversationId: string): Promise<void> {

@@ -1,3 +1,4 @@
+import type { ClosingInput } from '@cantera/domain/applications/inputs';
 import { storedSpecialty } from '@cantera/domain/catalog/sports';
 import type { OfferChanges, OfferInput } from '@cantera/domain/offers/inputs';
 import { offerFaults } from '@cantera/domain/offers/rules';
@@ -10,6 +11,7 @@ import { newId } from '../common/ids';
 import { found, notAllowed, Problem, refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { planLimit } from '../plans/plan-limit';
+import { ClosingEvents } from './closing-events';
 import { derivedColumnsOf } from './derived-columns';
 import { OfferRecord } from './entities/offer.entity';
 import { OfferAccess } from './offer-access';
@@ -32,6 +34,7 @@ export class OfferEditingService {
     private readonly db: Database,
     private readonly limits: DailyLimits,
     private readonly access: OfferAccess,
+    private readonly closings: ClosingEvents,
   ) {}
 
   /** Gives the id of the new draft. */
@@ -78,9 +81,9 @@ export class OfferEditingService {
     });
   }
 
-  /** A draft stays one: closing it would show others what was never published. */
-  close(club: Viewer, id: string): Promise<void> {
-    return this.revise(club, id, ({ status }) => (status === 'open' ? { status: 'closed' } : {}));
+  /** A draft stays one: closing it would show others what was never published. A closed one can still reject the rest. */
+  close(club: Viewer, id: string, closing: ClosingInput): Promise<void> {
+    return this.revise(club, id, ({ status }) => (status === 'open' ? { status: 'closed' } : {}), closing);
   }
 
   delete(club: Viewer, id: string): Promise<void> {
@@ -102,6 +105,7 @@ export class OfferEditingService {
     club: Viewer,
     id: string,
     revisionOf: (offer: OfferRecord) => Revision | Promise<Revision>,
+    closing?: ClosingInput,
   ): Promise<void> {
     return this.db.transaction(async () => {
       await this.db.lockAccounts(club.id);
@@ -114,6 +118,8 @@ export class OfferEditingService {
         ...revision,
         ...derivedColumnsOf({ ...offer, ...revision }),
       });
+      if (revision.status === 'closed' && (stored.status === 'open' || closing?.rejectRest))
+        await this.closings.announce([id], closing);
     });
   }
 }

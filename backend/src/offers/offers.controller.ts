@@ -1,3 +1,4 @@
+import { ClosingInput } from '@cantera/domain/applications/inputs';
 import type { Page } from '@cantera/domain/common/replies';
 import { ClubOffersQuery, OfferChanges, OfferInput, OffersQuery } from '@cantera/domain/offers/inputs';
 import type { ClubOffersPage, Offer, OfferCard } from '@cantera/domain/offers/replies';
@@ -63,8 +64,12 @@ export class OffersController {
   @Post('offers/:id/close')
   @Allow('club')
   @HttpCode(200)
-  async close(@SignedIn() club: Viewer, @IdParam() id: string): Promise<Offer> {
-    await this.editing.close(club, id);
+  async close(
+    @SignedIn() club: Viewer,
+    @IdParam() id: string,
+    @Body() closing: ClosingInput,
+  ): Promise<Offer> {
+    await this.editing.close(club, id, closing);
     return this.reading.open(club, id);
   }
 

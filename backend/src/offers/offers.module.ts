@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { CommonModule } from '../common/common.module';
 import { PlansModule } from '../plans/plans.module';
+import { ClosingEvents } from './closing-events';
 import { ClubOffersService } from './club-offers.service';
 import { OfferAccess } from './offer-access';
 import { OfferCloser } from './offer-closer';
@@ -11,7 +12,14 @@ import { OffersController } from './offers.controller';
 @Module({
   imports: [CommonModule, PlansModule],
   controllers: [OffersController],
-  providers: [ClubOffersService, OfferAccess, OfferCloser, OfferEditingService, OfferReadingService],
-  exports: [OfferAccess],
+  providers: [
+    ClosingEvents,
+    ClubOffersService,
+    OfferAccess,
+    OfferCloser,
+    OfferEditingService,
+    OfferReadingService,
+  ],
+  exports: [ClosingEvents, OfferAccess],
 })
 export class OffersModule {}

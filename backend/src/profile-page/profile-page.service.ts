@@ -18,6 +18,7 @@ import {
   type DetailsRow,
   type Restriction,
 } from '../profiles/card-rows';
+import { watchNoteFor, watchOf, type WatchNote } from '../profiles/watch-notes';
 import { ProfileViews } from './profile-views';
 
 @Injectable()
@@ -32,8 +33,8 @@ export class ProfilePageService {
 
   async open(viewer: Viewer, username: string): Promise<OpenedProfile> {
     const row = found(
-      await this.db.one<DetailsRow & FollowFigures & Restriction>(sql`
-        SELECT ${DETAIL_COLUMNS}, ${followFigures(this.db, viewer)}, ${restrictionFor(viewer)}
+      await this.db.one<DetailsRow & FollowFigures & Restriction & WatchNote>(sql`
+        SELECT ${DETAIL_COLUMNS}, ${followFigures(this.db, viewer)}, ${restrictionFor(viewer)}, ${watchNoteFor(viewer)}
         FROM profiles p WHERE p.username = ${username} AND ${existsFor(viewer.id, 'p')}`),
     );
     if (row.restricted) return { ...toRestrictedCard(row), following: Boolean(row.following) };
@@ -47,6 +48,7 @@ export class ProfilePageService {
     ]);
     return {
       ...toDetails(row, viewer.today),
+      ...watchOf(row),
       following: Boolean(row.following),
       followerCount: row.followerCount,
       followingCount: row.followingCount,

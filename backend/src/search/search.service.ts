@@ -16,6 +16,7 @@ import { Nearby } from '../common/nearby';
 import { refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
+import { watchNoteFor, watchOf, type WatchNote } from '../profiles/watch-notes';
 import { Criteria } from './criteria';
 import { WalkChooser } from './walk-chooser';
 import { walksOf, type Step } from './walks';
@@ -94,11 +95,13 @@ export class SearchService {
   }
 
   private async matchingCards(viewer: Viewer, criteria: Criteria, ids: string[]): Promise<Map<string, Card>> {
-    const rows = await this.db.all<CardRow>(sql`
-      SELECT ${CARD_COLUMNS} FROM profiles p
+    const rows = await this.db.all<CardRow & WatchNote>(sql`
+      SELECT ${CARD_COLUMNS}, ${watchNoteFor(viewer)} FROM profiles p
       WHERE ${isOneOf(this.db, 'p."userId"', ids)} AND ${visibleTo(viewer, 'p')} AND p.region IS NOT NULL
         AND (p."accountType" <> 'player' OR p."birthDate" IS NOT NULL) AND ${opaque(criteria.history())}`);
-    const cards = rows.map((row) => toCard(row, viewer.today)).filter((card) => criteria.accepts(card));
+    const cards = rows
+      .map((row) => ({ ...toCard(row, viewer.today), ...watchOf(row) }))
+      .filter((card) => criteria.accepts(card));
     return new Map(cards.map((card) => [card.id, card]));
   }
 }

@@ -1,6 +1,6 @@
 import { OPEN_OFFER_CAPS } from '@cantera/domain/plans/limits';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { ApplicationRecord } from '../applications/entities/application.entity';
+import { ApplicationRecord, UNTOUCHED } from '../applications/entities/application.entity';
 import { User } from '../profiles/entities/user.entity';
 import { Conversation } from '../chat/entities/conversation.entity';
 import { Message } from '../chat/entities/message.entity';
@@ -144,6 +144,7 @@ export class Population {
       secondUnread: 0,
     });
     batch.add(ApplicationRecord, {
+      ...UNTOUCHED,
       id,
       offerId,
       applicantId,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { trialFields } from '../offers';
 import { PASSWORD, type Actor, type TestServer } from '../test-server';
 import { offerFields, type Scene } from './scene';
 
@@ -68,6 +69,12 @@ const on =
     input?: object,
   ) =>
   (scene: Scene) => ({ id: scene[thing].id, input });
+const decided =
+  (decision: object, input?: object) =>
+  async ({ club, application: { id } }: Scene) => {
+    await club.patch(`/applications/${id}`, decision).expect(200);
+    return { id, input };
+  };
 const inChat = (input?: object) => (scene: Scene) => ({ id: scene.application.conversationId, input });
 
 /** Every route, with a call that succeeds for `by`. The access, block, privacy and bad-input tests all walk it. */
@@ -133,6 +140,56 @@ export const ROUTES: Record<string, Entry> = {
   'GET /offers/{id}/applications': ['club', NO_ONE, 'omits', on('offer')],
   'GET /me/applications': ['player', ['stranger'], 'omits'],
   'PATCH /applications/{id}': ['club', NO_ONE, 'hides', on('application', { status: 'shortlisted' })],
+  'POST /offers/{id}/decisions': [
+    'club',
+    NO_ONE,
+    'hides',
+    ({ offer, application }) => ({
+      id: offer.id,
+      input: {
+        applicationIds: [application.id],
+        status: 'trial',
+        trial: trialFields(),
+        message: 'Te esperamos',
+      },
+    }),
+  ],
+  'GET /offers/{id}/applications/export': ['club', NO_ONE, 'unrelated', on('offer')],
+  'POST /applications/{id}/trial': [
+    'player',
+    NO_ONE,
+    'hides',
+    decided({ status: 'trial', trial: trialFields() }, { answer: 'accepted' }),
+  ],
+  'GET /applications/{id}/trial.ics': [
+    'player',
+    NO_ONE,
+    'hides',
+    decided({ status: 'trial', trial: trialFields() }),
+  ],
+  'POST /applications/{id}/spell': ['player', NO_ONE, 'hides', decided({ status: 'signed' })],
+  'GET /me/watchlist': [
+    'club',
+    ['otherClub'],
+    'omits',
+    async ({ club, player }) => {
+      await club.put(`/me/watchlist/${player.id}`, { note: 'Zurda' }).expect(200);
+      return {};
+    },
+  ],
+  'PUT /me/watchlist/{userId}': [
+    'club',
+    ['otherClub'],
+    'hides',
+    ({ player }) => ({ id: player.id, input: { note: 'Zurda' } }),
+  ],
+  'DELETE /me/watchlist/{userId}': ['club', ['otherClub'], 'unrelated', ({ player }) => ({ id: player.id })],
+  'POST /offers/{id}/invitations': [
+    'club',
+    NO_ONE,
+    'hides',
+    ({ freshOffer, player }) => ({ id: freshOffer.id, input: { userId: player.id } }),
+  ],
 
   'GET /me/history': ['player', MEMBERS, 'omits'],
   'POST /me/history': [

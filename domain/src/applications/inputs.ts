@@ -49,9 +49,10 @@ export class TrialInput {
   @Optional() @Text({ max: TRIAL_NOTE_MAX }) note?: string | null;
 }
 
-/** What a status needs. Left out, an application goes back to the trial or the season that it last had. */
 export class DecisionTerms {
+  /** With `trial`. Left out, an application goes back to the trial that it last had. */
   @Optional() @Nested(TrialInput) trial?: TrialInput | null;
+  /** With `signed`. Left out, it is the usual one for the day. */
   @Optional() @Text({ max: 60 }) season?: string | null;
 }
 

@@ -51,8 +51,3 @@ export interface ReceivedApplicationsPage extends Page<ReceivedApplication> {
   /** How those called to a trial have answered. On the first page of that status only. */
   attendance?: Record<TrialAnswer | 'unanswered', number>;
 }
-
-export interface DecisionsReceipt {
-  /** The applications that were not already as asked. */
-  changed: number;
-}

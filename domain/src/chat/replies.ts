@@ -1,5 +1,6 @@
+import type { ApplicationStatus } from '../applications/statuses';
 import type { Instant } from '../common/replies';
-import type { OfferSummary } from '../offers/replies';
+import type { OfferName } from '../offers/replies';
 import type { Card } from '../profiles/replies';
 
 export interface Message {
@@ -23,11 +24,8 @@ export type ChatPartner = Pick<
   'id' | 'username' | 'displayName' | 'accountType' | 'verified' | 'thumbnailUrl'
 >;
 
-/** Enough to name the offer that a conversation came from, even a deleted one. */
-export type ChatOffer = Pick<
-  OfferSummary,
-  'id' | 'title' | 'sport' | 'targetRole' | 'positionCode' | 'deleted'
->;
+/** An offer that one of a conversation's two members has applied to. */
+export type ChatOffer = OfferName & { applicationStatus: ApplicationStatus };
 
 export interface Conversation {
   id: string;
@@ -40,7 +38,10 @@ export interface Conversation {
   /** The other is a minor whom the viewer may not write to. */
   shielded: boolean;
   offerId: string | null;
-  offer: ChatOffer | null;
+  /** That of the latest application. */
+  offer: OfferName | null;
+  /** Every offer applied to between the two, latest first. Not in the list of conversations. */
+  offers?: ChatOffer[];
   unreadCount: number;
   lastMessage: Pick<Message, 'senderId' | 'body'> | null;
   lastMessageAt: Instant;

@@ -1,3 +1,5 @@
+import type { ApplicationStatus, TrialAnswer } from '../applications/statuses';
+
 export const NOTIFICATION_TYPES = [
   'view',
   'follow',
@@ -12,6 +14,9 @@ export const NOTIFICATION_TYPES = [
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
+/** What happened to an application, where its status does not say it. */
+export type StatusNews = TrialAnswer | 'trialChanged' | 'offerClosed';
+
 /** What each type points at, and what else its line of text needs. */
 export type NotificationSubject =
   /** `targetId` is the account that viewed or followed. */
@@ -20,11 +25,11 @@ export type NotificationSubject =
   | { type: 'mention' | 'comment'; targetId: string; detail?: undefined }
   /** `targetId` is the application. */
   | { type: 'application'; targetId: string; detail: { offerId: string } }
-  /** `targetId` is the application. The club hears of a withdrawal, and the applicant of the rest. */
+  /** `targetId` is the application. The club hears of a withdrawal and of a trial's answer, and the applicant of the rest. */
   | {
       type: 'status';
       targetId: string;
-      detail: { offerId: string; status: 'submitted' | 'shortlisted' | 'rejected' | 'withdrawn' };
+      detail: { offerId: string; status: ApplicationStatus; news?: StatusNews };
     }
   /** `targetId` is the conversation. */
   | { type: 'message'; targetId: string; detail?: undefined }

@@ -39,6 +39,12 @@ export interface OfferSummary extends OfferCriteria {
   deleted: boolean;
 }
 
+/** Enough to name an offer, even a deleted one. */
+export type OfferName = Pick<
+  OfferSummary,
+  'id' | 'title' | 'sport' | 'targetRole' | 'positionCode' | 'branch' | 'deleted'
+>;
+
 export type OfferClub = Pick<
   Card,
   'id' | 'username' | 'displayName' | 'accountType' | 'verified' | 'thumbnailUrl'

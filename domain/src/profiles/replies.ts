@@ -28,6 +28,9 @@ export interface Card {
   age?: number;
   distanceKm?: number;
   career?: CareerSummary;
+  /** For the club that has this person on its watch list, with its private note. */
+  watched?: true;
+  note?: string | null;
   restricted?: undefined;
 }
 

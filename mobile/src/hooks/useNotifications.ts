@@ -40,7 +40,7 @@ export function useNotificationText(): (notification: Notification) => string {
 
 export function useOpenNotification(): (notification: Notification) => void {
   const navigation = useNavigation();
-  return ({ type, targetId, detail, actor }): void => {
+  return ({ type, targetId, detail, actor, applicationStatus }): void => {
     switch (type) {
       case 'view':
       case 'follow':
@@ -58,8 +58,8 @@ export function useOpenNotification(): (notification: Notification) => void {
       case 'application':
       case 'status':
         return actor.accountType === 'club'
-          ? navigation.navigate('MyApplications')
-          : navigation.navigate('OfferApplications', { offerId: detail.offerId });
+          ? navigation.navigate('MyApplications', { offerId: detail.offerId })
+          : navigation.navigate('OfferApplications', { offerId: detail.offerId, status: applicationStatus });
       default:
         return type satisfies never;
     }

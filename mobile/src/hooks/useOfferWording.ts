@@ -1,4 +1,4 @@
-import type { FitCriterion, OfferSummary } from '@cantera/domain/offers/replies';
+import type { FitCriterion, OfferName, OfferSummary } from '@cantera/domain/offers/replies';
 import { useOfferTexts } from '../i18n/offers';
 import { useSportTexts } from '../i18n/sport';
 import { useCatalog } from './useCatalog';
@@ -12,7 +12,7 @@ interface StatedCriterion {
 
 interface OfferWording {
   /** Without a title of its own, an offer goes by whom it asks for. */
-  title: (offer: OfferSummary) => string;
+  title: (offer: OfferName) => string;
   criteria: (offer: OfferSummary) => StatedCriterion[];
   closing: (offer: OfferSummary) => string;
 }

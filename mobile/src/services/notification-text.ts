@@ -1,22 +1,28 @@
 import type { Notification } from '@cantera/domain/notifications/replies';
 import { useNotificationTexts } from '../i18n/notifications';
+import { dotted } from '../utils/text';
 
 type Texts = ReturnType<typeof useNotificationTexts>;
 
-/** What happened, to show under the notification's title. The background check words it with no screen open. */
-export function notificationText(
-  { type, detail }: Notification,
-  t: Texts = useNotificationTexts.outsideScreens,
-): string {
+export function whatHappened({ type, detail }: Notification, t: Texts): string {
   switch (type) {
     case 'status':
-      return t(`status-${detail.status}`);
+      if (detail.news === 'offerClosed' && detail.status === 'rejected') return t('status-closedAndRejected');
+      return t(`status-${detail.news ?? detail.status}`);
     case 'confirmation':
       return t(`confirmation-${detail.confirmation}`);
     case 'match':
       if (detail.of === 'people') return t('match-people', { count: detail.count });
-      return detail.title ? t('match-titled', { title: detail.title }) : t('match-offer');
+      return t('match-offer');
     default:
       return t(type);
   }
+}
+
+/** For the system's notifications. The background check words it with no screen open. */
+export function notificationText(
+  notification: Notification,
+  t: Texts = useNotificationTexts.outsideScreens,
+): string {
+  return dotted(whatHappened(notification, t), notification.offer?.title);
 }

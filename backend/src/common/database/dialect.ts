@@ -8,6 +8,9 @@ export const forUpdate = (db: Database): Sql => (db.isPostgres ? sql`FOR NO KEY 
 export const keptFromDeletion = (db: Database, alias: string): Sql =>
   db.isPostgres ? sql`FOR KEY SHARE OF ${raw(alias)}` : empty;
 
+/** Ends a SELECT, to keep its rows as they are until the transaction ends. Others may hold them too. */
+export const keptFromChange = (db: Database): Sql => (db.isPostgres ? sql`FOR SHARE` : empty);
+
 /** Follows a table's alias, where SQLite's planner would choose a worse index. */
 export const usingIndex = (db: Database, index: string): Sql =>
   db.isPostgres ? empty : raw(`INDEXED BY ${index}`);

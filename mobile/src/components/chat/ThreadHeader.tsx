@@ -1,16 +1,11 @@
-import type { ChatOffer, ChatPartner, Conversation } from '@cantera/domain/chat/replies';
+import type { ChatPartner, Conversation } from '@cantera/domain/chat/replies';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBlockAccount } from '../../hooks/useBlockAccount';
-import { useCatalog } from '../../hooks/useCatalog';
 import { useChatTexts } from '../../i18n/chat';
-import { useSportTexts } from '../../i18n/sport';
 import { space } from '../../theme';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
 import { MenuButton } from '../ui/MenuButton';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Row } from '../ui/Layout';
 import { PartnerAvatar, PartnerName } from './Partner';
@@ -48,27 +43,6 @@ export function ThreadMenu({ other }: { other: ChatPartner }): ReactElement {
         { label: t('report'), icon: 'flag-outline', onPress: report },
         { label: t('block'), icon: 'ban-outline', destructive: true, onPress: () => blockAccount(other) },
       ]}
-    />
-  );
-}
-
-export function ThreadOffer({ offer, reachable }: { offer: ChatOffer; reachable: boolean }): ReactElement {
-  const t = useChatTexts();
-  const navigation = useNavigation();
-  const labels = useCatalog();
-  const sport = useSportTexts();
-  const opens = reachable && !offer.deleted;
-  return (
-    <ListRow
-      icon="megaphone-outline"
-      title={
-        <Text variant="label" numberOfLines={1}>
-          {offer.title ?? labels.position(offer.sport, offer.positionCode) ?? sport(offer.targetRole)}
-        </Text>
-      }
-      subtitle={t(offer.deleted ? 'offerDeleted' : 'fromOffer')}
-      trailing={opens && <Icon name="chevron-forward" ink="muted" label={t('seeOffer')} />}
-      onPress={opens ? () => navigation.navigate('OfferDetail', { offerId: offer.id }) : undefined}
     />
   );
 }

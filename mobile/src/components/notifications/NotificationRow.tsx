@@ -2,8 +2,10 @@ import type { Notification } from '@cantera/domain/notifications/replies';
 import type { NotificationType } from '@cantera/domain/notifications/types';
 import type { ReactElement } from 'react';
 import { useDates } from '../../hooks/useDates';
-import { useNotificationText, useOpenNotification } from '../../hooks/useNotifications';
+import { useOpenNotification } from '../../hooks/useNotifications';
+import { useOfferWording } from '../../hooks/useOfferWording';
 import { useNotificationTexts } from '../../i18n/notifications';
+import { whatHappened } from '../../services/notification-text';
 import { AccountName } from '../profile/AccountName';
 import { Avatar } from '../ui/Avatar';
 import { Icon, type IconName } from '../ui/Icon';
@@ -26,9 +28,9 @@ const ICONS: Record<NotificationType, IconName> = {
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
   const t = useNotificationTexts();
   const { ago } = useDates();
-  const textOf = useNotificationText();
+  const wording = useOfferWording();
   const open = useOpenNotification();
-  const { actor, type, read, createdAt } = notification;
+  const { actor, type, offer, read, createdAt } = notification;
   return (
     <ListRow
       unread={!read}
@@ -39,7 +41,12 @@ export function NotificationRow({ notification }: { notification: Notification }
       }
       onPress={() => open(notification)}
     >
-      <Text variant="small">{textOf(notification)}</Text>
+      <Text variant="small">{whatHappened(notification, t)}</Text>
+      {offer && (
+        <Text variant="label" numberOfLines={1}>
+          {wording.title(offer)}
+        </Text>
+      )}
       <Text variant="caption" ink="muted">
         {ago(createdAt)}
       </Text>

@@ -1,11 +1,12 @@
+import type { ApplicationStatus } from '@cantera/domain/applications/statuses';
 import { onDemand, type RouteTable } from '../route-table';
 
 export type OfferParams = {
   OfferDetail: { offerId: string };
   OfferCard: { offerId: string };
   OfferEditor: { offerId?: string } | undefined;
-  OfferApplications: { offerId: string };
-  MyApplications: undefined;
+  OfferApplications: { offerId: string; status?: ApplicationStatus };
+  MyApplications: { offerId?: string } | undefined;
 };
 
 export const OFFER_ROUTES: RouteTable<OfferParams> = {

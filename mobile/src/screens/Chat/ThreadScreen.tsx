@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { MessageBar } from '../../components/chat/MessageBar';
 import { MessageEditor } from '../../components/chat/MessageEditor';
 import { MessageList } from '../../components/chat/MessageList';
-import { ThreadMenu, ThreadOffer, ThreadTitle } from '../../components/chat/ThreadHeader';
+import { ThreadMenu, ThreadTitle } from '../../components/chat/ThreadHeader';
+import { ThreadOffers } from '../../components/chat/ThreadOffers';
 import { Screen } from '../../components/layout/Screen';
 import { ShieldedChatNotice } from '../../components/shield/ShieldNotices';
 import { Loaded, showableData } from '../../components/ui/Loaded';
@@ -26,7 +27,7 @@ function Thread({ conversation }: { conversation: Conversation }): ReactElement 
   const [draft, setDraft] = useState('');
   const [held, setHeld] = useState<Message>();
   const [editing, setEditing] = useState<Message>();
-  const { id, other, offer, canWrite, shielded } = conversation;
+  const { id, other, canWrite, shielded } = conversation;
   useLeaveGuard(canWrite && draft.trim() !== '');
 
   function send(body: string): void {
@@ -55,7 +56,7 @@ function Thread({ conversation }: { conversation: Conversation }): ReactElement 
       actions={other && <ThreadMenu other={other} />}
       footer={footer()}
     >
-      {offer && <ThreadOffer offer={offer} reachable={canWrite || shielded} />}
+      <ThreadOffers conversation={conversation} />
       <MessageList conversationId={id} canWrite={canWrite} onHold={setHeld} />
       {held && (
         <MenuSheet
