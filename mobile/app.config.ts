@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   name: 'Cantera',
   slug: 'cantera',
   scheme: 'cantera',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: GROUND,
@@ -39,6 +39,8 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { iosGoogleMapsApiKey: mapsKey, androidGoogleMapsApiKey: mapsKey }],
+    // Xcode 27 builds only apps that use the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-background-task',
     'expo-font',
     // Android draws only the icon's outline, and the app icon's is a full square.
