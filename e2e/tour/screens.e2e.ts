@@ -29,6 +29,8 @@ const TOURS: Record<string, (scene: CrowdedScene) => string[]> = {
     ...[
       '/history/new/club',
       '/history/new/trophy',
+      '/history/new/qualification',
+      '/history/deleted',
       `/history/entries/${entry.id}`,
       `/history/entries/${entry.id}/versions`,
     ],
@@ -36,6 +38,7 @@ const TOURS: Record<string, (scene: CrowdedScene) => string[]> = {
       '/history/paste',
       '/stats',
       '/stats/season',
+      `/stats/season?spellId=${entry.id}`,
       '/compose',
       `/posts/${post.id}`,
       `/chats/${application.conversationId}`,

@@ -1,5 +1,6 @@
 import type { Page } from '@cantera/domain/common/replies';
 import type { ClubMember } from '@cantera/domain/history/replies';
+import { seasonsAhead } from '@cantera/domain/history/seasons';
 import { inTimelineOrder } from '@cantera/domain/history/timeline';
 import { Injectable } from '@nestjs/common';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
@@ -14,9 +15,11 @@ import { twoTierPage } from './two-tier-page';
 
 type Spell = ClubMember['spells'][number] & { userId: string };
 
-function confirmedSpell(alias: string, clubId: string): Sql {
+/** Someone who joins next season is not a member yet. */
+function confirmedSpell(alias: string, clubId: string, today: string): Sql {
   const e = raw(alias);
-  return sql`${e}."clubId" = ${clubId} AND ${e}.confirmation = 'confirmed' AND ${e}.kind = 'club' AND ${e}."deletedAt" IS NULL`;
+  return sql`${e}."clubId" = ${clubId} AND ${e}.confirmation = 'confirmed' AND ${e}.kind = 'club' AND ${e}."deletedAt" IS NULL
+    AND ${e}.season NOT IN (${join(seasonsAhead(today))})`;
 }
 
 @Injectable()
@@ -32,16 +35,16 @@ export class ClubMembers {
     const { items, nextCursor } = await twoTierPage(cursor, 'e."userId"', (current, ending) =>
       this.db.all<{ id: string }>(sql`
         SELECT DISTINCT e."userId" AS id FROM history_entries e JOIN profiles p ON p."userId" = e."userId"
-        WHERE ${confirmedSpell('e', clubId)} AND e.current = ${current} AND ${visibleTo(viewer, 'p')}
+        WHERE ${confirmedSpell('e', clubId, viewer.today)} AND e.current = ${current} AND ${visibleTo(viewer, 'p')}
           AND (${current} OR NOT EXISTS (SELECT 1 FROM history_entries other
-            WHERE ${confirmedSpell('other', clubId)} AND other.current = TRUE AND other."userId" = e."userId"))
+            WHERE ${confirmedSpell('other', clubId, viewer.today)} AND other.current = TRUE AND other."userId" = e."userId"))
         ${ending}`),
     );
     const ids = items.map(({ id }) => id);
     const cards = await this.cards.byId(viewer, ids);
     // Spells are history, which a free club reads only by spending an open.
     const isLimited = viewer.accountType === 'club' && viewer.plan === 'free' && viewer.id !== clubId;
-    const spells = isLimited || ids.length === 0 ? [] : await this.spellsOf(clubId, ids);
+    const spells = isLimited || ids.length === 0 ? [] : await this.spellsOf(clubId, ids, viewer.today);
     return {
       nextCursor,
       items: items.flatMap(({ id, rank }) => {
@@ -52,10 +55,10 @@ export class ClubMembers {
     };
   }
 
-  private async spellsOf(clubId: string, memberIds: string[]): Promise<Spell[]> {
+  private async spellsOf(clubId: string, memberIds: string[], today: string): Promise<Spell[]> {
     const rows = await this.db.all<Pick<RawRow<StoredEntry>, keyof Spell>>(sql`
       SELECT e.id, e."userId", e.season, e."endSeason", e.current, e.role, e."spellType"
-      FROM history_entries e WHERE ${confirmedSpell('e', clubId)} AND e."userId" IN (${join(memberIds)})`);
+      FROM history_entries e WHERE ${confirmedSpell('e', clubId, today)} AND e."userId" IN (${join(memberIds)})`);
     return inTimelineOrder(rows.map((row) => ({ ...row, current: Boolean(row.current) })));
   }
 }

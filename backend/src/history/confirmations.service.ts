@@ -8,7 +8,7 @@ import { visibleTo } from '../profiles/visibility';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
 import { PAGE_LIMIT, readRankedCursor, toPage, writeRankedCursor } from '../common/paging';
-import { found, invalid, Problem } from '../common/problem';
+import { found, invalid, notFound, Problem, refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { Notifier } from '../notifications/notifier';
 import { Cards } from '../profiles/cards';
@@ -17,6 +17,7 @@ import { selectEntries, toEntry, type EntryReadRow } from './entry-reads';
 import { HistoryStore } from './history-store';
 import { staleEntry } from './refusals';
 import { isLive } from './stored-rows';
+import { tieFaults } from './trophy-ties';
 
 const NO_CLUB = {
   es: 'Elige primero un club de Cantera para esta entrada.',
@@ -48,6 +49,7 @@ export class ConfirmationsService {
       const row = found(rows.find((each) => each.id === id && isLive(each)));
       if (!row.clubId) throw invalid({ clubId: NO_CLUB });
       const club = await this.cards.one(owner, row.clubId);
+      refuseFaults(tieFaults(row, rows));
       if (row.confirmation === 'none' || row.confirmation === 'declined') {
         await this.limits.spend(owner.id, 'confirmations');
         await this.store.update(row, { confirmation: 'pending', askedAt: owner.now });
@@ -68,29 +70,34 @@ export class ConfirmationsService {
   ): Promise<HistoryEntry> {
     const { userId } = found(await this.db.orm.findOneBy(StoredEntry, { id, clubId: club.id }));
     return this.store.write(userId, async (rows) => {
-      await this.cards.one(club, userId);
+      const isHidden = !(await this.cards.byId(club, [userId])).has(userId);
       // A club learns of an entry only by being asked.
       const row = found(
         rows.find(
           (each) => each.id === id && each.clubId === club.id && each.askedAt !== null && isLive(each),
         ),
       );
-      if (confirmation === 'confirmed' && !club.verified) throw notVerified();
+      // Whoever blocks a club must not keep its word against its will. The notice is not sent across the block.
+      if (isHidden && !(confirmation === 'none' && row.confirmation === 'confirmed')) throw notFound();
+      // Read under the lock, since the badge may have been revoked after the request arrived.
+      const self = confirmation === 'confirmed' ? await this.cards.one(club, club.id) : undefined;
+      if (self && !self.verified) throw notVerified();
       if (confirmation === row.confirmation) return this.store.entry(club.id, id);
       if (version && version !== row.version) throw staleEntry(await this.store.entry(club.id, id));
 
-      const confirmedBy =
-        confirmation === 'confirmed' ? (await this.cards.one(club, club.id)).displayName : null;
+      if (self) refuseFaults(tieFaults(row, rows));
+
+      const wasConfirmed = row.confirmation === 'confirmed';
       await this.store.update(row, {
         confirmation,
-        confirmedBy,
+        confirmedBy: self?.displayName ?? null,
         ...(confirmation === 'none' && { askedAt: null }),
       });
-      await this.notifier.send(club, userId, {
-        type: 'confirmation',
-        targetId: id,
-        detail: { confirmation },
-      });
+      // Undoing a refusal is no news until the next answer.
+      if (confirmation !== 'pending' || wasConfirmed) {
+        const detail = { confirmation: confirmation === 'pending' ? 'none' : confirmation };
+        await this.notifier.send(club, userId, { type: 'confirmation', targetId: id, detail });
+      }
       return this.store.entry(club.id, id);
     });
   }

@@ -6,7 +6,16 @@ import { columnsOf, type RawRow } from '../common/database/rows';
 import type { StoredEntry } from './entities/stored-entry.entity';
 import { shownName } from './stored-rows';
 
-const FIELDS = ['id', 'userId', 'confirmation', 'confirmedBy', 'askedAt', 'version', ...FACT_FIELDS] as const;
+const FIELDS = [
+  'id',
+  'userId',
+  'confirmation',
+  'confirmedBy',
+  'askedAt',
+  'deletedAt',
+  'version',
+  ...FACT_FIELDS,
+] as const;
 const COLUMNS = columnsOf(
   'e',
   FIELDS.filter((field) => field !== 'spellId'),

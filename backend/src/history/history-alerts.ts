@@ -1,9 +1,8 @@
 import type { Page } from '@cantera/domain/common/replies';
-import { alertsModerators } from '@cantera/domain/history/changes';
-import type { AlertChange, HistoryAlert } from '@cantera/domain/history/replies';
+import { alertsModerators, changedFields } from '@cantera/domain/history/changes';
+import type { AlertChange, EntryFacts, HistoryAlert } from '@cantera/domain/history/replies';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { IsNull } from 'typeorm';
 import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
 import type { RawRow } from '../common/database/rows';
@@ -17,15 +16,26 @@ import { twoTierPage } from './two-tier-page';
 /** Past this many, an entry's further changes fold into its last one, so that a flood hides no first "before". */
 const SEPARATE_CHANGES = 100;
 
-function gather(gathered: AlertChange[], changes: AlertChange[]): AlertChange[] {
-  const all = [...gathered];
-  const lastOf = new Map(all.map((change) => [change.entryId, change]));
+/** A trophy reads as untied while its spell is deleted, which is no change of its own. */
+const sameFacts = (a: EntryFacts | null, b: EntryFacts | null): boolean =>
+  a && b ? changedFields(a, b).every((field) => field === 'spellId') : a === b;
+
+/** An entry that was added and then deleted stays in the alert: the claim was on show meanwhile. */
+const undoes = (change: AlertChange, last: AlertChange): boolean =>
+  last.before !== null && sameFacts(change.before, last.after) && sameFacts(change.after, last.before);
+
+function gather(gathered: AlertChange[], changes: AlertChange[], verified: boolean): AlertChange[] {
+  const all = new Set(gathered.map((change) => ({ ...change })));
+  const lastOf = new Map([...all].map((change) => [change.entryId, change]));
   for (const change of changes) {
-    const last = all.length >= SEPARATE_CHANGES ? lastOf.get(change.entryId) : undefined;
-    if (last) Object.assign(last, { after: change.after, at: change.at });
-    else all.push(change);
+    const last = lastOf.get(change.entryId);
+    if (last && undoes(change, last)) all.delete(last);
+    else if (!alertsModerators(change.before, change.after, verified)) continue;
+    else if (last && all.size >= SEPARATE_CHANGES)
+      Object.assign(last, { after: change.after, at: change.at });
+    else all.add(change);
   }
-  return all.filter(({ before, after }) => before ?? after);
+  return [...all].filter(({ before, after }) => before ?? after);
 }
 
 const alertGrew = (): Problem =>
@@ -38,27 +48,31 @@ const alertGrew = (): Problem =>
 export class HistoryAlerts {
   constructor(private readonly db: Database) {}
 
-  /** Adds the changes that concern moderators to the owner's open alert. The caller holds the owner's lock. */
+  /**
+   * Adds the changes that concern moderators to the owner's open alert, and takes out those that have been undone.
+   * The caller holds the owner's lock.
+   */
   async note(owner: Viewer, made: Omit<AlertChange, 'at'>[]): Promise<void> {
-    const changes = made
-      .filter(({ before, after }) => alertsModerators(before, after, owner.verified))
+    const federated = made
+      .filter(({ before, after }) => before?.federated || after?.federated)
       .map((change) => ({ ...change, at: toInstant(owner.now) }));
-    if (changes.length === 0) return;
-    const open = await this.db.orm.findOneBy(StoredAlert, { userId: owner.id, closedAt: IsNull() });
-    if (open) {
-      await this.db.orm.update(StoredAlert, open.id, {
-        changes: gather(open.changes, changes),
-        version: open.version + 1,
-      });
-      return;
-    }
-    await this.db.orm.insert(StoredAlert, {
-      id: newId(),
-      userId: owner.id,
-      version: 1,
-      openedAt: owner.now,
-      changes,
-    });
+    if (federated.length === 0) return;
+    const open = await this.db.one<Pick<RawRow<StoredAlert>, 'id' | 'changes'>>(
+      sql`SELECT id, changes FROM history_alerts WHERE "userId" = ${owner.id} AND "closedAt" IS NULL`,
+    );
+    const changes = JSON.stringify(
+      gather(JSON.parse(open?.changes ?? '[]') as AlertChange[], federated, owner.verified),
+    );
+    if (changes === (open?.changes ?? '[]')) return;
+    if (!open) {
+      await this.db.run(sql`
+        INSERT INTO history_alerts (id, "userId", version, "openedAt", changes)
+        VALUES (${newId()}, ${owner.id}, 1, ${owner.now}, ${changes})`);
+    } else if (changes === '[]') await this.db.run(sql`DELETE FROM history_alerts WHERE id = ${open.id}`);
+    else
+      await this.db.run(
+        sql`UPDATE history_alerts SET changes = ${changes}, version = version + 1 WHERE id = ${open.id}`,
+      );
   }
 
   async queue(moderator: Viewer, cursor?: string | null): Promise<Page<HistoryAlert>> {

@@ -1,9 +1,10 @@
-import type { HistoryEntry } from '@cantera/domain/history/replies';
+import type { DeletedEntry, HistoryEntry } from '@cantera/domain/history/replies';
 import { inTimelineOrder } from '@cantera/domain/history/timeline';
 import { Injectable } from '@nestjs/common';
 import sql, { join } from 'sql-template-tag';
 import { ProfileEvents } from '../profiles/profile-events';
 import { existsFor } from '../profiles/visibility';
+import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
 import { insertMany } from '../common/database/insert-many';
 import type { RawRow } from '../common/database/rows';
@@ -27,6 +28,13 @@ export class HistoryStore {
     const rows = await this.db.all<EntryReadRow>(sql`
       ${selectEntries(viewerId)} WHERE e."userId" = ${ownerId} AND e."deletedAt" IS NULL ORDER BY e.position`);
     return inTimelineOrder(rows.map(toEntry));
+  }
+
+  async deleted(ownerId: string): Promise<DeletedEntry[]> {
+    const rows = await this.db.all<EntryReadRow & { deletedAt: number }>(sql`
+      ${selectEntries(ownerId)} WHERE e."userId" = ${ownerId} AND e."deletedAt" IS NOT NULL
+      ORDER BY e."deletedAt" DESC, e.position DESC`);
+    return rows.map((row) => ({ ...toEntry(row), deletedAt: toInstant(row.deletedAt) }));
   }
 
   async entry(viewerId: string, id: string): Promise<HistoryEntry> {

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { everyPage, times, useServer, type Actor } from '../../test/harness';
+import { addEntry as add, answer, asked, confirmed, heardBy } from '../../test/history';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { ConfirmedNames } from './confirmed-names';
 import { StoredAlert } from './entities/stored-alert.entity';
@@ -8,31 +9,10 @@ import type { HistoryFilters } from './history-filters';
 const server = useServer();
 
 const village = () => server.club({ displayName: 'CD Villarriba', verified: true });
-const add = async (owner: Actor, fields: object = {}) =>
-  (
-    await owner
-      .post('/me/history', { kind: 'club', name: 'Real Capital', season: '2019-20', ...fields })
-      .expect(201)
-  ).body;
-const answer = (club: Actor, id: string, confirmation: string, version?: number) =>
-  club.patch(`/confirmations/${id}`, { confirmation, version });
-
-async function asked(owner: Actor, club: Actor, fields: object = {}) {
-  const { id } = await add(owner, { clubId: club.id, ...fields });
-  return (await owner.post(`/me/history/${id}/confirmation`).expect(200)).body;
-}
-const confirmed = async (owner: Actor, club: Actor, fields: object = {}) =>
-  (await answer(club, (await asked(owner, club, fields)).id, 'confirmed').expect(200)).body;
-
 const matches = async ({ id }: Actor, filters: HistoryFilters) =>
   (await everyPage(await server.player(), '/search', filters)).some((card) => card.id === id);
 
-const heard = async ({ id }: Actor) =>
-  (
-    await server.db.all<{ detail: string }>(
-      sql`SELECT detail FROM notifications WHERE "userId" = ${id} AND type = 'confirmation' ORDER BY id`,
-    )
-  ).map(({ detail }) => JSON.parse(detail).confirmation);
+const heard = (actor: Actor) => heardBy(server, actor);
 
 test('a verified club confirms under its own name, and can take it back', async () => {
   const [owner, club] = await Promise.all([server.player(), village()]);

@@ -5,9 +5,10 @@ import {
   OrderInput,
   RestoreInput,
 } from '@cantera/domain/history/inputs';
-import type { HistoryEntry, HistoryList, VersionList } from '@cantera/domain/history/replies';
+import type { DeletedList, HistoryEntry, HistoryList, VersionList } from '@cantera/domain/history/replies';
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Put, Query } from '@nestjs/common';
 import { SignedIn } from '../common/http/access';
+import { Keyed, type Once } from '../common/http/once';
 import { IdParam } from '../common/http/params';
 import type { Viewer } from '../common/viewer';
 import { EntryVersions } from './entry-versions';
@@ -27,9 +28,17 @@ export class HistoryController {
     return { items: await this.store.timeline(viewer.id, viewer.id) };
   }
 
+  @Get('deleted')
+  async listDeleted(@SignedIn() viewer: Viewer): Promise<DeletedList> {
+    return { items: await this.store.deleted(viewer.id) };
+  }
+
   @Post()
-  add(@SignedIn() viewer: Viewer, @Body() input: EntryInput): Promise<HistoryEntry> {
-    return this.history.add(viewer, input);
+  add(@SignedIn() viewer: Viewer, @Body() input: EntryInput, @Keyed() once: Once): Promise<HistoryEntry> {
+    return once(
+      () => this.history.add(viewer, input),
+      (id) => this.store.entry(viewer.id, id),
+    );
   }
 
   @Put('order')

@@ -4,6 +4,7 @@ import type { EntryChanges, EntryInput, RestoreInput } from '@cantera/domain/his
 import { DELETED_KEPT } from '@cantera/domain/history/limits';
 import type { EntryFacts, HistoryEntry } from '@cantera/domain/history/replies';
 import { ties } from '@cantera/domain/history/timeline';
+import { isSpellAtClubOf } from '@cantera/domain/history/won-with';
 import type { FieldFaults } from '@cantera/domain/input/check';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../common/database/database';
@@ -15,7 +16,8 @@ import { EntryVersions } from './entry-versions';
 import { HistoryAlerts } from './history-alerts';
 import { HistoryStore } from './history-store';
 import { deletedEntry, linkFaults, refuseIfFull, staleEntry } from './refusals';
-import { isLive, newEntryRow, nextPosition } from './stored-rows';
+import { isLive, newEntryRow, nextPosition, UNCONFIRMED } from './stored-rows';
+import { changesClub, spellElsewhere, tieFaults } from './trophy-ties';
 
 type Links = Partial<Pick<EntryFacts, 'clubId' | 'spellId'>>;
 
@@ -38,7 +40,7 @@ export class OwnHistoryService {
     refuseFaults(faults);
     return this.store.write(viewer.id, async (rows) => {
       refuseIfFull(rows, 1);
-      refuseFaults(await this.faultsOfLinks(viewer, facts, rows));
+      refuseFaults({ ...tieFaults(facts, rows), ...(await this.faultsOfLinks(viewer, facts, rows)) });
       const id = newId();
       await this.store.insert([
         newEntryRow(facts, { id, userId: viewer.id, position: nextPosition(rows), savedAt: viewer.now }),
@@ -52,13 +54,16 @@ export class OwnHistoryService {
     return this.store.write(viewer.id, async (rows) => {
       const row = await this.unchangedRow(viewer, rows, id, version);
       if (!isLive(row)) throw notFound();
-      const before = factsOf(await this.store.entry(viewer.id, id));
-      const { facts, faults } = readChanges(before, changes, viewer);
-      refuseFaults({ ...faults, ...(await this.faultsOfLinks(viewer, newLinks(before, facts), rows)) });
-      if (changedFields(before, facts).length > 0) {
-        await this.store.update(row, await this.edited(viewer, row, before, facts));
-        await this.alerts.note(viewer, [{ entryId: id, before, after: facts }]);
-      }
+      const before = await this.store.entry(viewer.id, id);
+      const { facts, faults } = readChanges(factsOf(before), changes, viewer);
+      const links = newLinks(before, facts);
+      refuseFaults({
+        ...faults,
+        ...(links.clubId && tieFaults(facts, rows)),
+        ...(await this.faultsOfLinks(viewer, links, rows)),
+      });
+      if (changedFields(before, facts).length === 0) return before;
+      await this.edit(viewer, row, before, facts, rows);
       return this.store.entry(viewer.id, id);
     });
   }
@@ -83,15 +88,12 @@ export class OwnHistoryService {
     return this.store.write(viewer.id, async (rows) => {
       const row = await this.unchangedRow(viewer, rows, id, expectedVersion);
       if (!isLive(row)) refuseIfFull(rows, 1);
-      const before = factsOf(await this.store.entry(viewer.id, id));
-      const after = version ? await this.factsAt(viewer, row, version, before, rows) : before;
-      const isEdit = changedFields(before, after).length > 0;
-      if (isEdit || !isLive(row)) {
-        await this.store.update(row, {
-          ...(isEdit && (await this.edited(viewer, row, before, after))),
-          deletedAt: null,
-        });
-        await this.alerts.note(viewer, [{ entryId: id, before: isLive(row) ? before : null, after }]);
+      const before = await this.store.entry(viewer.id, id);
+      const after = version ? await this.factsAt(viewer, row, version, before, rows) : factsOf(before);
+      if (changedFields(before, after).length > 0) await this.edit(viewer, row, before, after, rows);
+      else if (!isLive(row)) {
+        await this.store.update(row, { deletedAt: null });
+        await this.alerts.note(viewer, [{ entryId: id, before: null, after }]);
       }
       return this.store.entry(viewer.id, id);
     });
@@ -123,24 +125,43 @@ export class OwnHistoryService {
     throw (isLive(row) ? staleEntry : deletedEntry)(await this.store.entry(viewer.id, id));
   }
 
-  /** Keeps the old version, and gives the columns that the edit changes. */
-  private async edited(
+  /** Stores new facts, keeps the old ones as a version, and leaves the entry undeleted. */
+  private async edit(
     viewer: Viewer,
     row: StoredEntry,
-    before: EntryFacts,
-    after: EntryFacts,
-  ): Promise<Partial<StoredEntry>> {
+    entry: HistoryEntry,
+    typed: EntryFacts,
+    rows: StoredEntry[],
+  ): Promise<void> {
+    const before = factsOf(entry);
+    const wasLive = isLive(row);
+    const movedTo = spellElsewhere(entry, typed, rows);
+    const follows = movedTo && typed.clubId !== null && typed.clubId === before.clubId;
+    const after = follows ? { ...typed, clubId: movedTo.clubId } : typed;
     await this.versions.keep(row, before);
-    return {
+    await this.store.update(row, {
       ...after,
       // A tie to a deleted spell reads as none, and must outlive edits that leave it so.
       spellId: after.spellId === before.spellId ? row.spellId : after.spellId,
-      ...(dropsConfirmation(before, after, viewer.today)
-        ? { confirmation: 'none', confirmedBy: null, askedAt: null }
-        : { name: row.name }),
+      ...(movedTo || dropsConfirmation(before, after, viewer.today) ? UNCONFIRMED : { name: row.name }),
       factsVersion: row.version + 1,
       savedAt: viewer.now,
-    };
+      deletedAt: null,
+    });
+    if (changesClub(before, after)) await this.unconfirmTrophiesElsewhere(viewer, row.id, after, rows);
+    await this.alerts.note(viewer, [{ entryId: row.id, before: wasLive ? before : null, after }]);
+  }
+
+  private async unconfirmTrophiesElsewhere(
+    viewer: Viewer,
+    spellId: string,
+    spell: EntryFacts,
+    rows: StoredEntry[],
+  ): Promise<void> {
+    for (const trophy of rows.filter((row) => row.spellId === spellId && row.confirmation !== 'none')) {
+      if (!isSpellAtClubOf(spell, await this.store.entry(viewer.id, trophy.id)))
+        await this.store.update(trophy, UNCONFIRMED);
+    }
   }
 
   /** What the entry said in a version, without links to a club or a spell that has gone since. */

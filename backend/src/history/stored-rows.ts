@@ -7,15 +7,15 @@ import type { StoredEntry } from './entities/stored-entry.entity';
 
 type Placing = Pick<StoredEntry, 'id' | 'userId' | 'position' | 'savedAt'>;
 
+export const UNCONFIRMED = { confirmation: 'none', confirmedBy: null, askedAt: null } as const;
+
 export const isLive = ({ deletedAt }: StoredEntry): boolean => deletedAt === null;
 
 export function newEntryRow(facts: EntryFacts, placing: Placing): StoredEntry {
   return {
     ...facts,
     ...placing,
-    confirmation: 'none',
-    confirmedBy: null,
-    askedAt: null,
+    ...UNCONFIRMED,
     version: 1,
     factsVersion: 1,
     deletedAt: null,

@@ -192,6 +192,7 @@ export const ROUTES: Record<string, Entry> = {
   ],
 
   'GET /me/history': ['player', MEMBERS, 'omits'],
+  'GET /me/history/deleted': ['player', MEMBERS, 'unrelated'],
   'POST /me/history': [
     'player',
     MEMBERS,

@@ -46,6 +46,16 @@ export const contains = (outer: Span, inner: Span): boolean =>
 export const hasBegun = ({ season }: Pick<SeasonRange, 'season'>, today: PlainDate): boolean =>
   spanOf(season).from <= halfOf(today);
 
+/** Every label that can be stored and has not begun, for SQL, which cannot compare labels. */
+export function seasonsAhead(today: PlainDate): string[] {
+  const halves = [halfOf(today) + 1, halfOf(today) + 2];
+  return halves.flatMap((half) => [
+    labelAt(half % 2 ? 'split' : 'year', half),
+    tournamentLabel(half),
+    `${half % 2 ? 'Invierno' : 'Verano'} ${half >> 1}`,
+  ]);
+}
+
 export const isCurrentOn = (today: PlainDate, range: SeasonRange): boolean =>
   range.current && hasBegun(range, today);
 

@@ -5,8 +5,10 @@ import type { EntryForm } from '../../hooks/useEntryForm';
 import { useEntryWording } from '../../hooks/useEntryWording';
 import { useCareerTexts } from '../../i18n/career';
 import { useEntryTexts } from '../../i18n/history-entry';
+import { space } from '../../theme';
 import { SwitchField } from '../form/SwitchField';
-import { Column, Row } from '../ui/Layout';
+import { useFieldFault } from '../form/useFieldFault';
+import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { SeasonBox } from './SeasonBox';
 
@@ -21,10 +23,11 @@ export function SpellSeasons({ form }: { form: EntryForm }): ReactElement {
   const error = start.error ?? endError;
   const read = reading.faults.season || reading.faults.endSeason ? undefined : reading.facts;
   const retyped = read && (read.season !== values.season || (read.endSeason ?? '') !== values.endSeason);
+  const ref = useFieldFault(t('seasons'), error);
   // "Clausura 2025" does not fit in half a phone's width.
   const box = read && formOf(read.season) === 'tournament' ? styles.whole : styles.half;
   return (
-    <Column gap="sm">
+    <View ref={ref} style={styles.seasons}>
       <Row wrap>
         <View style={box}>
           <SeasonBox
@@ -56,11 +59,12 @@ export function SpellSeasons({ form }: { form: EntryForm }): ReactElement {
           form.change({ season: spread.season, endSeason: '', current, currentBySeason: false })
         }
       />
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  seasons: { gap: space.sm },
   half: { flexGrow: 1, flexBasis: 140 },
   whole: { flexGrow: 1, flexBasis: 200 },
 });
