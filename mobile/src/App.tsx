@@ -11,7 +11,7 @@ import { TapShield } from './components/ui/TapShield';
 import { Root } from './navigation/Root';
 import { watchConnectivity } from './services/connectivity';
 import { useAccounts } from './store/accounts';
-import { COLUMN_WIDTH, FONT_FILES, palette } from './theme';
+import { FONT_FILES, palette } from './theme';
 
 function watchForeground(): () => void {
   const subscription = AppState.addEventListener('change', (state) =>
@@ -34,7 +34,7 @@ export function App(): ReactElement {
     <GestureRoot style={styles.page}>
       <StatusBar style="light" />
       <SafeAreaProvider>
-        <View role="main" style={styles.column}>
+        <View role="main" style={styles.page}>
           <FaultBoundary>{ready && <Root />}</FaultBoundary>
           <Overlays />
         </View>
@@ -46,5 +46,4 @@ export function App(): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.ground },
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
 });

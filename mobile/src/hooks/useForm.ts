@@ -14,6 +14,8 @@ interface FormOptions<Input extends object, Values> {
   /** The class that validates the same request on the server. */
   inputClass: InputClass<Input>;
   initialValues: Values;
+  /** The request's field that holds the values, where they are sent as a nested object. */
+  sentUnder?: string;
   /** Rules beyond the class's own. */
   moreFaults?: (input: Input, values: Values) => FieldFaults;
   /**
@@ -80,7 +82,12 @@ export function useForm<Input extends object, Values extends object>(
   const { values, setValues } = formik;
   // Typing is not interrupted with errors until the first try at submitting.
   const errors = (formik.submitCount > 0 ? formik.errors : {}) as Record<string, string | undefined>;
-  const refusedFields = replyOf(rejection?.error)?.fields ?? {};
+  const refusedFields = Object.fromEntries(
+    Object.entries(replyOf(rejection?.error)?.fields ?? {}).map(([path, text]) => [
+      options.sentUnder ? path.replace(`${options.sentUnder}.`, '') : path,
+      text,
+    ]),
+  );
   const marked = Object.keys(errors).length > 0 || Object.keys(refusedFields).some((name) => name in values);
   const change: Form<Values>['change'] = (changes) => void setValues((now) => ({ ...now, ...changes }));
   const failure = marked ? t('checkFields') : rejection && messageOf(rejection.error);

@@ -10,7 +10,7 @@ import { Touchable } from '../components/ui/Touchable';
 import { useUnread } from '../hooks/useUnread';
 import { useCommonTexts } from '../i18n/common';
 import { queryKeys } from '../services/query-keys';
-import { palette, radius, space } from '../theme';
+import { centredColumn, palette, radius, space } from '../theme';
 import { TABS, type TabName } from './routes/tabs';
 
 function UnreadMessages(): ReactElement {
@@ -57,6 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   bar: {
+    ...centredColumn,
     flexDirection: 'row',
     paddingTop: space.sm,
     paddingHorizontal: space.xs,

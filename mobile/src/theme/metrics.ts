@@ -7,4 +7,9 @@ export const TOUCH_TARGET = 44;
 /** The width of the centred column on screens wider than a phone. */
 export const COLUMN_WIDTH = 520;
 
+export const centredColumn = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' } as const;
+
+/** The most that a screen with a table takes. */
+export const TABLE_WIDTH = 1440;
+
 export const PULSE = { faintest: 0.4, fadeMs: 700 };

@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -11,21 +12,28 @@ import { Sheet } from '../ui/Sheet';
 import type { DateFieldProps } from './date-field-props';
 import { PickerBox } from './PickerBox';
 
-export function DateField({ value, onChange, startAt, ...field }: DateFieldProps): ReactElement {
+export function DateField({
+  mode = 'date',
+  value,
+  onChange,
+  startAt,
+  ...field
+}: DateFieldProps): ReactElement {
   const t = useCommonTexts();
   const dates = useDates();
   const { tag } = useLocale();
   const [spinning, setSpinning] = useState<Date>();
+  const isTime = mode === 'time';
 
   const choose = (date: Date): void => {
     setSpinning(undefined);
-    onChange(deviceDate(date));
+    onChange(isTime ? lightFormat(date, 'HH:mm') : deviceDate(date));
   };
   const open = (): void => {
     const start = value || startAt;
-    const date = start ? parseISO(start) : new Date();
+    const date = start ? parseISO(isTime ? `${deviceDate()}T${start}` : start) : new Date();
     if (Platform.OS === 'android')
-      DateTimePickerAndroid.open({ value: date, onValueChange: (_event, picked) => choose(picked) });
+      DateTimePickerAndroid.open({ mode, value: date, onValueChange: (_event, picked) => choose(picked) });
     else setSpinning(date);
   };
 
@@ -33,8 +41,8 @@ export function DateField({ value, onChange, startAt, ...field }: DateFieldProps
     <>
       <PickerBox
         {...field}
-        icon="calendar-outline"
-        shown={value ? dates.day(value) : undefined}
+        icon={isTime ? 'time-outline' : 'calendar-outline'}
+        shown={value ? (isTime ? value : dates.day(value)) : undefined}
         onPress={open}
       />
       {spinning && (
@@ -44,6 +52,7 @@ export function DateField({ value, onChange, startAt, ...field }: DateFieldProps
           footer={<Button label={t('done')} onPress={() => choose(spinning)} />}
         >
           <DateTimePicker
+            mode={mode}
             display="spinner"
             themeVariant="dark"
             locale={tag}

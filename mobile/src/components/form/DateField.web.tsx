@@ -4,7 +4,7 @@ import { palette, typeScale } from '../../theme';
 import type { DateFieldProps } from './date-field-props';
 import { boxStyles, Field } from './Field';
 
-export function DateField({ value, onChange, ...field }: DateFieldProps): ReactElement {
+export function DateField({ mode = 'date', value, onChange, ...field }: DateFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <Field {...field}>
@@ -14,9 +14,9 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
         >
           <input
             {...described}
-            type="date"
+            type={mode}
             aria-label={field.label}
-            max="2999-12-31"
+            max={mode === 'date' ? '2999-12-31' : undefined}
             value={value}
             onChange={(event) => onChange(event.target.value)}
             onFocus={() => setFocused(true)}

@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../../i18n/common';
 import { signalOutcome } from '../../services/haptics';
 import { flashMessage, useOverlays, type Toast } from '../../store/overlays';
-import { palette, radius, space } from '../../theme';
+import { centredColumn, palette, radius, space } from '../../theme';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
@@ -58,7 +58,7 @@ export function Overlays(): ReactElement {
     <>
       {/* Always mounted, so that it knows of a keyboard that opened before the toast. */}
       <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.toastLayer]}>
-        {toast && <ToastBar toast={toast} />}
+        <View style={styles.toastColumn}>{toast && <ToastBar toast={toast} />}</View>
       </KeyboardAvoidingView>
       {question && (
         <Sheet title={question.title} onClose={() => question.answer(false)}>
@@ -80,6 +80,7 @@ export function Overlays(): ReactElement {
 
 const styles = StyleSheet.create({
   toastLayer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  toastColumn: { ...centredColumn, pointerEvents: 'box-none' },
   toast: {
     marginHorizontal: space.md,
     paddingLeft: space.md,

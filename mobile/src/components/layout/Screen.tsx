@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { palette, space } from '../../theme';
+import { centredColumn, palette, space, TABLE_WIDTH } from '../../theme';
 import { Column } from '../ui/Layout';
 import { Scroller } from '../ui/Scroller';
 import { Header, type HeaderProps } from './Header';
@@ -14,14 +14,16 @@ interface Props extends Omit<HeaderProps, 'isTab'> {
   scroll?: boolean;
   /** Stays in view at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Takes the window's width, for a table. Other screens are a centred column. */
+  wide?: boolean;
 }
 
 /** The frame of every screen: header, offline banner, safe areas and room for the keyboard. */
-export function Screen({ children, scroll, footer, ...header }: Props): ReactElement {
+export function Screen({ children, scroll, footer, wide, ...header }: Props): ReactElement {
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, !isTab && { paddingBottom: bottom }]}>
+    <View style={[styles.screen, wide && styles.wide, !isTab && { paddingBottom: bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Header {...header} isTab={isTab} />
         <OfflineBanner />
@@ -43,7 +45,8 @@ export function Screen({ children, scroll, footer, ...header }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: palette.ground },
+  screen: { ...centredColumn, flex: 1, backgroundColor: palette.ground },
+  wide: { maxWidth: TABLE_WIDTH },
   fill: { flex: 1 },
   padded: { padding: space.md, paddingBottom: space.xl, gap: space.md },
   footer: {

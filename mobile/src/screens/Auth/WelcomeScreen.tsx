@@ -15,7 +15,7 @@ import { useAuthTexts } from '../../i18n/auth';
 import type { ScreenProps } from '../../navigation/types';
 import { switchAccount } from '../../services/session';
 import { isFull, useAccounts, type SavedAccount } from '../../store/accounts';
-import { palette, space } from '../../theme';
+import { centredColumn, palette, space } from '../../theme';
 
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const t = useAuthTexts();
@@ -64,7 +64,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { ...centredColumn, flex: 1 },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.sm },
   middle: { flexGrow: 1, justifyContent: 'center' },
   mark: { width: 64, height: 64 },

@@ -15,11 +15,8 @@ import { useMe } from '../../hooks/useMe';
 import { useShownQuery } from '../../hooks/useShownQuery';
 import { useCareerTexts } from '../../i18n/career';
 import { useEditorTexts } from '../../i18n/history-editor';
-import { offerCsv } from '../../services/csv-file';
+import { offerFile } from '../../services/text-file';
 import { fetchHistoryCsv } from '../../services/history';
-
-/** Decoding the reply strips this mark, without which Excel misreads accents. */
-const withByteOrderMark = (csv: string): string => csv.replace(/^\uFEFF?/, '\uFEFF');
 
 export default function HistoryEditorScreen(): ReactElement {
   const t = useEditorTexts();
@@ -31,7 +28,7 @@ export default function HistoryEditorScreen(): ReactElement {
   const stats = useShownQuery({ ...statsQuery, enabled: !isClub });
   const entries = history.data?.items ?? [];
   const exporting = useMutation({
-    mutationFn: async () => offerCsv(`cantera-${username}.csv`, withByteOrderMark(await fetchHistoryCsv())),
+    mutationFn: async () => offerFile(`cantera-${username}`, 'csv', await fetchHistoryCsv()),
     onError: useErrorToast(),
   });
 
