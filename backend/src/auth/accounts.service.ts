@@ -7,6 +7,7 @@ import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { newId } from '../common/ids';
 import { Problem } from '../common/problem';
+import { weekOf } from '../profiles/activity';
 import { blankProfile, type ProfileBasics } from '../profiles/blank-profile';
 import { Profile } from '../profiles/entities/profile.entity';
 import { ProfileEvents } from '../profiles/profile-events';
@@ -44,19 +45,20 @@ export class AccountsService {
 
   async create(input: NewAccountInput & Omit<ProfileBasics, 'userId'>): Promise<SessionReply['user']> {
     const { email, username } = input;
-    const id = newId();
     const passwordHash = await this.passwords.hash(input.password);
-    await this.db.transaction(async () => {
+    return this.db.transaction(async () => {
+      // Made here, so that accounts are stored in the order of their ids, which search relies on.
+      const id = newId();
       const added = await this.db.run(sql`
         INSERT INTO users (id, email, "passwordHash", "createdAt") VALUES (${id}, ${email}, ${passwordHash}, ${this.clock.now()})
         ON CONFLICT DO NOTHING`);
       if (!added) throw taken('email');
-      const profile = blankProfile({ ...input, userId: id });
+      const profile = { ...blankProfile({ ...input, userId: id }), activeWeek: weekOf(this.clock.now()) };
       await this.db.orm.createQueryBuilder().insert().into(Profile).values(profile).orIgnore().execute();
       if (!(await this.db.orm.existsBy(Profile, { userId: id }))) throw taken('username');
       await this.profileEvents.announce(id);
+      return { id, username };
     });
-    return { id, username };
   }
 
   async signIn({ email, password }: SignInInput): Promise<SessionReply> {

@@ -13,6 +13,7 @@ export interface Viewer {
   sport: Sport;
   birthDate: PlainDate | null;
   positionCode: string | null;
+  secondPositionCode: string | null;
   proRole: ProRole | null;
   categoryCode: string | null;
   level: Level | null;

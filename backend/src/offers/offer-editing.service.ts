@@ -77,7 +77,7 @@ export class OfferEditingService {
         });
       }
       await this.limits.spend(club.id, 'offers');
-      return { status: 'open' };
+      return { status: 'open', publishedAt: offer.publishedAt ?? club.now };
     });
   }
 

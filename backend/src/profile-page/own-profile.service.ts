@@ -65,6 +65,7 @@ export class OwnProfileService {
       await this.db.orm.update(Profile, viewer.id, {
         ...storedFields(profile, fields),
         ...(verified && { displayName, birthDate }),
+        ...(isNewlyListed(profile, fields) && { listedAt: viewer.now }),
         photoKey,
       });
       await this.profileEvents.announce(viewer.id);
@@ -82,11 +83,19 @@ export class OwnProfileService {
   }
 }
 
+/** The account finishes onboarding, gives the birth date without which no search shows it, or becomes available. */
+const isNewlyListed = (profile: Profile, changes: ProfileChanges): boolean =>
+  Boolean(
+    (changes.region && !profile.region) ||
+    (changes.birthDate && !profile.birthDate && profile.accountType === 'player') ||
+    (changes.available && !profile.available),
+  );
+
 function storedFields(profile: Profile, fields: Omit<ProfileChanges, 'photoUrl'>): Partial<Profile> {
   const { sport = profile.sport, country = profile.country, specialty, mutedNotifications } = fields;
   const point = pointOf(fields);
   return {
-    ...(sport !== profile.sport && { positionCode: null, categoryCode: null }),
+    ...(sport !== profile.sport && { positionCode: null, secondPositionCode: null, categoryCode: null }),
     ...(country !== profile.country && { categoryCode: null, lat: null, lng: null }),
     ...fields,
     ...(point && roughPoint(point)),

@@ -19,16 +19,20 @@ const CARD_FIELDS = [
   'country',
   'region',
   'positionCode',
+  'secondPositionCode',
   'proRole',
   'specialty',
   'categoryCode',
   'level',
   'branch',
   'available',
+  'relocates',
+  'heightCm',
+  'dominantSide',
   'birthDate',
   'career',
 ] as const;
-const DETAIL_FIELDS = [...CARD_FIELDS, 'bio', 'heightCm', 'dominantSide'] as const;
+const DETAIL_FIELDS = [...CARD_FIELDS, 'bio'] as const;
 
 export type CardRow = Pick<RawRow<Profile>, (typeof CARD_FIELDS)[number]>;
 export type DetailsRow = Pick<RawRow<Profile>, (typeof DETAIL_FIELDS)[number]>;
@@ -51,12 +55,16 @@ export function toCard(row: CardRow, today: PlainDate): Card {
     country: row.country,
     region: row.region,
     positionCode: row.positionCode,
+    secondPositionCode: row.secondPositionCode,
     proRole: row.proRole,
     specialty: row.specialty,
     categoryCode: row.categoryCode,
     level: row.level,
     branch: row.branch,
     available: Boolean(row.available),
+    relocates: Boolean(row.relocates),
+    heightCm: row.heightCm,
+    dominantSide: row.dominantSide,
     age: row.birthDate ? ageOn(today, row.birthDate) : undefined,
     career: row.career ? careerOn(today, JSON.parse(row.career) as StoredCareer) : undefined,
   };
@@ -78,5 +86,5 @@ export function toCardOrRestricted(row: CardRow & Restriction, today: PlainDate)
 }
 
 export function toDetails(row: DetailsRow, today: PlainDate): ProfileDetails {
-  return { ...toCard(row, today), bio: row.bio, heightCm: row.heightCm, dominantSide: row.dominantSide };
+  return { ...toCard(row, today), bio: row.bio };
 }

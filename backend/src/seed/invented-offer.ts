@@ -38,6 +38,8 @@ export function inventOffer(
     ageMax: ageMin && ageMin + dice.between(5, 12),
     closesAt: toInstant(now + dice.between(7, 90) * millisecondsInDay).slice(0, 10),
     createdAt,
+    publishedAt: createdAt,
+    place: null,
     deletedAt: null,
     title: proRole && STAFF_TITLES[proRole],
     specialty: null,

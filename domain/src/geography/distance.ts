@@ -28,3 +28,14 @@ export function roughPoint({ lat, lng }: Point): Point {
 export function pointOf({ lat, lng }: { lat?: number | null; lng?: number | null }): Point | null {
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
 }
+
+export interface Area {
+  centre: Point;
+  radiusKm: number;
+}
+
+/** A point with no radius reaches as far as any search does. */
+export function areaOf(filters: { lat?: number; lng?: number; radiusKm?: number }): Area | null {
+  const centre = pointOf(filters);
+  return centre && { centre, radiusKm: filters.radiusKm ?? RADIUS_KM.max };
+}

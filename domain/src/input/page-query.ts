@@ -1,5 +1,7 @@
-import { Optional, Text } from './fields';
+import { allOf, Optional, Text } from './fields';
+
+export const Cursor = (): PropertyDecorator => allOf(Text({ max: 400 }), Optional());
 
 export class PageQuery {
-  @Optional() @Text({ max: 400 }) cursor?: string | null;
+  @Cursor() cursor?: string | null;
 }

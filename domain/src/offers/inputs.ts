@@ -10,21 +10,11 @@ import {
 } from '../catalog/enums';
 import { REGION_CODES } from '../catalog/regions';
 import type { PlainDate } from '../common/replies';
-import { RADIUS_KM } from '../geography/distance';
-import {
-  CalendarDate,
-  changesTo,
-  Decimal,
-  Latitude,
-  Longitude,
-  OneOf,
-  Optional,
-  Text,
-  Whole,
-} from '../input/fields';
-import { PageQuery } from '../input/page-query';
+import { CalendarDate, changesTo, Latitude, Longitude, OneOf, Optional, Text, Whole } from '../input/fields';
+import { Cursor, PageQuery } from '../input/page-query';
 import { CatalogCode } from '../profiles/inputs';
 import { NAME_MAX } from '../profiles/limits';
+import { OfferFiltersInput } from '../search/inputs';
 import { OFFER_AGES, OFFER_TERMS_MAX, OFFER_TEXT_MAX, OFFER_TITLE_MAX } from './limits';
 import { OFFER_SHELVES, type OfferShelf } from './statuses';
 
@@ -43,6 +33,8 @@ export class OfferInput {
   @Optional() @Text({ max: OFFER_TEXT_MAX }) requirements?: string | null;
   @Optional() @Text({ max: OFFER_TERMS_MAX }) terms?: string | null;
   @OneOf(REGION_CODES) region!: string;
+  /** A town or a ground. */
+  @Optional() @Text({ max: NAME_MAX }) place?: string | null;
   @Latitude() lat!: number;
   @Longitude() lng!: number;
   @CalendarDate() closesAt!: PlainDate;
@@ -50,17 +42,8 @@ export class OfferInput {
 
 export class OfferChanges extends changesTo(OfferInput) {}
 
-export class OffersQuery extends PageQuery {
-  @Optional() @Latitude() lat?: number | null;
-  @Optional() @Longitude() lng?: number | null;
-  @Optional() @Decimal(RADIUS_KM) radiusKm?: number | null;
-  @Optional() @OneOf(REGION_CODES) region?: string | null;
-  @Optional() @OneOf(SPORTS) sport?: Sport | null;
-  @Optional() @OneOf(TARGET_ROLES) role?: TargetRole | null;
-  @Optional() @CatalogCode() position?: string | null;
-  @Optional() @CatalogCode() category?: string | null;
-  @Optional() @OneOf(LEVELS) level?: Level | null;
-  @Optional() @OneOf(BRANCHES) branch?: Branch | null;
+export class OffersQuery extends OfferFiltersInput {
+  @Cursor() cursor?: string | null;
 }
 
 export class ClubOffersQuery extends PageQuery {

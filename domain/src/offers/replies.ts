@@ -29,6 +29,8 @@ export interface OfferSummary extends OfferCriteria {
   /** A catalog code, or free text. */
   specialty: string | null;
   terms: string | null;
+  /** A town or a ground. */
+  place: string | null;
   lat: number;
   lng: number;
   region: string;

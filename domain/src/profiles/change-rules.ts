@@ -12,6 +12,8 @@ const PEOPLE: AccountType[] = ['player', 'professional'];
 
 const ONLY_FOR: Partial<Record<keyof ProfileChanges, AccountType[]>> = {
   positionCode: ['player'],
+  secondPositionCode: ['player'],
+  relocates: PEOPLE,
   proRole: ['professional'],
   specialty: ['professional'],
   birthDate: PEOPLE,

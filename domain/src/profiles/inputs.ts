@@ -27,7 +27,7 @@ import {
   Whole,
 } from '../input/fields';
 import { NOTIFICATION_TYPES, type NotificationType } from '../notifications/types';
-import { BIO_MAX, NAME_MAX } from './limits';
+import { BIO_MAX, HEIGHT_CM, NAME_MAX } from './limits';
 
 /** A position, category or metric code. Whether it belongs to the sport is checked against the catalog. */
 export const CatalogCode = (): PropertyDecorator => Text({ max: 60 });
@@ -40,13 +40,16 @@ export class ProfileChanges {
   @Omittable() @OneOf(SPORTS) sport?: Sport;
   @Omittable() @CalendarDate() birthDate?: PlainDate;
   @Optional() @CatalogCode() positionCode?: string | null;
+  @Optional() @CatalogCode() secondPositionCode?: string | null;
   @Omittable() @OneOf(PRO_ROLES) proRole?: ProRole;
   @Optional() @Text({ max: NAME_MAX }) specialty?: string | null;
   @Optional() @CatalogCode() categoryCode?: string | null;
   @Optional() @OneOf(LEVELS) level?: Level | null;
   @Optional() @OneOf(BRANCHES) branch?: Branch | null;
   @Omittable() @Flag() available?: boolean;
-  @Optional() @Whole({ min: 100, max: 250 }) heightCm?: number | null;
+  /** Would move house for a club. */
+  @Omittable() @Flag() relocates?: boolean;
+  @Optional() @Whole(HEIGHT_CM) heightCm?: number | null;
   @Optional() @OneOf(DOMINANT_SIDES) dominantSide?: DominantSide | null;
   @Omittable() @OneOf(COUNTRIES) country?: Country;
   @Omittable() @OneOf(REGION_CODES) region?: string;

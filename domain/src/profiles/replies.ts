@@ -18,12 +18,17 @@ export interface Card {
   country: Country;
   region: string | null;
   positionCode: string | null;
+  secondPositionCode: string | null;
   proRole: ProRole | null;
   /** A catalog code, or free text. */
   specialty: string | null;
   categoryCode: string | null;
   level: Level | null;
   branch: Branch | null;
+  heightCm: number | null;
+  dominantSide: DominantSide | null;
+  /** Would move house for a club. */
+  relocates: boolean;
   available: boolean;
   age?: number;
   distanceKm?: number;
@@ -45,8 +50,6 @@ export type RestrictedProfile = RestrictedCard & { following: boolean };
 
 export interface ProfileDetails extends Card {
   bio: string | null;
-  heightCm: number | null;
-  dominantSide: DominantSide | null;
 }
 
 export interface ProfilePage extends ProfileDetails {

@@ -37,11 +37,14 @@ export class OfferRecord {
   @Column('integer', { nullable: true }) ageMax!: number | null;
   @Column('text') closesAt!: string;
   @Column('bigint') createdAt!: number;
+  /** When it was first published. Reopening does not move it up the lists. */
+  @Column('bigint', { nullable: true }) publishedAt!: number | null;
   /** The row stays, for its applications and chats. */
   @Column('bigint', { nullable: true }) deletedAt!: number | null;
   @Column('text', { nullable: true }) title!: string | null;
   @Column('text', { nullable: true }) specialty!: string | null;
   @Column('text', { nullable: true }) terms!: string | null;
+  @Column('text', { nullable: true }) place!: string | null;
   @Column('text') description!: string;
   @Column('text', { nullable: true }) requirements!: string | null;
 }

@@ -32,12 +32,18 @@ export class Profile {
   @Column('text') sport!: Sport;
   @Column('text', { nullable: true }) birthDate!: string | null;
   @Column('text', { nullable: true }) positionCode!: string | null;
+  @Column('text', { nullable: true }) secondPositionCode!: string | null;
   @Column('text', { nullable: true }) proRole!: ProRole | null;
   @Column('text', { nullable: true }) specialty!: string | null;
   @Column('text', { nullable: true }) categoryCode!: string | null;
   @Column('text', { nullable: true }) level!: Level | null;
   @Column('text', { nullable: true }) branch!: Branch | null;
   @Column('boolean') available!: boolean;
+  @Column('boolean', { default: false }) relocates!: boolean;
+  /** See `weekOf`. */
+  @Column('integer', { default: 0 }) activeWeek!: number;
+  /** When the account first appeared in search, or last became available. */
+  @Column('bigint', { nullable: true }) listedAt!: number | null;
   @Column('text') plan!: Plan;
   @Column('bigint', { nullable: true }) planRenewsAt!: number | null;
   @Column('text') displayName!: string;
