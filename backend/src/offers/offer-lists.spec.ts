@@ -32,7 +32,14 @@ test('nearby paging equals brute-force haversine', async () => {
       region: 'MX-CMX',
       ...(expired && { closesAt: '2020-01-01' }),
     });
-    const offer = { ...fields, id: newId(), clubId: club.id, createdAt: 0 } as OfferRecord;
+    const offer = {
+      ...fields,
+      id: newId(),
+      clubId: club.id,
+      createdAt: 0,
+      publishedAt: 0,
+      place: null,
+    } as OfferRecord;
     return { ...offer, ...derivedColumnsOf(offer) };
   });
   await insertMany(server.db, OfferRecord, offers);
