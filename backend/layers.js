@@ -5,6 +5,6 @@ module.exports = [
   ['follows', 'media', 'offers'],
   ['chat', 'history', 'posts'],
   ['account', 'applications', 'search', 'verification'],
-  ['matching', 'moderation', 'profile-page', 'sharing', 'watchlist'],
+  ['getting-started', 'matching', 'moderation', 'profile-page', 'sharing', 'watchlist'],
   ['seed'],
 ];

@@ -10,6 +10,7 @@ import { BlocksModule } from './blocks/blocks.module';
 import { ChatModule } from './chat/chat.module';
 import { PlatformModule } from './common/platform.module';
 import { FollowsModule } from './follows/follows.module';
+import { GettingStartedModule } from './getting-started/getting-started.module';
 import { HistoryModule } from './history/history.module';
 import { MatchingModule } from './matching/matching.module';
 import { MediaModule } from './media/media.module';
@@ -19,6 +20,7 @@ import { OffersModule } from './offers/offers.module';
 import { PostsModule } from './posts/posts.module';
 import { ProfilePageModule } from './profile-page/profile-page.module';
 import { SearchModule } from './search/search.module';
+import { SharingModule } from './sharing/sharing.module';
 import { StatsModule } from './stats/stats.module';
 import { SystemModule } from './system/system.module';
 import { VerificationModule } from './verification/verification.module';
@@ -38,6 +40,7 @@ const FEATURES = [
   BlocksModule,
   ChatModule,
   FollowsModule,
+  GettingStartedModule,
   HistoryModule,
   MatchingModule,
   MediaModule,
@@ -47,6 +50,7 @@ const FEATURES = [
   PostsModule,
   ProfilePageModule,
   SearchModule,
+  SharingModule,
   StatsModule,
   SystemModule,
   VerificationModule,

@@ -9,11 +9,12 @@ import { Clock } from './common/clock';
 import { Database } from './common/database/database';
 import { InputPipe } from './common/http/input.pipe';
 import { serveOpenApi } from './common/http/open-api';
-import { ProblemFilter } from './common/http/problem.filter';
 import { webApp } from './common/http/web-app';
 import { JsonLogger } from './common/json-logger';
 import { JSON_BODY_MB } from './common/to-problem';
 import type { Config } from './config/config';
+import { PageFilter } from './sharing/page.filter';
+import { PUBLIC_PAGE_ROUTES } from './sharing/public-pages.controller';
 
 const securityHeaders = helmet({
   contentSecurityPolicy: {
@@ -50,7 +51,10 @@ export async function startServer(config: Config, clock = new Clock()): Promise<
   app.use((request: Request, _response: Response, next: NextFunction) =>
     request.method === 'GET' ? next() : db.asRequest(next),
   );
-  app.setGlobalPrefix('api').useGlobalPipes(new InputPipe()).useGlobalFilters(new ProblemFilter());
+  app
+    .setGlobalPrefix('api', { exclude: PUBLIC_PAGE_ROUTES })
+    .useGlobalPipes(new InputPipe())
+    .useGlobalFilters(new PageFilter());
   serveOpenApi(app);
   // Node's default of five minutes would cut a 200 MB video on a slow connection.
   app.getHttpServer().requestTimeout = millisecondsInHour;

@@ -22,6 +22,16 @@ class Environment {
   @Optional() @Whole({ min: 13, max: 18 }) MIN_AGE_ES?: number | null;
   @Optional() @Whole({ min: 13, max: 18 }) MIN_AGE_MX?: number | null;
   @Optional() @Email() CONTACT_EMAIL?: string | null;
+  @Optional()
+  @Matches(
+    /^https?:\/\/[^\s/?#@]+\/?$/,
+    saying({
+      es: 'Debe ser como https://example.com, sin ruta.',
+      en: 'Must be like https://example.com, with no path.',
+    }),
+  )
+  @Text({ max: 255 })
+  PUBLIC_URL?: string | null;
 }
 
 /** A fault that the operator can mend, shown without a stack trace. */
@@ -41,6 +51,7 @@ export class Config {
   readonly trustedProxies: number;
   readonly minPlayerAge: Record<Country, number>;
   readonly contactEmail: string | null;
+  readonly publicOrigin: string | undefined;
   /** The demo and the tests keep SQLite in memory. */
   readonly inMemory: boolean = false;
   readonly bcryptRounds: number = 12;
@@ -61,6 +72,7 @@ export class Config {
     this.trustedProxies = env.TRUSTED_PROXIES ?? 0;
     this.minPlayerAge = { ES: env.MIN_AGE_ES ?? DEFAULT_MIN_AGE, MX: env.MIN_AGE_MX ?? DEFAULT_MIN_AGE };
     this.contactEmail = env.CONTACT_EMAIL ?? null;
+    this.publicOrigin = env.PUBLIC_URL?.replace(/\/$/, '');
     Object.assign(this, overrides);
   }
 }

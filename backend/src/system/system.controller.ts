@@ -1,12 +1,14 @@
 import { REGIONS } from '@cantera/domain/catalog/regions';
 import type { AboutReply, CatalogReply } from '@cantera/domain/catalog/replies';
 import { SPECIALTIES, SPORT_CATALOGS } from '@cantera/domain/catalog/sports';
-import { Controller, Get } from '@nestjs/common';
+import { Controller, Get, Req } from '@nestjs/common';
 import { SkipThrottle } from '@nestjs/throttler';
 import { millisecondsInSecond } from 'date-fns/constants';
+import type { Request } from 'express';
 import sql from 'sql-template-tag';
 import { Database } from '../common/database/database';
 import { Public } from '../common/http/access';
+import { originOf } from '../common/http/origin';
 import { Config } from '../config/config';
 
 @Controller()
@@ -36,7 +38,11 @@ export class SystemController {
   }
 
   @Get('about')
-  about(): AboutReply {
-    return { contactEmail: this.config.contactEmail, minPlayerAge: this.config.minPlayerAge };
+  about(@Req() request: Request): AboutReply {
+    return {
+      contactEmail: this.config.contactEmail,
+      minPlayerAge: this.config.minPlayerAge,
+      origin: originOf(request, this.config),
+    };
   }
 }

@@ -118,6 +118,11 @@ export const ROUTES: Record<string, Entry> = {
     'omits',
     ({ surname }) => ({ input: { q: surname, lat: 40.4, lng: -3.7, radiusKm: 50 } }),
   ],
+  'GET /me/share': ['player', MEMBERS, 'unrelated'],
+  'POST /me/share': ['player', MEMBERS, 'unrelated'],
+  'DELETE /me/share': ['player', MEMBERS, 'unrelated'],
+  'GET /me/first-steps': ['player', MEMBERS, 'unrelated'],
+  'GET /me/club-matches': ['player', ['stranger'], 'unrelated'],
   'GET /me/stats': ['player', MEMBERS, 'unrelated'],
   'PUT /me/stats': [
     'player',

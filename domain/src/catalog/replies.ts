@@ -11,5 +11,7 @@ export interface CatalogReply {
 /** The operator's settings that the app shows. */
 export interface AboutReply {
   contactEmail: string | null;
+  /** Where shared links start, such as `https://example.com`. */
+  origin: string;
   minPlayerAge: Record<Country, number>;
 }

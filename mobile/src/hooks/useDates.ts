@@ -1,11 +1,11 @@
 import type { Instant, PlainDate } from '@cantera/domain/common/replies';
+import { dayLabel } from '@cantera/domain/wording/locale';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useCommonTexts } from '../i18n/common';
 import { useLocale } from './useLocale';
 
 interface Dates {
-  /** A plain date reads the same in every zone; an instant reads in the device's. */
   day: (date: PlainDate | Instant) => string;
   time: (instant: Instant) => string;
   ago: (instant: Instant) => string;
@@ -13,14 +13,9 @@ interface Dates {
 
 export function useDates(): Dates {
   const t = useCommonTexts();
-  const { tag } = useLocale();
-  const day: Dates['day'] = (date) =>
-    new Date(date).toLocaleDateString(tag, {
-      day: 'numeric',
-      month: 'short',
-      year: 'numeric',
-      timeZone: date.includes('T') ? undefined : 'UTC',
-    });
+  const locale = useLocale();
+  const { tag } = locale;
+  const day: Dates['day'] = (date) => dayLabel(date, locale);
   return {
     day,
     time: (instant) => new Date(instant).toLocaleTimeString(tag, { hour: '2-digit', minute: '2-digit' }),

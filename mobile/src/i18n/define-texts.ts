@@ -1,3 +1,4 @@
+import type { Catalogue } from '@cantera/domain/wording/locale';
 import { useTranslation } from 'react-i18next';
 import { i18n } from './setup';
 
@@ -11,13 +12,6 @@ type KeyOf<Texts> = keyof Texts extends infer Key
 type Values = Record<string, string | number> & { lng?: never };
 
 export type Translate<Key> = (key: Key, values?: Values) => string;
-
-interface Catalogue<Spanish> {
-  es: Spanish;
-  /** Only the texts that Mexico words differently. */
-  mx?: Partial<Record<keyof NoInfer<Spanish>, string>>;
-  en: Record<keyof NoInfer<Spanish>, string>;
-}
 
 interface TextsHook<Key> {
   (): Translate<Key>;

@@ -1,5 +1,6 @@
 import type { Country } from '@cantera/domain/catalog/enums';
 import type { Language } from '@cantera/domain/common/wording';
+import { tagOf, type Locale as WordingLocale } from '@cantera/domain/wording/locale';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 
@@ -22,16 +23,13 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export interface Locale {
-  language: Language;
-  country: Country;
-  /** For `Intl`, such as `es-MX`. */
+export interface Locale extends WordingLocale {
   tag: string;
 }
 
 export function currentLocale(): Locale {
   const [language, country] = i18n.language.split('-') as [Language, Country];
-  return { language, country, tag: language === 'en' ? 'en-GB' : i18n.language };
+  return { language, country, tag: tagOf({ language, country }) };
 }
 
 export function setLocale(language: Language, country: Country): void {

@@ -1,3 +1,3 @@
-export { palette } from './palette';
+export { palette } from '@cantera/domain/look/palette';
 export { centredColumn, COLUMN_WIDTH, PULSE, radius, space, TABLE_WIDTH, TOUCH_TARGET } from './metrics';
 export { FONT_FILES, typeScale, type TextVariant } from './typography';

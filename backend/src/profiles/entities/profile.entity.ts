@@ -17,6 +17,9 @@ import { User } from './user.entity';
 @Index('profiles_username', ['username'], { unique: true })
 @Index('profiles_hidden', ['userId'], { where: 'hidden = TRUE' })
 @Index('profiles_players', ['userId', 'birthDate', 'accountType'], { where: `"accountType" = 'player'` })
+@Index('profiles_verified_clubs', ['sport', 'displayName', 'userId'], {
+  where: `"accountType" = 'club' AND verified = TRUE`,
+})
 export class Profile {
   @PrimaryColumn('uuid') @ForeignKey(() => User, { onDelete: 'CASCADE' }) userId!: string;
   @Column('text') username!: string;

@@ -12,7 +12,7 @@ import { CareerShortcuts } from './CareerShortcuts';
 import { ClubMembers } from './ClubMembers';
 import { MarksLegend } from './Marks';
 import { ShownInSteps } from './ShownInSteps';
-import { isQualification, timelineLines } from './timeline-rows';
+import { isQualification, timelineLines } from '@cantera/domain/history/timeline-lines';
 import { TimelineRow } from './TimelineRow';
 import { TrophyCabinet } from './TrophyCabinet';
 

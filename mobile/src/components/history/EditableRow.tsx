@@ -11,7 +11,7 @@ import { flashMessage } from '../../store/overlays';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { statParamsOf } from './stat-params';
-import type { TimelineLine } from './timeline-rows';
+import type { TimelineLine } from '@cantera/domain/history/timeline-lines';
 import { TimelineRow } from './TimelineRow';
 
 function AskButton({ entry, club }: { entry: HistoryEntry; club: string }): ReactElement {

@@ -15,7 +15,7 @@ import { ConflictSheet } from './ConflictSheet';
 import { EditableRow } from './EditableRow';
 import { EntryMenu } from './EntryMenu';
 import { MarksLegend } from './Marks';
-import { isQualification, timelineLines, type TimelineLine } from './timeline-rows';
+import { isQualification, timelineLines, type TimelineLine } from '@cantera/domain/history/timeline-lines';
 
 interface Props {
   entries: HistoryEntry[];

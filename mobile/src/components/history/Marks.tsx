@@ -1,6 +1,8 @@
 import type { CareerSummary, EntryFacts, HistoryEntry } from '@cantera/domain/history/replies';
+import { marksOf } from '@cantera/domain/wording/entry-wording';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLocale } from '../../hooks/useLocale';
 import { useCareerTexts } from '../../i18n/career';
 import { Icon, type IconName } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
@@ -31,16 +33,13 @@ function Mark({ mark, label }: { mark: keyof typeof MARKS; label: string }): Rea
 /** Only the owner sees that a request waits or was declined. */
 export function Marks({ entry, own }: { entry: ShownEntry; own?: boolean }): ReactElement {
   const t = useCareerTexts();
-  const { confirmation, confirmedBy, federated } = entry;
-  const confirmed = confirmation === 'confirmed';
-  const namesClub = entry.kind === 'trophy' && confirmedBy;
+  const locale = useLocale();
+  const { confirmation } = entry;
   return (
     <Row wrap style={styles.marks}>
-      {confirmed && (
-        <Mark mark="confirmed" label={namesClub ? t('confirmedBy', { club: confirmedBy }) : t('confirmed')} />
-      )}
-      {federated && <Mark mark="federated" label={t('federated')} />}
-      {!confirmed && !federated && <Mark mark="declared" label={t('declared')} />}
+      {marksOf(entry, locale).map(({ kind, label }) => (
+        <Mark key={kind} mark={kind} label={label} />
+      ))}
       {own && (confirmation === 'pending' || confirmation === 'declined') && (
         <Mark mark={confirmation} label={t(confirmation)} />
       )}

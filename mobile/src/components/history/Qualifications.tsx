@@ -7,7 +7,7 @@ import { Panel } from '../ui/Panel';
 import { Emblem } from './Emblem';
 import { EntrySummary } from './EntrySummary';
 import { ShownInSteps } from './ShownInSteps';
-import { isQualification } from './timeline-rows';
+import { isQualification } from '@cantera/domain/history/timeline-lines';
 
 /** The licences and degrees among some entries. */
 export function Qualifications({ entries }: { entries: HistoryEntry[] }): ReactElement | null {

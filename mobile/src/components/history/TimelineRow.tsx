@@ -11,7 +11,7 @@ import { Emblem } from './Emblem';
 import { EntrySummary } from './EntrySummary';
 import { Marks } from './Marks';
 import { StatRows } from './StatFigures';
-import type { TimelineLine } from './timeline-rows';
+import type { TimelineLine } from '@cantera/domain/history/timeline-lines';
 
 const RAIL_WIDTH = 40;
 const NESTED_EMBLEM = 28;

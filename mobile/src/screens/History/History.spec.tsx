@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { aCard, anAccount, renderScreen } from '../../../test/render';
 import { calls, NETWORK_FAILURE, page, refuse, serve } from '../../../test/scripted-server';
 import { CareerSection } from '../../components/history/CareerSection';
-import { timelineLines } from '../../components/history/timeline-rows';
+import { timelineLines } from '@cantera/domain/history/timeline-lines';
 import ConfirmationQueueScreen from './ConfirmationQueueScreen';
 import EditEntryScreen from './EditEntryScreen';
 import HistoryEditorScreen from './HistoryEditorScreen';

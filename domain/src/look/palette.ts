@@ -1,3 +1,4 @@
+/** Here, and not in the app's theme, because the server's public pages use it too. */
 export const palette = {
   ground: '#0A0A0F',
   raised: '#16161F',

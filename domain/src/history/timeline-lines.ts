@@ -1,6 +1,6 @@
-import type { HistoryEntry, SeasonRange, StatEntry, StatLine } from '@cantera/domain/history/replies';
-import { spellOfLine, statLineKey, statLinesOf } from '@cantera/domain/history/stat-lines';
-import { inTimelineOrder, nestTimeline, ties, type TimelineNode } from '@cantera/domain/history/timeline';
+import type { HistoryEntry, SeasonRange, StatEntry, StatLine } from './replies';
+import { spellOfLine, statLineKey, statLinesOf } from './stat-lines';
+import { inTimelineOrder, nestTimeline, ties, type TimelineNode } from './timeline';
 
 /** One line of the timeline. Nesting is flattened, so that a list can be virtualised. */
 export interface TimelineLine {
