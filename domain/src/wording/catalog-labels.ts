@@ -1,6 +1,14 @@
-import type { Sport } from '../catalog/enums';
+import type { Branch, Sport } from '../catalog/enums';
 import { regionOf } from '../catalog/regions';
-import { catalogOf, findSpecialty, findTerm, labelOf, type CatalogTerm } from '../catalog/sports';
+import {
+  branchOf,
+  positionLabel,
+  catalogOf,
+  findSpecialty,
+  findTerm,
+  labelOf,
+  type CatalogTerm,
+} from '../catalog/sports';
 import type { Card } from '../profiles/replies';
 import { textsIn, type Locale } from './locale';
 import { SPORT_TEXTS } from './sport-texts';
@@ -10,7 +18,8 @@ type Code = string | null | undefined;
 export interface CatalogLabels {
   term: (term: CatalogTerm) => string;
   sport: (sport: Sport) => string;
-  position: (sport: Sport, code: Code) => string | undefined;
+  /** In the feminine for the women's branch. */
+  position: (sport: Sport, code: Code, branch?: Branch | null) => string | undefined;
   category: (sport: Sport, code: Code) => string | undefined;
   specialty: (stored: Code) => string | undefined;
   region: (code: Code) => string | undefined;
@@ -25,8 +34,10 @@ export function catalogLabels(locale: Locale): CatalogLabels {
   const { language, country } = locale;
   const term: CatalogLabels['term'] = (found) => labelOf(found, language, country);
   const maybe = (found: CatalogTerm | undefined): string | undefined => found && term(found);
-  const position: CatalogLabels['position'] = (sport, code) =>
-    maybe(findTerm(catalogOf(sport).positions, code));
+  const position: CatalogLabels['position'] = (sport, code, branch) => {
+    const found = findTerm(catalogOf(sport).positions, code);
+    return found && positionLabel(found, language, country, branch);
+  };
   return {
     term,
     position,
@@ -39,6 +50,7 @@ export function catalogLabels(locale: Locale): CatalogLabels {
       if (min) return t('agesFrom', { min });
       return max ? t('agesUpTo', { max }) : undefined;
     },
-    occupation: (card) => position(card.sport, card.positionCode) ?? t(card.proRole ?? card.accountType),
+    occupation: (card) =>
+      position(card.sport, card.positionCode, branchOf(card)) ?? t(card.proRole ?? card.accountType),
   };
 }

@@ -13,7 +13,7 @@ export function offerPage({ offer, club }: SharedOffer, locale: Locale): Page {
   const wording = offerWording(locale);
   const heading = wording.title(offer);
   const criteria = wording.criteria(offer);
-  const place = catalogLabels(locale).region(offer.region) ?? '';
+  const place = dotted(offer.place, catalogLabels(locale).region(offer.region));
   const isOpen = offer.status === 'open';
   return {
     locale,
