@@ -8,7 +8,7 @@ import { useMe } from './useMe';
 import { usePages, type Pages } from './usePages';
 
 export const useFollowList = (userId: string, list: FollowList): Pages<Card> =>
-  usePages(queryKeys.follows(list, userId), (cursor) => fetchFollows(userId, list, cursor), { staleTime: 0 });
+  usePages(queryKeys.follows(list, userId), (cursor) => fetchFollows(userId, list, cursor));
 
 function withFollowing(page: OpenedProfile, following: boolean): OpenedProfile {
   if (page.restricted) return { ...page, following };

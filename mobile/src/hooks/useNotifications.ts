@@ -1,35 +1,24 @@
 import type { Notification } from '@cantera/domain/notifications/replies';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useNotificationTexts } from '../i18n/notifications';
 import { notificationText } from '../services/notification-text';
-import { fetchNotifications, fetchProfileViews, markNotificationsRead } from '../services/notifications';
+import { fetchNotifications, fetchProfileViews } from '../services/notifications';
+import { KEPT_OFFLINE } from '../services/query-cache';
 import { queryKeys } from '../services/query-keys';
-import { refreshQueries } from './refresh-queries';
-import { useInFront } from './useInFront';
+import { useMarkSeen } from './useMarkSeen';
 import { usePages, type Pages } from './usePages';
+import { useShownQuery } from './useShownQuery';
 
 /** Showing the list marks it read. Its rows keep their unread look until it is next fetched. */
 export function useNotifications(): Pages<Notification> {
-  const queries = useQueryClient();
-  const query = usePages(queryKeys.notificationList, fetchNotifications, { staleTime: 0 });
-  const inFront = useInFront();
-  const newestId = query.data?.pages[0]?.items[0]?.id;
-  const { mutate } = useMutation({
-    mutationFn: markNotificationsRead,
-    retry: 2,
-    onSuccess: () => refreshQueries(queries, queryKeys.unread),
-  });
-  useEffect(() => {
-    if (inFront && newestId) mutate(newestId);
-  }, [inFront, newestId, mutate]);
+  const query = usePages(queryKeys.notificationList, fetchNotifications, KEPT_OFFLINE);
+  const newest = query.data?.pages[0]?.items[0];
+  useMarkSeen(newest && { upToId: newest.id });
   return query;
 }
 
 export function useProfileViewers(): number | undefined {
-  return useQuery({ queryKey: queryKeys.profileViewers, queryFn: fetchProfileViews, staleTime: 0 }).data
-    ?.viewers;
+  return useShownQuery({ queryKey: queryKeys.profileViewers, queryFn: fetchProfileViews }).data?.viewers;
 }
 
 /** What happened, to show under the name of whoever did it. */

@@ -1,17 +1,16 @@
 import type { OpenedProfile } from '@cantera/domain/profiles/replies';
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { openProfile } from '../services/profiles';
 import { KEPT_OFFLINE } from '../services/query-cache';
 import { queryKeys } from '../services/query-keys';
 import { meQuery, useMe } from './useMe';
-import { useRereadInView } from './useRereadInView';
+import { useShownQuery } from './useShownQuery';
 
 /** Fetching records a view and may spend an open, so it happens only while the screen is in front. */
 export function useProfile(username: string): UseQueryResult<OpenedProfile> {
   const { accountType, usage } = useMe();
   const metered = accountType === 'club' && usage.openLimit !== null;
-  const query = useQuery({
+  return useShownQuery({
     ...KEPT_OFFLINE,
     queryKey: queryKeys.profile(username),
     queryFn: async ({ client }) => {
@@ -19,12 +18,5 @@ export function useProfile(username: string): UseQueryResult<OpenedProfile> {
       if (metered) void client.invalidateQueries(meQuery);
       return profile;
     },
-    subscribed: useIsFocused(),
-    // A request left waiting for a connection would go out after the screen had been left.
-    networkMode: 'always',
-    retry: false,
-    refetchOnReconnect: true,
   });
-  // This is also how a refused profile opens after a purchase.
-  return useRereadInView(query);
 }
