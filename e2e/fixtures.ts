@@ -11,6 +11,8 @@ const PHONE: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
   locale: 'es-ES',
   timezoneId: 'Europe/Madrid',
+  // Routes set by a test do not see what a service worker answers.
+  serviceWorkers: 'block',
 };
 
 export const locatedAt = (latitude: number, longitude: number): BrowserContextOptions => ({

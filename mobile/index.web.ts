@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
 import { App } from './src/App';
+import { keepAppOnDevice } from './src/services/releases';
 import { resumeSession } from './src/services/session';
 import { loadSharedCodeOnDemand } from './src/services/shared-code';
 import { FONT_FILES } from './src/theme';
@@ -9,5 +10,6 @@ import { FONT_FILES } from './src/theme';
 loadAsync(FONT_FILES).catch(() => undefined);
 loadSharedCodeOnDemand();
 resumeSession();
+keepAppOnDevice();
 // The request for a token leaves first, and React starts while it travels.
 setTimeout(() => registerRootComponent(App));

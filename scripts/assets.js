@@ -5,6 +5,7 @@ const sharp = require('sharp');
 const subsetFont = require('subset-font');
 
 const ASSETS = path.join(__dirname, '../mobile/assets');
+const WEB_ICONS = path.join(__dirname, '../mobile/public/icons');
 const GROUND = '#0A0A0F';
 const IONICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const INTER_WEIGHTS = ['400Regular', '600SemiBold', '800ExtraBold'];
@@ -37,7 +38,7 @@ async function drawMark(name, size, margin, background) {
   })
     .composite([{ input: mark }])
     .png({ palette: true })
-    .toFile(path.join(ASSETS, 'images', name));
+    .toFile(path.resolve(ASSETS, 'images', name));
 }
 
 /** Keeps the icons whose names the source has as strings. `IconName` then fails to compile for any other. */
@@ -79,6 +80,9 @@ async function main() {
   await drawMark('adaptive-icon.png', 1024, 270);
   await drawMark('mark.png', 256, 0);
   await drawMark('favicon.png', 48, 0);
+  await drawMark(`${WEB_ICONS}/192.png`, 192, 32, GROUND);
+  await drawMark(`${WEB_ICONS}/512.png`, 512, 85, GROUND);
+  await drawMark(`${WEB_ICONS}/maskable.png`, 512, 120, GROUND);
 }
 
 void main();

@@ -1,5 +1,5 @@
 // Installs and builds up to a target (domain, server or, by default, web), skipping each step whose inputs have not changed.
-// It runs before anything is installed, so it uses only what comes with Node.
+// It runs before anything is installed, so it starts with only what comes with Node.
 const { execSync } = require('node:child_process');
 const { createHash } = require('node:crypto');
 const fs = require('node:fs');
@@ -29,6 +29,8 @@ function compile(workspace) {
 function exportWeb() {
   run('npx expo export --platform web', { cwd: 'mobile' });
   speedUpFirstLoad('mobile/dist');
+  // It needs installed packages.
+  require('./service-worker').writeServiceWorker('mobile/dist');
   compressFolder('mobile/dist');
 }
 
@@ -54,7 +56,7 @@ const STEPS = [
   },
   {
     name: 'web',
-    inputs: [...DOMAIN, ...APP.map((name) => `mobile/${name}`), 'scripts/first-load.js'],
+    inputs: [...DOMAIN, ...APP.map((name) => `mobile/${name}`), 'scripts'],
     output: 'mobile/dist',
     make: exportWeb,
   },

@@ -12,25 +12,28 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { fetchClubOffers, fetchOfferPreview, fetchOffers, openOffer } from '../services/offers';
+import { KEPT_OFFLINE } from '../services/query-cache';
 import { queryKeys } from '../services/query-keys';
 import { replyOf } from '../services/refusal';
 import { meQuery } from './useMe';
 import { changeListed, usePages, type Pages } from './usePages';
+import { useShownQuery } from './useShownQuery';
 
 /** Waits while `query` is undefined. The last results stay in view while the next ones load. */
 export function useOffers(query: OffersQuery | undefined): Pages<OfferCard> {
   return usePages(queryKeys.offerList(query), (cursor) => fetchOffers({ ...query, cursor }), {
+    ...KEPT_OFFLINE,
     enabled: query !== undefined,
     placeholderData: keepPreviousData,
   });
 }
 
 export function useClubOffers(status: OfferShelf | undefined): Pages<ClubOffer, ClubOffersPage> {
-  return usePages(queryKeys.clubShelf(status), (cursor) => fetchClubOffers({ status, cursor }));
+  return usePages(queryKeys.clubShelf(status), (cursor) => fetchClubOffers({ status, cursor }), KEPT_OFFLINE);
 }
 
 export const useOfferPreview = (id: string): UseQueryResult<OfferPreview> =>
-  useQuery({ queryKey: queryKeys.offerPreview(id), queryFn: () => fetchOfferPreview(id), staleTime: 0 });
+  useShownQuery({ queryKey: queryKeys.offerPreview(id), queryFn: () => fetchOfferPreview(id) });
 
 /** Reading an offer can spend an open, so it is fetched only when the user opens its screen. */
 export function useOffer(id: string): UseQueryResult<Offer> {

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { Screen } from '../components/layout/Screen';
 import { Skeleton } from '../components/ui/Skeleton';
+import { reloadIfReplaced } from '../services/releases';
 
 export interface Route {
   /** Its URL and deep link. */
@@ -24,7 +25,7 @@ export function onDemand(path: string, importCode: () => Promise<{ default: Comp
   function OnDemand(props: object): ReactElement {
     const [{ Code, error }, setLoaded] = useState(known);
     useEffect(() => {
-      if (!Code) load().then(setLoaded, (error: unknown) => setLoaded({ error }));
+      if (!Code) load().then(setLoaded, (error: unknown) => reloadIfReplaced() || setLoaded({ error }));
     }, [Code]);
     if (error) throw error;
     return Code ? (

@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { millisecondsInDay } from 'date-fns/constants';
+import Constants from 'expo-constants';
 import { useAccounts } from '../store/accounts';
 import { accountKey } from './account-storage';
 import { packCache } from './pack-cache';
@@ -38,6 +39,8 @@ export function persistenceFor(userId: string): Omit<PersistQueryClientOptions, 
   return {
     persister: createAsyncStoragePersister({ storage, key: queryCacheKey(userId), serialize: packCache }),
     maxAge: KEPT_FOR_MS,
+    // Replies stored by another release may lack what this one's screens read.
+    buster: Constants.expoConfig?.version,
     // Otherwise what is restored but not shown within five minutes would be dropped.
     hydrateOptions: { defaultOptions: { queries: { gcTime: KEPT_FOR_MS } } },
     dehydrateOptions: {

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 const WEB_BUILD = join(__dirname, '../../../../mobile/dist');
 const HASHED_FILE = /^\/(_expo|assets)\//;
+const NAMED_FILE = /^\/(favicon\.ico|manifest\.json|service-worker\.js|warm-up\.js|icons\/\w+\.png)$/;
 const SERVER_PATH = /^\/(api|socket\.io)(\/|$)/;
 
 /** Serves the app's web build on every path that is not the API's or the socket's. */
@@ -24,7 +25,7 @@ export function webApp(): RequestHandler {
   });
   return (request, response, next) => {
     if (SERVER_PATH.test(request.path)) return next();
-    if (!HASHED_FILE.test(request.path) && request.path !== '/favicon.ico') request.url = '/index.html';
+    if (!HASHED_FILE.test(request.path) && !NAMED_FILE.test(request.path)) request.url = '/index.html';
     return serveFile(request, response, next);
   };
 }
