@@ -15,11 +15,15 @@ test.each(readdirSync(RELEASES))('the data folder of release %s opens whole', as
   const server = await launch(backend, { DATA_DIR: dataDir, DATABASE_URL: '' });
   try {
     server.clock.set(at);
+    const withPass = new Map<string, string>();
+    // A video's address has since gained a pass.
+    const notePass = (url: string, bare: string) => (withPass.set(bare, url), bare);
     for (const { email, path, body } of replies) {
       const reply = await (await server.signIn(email)).get(path).expect(200);
-      expect({ path, body: reply.body }).toMatchObject({ path, body });
+      const answer = JSON.parse(reply.text.replace(/(\/api\/media\/[\w-]+)\?pass=[\w-]+/g, notePass));
+      expect({ path, body: answer }).toMatchObject({ path, body });
     }
-    for (const url of media) await server.visitor.get(url).expect(200);
+    for (const url of media) await server.visitor.get(withPass.get(url) ?? url).expect(200);
   } finally {
     await server.stop();
     rmSync(dataDir, { recursive: true });

@@ -13,6 +13,10 @@ export class File {
     this.uri = parts.join('/');
   }
 
+  get size() {
+    return disk.get(this.uri)?.length ?? 0;
+  }
+
   create({ overwrite = false } = {}) {
     if (disk.has(this.uri) && !overwrite) throw new Error('The file already exists');
     disk.set(this.uri, '');

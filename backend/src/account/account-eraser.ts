@@ -22,6 +22,9 @@ interface DeletedAccount {
   birthDate: string | null;
 }
 
+/** Erases what is due, and gives how many things that was. */
+type Leftovers = (now: number) => Promise<number>;
+
 const waitOf = ({ deletedAt, birthDate }: DeletedAccount): number =>
   isMinor(dateIn(LAST_TIME_ZONE, deletedAt), birthDate) ? MINOR_WAIT : ADULT_WAIT;
 
@@ -31,6 +34,7 @@ export class AccountEraser implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly logger = new Logger(AccountEraser.name);
   private running: Promise<void> = Promise.resolve();
   private stopping = false;
+  private readonly leftovers: Leftovers[] = [];
 
   constructor(
     private readonly db: Database,
@@ -38,6 +42,11 @@ export class AccountEraser implements OnApplicationBootstrap, OnModuleDestroy {
     private readonly lifecycle: AccountLifecycle,
     private readonly tallies: Tallies,
   ) {}
+
+  /** For what a feature keeps of an account for a while after the rest has gone. */
+  alsoErase(leftovers: Leftovers): void {
+    this.leftovers.push(leftovers);
+  }
 
   /** Catches up after downtime, without keeping the server from listening. */
   onApplicationBootstrap(): void {
@@ -70,7 +79,9 @@ export class AccountEraser implements OnApplicationBootstrap, OnModuleDestroy {
       // An account that fails is tried again next time, and must not hold up the rest.
       await this.erase(id).catch((error: unknown) => this.logger.error(error));
     }
-    if (due.length > 0) await forgetErasedPages(this.db);
+    let erased = due.length;
+    for (const eraseLeftovers of this.leftovers) erased += await eraseLeftovers(now);
+    if (erased > 0) await forgetErasedPages(this.db);
   }
 
   private erase(id: string): Promise<void> {

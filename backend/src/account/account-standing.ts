@@ -36,7 +36,9 @@ export class AccountStanding {
 
   reinstate(accountId: string): Promise<void> {
     return this.db.transaction(async () => {
-      await this.db.run(sql`UPDATE users SET "suspendedAt" = NULL WHERE id = ${accountId}`);
+      await this.db.run(
+        sql`UPDATE users SET "suspendedAt" = NULL, "suspensionReason" = NULL WHERE id = ${accountId}`,
+      );
       await this.updateHiding(accountId);
       await this.ties.restore(accountId);
     });

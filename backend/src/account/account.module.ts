@@ -7,11 +7,12 @@ import { AccountStanding } from './account-standing';
 import { AccountController } from './account.controller';
 import { OwnAccountService } from './own-account.service';
 import { ShelvedTies } from './shelved-ties';
+import { SuspendedAccountController } from './suspended-account.controller';
 
 @Module({
   imports: [AuthModule, CommonModule, ProfilesModule],
-  controllers: [AccountController],
+  controllers: [AccountController, SuspendedAccountController],
   providers: [AccountEraser, AccountStanding, OwnAccountService, ShelvedTies],
-  exports: [AccountStanding],
+  exports: [AccountEraser, AccountStanding],
 })
 export class AccountModule {}

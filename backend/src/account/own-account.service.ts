@@ -1,9 +1,10 @@
-import type { AccountDeletionInput, PasswordChange } from '@cantera/domain/accounts/inputs';
+import type { AccountDeletionInput, PasswordChange, SignInInput } from '@cantera/domain/accounts/inputs';
 import type { Wording } from '@cantera/domain/common/wording';
 import { Injectable } from '@nestjs/common';
 import { AccountsService } from '../auth/accounts.service';
 import { User } from '../profiles/entities/user.entity';
 import { Passwords } from '../auth/passwords';
+import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { Problem } from '../common/problem';
 import type { Viewer } from '../common/viewer';
@@ -19,6 +20,7 @@ const wrongPassword = (field: string): Problem =>
 export class OwnAccountService {
   constructor(
     private readonly db: Database,
+    private readonly clock: Clock,
     private readonly accounts: AccountsService,
     private readonly passwords: Passwords,
     private readonly standing: AccountStanding,
@@ -35,6 +37,19 @@ export class OwnAccountService {
     return this.withPassword(viewer, password, 'password', () =>
       this.standing.close(viewer.id, 'deleted', viewer.now),
     );
+  }
+
+  /** A suspended account has no session, so it deletes itself with what it would sign in with. */
+  deleteSuspended(credentials: SignInInput): Promise<void> {
+    return this.accounts.withCredentials(credentials, async ({ id, suspendedAt }) => {
+      if (suspendedAt === null) {
+        throw new Problem(403, 'not_suspended', {
+          es: 'Esta cuenta no está suspendida. Inicia sesión para eliminarla.',
+          en: 'This account is not suspended. Sign in to delete it.',
+        });
+      }
+      await this.standing.close(id, 'deleted', this.clock.now());
+    });
   }
 
   private async withPassword(

@@ -29,6 +29,17 @@ const wrongCredentials = (): Problem =>
     en: 'The e-mail or the password is wrong.',
   });
 
+export const suspended = (reason: string | null): Problem =>
+  new Problem(
+    403,
+    'suspended',
+    {
+      es: `Esta cuenta está suspendida${reason ? `. Motivo: ${reason}` : ' por incumplir las condiciones de uso.'}`,
+      en: `This account is suspended${reason ? `. Reason: ${reason}` : ' for breaking the terms of use.'}`,
+    },
+    { extra: { reason } },
+  );
+
 @Injectable()
 export class AccountsService {
   constructor(
@@ -61,7 +72,18 @@ export class AccountsService {
     });
   }
 
-  async signIn({ email, password }: SignInInput): Promise<SessionReply> {
+  signIn(credentials: SignInInput): Promise<SessionReply> {
+    return this.withCredentials(credentials, async (user) => {
+      if (user.suspendedAt !== null) throw suspended(user.suspensionReason ?? null);
+      return this.sessions.start({ id: user.id, username: user.username });
+    });
+  }
+
+  /** Checks an e-mail and a password, and runs `work` in a transaction that has locked their account. */
+  async withCredentials<Result>(
+    { email, password }: SignInInput,
+    work: (user: User & { username: string }) => Promise<Result>,
+  ): Promise<Result> {
     const checked = await this.credentialsOf(email);
     const matches = await this.passwords.matches(password, checked?.passwordHash);
     if (!checked || !matches) throw wrongCredentials();
@@ -70,13 +92,7 @@ export class AccountsService {
       await this.db.lockAccounts(checked.id);
       const user = await this.credentialsOf(email);
       if (user?.passwordHash !== checked.passwordHash) throw wrongCredentials();
-      if (user.suspendedAt !== null) {
-        throw new Problem(403, 'suspended', {
-          es: 'Esta cuenta está suspendida.',
-          en: 'This account is suspended.',
-        });
-      }
-      return this.sessions.start({ id: user.id, username: user.username });
+      return work(user);
     });
   }
 

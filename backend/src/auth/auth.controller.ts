@@ -1,16 +1,11 @@
 import { RefreshTokenInput, SignInInput, SignUpInput } from '@cantera/domain/accounts/inputs';
 import type { SessionReply } from '@cantera/domain/accounts/replies';
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
-import type { Request } from 'express';
 import { Public } from '../common/http/access';
-import { AlsoPerAddress, PerMinute } from '../common/http/rate-limit.guard';
+import { PerMinute } from '../common/http/rate-limit.guard';
 import { AccountsService } from './accounts.service';
 import { SessionsService } from './sessions.service';
-
-function emailOf(request: Request): string {
-  const email = (request.body as { email?: unknown } | undefined)?.email;
-  return typeof email === 'string' ? email.trim().toLowerCase().slice(0, 254) : '';
-}
+import { SignInLimits } from './sign-in-limits';
 
 @Controller('auth')
 @Public()
@@ -29,8 +24,7 @@ export class AuthController {
 
   @Post('login')
   @HttpCode(200)
-  @PerMinute(10, emailOf)
-  @AlsoPerAddress()
+  @SignInLimits()
   signIn(@Body() input: SignInInput): Promise<SessionReply> {
     return this.accounts.signIn(input);
   }

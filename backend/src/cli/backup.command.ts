@@ -6,8 +6,7 @@ import { join } from 'node:path';
 import { Config, OperatorError } from '../config/config';
 import { sqliteFile } from '../common/database/data-source';
 import { secretFile } from '../config/signing-key';
-import type { Upload } from '../media/entities/upload.entity';
-import { mediaFolder, servedNames } from '../media/media-files';
+import { mediaFolder, servedNames, type StoredUpload } from '../media/media-files';
 
 const TRIES = 3;
 
@@ -23,8 +22,7 @@ function withSqlite<Result>(file: string, work: (sqlite: DatabaseSyncInstance) =
 function mediaNamedIn(snapshot: string): string[] {
   return withSqlite(
     snapshot,
-    (sqlite) =>
-      sqlite.prepare('SELECT id, kind FROM uploads WHERE ready').all() as Pick<Upload, 'id' | 'kind'>[],
+    (sqlite) => sqlite.prepare('SELECT * FROM uploads WHERE ready').all() as StoredUpload[],
   ).flatMap(servedNames);
 }
 

@@ -4,7 +4,7 @@ import { Database } from '../common/database/database';
 import { Profile } from '../profiles/entities/profile.entity';
 import { HistoryStore } from './history-store';
 
-/** Keeps confirmed entries under the name that their club has now. */
+/** Keeps confirmed entries under the name that their club has now, so long as it is verified. */
 @Injectable()
 export class ConfirmedNames {
   constructor(
@@ -16,7 +16,8 @@ export class ConfirmedNames {
   async follow(clubId: string): Promise<void> {
     const owners = await this.db.all<{ userId: string }>(sql`
       SELECT DISTINCT e."userId" FROM history_entries e JOIN profiles club ON club."userId" = e."clubId"
-      WHERE e."clubId" = ${clubId} AND e.confirmation = 'confirmed' AND e."confirmedBy" <> club."displayName"`);
+      WHERE e."clubId" = ${clubId} AND e.confirmation = 'confirmed' AND club.verified = TRUE
+        AND e."confirmedBy" <> club."displayName"`);
     // One member at a time, afterwards: locking them all while holding the club's lock could deadlock.
     for (const { userId } of owners) this.db.afterCommit(() => this.rename(userId, clubId));
   }

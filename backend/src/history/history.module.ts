@@ -3,6 +3,7 @@ import { CommonModule } from '../common/common.module';
 import { NotificationsModule } from '../notifications/notifications.module';
 import { ProfilesModule } from '../profiles/profiles.module';
 import { ClubMembers } from './club-members';
+import { ConfirmationRecall } from './confirmation-recall';
 import { ConfirmationsService } from './confirmations.service';
 import { ConfirmedNames } from './confirmed-names';
 import { EntryVersions } from './entry-versions';
@@ -20,6 +21,7 @@ import { SignedSpells } from './signed-spells';
   controllers: [HistoryController, HistoryImportController, HistoryTrustController],
   providers: [
     ClubMembers,
+    ConfirmationRecall,
     ConfirmationsService,
     ConfirmedNames,
     EntryVersions,
@@ -29,6 +31,6 @@ import { SignedSpells } from './signed-spells';
     OwnHistoryService,
     SignedSpells,
   ],
-  exports: [ConfirmedNames, HistoryStore, SignedSpells],
+  exports: [ConfirmationRecall, ConfirmedNames, HistoryStore, SignedSpells],
 })
 export class HistoryModule {}

@@ -1,18 +1,27 @@
-import { MAX_PHOTO_MEGAPIXELS } from '@cantera/domain/media/limits';
-import sharp, { type ResizeOptions } from 'sharp';
+import { MAX_PHOTO_MEGAPIXELS, MEGABYTE } from '@cantera/domain/media/limits';
+import sharp, { type Metadata, type ResizeOptions } from 'sharp';
 import { Problem } from '../common/problem';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
+/** Room for a 50-megapixel progressive JPEG with its colour at full resolution. */
+const MAX_DECODING_BYTES = 300 * MEGABYTE;
+/** The most that WebP allows. Resizing keeps hundreds of whole rows in memory. */
+const MAX_SIDE = 16_383;
+
 export const CLEAN_IMAGE_TYPE = 'image/webp';
 
 export const IMAGE_SIZES = {
-  photo: { width: 640, height: 640, fit: 'cover' },
-  thumbnail: { width: 144, height: 144, fit: 'cover' },
-  id_document: { width: 2400, height: 2400, fit: 'inside', withoutEnlargement: true },
+  portrait: { width: 640, height: 640, fit: 'cover' },
+  crest: { width: 640, height: 640, fit: 'contain', background: 'transparent' },
+  thumbnail: { width: 144, height: 144 },
+  poster: { width: 640, height: 640, fit: 'inside', withoutEnlargement: true },
+  document: { width: 2400, height: 2400, fit: 'inside', withoutEnlargement: true },
 } satisfies Record<string, ResizeOptions>;
 
 // Each file is read once, and a cached handle would keep an erased one on disk.
 sharp.cache(false);
+// Each thread keeps rows of its own.
+sharp.concurrency(1);
 
 function unreadable(): never {
   throw new Problem(400, 'unreadable_image', {
@@ -21,16 +30,39 @@ function unreadable(): never {
   });
 }
 
-/** Encodes the picture afresh, upright, which leaves its EXIF data behind. */
-export async function cleanImage(path: string, size: ResizeOptions): Promise<Buffer> {
-  const image = sharp(path, { limitInputPixels: false });
-  const { format, width, height } = await image.metadata().catch(unreadable);
-  if (!FORMATS.includes(format)) unreadable();
-  if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
+/** What the decoder holds at once. An ordinary JPEG or PNG streams through it, a few rows at a time. */
+function bytesToDecode(image: Metadata): number {
+  const { format, width, height, channels, depth, isProgressive, chromaSubsampling } = image;
+  const samples = width * height * channels;
+  if (format === 'webp') return width * height * 4;
+  if (!isProgressive) return 0;
+  if (format === 'png') return samples * (depth === 'ushort' ? 2 : 1);
+  // libvips reports every kind of subsampling as 4:2:0, so the mildest kind is assumed.
+  return samples * 2 * (chromaSubsampling === '4:2:0' ? 5 / 6 : 1);
+}
+
+function checkSize(image: Metadata): void {
+  const { width, height } = image;
+  if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6 || Math.max(width, height) > MAX_SIDE) {
     throw new Problem(413, 'too_large', {
-      es: `La foto supera el límite de ${MAX_PHOTO_MEGAPIXELS} megapíxeles.`,
-      en: `The photo is over the limit of ${MAX_PHOTO_MEGAPIXELS} megapixels.`,
+      es: `La foto supera el límite de ${MAX_PHOTO_MEGAPIXELS} megapíxeles o de ${MAX_SIDE} píxeles de lado.`,
+      en: `The photo is over the limit of ${MAX_PHOTO_MEGAPIXELS} megapixels, or of ${MAX_SIDE} pixels a side.`,
     });
   }
+  if (bytesToDecode(image) > MAX_DECODING_BYTES) {
+    throw new Problem(413, 'too_large', {
+      es: 'La foto es demasiado grande para ser progresiva o entrelazada. Redúcela o guárdala como JPEG normal.',
+      en: 'The photo is too large for a progressive or interlaced one. Shrink it, or save it as an ordinary JPEG.',
+    });
+  }
+}
+
+/** Encodes the picture afresh, upright, which leaves its EXIF data behind. */
+export async function cleanImage(source: string | Buffer, size: ResizeOptions): Promise<Buffer> {
+  // Some Samsung phones write a scan header that only earns a warning. A truncated file still fails.
+  const image = sharp(source, { limitInputPixels: false, failOn: 'error' });
+  const metadata = await image.metadata().catch(unreadable);
+  if (!FORMATS.includes(metadata.format)) unreadable();
+  checkSize(metadata);
   return image.autoOrient().resize(size).webp().toBuffer().catch(unreadable);
 }

@@ -1,15 +1,22 @@
 import type { MediaKind } from '@cantera/domain/media/limits';
 import { Injectable } from '@nestjs/common';
 import { isUUID } from 'class-validator';
+import { randomUUID } from 'node:crypto';
+import { copyFile } from 'node:fs/promises';
 import sql, { type Sql } from 'sql-template-tag';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
 import { invalid } from '../common/problem';
+import { Upload } from './entities/upload.entity';
 import { MediaFiles } from './media-files';
 
-/** How other features take an upload into use and let it go. Both join the caller's transaction. */
+type ReadyListener = (key: string) => Promise<void>;
+
+/** How other features take an upload into use and let it go. Every call joins the caller's transaction. */
 @Injectable()
 export class MediaClaims {
+  private readonly readyListeners: ReadyListener[] = [];
+
   constructor(
     private readonly db: Database,
     private readonly files: MediaFiles,
@@ -20,27 +27,69 @@ export class MediaClaims {
 
   /**
    * Refuses, as a fault of `field`, anything but the owner's own unused upload of that kind.
-   * Only a video can be claimed before it is complete, since its post exists while it uploads.
+   * Only a video can be claimed before it is ready, since its post exists while it uploads.
    */
-  async claim(ownerId: string, kind: MediaKind, key: string, field: string): Promise<void> {
+  async claim(ownerId: string, kind: MediaKind, key: string, field: string): Promise<{ ready: boolean }> {
     const claimed =
       isUUID(key, 'loose') &&
-      (await this.db.run(sql`
+      (await this.db.one<{ ready: boolean | 0 | 1 }>(sql`
         UPDATE uploads SET claimed = TRUE
         WHERE id = ${key} AND "ownerId" = ${ownerId} AND kind = ${kind} AND claimed = FALSE
-          AND (ready = TRUE OR kind = 'video')`));
+          AND (ready = TRUE OR kind = 'video')
+        RETURNING ready`));
     if (!claimed)
       throw invalid({ [field]: { es: 'Vuelve a subir el archivo.', en: 'Upload the file again.' } });
+    return { ready: Boolean(claimed.ready) };
   }
 
+  /** The listener runs in the transaction that marks a claimed video ready, with its owner locked. */
+  onReady(listener: ReadyListener): void {
+    this.readyListeners.push(listener);
+  }
+
+  async announceReady(key: string): Promise<void> {
+    for (const listener of this.readyListeners) await listener(key);
+  }
+
+  /** It stops being served at once, and is erased as soon as nothing holds it. */
   discard(key: string): Promise<void> {
     return this.discardWhere(sql`id = ${key}`);
   }
 
+  /** Keeps a ready upload for moderators, whatever becomes of it or of its owner. Gives false if there is none. */
+  async hold(key: string): Promise<boolean> {
+    return (
+      (await this.db.run(sql`UPDATE uploads SET holds = holds + 1 WHERE id = ${key} AND ready = TRUE`)) > 0
+    );
+  }
+
+  async release(key: string): Promise<void> {
+    await this.db.run(sql`UPDATE uploads SET holds = holds - 1 WHERE id = ${key}`);
+    await this.eraseIfUnused(key);
+  }
+
+  /** Gives the key of a second photo like it, which stays when the first is discarded and goes with its owner. */
+  async copyPhoto(key: string): Promise<string | null> {
+    const photo = await this.db.orm.findOneBy(Upload, { id: key, kind: 'photo', ready: true });
+    if (!photo) return null;
+    const id = randomUUID();
+    await this.db.orm.insert(Upload, { ...photo, id, claimed: true, holds: 0, size: 0 });
+    for (const variant of ['full', 'thumbnail'] as const)
+      this.db.afterCommit(() =>
+        this.files.write(id, variant, (path) => copyFile(this.files.pathOf(key, variant), path)),
+      );
+    return id;
+  }
+
   private async discardWhere(condition: Sql): Promise<void> {
     const discarded = await this.db.all<{ id: string }>(
-      sql`DELETE FROM uploads WHERE ${condition} RETURNING id`,
+      sql`UPDATE uploads SET "ownerId" = NULL WHERE ${condition} RETURNING id`,
     );
-    for (const { id } of discarded) this.db.afterCommit(() => this.files.remove(id));
+    for (const { id } of discarded) await this.eraseIfUnused(id);
+  }
+
+  private async eraseIfUnused(key: string): Promise<void> {
+    if (await this.db.run(sql`DELETE FROM uploads WHERE id = ${key} AND "ownerId" IS NULL AND holds = 0`))
+      this.db.afterCommit(() => this.files.remove(key));
   }
 }

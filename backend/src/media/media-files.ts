@@ -1,12 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
-import { open, rename, rm } from 'node:fs/promises';
+import { open, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { RawRow } from '../common/database/rows';
 import { Config } from '../config/config';
 import type { Upload } from './entities/upload.entity';
 
-/** `received` is what the user sent; it is never served, and is removed once it has been cleaned. */
+/**
+ * `received` is what the user sent; it is never served, and is removed once it has been cleaned.
+ * A video's `thumbnail` is its poster.
+ */
 const VARIANTS = ['received', 'full', 'thumbnail'] as const;
 export type Variant = (typeof VARIANTS)[number];
 
@@ -14,10 +18,12 @@ export const mediaFolder = (dataDir: string): string => join(dataDir, 'media');
 
 export const fileName = (key: string, variant: Variant): string => `${key}.${variant}`;
 
+export type StoredUpload = Pick<RawRow<Upload>, 'id' | 'kind' | 'hasPoster'>;
+
 /** The files of an upload that is ready. */
-export const servedNames = ({ id, kind }: Pick<Upload, 'id' | 'kind'>): string[] => [
+export const servedNames = ({ id, kind, hasPoster }: StoredUpload): string[] => [
   fileName(id, 'full'),
-  ...(kind === 'photo' ? [fileName(id, 'thumbnail')] : []),
+  ...(kind === 'photo' || hasPoster ? [fileName(id, 'thumbnail')] : []),
 ];
 
 @Injectable()
@@ -31,6 +37,11 @@ export class MediaFiles {
 
   pathOf(key: string, variant: Variant): string {
     return join(this.folder, fileName(key, variant));
+  }
+
+  /** Undefined if there is no such file. */
+  async sizeOf(key: string, variant: Variant): Promise<number | undefined> {
+    return (await stat(this.pathOf(key, variant)).catch(() => undefined))?.size;
   }
 
   /** The file appears whole and on disk, or not at all. */

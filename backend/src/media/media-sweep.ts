@@ -8,8 +8,7 @@ import sql, { join } from 'sql-template-tag';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { Tallies } from '../common/tallies';
-import type { Upload } from './entities/upload.entity';
-import { MediaFiles, servedNames } from './media-files';
+import { MediaFiles, servedNames, type StoredUpload } from './media-files';
 
 const BATCH = 500;
 const keyOf = (name: string): string => name.split('.')[0] ?? '';
@@ -41,8 +40,8 @@ export class MediaSweep {
   }
 
   private async removeOrphans(names: string[], before: number): Promise<void> {
-    const ready = await this.db.all<Pick<Upload, 'id' | 'kind'>>(
-      sql`SELECT id, kind FROM uploads WHERE id IN (${join(names.map(keyOf))}) AND ready = TRUE`,
+    const ready = await this.db.all<StoredUpload>(
+      sql`SELECT id, kind, "hasPoster" FROM uploads WHERE id IN (${join(names.map(keyOf))}) AND ready = TRUE`,
     );
     const served = new Set(ready.flatMap(servedNames));
     for (const name of names.filter((name) => !served.has(name))) {

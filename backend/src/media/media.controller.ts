@@ -35,7 +35,14 @@ export class MediaController {
   @Put(':id/content')
   @HttpCode(204)
   receive(@SignedIn() viewer: Viewer, @IdParam() id: string, @Req() request: Request): Promise<void> {
-    return this.uploads.receive(viewer, id, request, Number(request.headers['content-length'] ?? 0));
+    return this.uploads.receive(viewer, id, request);
+  }
+
+  @Put(':id/poster')
+  @HttpCode(204)
+  @PerMinute(30)
+  receivePoster(@SignedIn() viewer: Viewer, @IdParam() id: string, @Req() request: Request): Promise<void> {
+    return this.uploads.receivePoster(viewer, id, request);
   }
 
   @Post(':id/complete')
@@ -59,7 +66,12 @@ export class MediaController {
   }
 
   private async send(key: string, variant: Variant, response: Response): Promise<void> {
-    const headers = await this.downloads.headersFor(key, bearerTokenOf(response.req));
+    const { pass } = response.req.query;
+    const credentials = {
+      accessToken: bearerTokenOf(response.req),
+      pass: typeof pass === 'string' ? pass : '',
+    };
+    const headers = await this.downloads.headersFor(key, variant, credentials);
     // With a root, sendFile also serves a data folder that lies under a dot-folder.
     response.sendFile(fileName(key, variant), { root: this.files.folder, headers });
   }

@@ -7,12 +7,25 @@ import { MediaCleaner } from './media-cleaner';
 import { MediaFiles } from './media-files';
 import { MediaSweep } from './media-sweep';
 import { MediaController } from './media.controller';
+import { UploadRoom } from './upload-room';
+import { UploadTurns } from './upload-turns';
 import { UploadsService } from './uploads.service';
+import { VideoAddresses } from './video-addresses';
 
 @Module({
   imports: [AuthModule, CommonModule],
   controllers: [MediaController],
-  providers: [UploadsService, DownloadsService, MediaClaims, MediaCleaner, MediaFiles, MediaSweep],
-  exports: [MediaClaims],
+  providers: [
+    UploadsService,
+    DownloadsService,
+    MediaClaims,
+    MediaCleaner,
+    MediaFiles,
+    MediaSweep,
+    UploadRoom,
+    UploadTurns,
+    VideoAddresses,
+  ],
+  exports: [MediaClaims, VideoAddresses],
 })
 export class MediaModule {}

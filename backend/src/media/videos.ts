@@ -1,7 +1,6 @@
 import { MAX_VIDEO_SECONDS } from '@cantera/domain/media/limits';
 import {
   EncodedAudioPacketSource,
-  EncodedPacketSink,
   EncodedVideoPacketSource,
   FilePathSource,
   Input,
@@ -17,20 +16,31 @@ import {
   WebMOutputFormat,
   type EncodedPacket,
   type InputAudioTrack,
-  type InputTrack,
   type InputVideoTrack,
+  type OutputFormat,
   type StreamTargetChunk,
   // @ts-expect-error The package has a CommonJS build, but declares its types as ESM only.
 } from 'mediabunny';
 import { open, type FileHandle } from 'node:fs/promises';
 import { Problem } from '../common/problem';
+import { readEditLists, type TrackEdits } from './edit-lists';
+import { countPackets, footageOf, packetsOf, type Footage } from './footage';
+import { tooLong, unusable } from './video-refusals';
 
-const PLAYABLE_CODECS = ['avc', 'hevc', 'vp8', 'vp9', 'av1'];
+const webm = (): OutputFormat => new WebMOutputFormat();
+const mp4 = (): OutputFormat => new Mp4OutputFormat({ fastStart: 'reserve' });
+
+/** The containers in which players take each codec, best first. */
+const FORMATS: Record<string, (() => OutputFormat)[] | undefined> = {
+  avc: [mp4],
+  hevc: [mp4],
+  av1: [mp4, webm],
+  vp8: [webm],
+  vp9: [webm, mp4],
+};
 /** A clip trimmed to 90 s runs a few frames over. */
 const SPARE_SECONDS = 0.5;
 const MISSING_SECONDS = 2;
-/** Every packet is indexed in memory. This allows 90 s at 400 frames a second. */
-const MAX_PACKETS = 36_000;
 const BUFFER_BYTES = 1024 * 1024;
 
 // Its warnings are about users' files, and would break up the JSON log.
@@ -43,98 +53,82 @@ export interface VideoFacts {
 }
 
 interface TrackCopy {
-  track: InputTrack;
+  footage: Footage;
   add: (packet: EncodedPacket) => Promise<void>;
 }
 
-const unusable = (code: string, es: string, en: string): Problem => new Problem(400, code, { es, en });
-
-const damaged = (): Problem =>
-  unusable('damaged_video', 'El archivo está dañado o incompleto.', 'The video is damaged or incomplete.');
-
 async function pictureOf(input: Input): Promise<InputVideoTrack> {
-  if (!(await input.canRead()))
-    throw unusable(
-      'unreadable_video',
-      'El archivo no tiene formato MP4, MOV ni WebM.',
-      'The file is not an MP4, MOV or WebM video.',
-    );
-  if ((await input.getTracks()).length === 0) throw damaged();
+  if (!(await input.canRead())) throw unusable('unreadable_video');
+  if ((await input.getTracks()).length === 0) throw unusable('damaged_video');
   const picture = await input.getPrimaryVideoTrack();
-  if (!picture) throw unusable('no_picture', 'El archivo no tiene imagen.', 'The file has no picture.');
+  if (!picture) throw unusable('no_picture');
   // A file that was cut short ends before its index says.
   const promised = (await picture.getDurationFromMetadata()) ?? 0;
-  if (promised - (await input.computeDuration()) > MISSING_SECONDS) throw damaged();
+  if (promised - (await input.computeDuration()) > MISSING_SECONDS) throw unusable('damaged_video');
   return picture;
 }
 
-async function secondsOf(input: Input): Promise<number> {
-  const seconds = await input.computeDuration();
-  if (seconds <= MAX_VIDEO_SECONDS + SPARE_SECONDS) return seconds;
-  throw new Problem(413, 'too_long', {
-    es: `Dura ${Math.round(seconds)} s, y el límite es de ${MAX_VIDEO_SECONDS} s.`,
-    en: `The video lasts ${Math.round(seconds)} s, and the limit is ${MAX_VIDEO_SECONDS} s.`,
-  });
+async function editListsOf(input: Input, path: string): Promise<Map<number, TrackEdits>> {
+  const format = await input.getFormat();
+  if (format !== MP4 && format !== QTFF) return new Map();
+  const file = await open(path);
+  return readEditLists(file).finally(() => file.close());
 }
 
-async function countPackets(track: InputTrack): Promise<number> {
-  const { packetCount } = await track.computePacketStats(MAX_PACKETS + 1);
-  if (packetCount <= MAX_PACKETS) return packetCount;
-  throw unusable(
-    'too_many_frames',
-    'Tiene demasiados fotogramas por segundo.',
-    'The video has too many frames a second.',
-  );
-}
-
-async function addPicture(output: Output, track: InputVideoTrack): Promise<TrackCopy> {
-  const codec = await track.getCodec();
-  if (!codec || !PLAYABLE_CODECS.includes(codec)) {
-    throw unusable(
-      'unsupported_codec',
-      'Usa un códec que no se puede reproducir. Expórtalo como H.264.',
-      'The video uses a codec that cannot be played. Export it as H.264.',
-    );
+/** Takes the first sound track that can be kept: an iPhone adds a spatial one beside its AAC. */
+async function chooseFormat(
+  picture: InputVideoTrack,
+  sounds: InputAudioTrack[],
+): Promise<{ format: OutputFormat; sound?: InputAudioTrack }> {
+  const formats = FORMATS[(await picture.getCodec()) ?? '']?.map((make) => make());
+  if (!formats?.[0]) throw unusable('unsupported_codec');
+  if (sounds.length === 0) return { format: formats[0] };
+  for (const sound of sounds) {
+    const codec = await sound.getCodec();
+    const format = formats.find((each) => codec && each.getSupportedAudioCodecs().includes(codec));
+    if (format) return { format, sound };
   }
-  const decoderConfig = await track.getDecoderConfig();
-  const maximumPacketCount = await countPackets(track);
-  if (!decoderConfig || maximumPacketCount === 0) throw damaged();
+  throw unusable('unsupported_sound');
+}
+
+async function addPicture(output: Output, footage: Footage<InputVideoTrack>): Promise<TrackCopy> {
+  const { track } = footage;
+  const [codec, decoderConfig] = [await track.getCodec(), await track.getDecoderConfig()];
+  const maximumPacketCount = await countPackets(footage);
+  if (!codec || !decoderConfig || maximumPacketCount === 0) throw unusable('damaged_video');
   const source = new EncodedVideoPacketSource(codec);
   output.addVideoTrack(source, {
     maximumPacketCount,
     rotation: await track.getRotation(),
     flip: await track.getFlip(),
   });
-  return { track, add: (packet) => source.add(packet, { decoderConfig }) };
+  return { footage, add: (packet) => source.add(packet, { decoderConfig }) };
 }
 
-/** Copies the first sound track that the output can hold: an iPhone adds a spatial one beside its AAC. */
-async function addSound(output: Output, tracks: InputAudioTrack[]): Promise<TrackCopy[]> {
-  for (const track of tracks) {
-    const codec = await track.getCodec();
-    const decoderConfig = await track.getDecoderConfig();
-    if (!codec || !decoderConfig || !output.format.getSupportedAudioCodecs().includes(codec)) continue;
-    const source = new EncodedAudioPacketSource(codec);
-    output.addAudioTrack(source, { maximumPacketCount: await countPackets(track) });
-    return [{ track, add: (packet) => source.add(packet, { decoderConfig }) }];
-  }
-  return [];
+async function addSound(output: Output, footage: Footage<InputAudioTrack>): Promise<TrackCopy[]> {
+  const [codec, decoderConfig] = [await footage.track.getCodec(), await footage.track.getDecoderConfig()];
+  const maximumPacketCount = await countPackets(footage);
+  if (maximumPacketCount === 0) return [];
+  if (!codec || !decoderConfig) throw unusable('unsupported_sound');
+  const source = new EncodedAudioPacketSource(codec);
+  output.addAudioTrack(source, { maximumPacketCount });
+  return [{ footage, add: (packet) => source.add(packet, { decoderConfig }) }];
 }
 
 /** Takes the earliest packet of any track each time, so that the muxer never has to hold one track back. */
-async function copyPackets(copies: TrackCopy[]): Promise<void> {
+async function copyPackets(copies: TrackCopy[], start: number): Promise<void> {
   const cursors = await Promise.all(
-    copies.map(async ({ track, add }) => {
-      const sink = new EncodedPacketSink(track);
-      return { sink, add, packet: await sink.getFirstPacket() };
+    copies.map(async ({ footage, add }) => {
+      const packets = packetsOf(footage);
+      return { packets, add, packet: (await packets.next()).value };
     }),
   );
-  const timeOf = (packet: EncodedPacket | null): number => packet?.timestamp ?? Number.MAX_VALUE;
+  const timeOf = (packet?: EncodedPacket): number => packet?.timestamp ?? Number.MAX_VALUE;
   for (;;) {
     const next = cursors.reduce((one, other) => (timeOf(other.packet) < timeOf(one.packet) ? other : one));
     if (!next.packet) break;
-    await next.add(next.packet);
-    next.packet = await next.sink.getNextPacket(next.packet);
+    await next.add(next.packet.clone({ timestamp: next.packet.timestamp - start }));
+    next.packet = (await next.packets.next()).value;
   }
 }
 
@@ -148,21 +142,21 @@ function targetOf(file: FileHandle): StreamTarget {
   return new StreamTarget(new WritableStream({ write }), { chunked: true, chunkSize: BUFFER_BYTES });
 }
 
-async function remux(input: Input, file: FileHandle): Promise<VideoFacts> {
+async function remux(input: Input, path: string, file: FileHandle): Promise<VideoFacts> {
   const picture = await pictureOf(input);
-  const seconds = await secondsOf(input);
-  const isWebM = ['vp8', 'vp9'].includes((await picture.getCodec()) ?? '');
-  const output = new Output({
-    format: isWebM ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'reserve' }),
-    target: targetOf(file),
-  });
+  const { format, sound } = await chooseFormat(picture, await input.getAudioTracks());
+  const edits = await editListsOf(input, path);
+  const seen = await footageOf(picture, edits.get(picture.id));
+  const heard = sound && (await footageOf(sound, edits.get(sound.id)));
+  const start = Math.min(seen.start, heard?.start ?? Infinity);
+  const seconds = Math.max(seen.end, heard?.end ?? 0) - start;
+  if (seconds > MAX_VIDEO_SECONDS + SPARE_SECONDS) throw tooLong(seconds);
+
+  const output = new Output({ format, target: targetOf(file) });
   try {
-    const copies = [
-      await addPicture(output, picture),
-      ...(await addSound(output, await input.getAudioTracks())),
-    ];
+    const copies = [await addPicture(output, seen), ...(heard ? await addSound(output, heard) : [])];
     await output.start();
-    await copyPackets(copies);
+    await copyPackets(copies, start);
     await output.finalize();
   } catch (error) {
     await output.cancel().catch(() => undefined);
@@ -170,15 +164,15 @@ async function remux(input: Input, file: FileHandle): Promise<VideoFacts> {
   }
   const aspectRatio = (await picture.getDisplayWidth()) / (await picture.getDisplayHeight());
   return {
-    contentType: output.format.mimeType,
+    contentType: format.mimeType,
     seconds,
     aspectRatio: Number.isFinite(aspectRatio) ? aspectRatio : 1,
   };
 }
 
 /**
- * Checks a video, and copies its picture and sound into a new file with the index first.
- * Tags and data tracks, where phones write the location, are left behind. Nothing is re-encoded.
+ * Checks a video, and copies the picture and sound that it shows into a new file with the index first. Trimmed footage
+ * is left behind, as are tags and data tracks, where phones write the location. Nothing is re-encoded.
  */
 export async function cleanVideo(path: string, targetPath: string): Promise<VideoFacts> {
   const file = await open(targetPath, 'w');
@@ -189,10 +183,11 @@ export async function cleanVideo(path: string, targetPath: string): Promise<Vide
   });
   const input = new Input({ source, formats: [MP4, QTFF, WEBM, MATROSKA] });
   try {
-    return await remux(input, file);
+    return await remux(input, path, file);
   } catch (error) {
     // A full disk is the server's fault. Whatever else the parser throws is the file's.
-    throw error instanceof Problem || (error as NodeJS.ErrnoException).syscall ? error : damaged();
+    const isExplained = error instanceof Problem || (error as NodeJS.ErrnoException).syscall;
+    throw isExplained ? error : unusable('damaged_video');
   } finally {
     input.dispose();
     await file.close();

@@ -10,6 +10,7 @@ import { newestFirst, toPage } from '../common/paging';
 import { notFound } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
+import { User } from '../profiles/entities/user.entity';
 import { usernameOf } from '../common/staff-decisions';
 
 @Injectable()
@@ -20,8 +21,9 @@ export class SuspensionsService {
   ) {}
 
   /** Joins the caller's transaction, and does nothing to an account that is suspended already. */
-  async suspend(viewer: Viewer, accountId: string): Promise<void> {
+  async suspend(viewer: Viewer, accountId: string, reason: string | null): Promise<void> {
     if (!(await this.standing.close(accountId, 'suspended', viewer.now))) return;
+    await this.db.orm.update(User, accountId, { suspensionReason: reason });
     await this.db.run(sql`
       INSERT INTO suspensions (id, "accountId", "suspendedAt", "suspendedBy")
       VALUES (${newId()}, ${accountId}, ${viewer.now}, ${viewer.id})`);
@@ -40,14 +42,20 @@ export class SuspensionsService {
 
   async inForce(viewer: Viewer, cursor?: string | null): Promise<Page<Suspension>> {
     const rows = await this.db.all<
-      CardRow & { id: string; suspendedAt: number; suspender: string | null }
+      CardRow & { id: string; suspendedAt: number; suspender: string | null } & Pick<
+          User,
+          'deletedAt' | 'suspensionReason'
+        >
     >(sql`
-      SELECT s.id, s."suspendedAt", ${usernameOf('s."suspendedBy"')} AS suspender, ${CARD_COLUMNS}
-      FROM suspensions s JOIN profiles p ON p."userId" = s."accountId"
+      SELECT s.id, s."suspendedAt", u."deletedAt", u."suspensionReason",
+        ${usernameOf('s."suspendedBy"')} AS suspender, ${CARD_COLUMNS}
+      FROM suspensions s JOIN profiles p ON p."userId" = s."accountId" JOIN users u ON u.id = s."accountId"
       WHERE s."liftedAt" IS NULL ${newestFirst('s.id', cursor)}`);
     const items = rows.map((row) => ({
       id: row.id,
       account: toCard(row, viewer.today),
+      accountDeleted: row.deletedAt !== null,
+      reason: row.suspensionReason ?? null,
       suspendedAt: toInstant(row.suspendedAt),
       suspendedBy: row.suspender,
     }));

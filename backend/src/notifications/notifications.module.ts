@@ -1,10 +1,11 @@
 import { Module } from '@nestjs/common';
 import { CommonModule } from '../common/common.module';
+import { ModerationNotices } from './moderation-notices';
 import { NotificationsController } from './notifications.controller';
 import { NotificationsService } from './notifications.service';
 import { Notifier } from './notifier';
 
-const services = [NotificationsService, Notifier];
+const services = [ModerationNotices, NotificationsService, Notifier];
 
 @Module({
   imports: [CommonModule],

@@ -24,6 +24,7 @@ import { ContentRemoval } from './content-removal';
 import { Comment } from './entities/comment.entity';
 import { Mentions } from './mentions';
 import { PostReader } from './post-reader';
+import { WELCOME_COMMENT } from './shown-comments';
 
 @Injectable()
 export class CommentsService {
@@ -62,10 +63,15 @@ export class CommentsService {
     });
   }
 
+  /** A post's author can delete any comment on it, even one that a block hides. */
   async remove(viewer: Viewer, id: string): Promise<void> {
-    const { postId, authorId } = await this.one(viewer, id);
-    await this.posts.one(viewer, postId);
-    if (authorId !== viewer.id) throw notAllowed();
+    const onOwnPost = await this.db.one(sql`
+      SELECT 1 FROM comments c JOIN posts post ON post.id = c."postId" WHERE c.id = ${id} AND post."authorId" = ${viewer.id}`);
+    if (!onOwnPost) {
+      const { postId, authorId } = await this.one(viewer, id);
+      await this.posts.one(viewer, postId);
+      if (authorId !== viewer.id) throw notAllowed();
+    }
     await this.removal.removeComment(id);
   }
 
@@ -76,7 +82,8 @@ export class CommentsService {
   private async read(viewer: Viewer, condition: Sql): Promise<CommentReply[]> {
     const rows = await this.db.all<CardRow & Restriction & RawRow<Comment>>(sql`
       SELECT c.id, c."postId", c."authorId", c.text, c.mentions, c."createdAt", ${CARD_COLUMNS}, ${restrictionFor(viewer)}
-      FROM comments c JOIN profiles p ON p."userId" = c."authorId" WHERE ${existsFor(viewer.id, 'p')} AND ${condition}`);
+      FROM comments c JOIN profiles p ON p."userId" = c."authorId" JOIN posts post ON post.id = c."postId"
+      WHERE ${existsFor(viewer.id, 'p')} AND ${WELCOME_COMMENT} AND ${condition}`);
     const mentionsOf = await this.mentions.shownTo(viewer, rows);
     return rows.map((row) => ({
       id: row.id,

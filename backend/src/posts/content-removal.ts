@@ -18,10 +18,10 @@ export class ContentRemoval {
       await this.db.run(sql`
         DELETE FROM notifications WHERE "targetId" = ${id} AND "actorId" IN (
           SELECT "authorId" FROM posts WHERE id = ${id} UNION SELECT "authorId" FROM comments WHERE "postId" = ${id})`);
-      const post = await this.db.one<Pick<Post, 'videoKey'>>(
-        sql`DELETE FROM posts WHERE id = ${id} RETURNING "videoKey"`,
+      const post = await this.db.one<Pick<Post, 'videoKey' | 'nextVideoKey'>>(
+        sql`DELETE FROM posts WHERE id = ${id} RETURNING "videoKey", "nextVideoKey"`,
       );
-      if (post?.videoKey) await this.media.discard(post.videoKey);
+      for (const key of [post?.videoKey, post?.nextVideoKey]) if (key) await this.media.discard(key);
     });
   }
 

@@ -13,16 +13,17 @@ import { badCursor, newestFirst, toPage } from '../common/paging';
 import { found } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import type { Upload } from '../media/entities/upload.entity';
-import { mediaUrl } from '../common/media-urls';
+import { VideoAddresses } from '../media/video-addresses';
 import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
 import { Cards } from '../profiles/cards';
 import type { Post as StoredPost } from './entities/post.entity';
 import { feedIds } from './feed-query';
 import { Mentions, type ShownMentions } from './mentions';
+import { WELCOME_COMMENT } from './shown-comments';
 
 type PostRow = CardRow &
-  Omit<RawRow<StoredPost>, 'authorId'> &
-  Pick<RawRow<Upload>, 'ready' | 'failsAt' | 'seconds' | 'aspectRatio'> &
+  Omit<RawRow<StoredPost>, 'authorId' | 'nextVideoKey'> &
+  Pick<RawRow<Upload>, 'ready' | 'failsAt' | 'seconds' | 'aspectRatio' | 'hasPoster'> &
   Pick<Post, 'likeCount' | 'commentCount'> & { liked: boolean | 0 | 1; shown: boolean | 0 | 1 | null };
 
 function videoStatusOf({ videoKey, ready, failsAt }: PostRow, now: number): VideoStatus {
@@ -31,8 +32,9 @@ function videoStatusOf({ videoKey, ready, failsAt }: PostRow, now: number): Vide
   return now < failsAt ? 'uploading' : 'failed';
 }
 
-function toPost(viewer: Viewer, row: PostRow, mentions: ShownMentions): Post {
+function toPost(viewer: Viewer, row: PostRow, mentions: ShownMentions, addresses: VideoAddresses): Post {
   const videoKey = row.ready ? row.videoKey : null;
+  const urls = videoKey ? addresses.of(videoKey, viewer.now) : undefined;
   return {
     id: row.id,
     authorId: row.userId,
@@ -44,7 +46,8 @@ function toPost(viewer: Viewer, row: PostRow, mentions: ShownMentions): Post {
     editableForMs: row.userId === viewer.id ? Math.max(0, editWindowEnd(row.createdAt) - viewer.now) : 0,
     videoStatus: videoStatusOf(row, viewer.now),
     videoKey,
-    videoUrl: videoKey && mediaUrl(videoKey),
+    videoUrl: urls?.videoUrl ?? null,
+    posterUrl: urls && row.hasPoster ? urls.posterUrl : null,
     videoSeconds: row.seconds,
     videoAspectRatio: row.aspectRatio,
     liked: Boolean(row.liked),
@@ -59,6 +62,7 @@ export class PostReader {
     private readonly db: Database,
     private readonly cards: Cards,
     private readonly mentions: Mentions,
+    private readonly addresses: VideoAddresses,
   ) {}
 
   async one(viewer: Viewer, id: string): Promise<Post> {
@@ -100,18 +104,19 @@ export class PostReader {
   private async page(viewer: Viewer, ids: Sql): Promise<Page<Post>> {
     const rows = await this.db.all<PostRow>(sql`
       SELECT post.id, post.text, post.mentions, post."videoKey", post."createdAt", post."editedAt", ${CARD_COLUMNS},
-        video.ready, video."failsAt", video.seconds, video."aspectRatio",
+        video.ready, video."failsAt", video.seconds, video."aspectRatio", video."hasPoster",
         (${visibleTo(viewer, 'p')} AND (post.text <> '' OR video.ready OR p."userId" = ${viewer.id})) AS shown,
         EXISTS (SELECT 1 FROM likes l WHERE l."postId" = post.id AND l."userId" = ${viewer.id}) AS liked,
         ${countVisible(this.db, viewer, sql`FROM likes l WHERE l."postId" = post.id`, 'l."userId"')} AS "likeCount",
         (SELECT COUNT(*) FROM comments c
-          WHERE c."postId" = post.id AND ${eachExistsFor(this.db, viewer.id, 'c."authorId"')}) AS "commentCount"
+          WHERE c."postId" = post.id AND ${eachExistsFor(this.db, viewer.id, 'c."authorId"')}
+            AND ${WELCOME_COMMENT}) AS "commentCount"
       FROM (${ids}) picked CROSS JOIN posts post CROSS JOIN profiles p LEFT JOIN uploads video ON video.id = post."videoKey"
       WHERE post.id = picked.id AND p."userId" = post."authorId"
       ORDER BY post.id DESC`);
     const { items, nextCursor } = toPage(rows, (row) => row.id);
     const shown = items.filter((row) => row.shown);
     const mentionsOf = await this.mentions.shownTo(viewer, shown);
-    return { items: shown.map((row) => toPost(viewer, row, mentionsOf(row))), nextCursor };
+    return { items: shown.map((row) => toPost(viewer, row, mentionsOf(row), this.addresses)), nextCursor };
   }
 }

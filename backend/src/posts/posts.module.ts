@@ -9,13 +9,14 @@ import { ContentRemoval } from './content-removal';
 import { LikesService } from './likes.service';
 import { Mentions } from './mentions';
 import { PostReader } from './post-reader';
+import { PostVideos } from './post-videos';
 import { PostsController } from './posts.controller';
 import { PostsService } from './posts.service';
 
 @Module({
   imports: [CommonModule, MediaModule, NotificationsModule, ProfilesModule],
   controllers: [PostsController, CommentsController],
-  providers: [CommentsService, ContentRemoval, LikesService, Mentions, PostReader, PostsService],
+  providers: [CommentsService, ContentRemoval, LikesService, Mentions, PostReader, PostsService, PostVideos],
   exports: [ContentRemoval],
 })
 export class PostsModule {}

@@ -13,6 +13,7 @@ import { ContentRemoval } from './content-removal';
 import { Post } from './entities/post.entity';
 import { Mentions } from './mentions';
 import { PostReader } from './post-reader';
+import { PostVideos } from './post-videos';
 
 function refuseEmpty(text: string, videoKey: string | null): void {
   if (!text && !videoKey) throw invalid({ text: REQUIRED });
@@ -32,6 +33,7 @@ export class PostsService {
     private readonly reader: PostReader,
     private readonly mentions: Mentions,
     private readonly media: MediaClaims,
+    private readonly videos: PostVideos,
     private readonly removal: ContentRemoval,
   ) {}
 
@@ -65,14 +67,16 @@ export class PostsService {
       const post = found(await this.db.orm.findOneBy(Post, { id }));
       const text = input.text === undefined ? post.text : (input.text ?? '');
       const videoKey = input.uploadId === undefined ? post.videoKey : input.uploadId;
-      const unfinished = videoStatus === 'uploading' || videoStatus === 'failed';
+      const unfinished =
+        videoStatus === 'uploading' || videoStatus === 'failed' || Boolean(post.nextVideoKey);
       const isRetry = unfinished && Boolean(input.uploadId) && text === post.text;
       if (!isRetry && viewer.now > editWindowEnd(post.createdAt)) throw editWindowClosed();
       refuseEmpty(text, videoKey);
 
-      if (videoKey !== post.videoKey) await this.swapVideo(post, videoKey);
+      const plays = videoStatus === 'ready';
+      const swapped = videoKey !== post.videoKey && (await this.videos.replace(post, videoKey, plays));
       if (text !== post.text) await this.rewrite(viewer, post, text);
-      if (!isRetry && (text !== post.text || videoKey !== post.videoKey))
+      if (text !== post.text || (swapped && (plays || !isRetry)))
         await this.db.orm.update(Post, id, { editedAt: viewer.now });
       return this.reader.one(viewer, id);
     });
@@ -90,12 +94,6 @@ export class PostsService {
     const post = await this.reader.one(viewer, id);
     if (post.authorId !== viewer.id) throw notAllowed();
     return post;
-  }
-
-  private async swapVideo(post: Post, videoKey: string | null): Promise<void> {
-    if (videoKey) await this.media.claim(post.authorId, 'video', videoKey, 'uploadId');
-    await this.db.orm.update(Post, post.id, { videoKey });
-    if (post.videoKey) await this.media.discard(post.videoKey);
   }
 
   private async rewrite(viewer: Viewer, post: Post, text: string): Promise<void> {

@@ -12,7 +12,6 @@ import type { RawRow } from '../common/database/rows';
 import { found, refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { Config } from '../config/config';
-import { ConfirmedNames } from '../history/confirmed-names';
 import { keyOfMediaUrl } from '../common/media-urls';
 import { MediaClaims } from '../media/media-claims';
 import { OpenQuota } from '../plans/open-quota';
@@ -29,7 +28,6 @@ export class OwnProfileService {
     private readonly quota: OpenQuota,
     private readonly media: MediaClaims,
     private readonly profileEvents: ProfileEvents,
-    private readonly confirmedNames: ConfirmedNames,
     private readonly identityChanges: IdentityChanges,
   ) {}
 
@@ -49,7 +47,7 @@ export class OwnProfileService {
       planRenewsAt: viewer.plan === 'free' ? null : toInstantOrNull(row.planRenewsAt),
       usage: await this.quota.usageOf(viewer),
       mutedNotifications: JSON.parse(row.mutedNotifications) as NotificationType[],
-      pendingIdentity: row.verified ? await this.identityChanges.pendingOf(row) : undefined,
+      pendingIdentity: await this.identityChanges.pendingOf(row, viewer.today),
     };
   }
 
@@ -60,16 +58,14 @@ export class OwnProfileService {
       refuseFaults(profileChangeFaults(profile, changes, viewer.today, this.config.minPlayerAge));
       const { photoUrl, ...fields } = changes;
       const photoKey = photoUrl === undefined ? profile.photoKey : await this.swapPhoto(profile, photoUrl);
-      const { verified, displayName, birthDate } = profile;
-      if (verified) await this.identityChanges.ask(profile, fields, viewer.now);
+      const identity = await this.identityChanges.ask(profile, fields, viewer);
       await this.db.orm.update(Profile, viewer.id, {
         ...storedFields(profile, fields),
-        ...(verified && { displayName, birthDate }),
+        ...identity,
         ...(isNewlyListed(profile, fields) && { listedAt: viewer.now }),
         photoKey,
       });
       await this.profileEvents.announce(viewer.id);
-      if (fields.displayName) await this.confirmedNames.follow(viewer.id);
     });
     return this.read(viewer);
   }

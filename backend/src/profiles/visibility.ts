@@ -16,7 +16,7 @@ export function existsFor(viewerId: string, alias: string): Sql {
 }
 
 /** Neither account has blocked the other. */
-export function notBlocked(viewerId: string, accountColumn: string): Sql {
+export function notBlocked(viewerId: string | Sql, accountColumn: string): Sql {
   const account = raw(accountColumn);
   return sql`${isAbsent(sql`blocks b WHERE b."blockerId" = ${viewerId} AND b."blockedId" = ${account}`)}
     AND ${isAbsent(sql`blocks b WHERE b."blockedId" = ${viewerId} AND b."blockerId" = ${account}`)}`;

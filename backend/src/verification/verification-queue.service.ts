@@ -10,24 +10,31 @@ import sql, { type Sql } from 'sql-template-tag';
 import { toInstantOrNull } from '../common/clock';
 import { Database } from '../common/database/database';
 import { newestFirst, toPage } from '../common/paging';
-import { found, refuseFaults } from '../common/problem';
+import { found, Problem, refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { ConfirmedNames } from '../history/confirmed-names';
 import { MediaClaims } from '../media/media-claims';
 import { mediaUrl } from '../common/media-urls';
 import { alreadyDecided, usernameOf } from '../common/staff-decisions';
+import { ModerationNotices } from '../notifications/moderation-notices';
 import { CARD_COLUMNS, toCard, type CardRow } from '../profiles/card-rows';
 import { Profile } from '../profiles/entities/profile.entity';
 import { ProfileEvents } from '../profiles/profile-events';
 import { Verification } from './entities/verification.entity';
 import { IdentityChanges } from './identity-changes';
-import { toRequest } from './verification-rows';
+import { lacksDocument, toRequest } from './verification-rows';
 
 interface QueueRow extends Verification, CardRow {
   askedName: string;
   askedBirthDate: string | null;
   decider: string | null;
 }
+
+const documentMissing = (): Problem =>
+  new Problem(409, 'document_missing', {
+    es: 'Aún no ha enviado la foto de su documento.',
+    en: 'They have not sent their ID photo yet.',
+  });
 
 @Injectable()
 export class VerificationQueueService {
@@ -37,6 +44,7 @@ export class VerificationQueueService {
     private readonly identityChanges: IdentityChanges,
     private readonly profileEvents: ProfileEvents,
     private readonly confirmedNames: ConfirmedNames,
+    private readonly notices: ModerationNotices,
   ) {}
 
   async list(viewer: Viewer, { status, cursor }: VerificationQuery): Promise<Page<QueuedVerification>> {
@@ -51,25 +59,38 @@ export class VerificationQueueService {
     refuseFaults(decisionFaults(decision));
     const { status, reason = null } = decision;
     return this.db.transaction(async () => {
-      const request = found(await this.db.orm.findOneBy(Verification, { id }));
-      await this.db.lockAccounts(request.userId);
+      const read = async (): Promise<Verification> =>
+        found(await this.db.orm.findOneBy(Verification, { id }));
+      await this.db.lockAccounts((await read()).userId);
+      const request = await read();
+      if (status === 'approved' && lacksDocument(request)) throw documentMissing();
       const decided = await this.db.run(sql`
         UPDATE verifications
         SET status = ${status}, reason = ${reason}, "docKey" = NULL, "decidedAt" = ${viewer.now}, "decidedBy" = ${viewer.id}
         WHERE id = ${id} AND status = 'pending'`);
       if (!decided) throw alreadyDecided();
       if (request.docKey) await this.media.discard(request.docKey);
-      if (status === 'approved') await this.approve(request, viewer.now);
+      if (status === 'approved') await this.approve(viewer, request);
+      const action = `${request.kind === 'badge' ? 'badge' : 'change'}_${status}` as const;
+      await this.notices.send(viewer, request.userId, id, { action, reason });
       return found((await this.select(viewer, sql`v.id = ${id}`))[0]);
     });
   }
 
   /** The badge goes to the identity in the request. One that the owner took while it waited goes back into the queue. */
-  private async approve(request: Verification, now: number): Promise<void> {
+  private async approve(viewer: Viewer, request: Verification): Promise<void> {
     const { userId, kind, displayName, birthDate } = request;
-    const before = found(await this.db.orm.findOneBy(Profile, { userId }));
-    await this.db.orm.update(Profile, userId, { verified: true, displayName, birthDate });
-    if (kind === 'badge') await this.identityChanges.ask(request, before, now);
+    let approved: Partial<Profile> = { displayName, birthDate };
+    if (kind === 'badge') {
+      const before = await this.db.orm.findOneByOrFail(Profile, { userId });
+      const identity = await this.identityChanges.ask(
+        { ...before, ...approved, verified: true },
+        before,
+        viewer,
+      );
+      approved = { ...identity, verified: true };
+    }
+    await this.db.orm.update(Profile, userId, approved);
     await this.profileEvents.announce(userId);
     await this.confirmedNames.follow(userId);
   }

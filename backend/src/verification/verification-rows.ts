@@ -1,29 +1,32 @@
-import type { Identity, VerificationRequest } from '@cantera/domain/verification/replies';
+import type { Identity, VerificationKind, VerificationRequest } from '@cantera/domain/verification/replies';
 import { toInstant } from '../common/clock';
 import { newId } from '../common/ids';
 import type { Verification } from './entities/verification.entity';
 
 export function pendingRow(
   userId: string,
+  kind: VerificationKind,
   { displayName, birthDate }: Identity,
   now: number,
-  evidence?: { docKey: string; licenceNumber: string },
 ): Verification {
   return {
     id: newId(),
     userId,
-    kind: evidence ? 'badge' : 'change',
+    kind,
     status: 'pending',
     displayName,
     birthDate,
-    docKey: evidence?.docKey ?? null,
-    licenceNumber: evidence?.licenceNumber ?? null,
+    docKey: null,
+    licenceNumber: null,
     reason: null,
     createdAt: now,
     decidedAt: null,
     decidedBy: null,
   };
 }
+
+export const lacksDocument = ({ kind, status, docKey }: Verification): boolean =>
+  kind === 'birth_date' && status === 'pending' && docKey === null;
 
 export function toRequest(row: Verification): VerificationRequest {
   const { id, kind, status, displayName, birthDate, licenceNumber, reason } = row;
@@ -33,6 +36,7 @@ export function toRequest(row: Verification): VerificationRequest {
     status,
     displayName,
     birthDate,
+    needsDocument: lacksDocument(row),
     licenceNumber,
     reason,
     createdAt: toInstant(row.createdAt),

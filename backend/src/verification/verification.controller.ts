@@ -1,4 +1,5 @@
 import type { Page } from '@cantera/domain/common/replies';
+import { ReasonInput } from '@cantera/domain/moderation/inputs';
 import {
   VerificationDecision,
   VerificationInput,
@@ -9,11 +10,12 @@ import type {
   QueuedVerification,
   VerificationRequest,
 } from '@cantera/domain/verification/replies';
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, Patch, Post, Query } from '@nestjs/common';
 import { Allow, SignedIn } from '../common/http/access';
 import { Keyed, type Once } from '../common/http/once';
 import { IdParam } from '../common/http/params';
 import type { Viewer } from '../common/viewer';
+import { BadgeRevocationService } from './badge-revocation.service';
 import { OwnVerificationService } from './own-verification.service';
 import { VerificationQueueService } from './verification-queue.service';
 
@@ -22,6 +24,7 @@ export class VerificationController {
   constructor(
     private readonly own: OwnVerificationService,
     private readonly queue: VerificationQueueService,
+    private readonly badges: BadgeRevocationService,
   ) {}
 
   @Get('me/verification')
@@ -55,5 +58,16 @@ export class VerificationController {
     @Body() decision: VerificationDecision,
   ): Promise<QueuedVerification> {
     return this.queue.decide(viewer, id, decision);
+  }
+
+  @Post('staff/badges/:userId/revoke')
+  @Allow('moderator')
+  @HttpCode(204)
+  revoke(
+    @SignedIn() viewer: Viewer,
+    @IdParam('userId') userId: string,
+    @Body() input: ReasonInput,
+  ): Promise<void> {
+    return this.badges.revoke(viewer, userId, input);
   }
 }

@@ -95,6 +95,12 @@ export const ROUTES: Record<string, Entry> = {
     'unrelated',
     ({ stranger }) => ({ input: { refreshToken: stranger.refreshToken } }),
   ],
+  'POST /auth/delete': [
+    'player',
+    ANYONE,
+    'unrelated',
+    async ({ suspendOne }) => ({ input: { email: (await suspendOne()).email, password: PASSWORD } }),
+  ],
   'POST /auth/logout': [
     'player',
     ANYONE,
@@ -279,6 +285,15 @@ export const ROUTES: Record<string, Entry> = {
     'unrelated',
     ({ awaited, bytes }) => ({ id: awaited.id, input: bytes }),
   ],
+  'PUT /media/{id}/poster': [
+    'player',
+    NO_ONE,
+    'unrelated',
+    async ({ player, bytes }) => ({
+      id: (await player.post('/media/uploads', { kind: 'video', contentType: 'video/mp4', size: 1 })).body.id,
+      input: bytes,
+    }),
+  ],
   'POST /media/{id}/complete': ['player', NO_ONE, 'unrelated', ({ photo }) => ({ id: photo.key })],
   'GET /media/{id}': ['moderator', NO_ONE, 'keeps', ({ docKey }) => ({ id: docKey })],
   'GET /media/{id}/thumbnail': ['player', ANYONE, 'unrelated', ({ photo }) => ({ id: photo.key })],
@@ -318,6 +333,7 @@ export const ROUTES: Record<string, Entry> = {
     'keeps',
     on('verification', { status: 'approved' }),
   ],
+  'POST /staff/badges/{userId}/revoke': ['moderator', STAFF, 'keeps', on('club', { reason: 'Falsa' })],
   'GET /staff/history-alerts': ['moderator', STAFF, 'keeps'],
   'POST /staff/history-alerts/{id}/close': ['moderator', STAFF, 'keeps', on('alert')],
   'GET /staff/reports': ['moderator', STAFF, 'keeps'],

@@ -30,11 +30,10 @@ export async function setScene(server: TestServer) {
   const bytes = await picture(40, 40).toBuffer();
   const player = await server.player({ displayName: `Ana ${surname}`, birthDate: BIRTH_DATE, ...HOME });
   const club = await server.club({ displayName: `CD ${surname}`, verified: true, plan: 'star' });
-  const [stranger, otherClub, moderator, suspended] = [
+  const [stranger, otherClub, moderator] = [
     await server.player(),
     await server.club(),
     await server.moderator(),
-    await server.player(),
   ];
 
   const offerIn = async (status: string) => {
@@ -83,15 +82,20 @@ export async function setScene(server: TestServer) {
   const docKey = await documentOf(player);
   const verification = await make(player, '/me/verification', { docKey, licenceNumber: LICENCE });
   const report = await make(stranger, '/reports', { targetType: 'post', targetId: post.id, reason: 'Spam' });
-  const serious = await make(stranger, '/reports', {
-    targetType: 'user',
-    targetId: suspended.id,
-    reason: 'Acoso',
-  });
-  await moderator.patch(`/staff/reports/${serious.id}`, { outcome: 'suspended' }).expect(200);
+  const suspendOne = async () => {
+    const bully = await server.player();
+    const serious = await make(stranger, '/reports', {
+      targetType: 'user',
+      targetId: bully.id,
+      reason: 'Acoso',
+    });
+    await moderator.patch(`/staff/reports/${serious.id}`, { outcome: 'suspended' }).expect(200);
+    return bully;
+  };
+  const suspended = await suspendOne();
 
   return {
-    ...{ player, club, stranger, otherClub, moderator, suspended, surname, bytes, documentOf },
+    ...{ player, club, stranger, otherClub, moderator, suspended, surname, bytes, documentOf, suspendOne },
     ...{ offer, freshOffer, draft, application, message, post, comment, publicPost },
     ...{ entry, asked, alert: alerts[0], photo, awaited, docKey, verification, report },
   };

@@ -4,6 +4,6 @@ import { MEDIA_KINDS, type MediaKind } from './limits';
 export class UploadInput {
   @OneOf(MEDIA_KINDS) kind!: MediaKind;
   @Text({ max: 100, tidy: 'lowerCase' }) contentType!: string;
-  /** In bytes. The server counts the bytes that arrive too, since some pickers misreport it. */
+  /** In bytes. Any that arrive past it are refused. */
   @Whole({ min: 1, max: Number.MAX_SAFE_INTEGER }) size!: number;
 }

@@ -6,6 +6,6 @@ export interface UploadTarget {
 
 export interface StoredMedia {
   key: string;
-  /** A path on the API's host. */
+  /** A path on the API's host. A video's lapses within a day. */
   url: string;
 }

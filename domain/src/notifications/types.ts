@@ -1,5 +1,7 @@
 import type { ApplicationStatus, TrialAnswer } from '../applications/statuses';
+import type { ModerationDetail } from '../moderation/notices';
 
+/** Those that can be muted. */
 export const NOTIFICATION_TYPES = [
   'view',
   'follow',
@@ -12,7 +14,7 @@ export const NOTIFICATION_TYPES = [
   'match',
   'invitation',
 ] as const;
-export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number] | 'moderation';
 
 /** What happened to an application, where its status does not say it. */
 export type StatusNews = TrialAnswer | 'trialChanged' | 'offerClosed';
@@ -41,6 +43,8 @@ export type NotificationSubject =
     }
   /** `targetId` is the offer. */
   | { type: 'invitation'; targetId: string; detail?: undefined }
+  /** `targetId` is what was removed, or the verification request. The actor is the recipient, never the moderator. */
+  | { type: 'moderation'; targetId: string; detail: ModerationDetail }
   /** `targetId` is the history entry. The club hears of `pending`, and the owner of the rest. */
   | {
       type: 'confirmation';

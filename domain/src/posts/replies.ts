@@ -22,9 +22,11 @@ export interface Post extends Writing {
   /** How long the reader could still edit it when the reply was made, so that no device's clock matters. */
   editableForMs: number;
   videoStatus: VideoStatus;
-  /** The video's fields are null until it is ready. The URL is a path on the API's host. */
+  /** The video's fields are null until it is ready. The URLs are paths on the API's host, and lapse within a day. */
   videoKey: string | null;
   videoUrl: string | null;
+  /** Null too if the author's device could not make one. */
+  posterUrl: string | null;
   videoSeconds: number | null;
   /** Width over height, as shown. */
   videoAspectRatio: number | null;

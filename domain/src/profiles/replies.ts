@@ -75,6 +75,6 @@ export interface OwnProfile extends ProfileDetails {
   planRenewsAt: Instant | null;
   usage: Usage;
   mutedNotifications: NotificationType[];
-  /** A verified account's new name or birth date, while it waits for a moderator. */
-  pendingIdentity?: { displayName?: string; birthDate?: PlainDate };
+  /** A new name or birth date, while it waits for a moderator, or first for an ID photo. */
+  pendingIdentity?: { needsDocument?: true; displayName?: string; birthDate?: PlainDate };
 }

@@ -1,11 +1,15 @@
 import type { FieldFaults } from '../input/check';
-import { OneOf, Optional, Text } from '../input/fields';
+import { OneOf, Optional, REQUIRED, Text } from '../input/fields';
 import { PageQuery } from '../input/page-query';
 import { VERIFICATION_STATUSES, type VerificationStatus } from './replies';
 
 export class LicenceInput {
-  @Text({ max: 60 }) licenceNumber!: string;
+  /** Needed for the badge, and not for the document that a minor's new birth date waits for. */
+  @Optional() @Text({ max: 60 }) licenceNumber?: string | null;
 }
+
+export const badgeFaults = ({ licenceNumber }: LicenceInput): FieldFaults =>
+  licenceNumber ? {} : { licenceNumber: REQUIRED };
 
 export class VerificationInput extends LicenceInput {
   /** The `key` of a completed `id_document` upload. */
@@ -13,7 +17,7 @@ export class VerificationInput extends LicenceInput {
 }
 
 export class VerificationDecision {
-  @OneOf(['approved', 'rejected']) status!: Exclude<VerificationStatus, 'pending'>;
+  @OneOf(['approved', 'rejected']) status!: 'approved' | 'rejected';
   @Optional() @Text({ max: 1000 }) reason?: string | null;
 }
 

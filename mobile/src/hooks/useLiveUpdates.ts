@@ -23,6 +23,7 @@ const MADE_STALE_BY: Record<NotificationType, QueryKey[]> = {
   comment: [queryKeys.posts],
   match: [queryKeys.offerLists, queryKeys.search, queryKeys.savedSearches],
   invitation: [],
+  moderation: [queryKeys.me, queryKeys.verification, queryKeys.profiles, queryKeys.posts],
 };
 
 /** Gives a function that reports new notifications. What came before its first call is left to the bell. */

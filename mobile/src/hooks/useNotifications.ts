@@ -44,6 +44,10 @@ export function useOpenNotification(): (notification: Notification) => void {
         return navigation.navigate('OfferCard', { offerId: targetId });
       case 'confirmation':
         return navigation.navigate(detail.confirmation === 'pending' ? 'ConfirmationQueue' : 'HistoryEditor');
+      case 'moderation':
+        return detail.action.endsWith('_removed')
+          ? navigation.navigate('Legal', { page: 'terms' })
+          : navigation.navigate('Verification');
       case 'application':
       case 'status':
         return actor.accountType === 'club'

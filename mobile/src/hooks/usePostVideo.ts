@@ -2,7 +2,7 @@ import { MAX_UPLOAD_MB, MAX_VIDEO_SECONDS, MEGABYTE } from '@cantera/domain/medi
 import type { UploadTarget } from '@cantera/domain/media/replies';
 import { useQueryClient } from '@tanstack/react-query';
 import { usePostTexts } from '../i18n/posts';
-import { beginUpload, finishUpload, pickVideo, type PickedVideo } from '../services/media';
+import { beginUpload, finishUpload, pickVideo, sendPoster, type PickedVideo } from '../services/media';
 import { changePost } from '../services/posts';
 import { queryKeys } from '../services/query-keys';
 import { flashMessage } from '../store/overlays';
@@ -38,7 +38,10 @@ export function useSendVideo(): (postId: string, video: PickedVideo, target?: Up
     const onProgress = (fraction: number): void => noteUpload(postId, { video, fraction });
     onProgress(0);
     try {
-      await finishUpload(target ?? (await retarget(postId, video)), video, onProgress);
+      const upload = target ?? (await retarget(postId, video));
+      // A video is worth having without its poster.
+      await sendPoster(upload, video).catch(() => undefined);
+      await finishUpload(upload, video, onProgress);
       await queries.invalidateQueries({ queryKey: queryKeys.posts });
       noteUpload(postId, undefined);
     } catch (error) {

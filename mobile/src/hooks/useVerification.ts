@@ -10,7 +10,7 @@ export const useOwnVerification = (): UseQueryResult<OwnVerification> =>
 
 type Submit = (
   document: ImagePickerAsset,
-  licenceNumber: string,
+  licenceNumber: string | null | undefined,
   onProgress: (fraction: number) => void,
 ) => Promise<void>;
 
@@ -20,6 +20,10 @@ export function useRequestVerification(): Submit {
     const { key } = await sendPickedFile('id_document', document, onProgress);
     const latest = await requestVerification({ docKey: key, licenceNumber });
     await queries.cancelQueries({ queryKey: queryKeys.verification });
-    queries.setQueryData<OwnVerification>(queryKeys.verification, { verified: false, latest });
+    queries.setQueryData<OwnVerification>(queryKeys.verification, (own) => ({
+      verified: own?.verified ?? false,
+      latest,
+    }));
+    void queries.invalidateQueries({ queryKey: queryKeys.me });
   };
 }

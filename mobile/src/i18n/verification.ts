@@ -18,6 +18,11 @@ export const useVerificationTexts = defineTexts('verification', {
     pending: 'Solicitud en revisión',
     pendingHint: 'La enviaste el {{date}}. El resultado aparecerá aquí.',
     rejected: 'Solicitud rechazada. Motivo: {{reason}}',
+    revoked: 'Un moderador ha retirado tu insignia. Motivo: {{reason}}',
+    proveAge: 'Demuestra tu fecha de nacimiento',
+    proveAgeHint:
+      'Como eres menor, un moderador debe comprobar una fecha que te haga mayor. Hasta entonces sigue valiendo la anterior.',
+    sendDocument: 'Enviar documento',
     verified: 'Tu cuenta está verificada',
     verifiedHint:
       'La insignia aparece junto a tu nombre. Si cambias de nombre o de fecha de nacimiento, un moderador lo revisará antes.',
@@ -27,6 +32,7 @@ export const useVerificationTexts = defineTexts('verification', {
     changeRejected: 'Cambio rechazado: {{identity}}. Motivo: {{reason}}',
   },
   mx: {
+    revoked: 'Un moderador retiró tu insignia. Motivo: {{reason}}',
     documentHint: 'INE, pasaporte o credencial escolar, completa y legible.',
     document: 'Foto de tu identificación',
     licence: 'Número de registro en la federación',
@@ -48,6 +54,11 @@ export const useVerificationTexts = defineTexts('verification', {
     pending: 'Request under review',
     pendingHint: 'You sent it on {{date}}. The result will show here.',
     rejected: 'Request rejected. Reason: {{reason}}',
+    revoked: 'A moderator has revoked your badge. Reason: {{reason}}',
+    proveAge: 'Prove your birth date',
+    proveAgeHint:
+      'Since you are a minor, a moderator must check a date that makes you older. The earlier one holds until then.',
+    sendDocument: 'Send document',
     verified: 'Your account is verified',
     verifiedHint:
       'The badge shows beside your name. If you change your name or birth date, a moderator reviews it first.',

@@ -1,10 +1,9 @@
 import type { AxiosRequestConfig } from 'axios';
-import type { ImagePickerAsset } from 'expo-image-picker';
+import type { PickedFile } from './picked-file';
+
+export const sizeOf = ({ file }: PickedFile): number => file?.size ?? 0;
 
 /** The part of a PUT that sends a picked file. */
-export function fileBody(
-  asset: ImagePickerAsset,
-  onProgress?: (fraction: number) => void,
-): AxiosRequestConfig {
+export function fileBody(asset: PickedFile, onProgress?: (fraction: number) => void): AxiosRequestConfig {
   return { data: asset.file, onUploadProgress: ({ progress = 0 }) => onProgress?.(progress) };
 }

@@ -61,7 +61,7 @@ export const localPush: LocalPushGateway = {
       // A conversation's notification replaces its last one.
       identifier: notification.type === 'message' ? notification.targetId : notification.id,
       content: {
-        title: notification.actor.displayName,
+        title: notification.type === 'moderation' ? 'Cantera' : notification.actor.displayName,
         body: text,
         // iOS keeps the data as a property list, which has no null.
         data: { token, notification: JSON.stringify(notification) },

@@ -1,9 +1,9 @@
 import { isCancel } from 'axios';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { upload } from '../../test/fake-file-system';
+import { disk, upload } from '../../test/fake-file-system';
 import { anAccount } from '../../test/render';
 import { calls, serve } from '../../test/scripted-server';
-import { finishUpload, pickVideo } from './media';
+import { beginUpload, finishUpload, pickVideo } from './media';
 import { isNetworkFailure, replyOf } from './refusal';
 import { onServer } from './server-address';
 import { beginSession, switchAccount } from './session';
@@ -36,6 +36,16 @@ test("a phone's milliseconds are read as seconds", async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [VIDEO] });
   expect((await pickVideo()).seconds).toBe(12.5);
 });
+
+test.each([undefined, 99_999])(
+  "the size declared is the file's, when the picker says %s",
+  async (fileSize) => {
+    disk.set(VIDEO.uri, '12345');
+    serve({ 'POST /media/uploads': TARGET });
+    await beginUpload('video', { ...VIDEO, fileSize });
+    expect(calls.at(-1).body).toMatchObject({ size: 5 });
+  },
+);
 
 test("a file is streamed with the account's token, and its progress is told", async () => {
   upload.mockImplementation(async ({ onProgress }) => {

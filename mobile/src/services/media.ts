@@ -8,7 +8,8 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { api } from './api';
-import { fileBody } from './file-body';
+import { fileBody, sizeOf } from './file-body';
+import type { PickedFile } from './picked-file';
 import { onServer } from './server-address';
 import { activeClient } from './session';
 
@@ -38,13 +39,31 @@ export async function pickVideo(): Promise<PickedVideo | undefined> {
   if (!asset) return undefined;
   // Phones give milliseconds. Browsers give seconds, or Infinity for a recording with no index.
   const seconds = (asset.duration ?? 0) / (Platform.OS === 'web' ? 1 : 1000);
-  return { ...asset, seconds: Number.isFinite(seconds) ? seconds : 0 };
+  return { ...asset, fileSize: sizeOf(asset), seconds: Number.isFinite(seconds) ? seconds : 0 };
 }
 
 export async function beginUpload(kind: MediaKind, asset: ImagePickerAsset): Promise<UploadTarget> {
   const contentType = asset.mimeType || (kind === 'video' ? 'video/mp4' : 'image/jpeg');
-  // Android may not know the size. The server counts the bytes anyway.
-  return api.post('/media/uploads', { kind, contentType, size: asset.fileSize || 1 });
+  return api.post('/media/uploads', { kind, contentType, size: sizeOf(asset) });
+}
+
+async function put(path: string, file: PickedFile, onProgress?: (fraction: number) => void): Promise<void> {
+  await activeClient().http.request({
+    method: 'PUT',
+    url: onServer(path),
+    headers: { 'Content-Type': 'application/octet-stream' },
+    timeout: 0,
+    ...fileBody(file, onProgress),
+  });
+}
+
+/** Goes before the video itself. A clip often starts dark, so the frame is from a second in. */
+export async function sendPoster(target: UploadTarget, { uri, seconds }: PickedVideo): Promise<void> {
+  const { captureFrame } = await import('./video-frame');
+  await put(
+    `/api/media/${target.id}/poster`,
+    await captureFrame(uri, seconds ? Math.min(1, seconds / 2) : 1),
+  );
 }
 
 export async function finishUpload(
@@ -53,13 +72,7 @@ export async function finishUpload(
   onProgress?: (fraction: number) => void,
 ): Promise<StoredMedia> {
   const { http } = activeClient();
-  await http.request({
-    method: 'PUT',
-    url: onServer(target.uploadUrl),
-    headers: { 'Content-Type': 'application/octet-stream' },
-    timeout: 0,
-    ...fileBody(asset, onProgress),
-  });
+  await put(target.uploadUrl, asset, onProgress);
   // Videos take turns to be checked, so this can outlast the usual timeout.
   return (await http.post<StoredMedia>(`/media/${target.id}/complete`, undefined, { timeout: 0 })).data;
 }

@@ -14,6 +14,10 @@ export function whatHappened({ type, detail }: Notification, t: Texts): string {
     case 'match':
       if (detail.of === 'people') return t('match-people', { count: detail.count });
       return t('match-offer');
+    case 'moderation': {
+      const action = t(`moderation-${detail.action}`);
+      return detail.reason ? t('withReason', { action, reason: detail.reason }) : action;
+    }
     default:
       return t(type);
   }

@@ -67,5 +67,5 @@ export const queryKeys = {
   historyAlerts: ['staff-queue', 'history-alerts'],
   reportQueue: (status: string) => ['staff-queue', 'reports', status],
   suspensions: ['staff-queue', 'suspensions'],
-  idDocument: (url: string) => ['id-document', url],
+  privateImage: (path: string) => ['private-image', path],
 };

@@ -1,4 +1,5 @@
 import type { Page } from '@cantera/domain/common/replies';
+import type { ReasonInput } from '@cantera/domain/moderation/inputs';
 import type { VerificationDecision, VerificationInput } from '@cantera/domain/verification/inputs';
 import type {
   OwnVerification,
@@ -20,13 +21,16 @@ export const fetchVerificationQueue = (cursor?: string): Promise<Page<QueuedVeri
 export const decideVerification = (id: string, decision: VerificationDecision): Promise<QueuedVerification> =>
   api.patch(`/staff/verifications/${id}`, decision);
 
+export const revokeBadge = (userId: string, input: ReasonInput): Promise<void> =>
+  api.post(`/staff/badges/${userId}/revoke`, input);
+
 /** Gives a `data:` address, since a browser's image element cannot send the moderator's token. */
-export async function fetchDocument(docUrl: string): Promise<string> {
-  const { data } = await activeClient().http.get<Blob>(onServer(docUrl), { responseType: 'blob' });
+export async function fetchPrivateImage(path: string): Promise<string> {
+  const { data } = await activeClient().http.get<Blob>(onServer(path), { responseType: 'blob' });
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result as string);
-    reader.onerror = () => reject(reader.error ?? new Error('Unreadable document'));
+    reader.onerror = () => reject(reader.error ?? new Error('Unreadable image'));
     reader.readAsDataURL(data);
   });
 }

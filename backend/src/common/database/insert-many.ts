@@ -18,7 +18,7 @@ export async function insertMany<Entity extends ObjectLiteral>(
       const values: Value[] = [];
       for (const row of rows.slice(start, start + batchSize)) {
         for (const { propertyName, type } of columns) {
-          const value = row[propertyName] as Value;
+          const value = (row[propertyName] ?? null) as Value;
           values.push(type === 'simple-json' && value !== null ? JSON.stringify(value) : value);
         }
       }

@@ -5,9 +5,14 @@ import { OfAccount } from '../../profiles/entities/profile.entity';
 @Entity('uploads')
 @Index('uploads_owner', ['ownerId'])
 export class Upload {
-  /** Random, because knowing it is enough to fetch a photo or a video. It is also the media's key. */
+  /** Random, because knowing it is enough to fetch a photo. It is also the media's key. */
   @PrimaryColumn('uuid') id!: string;
-  @Column('uuid') @OfAccount() ownerId!: string;
+  /** Null once its owner has let it go while it is held. */
+  @Column('uuid', { nullable: true }) @OfAccount() ownerId!: string | null;
+  /** How many reports keep it, as evidence, from being erased. */
+  @Column('integer', { default: 0 }) holds!: number;
+  /** In bytes: as declared until it is ready, and then as stored. It is 0 for what release 0.1.0 stored. */
+  @Column('integer', { default: 0 }) size!: number;
   @Column('text') kind!: MediaKind;
   @Column('text') contentType!: string;
   /** Checked, cleaned of location data and in place. */
@@ -19,5 +24,6 @@ export class Upload {
   /** Of a ready video. */
   @Column('double precision', { nullable: true }) seconds!: number | null;
   @Column('double precision', { nullable: true }) aspectRatio!: number | null;
+  @Column('boolean', { nullable: true }) hasPoster!: boolean | null;
   @Column('bigint') createdAt!: number;
 }

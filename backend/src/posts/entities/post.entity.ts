@@ -4,6 +4,7 @@ import { OfAccount } from '../../profiles/entities/profile.entity';
 @Entity('posts')
 @Index('posts_author', ['authorId', 'id'])
 @Index('posts_highlights', ['authorId', 'id', 'videoKey'], { where: '"videoKey" IS NOT NULL' })
+@Index('posts_next_video', ['nextVideoKey'], { where: '"nextVideoKey" IS NOT NULL' })
 export class Post {
   @PrimaryColumn('uuid') id!: string;
   @Column('uuid') @OfAccount() authorId!: string;
@@ -13,6 +14,8 @@ export class Post {
   @Column('simple-json') mentions!: string[];
   /** The upload, whose state is the post's `videoStatus`. */
   @Column('uuid', { nullable: true }) videoKey!: string | null;
+  /** An upload that takes the place of `videoKey` once it is ready. */
+  @Column('uuid', { nullable: true }) nextVideoKey?: string | null;
   @Column('bigint') createdAt!: number;
   @Column('bigint', { nullable: true }) editedAt!: number | null;
 }

@@ -10,5 +10,7 @@ export class User {
   @Column('text') passwordHash!: string;
   @Column('bigint') createdAt!: number;
   @Column('bigint', { nullable: true }) suspendedAt!: number | null;
+  /** Shown at sign-in. */
+  @Column('text', { nullable: true }) suspensionReason?: string | null;
   @Column('bigint', { nullable: true }) deletedAt!: number | null;
 }

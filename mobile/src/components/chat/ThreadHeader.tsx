@@ -31,11 +31,18 @@ export function ThreadTitle({ conversation }: { conversation: Conversation }): R
   );
 }
 
-export function ThreadMenu({ other }: { other: ChatPartner }): ReactElement {
+export function ThreadMenu({
+  conversationId,
+  other,
+}: {
+  conversationId: string;
+  other: ChatPartner;
+}): ReactElement {
   const t = useChatTexts();
   const navigation = useNavigation();
   const blockAccount = useBlockAccount();
-  const report = (): void => navigation.navigate('Report', { targetType: 'user', targetId: other.id });
+  const report = (): void =>
+    navigation.navigate('Report', { targetType: 'user', targetId: other.id, conversationId });
   return (
     <MenuButton
       title={other.displayName}

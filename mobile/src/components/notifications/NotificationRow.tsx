@@ -23,6 +23,7 @@ const ICONS: Record<NotificationType, IconName> = {
   confirmation: 'ribbon-outline',
   match: 'megaphone-outline',
   invitation: 'megaphone-outline',
+  moderation: 'shield-checkmark-outline',
 };
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
@@ -31,11 +32,12 @@ export function NotificationRow({ notification }: { notification: Notification }
   const wording = useOfferWording();
   const open = useOpenNotification();
   const { actor, type, offer, read, createdAt } = notification;
+  const byStaff = type === 'moderation';
   return (
     <ListRow
       unread={!read}
-      leading={<Avatar account={actor} />}
-      title={<AccountName account={actor} />}
+      leading={<Avatar account={byStaff ? { displayName: 'Cantera', accountType: 'club' } : actor} />}
+      title={byStaff ? t('moderators') : <AccountName account={actor} />}
       trailing={
         <Icon name={ICONS[type]} ink={read ? 'muted' : 'accentText'} label={read ? undefined : t('unread')} />
       }

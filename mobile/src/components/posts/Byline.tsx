@@ -21,11 +21,20 @@ interface Props {
   writing: Writing;
   edited?: boolean;
   onEdit?: () => void;
+  /** Someone else's comment, under the reader's post. */
+  onOwnPost?: boolean;
   onDelete: () => void;
 }
 
 /** Who wrote a post or a comment and when, with what the reader can do about it. */
-export function Byline({ kind, writing, edited = false, onEdit, onDelete }: Props): ReactElement {
+export function Byline({
+  kind,
+  writing,
+  edited = false,
+  onOwnPost = false,
+  onEdit,
+  onDelete,
+}: Props): ReactElement {
   const t = usePostTexts();
   const common = useCommonTexts();
   const navigation = useNavigation();
@@ -41,18 +50,17 @@ export function Byline({ kind, writing, edited = false, onEdit, onDelete }: Prop
       onDelete();
   };
   const report = (): void => navigation.navigate('Report', { targetType: kind, targetId: writing.id });
-  const actions: (MenuAction | false)[] =
-    author.id === me.id
-      ? [
-          onEdit !== undefined && { label: common('edit'), icon: 'create-outline', onPress: onEdit },
-          {
-            label: common('delete'),
-            icon: 'trash-outline',
-            destructive: true,
-            onPress: () => void confirmDelete(),
-          },
-        ]
-      : [{ label: t('report'), icon: 'flag-outline', onPress: report }];
+  const own = author.id === me.id;
+  const actions: (MenuAction | false)[] = [
+    own && onEdit !== undefined && { label: common('edit'), icon: 'create-outline', onPress: onEdit },
+    !own && { label: t('report'), icon: 'flag-outline', onPress: report },
+    (own || onOwnPost) && {
+      label: common('delete'),
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () => void confirmDelete(),
+    },
+  ];
 
   return (
     <Row gap="none">

@@ -5,10 +5,10 @@ import { useDeleteComment } from '../../hooks/useComments';
 import { Byline } from './Byline';
 import { LinkedText } from './LinkedText';
 
-export function CommentRow({ comment }: { comment: Comment }): ReactElement {
+export function CommentRow({ comment, onOwnPost }: { comment: Comment; onOwnPost: boolean }): ReactElement {
   return (
     <>
-      <Byline kind="comment" writing={comment} onDelete={useDeleteComment(comment)} />
+      <Byline kind="comment" writing={comment} onOwnPost={onOwnPost} onDelete={useDeleteComment(comment)} />
       <View style={styles.underName}>
         <LinkedText writing={comment} />
       </View>

@@ -6,6 +6,7 @@ import { useMe } from '../../hooks/useMe';
 import { rememberPost, useDeletePost, useEditable, useToggleLike } from '../../hooks/usePosts';
 import { usePostTexts } from '../../i18n/posts';
 import type { ShownPost } from '../../services/posts';
+import { useVideoUploads } from '../../store/video-uploads';
 import { space } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
@@ -50,7 +51,8 @@ export const PostCard = memo(function PostCard({ post, detail }: Props): ReactEl
     navigation.navigate(screen, { postId: post.id });
   };
   const open = (): void => go('PostDetail');
-  const unfinished = post.videoStatus === 'uploading' || post.videoStatus === 'failed';
+  const sending = useVideoUploads((uploads) => uploads[post.id] !== undefined);
+  const unfinished = sending || post.videoStatus === 'uploading' || post.videoStatus === 'failed';
 
   return (
     <Panel role="article" gap="sm" style={styles.card}>

@@ -4,7 +4,7 @@ import { useCommonTexts } from '../../i18n/common';
 import { usePostTexts } from '../../i18n/posts';
 import type { ShownPost } from '../../services/posts';
 import { isRefusal, replyOf } from '../../services/refusal';
-import { useVideoUploads } from '../../store/video-uploads';
+import { noteUpload, useVideoUploads } from '../../store/video-uploads';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
@@ -50,6 +50,14 @@ export function UploadState({ post }: { post: ShownPost }): ReactElement {
         label={common('retry')}
         onPress={() => void retry()}
       />
+      {post.videoStatus === 'ready' && (
+        <Button
+          compact
+          variant="ghost"
+          label={t('keepVideo')}
+          onPress={() => noteUpload(post.id, undefined)}
+        />
+      )}
     </Notice>
   );
 }

@@ -1,59 +1,84 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEvent } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { VideoSourceObject } from 'expo-video';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useErrorToast } from '../../hooks/useErrorMessage';
 import { useCommonTexts } from '../../i18n/common';
-import { usePostTexts } from '../../i18n/posts';
-import { onServer } from '../../services/server-address';
+import { usePlayerTexts } from '../../i18n/player';
+import { offerVideoFile } from '../../services/video-file';
 import { palette, radius } from '../../theme';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { Playback, type Place } from './Playback';
 
 /** A portrait clip is letterboxed, so that its seek bar fits on a small phone. */
 const TALLEST = 4 / 5;
 const WIDEST = 16 / 9;
 
 interface Props {
-  path: string;
+  /** Only the first is used, so that a newer address does not start the video again. */
+  source: VideoSourceObject;
+  /** Gives a source that works now, since addresses and tokens lapse. */
+  renew: () => Promise<VideoSourceObject>;
   aspectRatio: number;
 }
 
-function Playback({ path, aspectRatio, onRetry }: Props & { onRetry: () => void }): ReactElement {
-  const t = usePostTexts();
+interface Attempt {
+  source: VideoSourceObject;
+  resume?: Place;
+  fault?: 'failed' | 'undecodable';
+}
+
+/** When its source lapses, it gets another and goes on from the same place. */
+export function VideoPlayer({ source: first, renew, aspectRatio }: Props): ReactElement {
+  const t = usePlayerTexts();
   const common = useCommonTexts();
-  const navigation = useNavigation();
-  const player = useVideoPlayer(onServer(path));
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
-  useEffect(() => navigation.addListener('blur', () => player.pause()), [navigation, player]);
-  if (status === 'error') {
+  const toastError = useErrorToast();
+  const [{ source, resume, fault }, setAttempt] = useState<Attempt>({ source: first });
+
+  const recover = async (place: Place): Promise<void> => {
+    const renewed = await renew().catch(() => source);
+    const isNew = JSON.stringify(renewed) !== JSON.stringify(source);
+    setAttempt({ source: renewed, resume: place, fault: isNew ? undefined : 'failed' });
+  };
+
+  if (fault) {
     return (
-      <Notice tone="error" message={t('playbackFailed')}>
-        <Button compact variant="secondary" label={common('retry')} onPress={onRetry} />
+      <Notice tone={fault === 'failed' ? 'error' : 'warning'} message={t(fault)}>
+        {fault === 'failed' && (
+          <Button
+            compact
+            variant="secondary"
+            label={common('retry')}
+            onPress={() => setAttempt({ source, resume })}
+          />
+        )}
+        <Button
+          compact
+          variant="secondary"
+          icon="download-outline"
+          label={t('download')}
+          onPress={() =>
+            void renew()
+              .then(({ uri }) => offerVideoFile(uri ?? ''))
+              .catch(toastError)
+          }
+        />
       </Notice>
     );
   }
   return (
     <View style={[styles.frame, { aspectRatio: Math.min(WIDEST, Math.max(TALLEST, aspectRatio)) }]}>
-      <VideoView
-        player={player}
-        nativeControls
-        playsInline
-        contentFit="contain"
-        fullscreenOptions={{ enable: true }}
-        style={styles.video}
+      <Playback
+        key={JSON.stringify(source)}
+        source={source}
+        resume={resume}
+        onError={(place) => void recover(place)}
+        onUndecodable={() => setAttempt({ source, fault: 'undecodable' })}
       />
     </View>
   );
 }
 
-/** The platform's own controls give the seek bar. */
-export function VideoPlayer(props: Props): ReactElement {
-  const [attempt, setAttempt] = useState(0);
-  return <Playback key={attempt} {...props} onRetry={() => setAttempt(attempt + 1)} />;
-}
-
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: radius.md, backgroundColor: palette.videoGround },
-  video: { position: 'absolute', width: '100%', height: '100%' },
 });

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useMe } from '../../hooks/useMe';
 import { MessageButton } from '../chat/MessageButton';
 import { FollowButton } from '../posts/FollowButton';
+import { RevokeBadgeButton } from '../staff/RevokeBadgeButton';
 import { Row } from '../ui/Layout';
 
-export function VisitorActions({ profile }: { profile: ProfilePage }): ReactElement | null {
-  if (useMe().accountType === 'moderator') return null;
+export function VisitorActions({ profile }: { profile: ProfilePage }): ReactElement {
+  if (useMe().accountType === 'moderator') return <RevokeBadgeButton account={profile} />;
   return (
     <Row>
       <MessageButton userId={profile.id} />

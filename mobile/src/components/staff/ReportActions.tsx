@@ -1,61 +1,66 @@
+import type { ReportDecision } from '@cantera/domain/moderation/inputs';
 import type { QueuedReport, ReportOutcome } from '@cantera/domain/moderation/replies';
-import type { ReactElement } from 'react';
-import { useDecision } from '../../hooks/useStaffQueues';
+import { useState, type ReactElement } from 'react';
 import { useStaffTexts } from '../../i18n/staff';
 import { decideReport } from '../../services/moderation';
-import { askToConfirm } from '../../store/overlays';
 import { Button } from '../ui/Button';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
+import { RowActions } from '../ui/RowActions';
+import { ReasonSheet } from './ReasonSheet';
+import { RevokeBadgeButton } from './RevokeBadgeButton';
+import { useDecision } from './useDecision';
+
+type Sanction = Exclude<ReportOutcome, 'dismissed'>;
+
+function sanctionsFor({ targetType, contentGone, account, accountSuspended }: QueuedReport): Sanction[] {
+  const removable = targetType !== 'user' && !contentGone;
+  const suspendable = account !== null && !accountSuspended;
+  return [
+    ...(removable ? (['removed'] as const) : []),
+    ...(suspendable ? (['suspended'] as const) : []),
+    ...(removable && suspendable ? (['removed_and_suspended'] as const) : []),
+  ];
+}
 
 export function ReportActions({ report }: { report: QueuedReport }): ReactElement {
   const t = useStaffTexts();
-  const decision = useDecision(async (outcome: ReportOutcome) => {
-    await decideReport(report.id, outcome);
-    return t(outcome);
-  });
-  const disabled = decision.isPending || decision.isSuccess;
-
-  const confirm = async (outcome: 'removed' | 'suspended'): Promise<void> => {
-    const question = {
-      title: t(`ask_${outcome}`, { username: report.account.username }),
-      hint: t(`warn_${outcome}`),
-      confirmLabel: t(`do_${outcome}`),
-      destructive: true,
-    };
-    if (await askToConfirm(question)) decision.mutate(outcome);
+  const [asked, setAsked] = useState<Sanction>();
+  const { busy, decide } = useDecision();
+  const choose = (choice: ReportDecision): void =>
+    decide(() => decideReport(report.id, choice), t(choice.outcome));
+  const question = asked && {
+    title: t(`ask_${asked}`, { username: report.account?.username ?? '' }),
+    warning: [asked !== 'suspended' && t('warn_removed'), asked !== 'removed' && t('warn_suspended')]
+      .filter(Boolean)
+      .join(' '),
+    confirmLabel: t(`do_${asked}`),
+    onConfirm: (reason: string) => choose({ outcome: asked, reason }),
   };
 
   return (
-    <Column gap="sm">
-      <Row>
+    <RowActions>
+      <Column gap="sm">
         <Button
-          grow
           compact
           variant="secondary"
           label={t('do_dismissed')}
-          disabled={disabled}
-          onPress={() => decision.mutate('dismissed')}
+          disabled={busy}
+          onPress={() => choose({ outcome: 'dismissed' })}
         />
-        {report.targetType !== 'user' && !report.contentGone && (
+        {report.account && !report.accountDeleted && <RevokeBadgeButton account={report.account} />}
+        {sanctionsFor(report).map((sanction) => (
           <Button
-            grow
+            key={sanction}
             compact
-            variant="secondary"
-            icon="trash-outline"
-            label={t('do_removed')}
-            disabled={disabled}
-            onPress={() => void confirm('removed')}
+            variant="danger"
+            icon={sanction === 'removed' ? 'trash-outline' : 'ban-outline'}
+            label={t(`do_${sanction}`)}
+            disabled={busy}
+            onPress={() => setAsked(sanction)}
           />
-        )}
-      </Row>
-      <Button
-        compact
-        variant="danger"
-        icon="ban-outline"
-        label={t('do_suspended')}
-        disabled={disabled}
-        onPress={() => void confirm('suspended')}
-      />
-    </Column>
+        ))}
+        <ReasonSheet question={question} onClose={() => setAsked(undefined)} />
+      </Column>
+    </RowActions>
   );
 }

@@ -1,9 +1,7 @@
 import type { QueuedReport } from '@cantera/domain/moderation/replies';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDates } from '../../hooks/useDates';
 import { useStaffTexts } from '../../i18n/staff';
-import { palette, radius } from '../../theme';
 import { dotted } from '../../utils/text';
 import { Row } from '../ui/Layout';
 import { Panel } from '../ui/Panel';
@@ -12,25 +10,23 @@ import { Text } from '../ui/Text';
 import { CaseSubject } from './CaseSubject';
 import { Fact } from './Fact';
 import { ReportActions } from './ReportActions';
-import { ReportedVideo } from './ReportedVideo';
+import { ReportCopy } from './ReportCopy';
 
 export function ReportCase({ report }: { report: QueuedReport }): ReactElement {
   const t = useStaffTexts();
   const { ago } = useDates();
-  const { reporter, outcome, decidedBy, decidedAt } = report;
+  const { account, accountDeleted, accountSuspended, reporter, outcome, decidedBy, decidedAt } = report;
   return (
     <Panel>
-      <CaseSubject account={report.account} />
+      {account && <CaseSubject account={account} hidden={accountDeleted || accountSuspended} />}
       <Row wrap>
         <Tag tone="warning" label={dotted(t(report.targetType), ago(report.createdAt))} />
+        {accountDeleted && <Tag tone="error" label={t('accountDeleted')} />}
+        {accountSuspended && <Tag tone="error" label={t('accountSuspended')} />}
         {report.contentGone && !outcome && <Tag label={t('contentGone')} />}
+        {report.contentEdited && <Tag label={t('contentEdited')} />}
       </Row>
-      {report.text ? (
-        <Text selectable style={styles.quote}>
-          {report.text}
-        </Text>
-      ) : null}
-      {report.videoUrl && <ReportedVideo path={report.videoUrl} />}
+      <ReportCopy report={report} />
       {reporter ? (
         <Fact label={t('reportedBy', { username: reporter.username })} value={report.reason} />
       ) : (
@@ -38,6 +34,7 @@ export function ReportCase({ report }: { report: QueuedReport }): ReactElement {
           {t('reporterErased')}
         </Text>
       )}
+      <Fact label={t('decisionReason')} value={report.decisionReason} />
       {outcome ? (
         <Tag
           icon="checkmark"
@@ -49,7 +46,3 @@ export function ReportCase({ report }: { report: QueuedReport }): ReactElement {
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  quote: { padding: 12, borderRadius: radius.md, backgroundColor: palette.ground },
-});

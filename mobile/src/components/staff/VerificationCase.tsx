@@ -2,7 +2,6 @@ import type { VerificationDecision } from '@cantera/domain/verification/inputs';
 import type { QueuedVerification } from '@cantera/domain/verification/replies';
 import { useState, type ReactElement } from 'react';
 import { useDates } from '../../hooks/useDates';
-import { useDecision } from '../../hooks/useStaffQueues';
 import { useStaffTexts } from '../../i18n/staff';
 import { decideVerification } from '../../services/verification';
 import { dotted } from '../../utils/text';
@@ -10,26 +9,31 @@ import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
+import { RowActions } from '../ui/RowActions';
 import { Tag } from '../ui/Tag';
 import { CaseSubject } from './CaseSubject';
 import { Fact } from './Fact';
-import { IdDocument } from './IdDocument';
-import { RejectionSheet } from './RejectionSheet';
+import { PrivateImage } from './PrivateImage';
+import { ReasonSheet } from './ReasonSheet';
+import { useDecision } from './useDecision';
 
 export function VerificationCase({ request }: { request: QueuedVerification }): ReactElement {
   const t = useStaffTexts();
   const { day, ago } = useDates();
   const [rejecting, setRejecting] = useState(false);
-  const decision = useDecision(async (choice: VerificationDecision) => {
-    await decideVerification(request.id, choice);
-    return t(choice.status);
-  });
-  const settled = decision.isPending || decision.isSuccess;
+  const { busy, decide } = useDecision();
+  const choose = (choice: VerificationDecision): void =>
+    decide(() => decideVerification(request.id, choice), t(choice.status));
+  const rejection = {
+    title: t('rejectTitle'),
+    confirmLabel: t('sendRejection'),
+    onConfirm: (reason: string) => choose({ status: 'rejected', reason }),
+  };
   const { kind, current } = request;
   const newName = request.displayName !== current.displayName;
   const newBirthDate = request.birthDate !== current.birthDate;
   const before = (changed: boolean, value: string | null): string | undefined =>
-    kind === 'change' && changed && value ? t('before', { value }) : undefined;
+    kind !== 'badge' && changed && value ? t('before', { value }) : undefined;
 
   return (
     <Panel>
@@ -45,28 +49,33 @@ export function VerificationCase({ request }: { request: QueuedVerification }): 
         <Fact label={t('licence')} value={request.licenceNumber} />
       </Row>
       {kind === 'badge' && (newName || newBirthDate) && <Notice tone="warning" message={t('changedSince')} />}
-      {request.docUrl && <IdDocument docUrl={request.docUrl} />}
-      <Row>
-        <Button
-          grow
-          compact
-          variant="danger"
-          icon="close"
-          label={t('reject')}
-          disabled={settled}
-          onPress={() => setRejecting(true)}
-        />
-        <Button
-          grow
-          compact
-          variant="success"
-          icon="checkmark"
-          label={t('approve')}
-          disabled={settled}
-          onPress={() => decision.mutate({ status: 'approved' })}
-        />
-      </Row>
-      <RejectionSheet open={rejecting} onClose={() => setRejecting(false)} onReject={decision.mutateAsync} />
+      {kind === 'birth_date' && (
+        <Notice message={t(request.needsDocument ? 'documentAwaited' : 'olderHint')} />
+      )}
+      {request.docUrl && <PrivateImage path={request.docUrl} label={t('document')} />}
+      <RowActions>
+        <Row>
+          <Button
+            grow
+            compact
+            variant="danger"
+            icon="close"
+            label={t('reject')}
+            disabled={busy}
+            onPress={() => setRejecting(true)}
+          />
+          <Button
+            grow
+            compact
+            variant="success"
+            icon="checkmark"
+            label={t('approve')}
+            disabled={busy || request.needsDocument}
+            onPress={() => choose({ status: 'approved' })}
+          />
+        </Row>
+      </RowActions>
+      <ReasonSheet question={rejecting && rejection} onClose={() => setRejecting(false)} />
     </Panel>
   );
 }

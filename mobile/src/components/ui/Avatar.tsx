@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { onServer } from '../../services/server-address';
 import { palette } from '../../theme';
@@ -18,12 +18,27 @@ interface Props {
   size?: number;
 }
 
-/** People are round and clubs are square, like a crest. Without a photo it shows initials. */
+/** People are round, and a crest shows whole, on nothing. Initials stand in for a photo that is missing or fails. */
 export function Avatar({ account, size = 48 }: Props): ReactElement {
   const path = size > LARGEST_THUMBNAIL ? account.photoUrl : account.thumbnailUrl;
-  const borderRadius = account.accountType === 'club' ? size * 0.28 : size / 2;
+  const [failedPath, setFailedPath] = useState<string>();
+  const isClub = account.accountType === 'club';
+  const frame = { width: size, height: size };
+  if (path && path !== failedPath) {
+    return (
+      <View
+        aria-hidden
+        style={[styles.avatar, frame, !isClub && [styles.tinted, { borderRadius: size / 2 }]]}
+      >
+        <Photo url={onServer(path)} onError={() => setFailedPath(path)} />
+      </View>
+    );
+  }
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size, borderRadius }]}>
+    <View
+      aria-hidden
+      style={[styles.avatar, styles.tinted, frame, { borderRadius: size * (isClub ? 0.28 : 0.5) }]}
+    >
       <Text
         variant="heading"
         ink="accentText"
@@ -32,7 +47,6 @@ export function Avatar({ account, size = 48 }: Props): ReactElement {
       >
         {initialsOf(account.displayName)}
       </Text>
-      {path && <Photo url={onServer(path)} />}
     </View>
   );
 }
@@ -42,6 +56,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: palette.accentTint,
   },
+  tinted: { backgroundColor: palette.accentTint },
 });

@@ -3,6 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 /** Covers its parent, as decoration. */
-export function Photo({ url }: { url: string }): ReactElement {
-  return <Image source={url} recyclingKey={url} alt="" style={StyleSheet.absoluteFill} />;
+export function Photo({ url, onError }: { url: string; onError: () => void }): ReactElement {
+  return <Image source={url} recyclingKey={url} alt="" onError={onError} style={StyleSheet.absoluteFill} />;
 }

@@ -9,7 +9,7 @@ export type SettingsParams = {
   Credits: undefined;
   Subscription: { returnAfterPurchase?: boolean } | undefined;
   Verification: undefined;
-  Report: { targetType: ReportTarget; targetId: string };
+  Report: { targetType: ReportTarget; targetId: string; conversationId?: string };
 };
 
 export const SETTINGS_ROUTES: RouteTable<SettingsParams> = {

@@ -1,8 +1,9 @@
 import { SignInInput } from '@cantera/domain/accounts/inputs';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { EmailField, PasswordField } from '../../components/accounts/CredentialFields';
 import { DeviceFullNotice } from '../../components/accounts/DeviceFullNotice';
+import { SuspendedAccount } from '../../components/accounts/SuspendedAccount';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
@@ -12,6 +13,7 @@ import { useAbout } from '../../hooks/useAbout';
 import { useForm } from '../../hooks/useForm';
 import { useAuthTexts } from '../../i18n/auth';
 import type { ScreenProps } from '../../navigation/types';
+import { replyOf } from '../../services/refusal';
 import { signIn } from '../../services/session';
 import { isFull, useAccounts } from '../../store/accounts';
 
@@ -21,10 +23,18 @@ export default function SignInScreen({ navigation, route }: ScreenProps<'SignIn'
   const full = useAccounts(isFull);
   const contactEmail = useAbout().data?.contactEmail;
   const password = useRef<TextInput>(null);
+  const [suspension, setSuspension] = useState<{ message: string; credentials: SignInInput }>();
   const form = useForm({
     inputClass: SignInInput,
     initialValues: { email: returning?.details?.email ?? '', password: '' },
-    onSubmit: signIn,
+    onSubmit: async (credentials) => {
+      setSuspension(undefined);
+      await signIn(credentials).catch((error: unknown) => {
+        const reply = replyOf(error);
+        if (reply?.code !== 'suspended') throw error;
+        setSuspension({ message: reply.message, credentials });
+      });
+    },
   });
 
   if (full && !returning) {
@@ -37,6 +47,7 @@ export default function SignInScreen({ navigation, route }: ScreenProps<'SignIn'
   return (
     <Screen scroll title={t('signIn')}>
       {returning && <Notice tone="warning" message={t('sessionEnded', { username: returning.username })} />}
+      {suspension && <SuspendedAccount {...suspension} onDeleted={() => setSuspension(undefined)} />}
       <EmailField
         {...form.field('email')}
         readOnly={full && returning?.details !== undefined}

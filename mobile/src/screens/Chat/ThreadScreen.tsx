@@ -53,7 +53,7 @@ function Thread({ conversation }: { conversation: Conversation }): ReactElement 
   return (
     <Screen
       title={<ThreadTitle conversation={conversation} />}
-      actions={other && <ThreadMenu other={other} />}
+      actions={other && <ThreadMenu conversationId={conversation.id} other={other} />}
       footer={footer()}
     >
       <ThreadOffers conversation={conversation} />

@@ -10,6 +10,7 @@ import FeedScreen from './FeedScreen';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/fake-file-system'));
+jest.mock('../../services/video-frame', () => ({ captureFrame: async () => ({ uri: 'file:///frame.jpg' }) }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
@@ -72,7 +73,7 @@ test('a refused post keeps its text, and nothing is posted offline', async () =>
   expect(screen.getByRole('button', { name: 'Publicar' })).toBeDisabled();
 });
 
-test('a long clip is turned down, and a good one is sent by its uri, again on Retry', async () => {
+test('a long clip is turned down, and a good one is sent after its poster, again on Retry', async () => {
   const target = { id: 'up', uploadUrl: '/api/media/up/content' };
   const post = aPost({ videoStatus: 'uploading' });
   serve({
@@ -91,6 +92,6 @@ test('a long clip is turned down, and a good one is sent by its uri, again on Re
   await press('Publicar');
   await press('Reintentar');
   const uris = () => upload.mock.calls.map(([{ uri }]) => uri);
-  await waitFor(() => expect(uris()).toEqual(Array(2).fill('file:///gol.mov')));
+  await waitFor(() => expect(uris()).toEqual(Array(2).fill(['file:///frame.jpg', 'file:///gol.mov']).flat()));
   await screen.findByText('No se pudo subir el vídeo.');
 });

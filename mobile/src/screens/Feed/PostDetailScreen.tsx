@@ -5,7 +5,7 @@ import { CommentBar, type CommentBarHandle } from '../../components/posts/Commen
 import { CommentRow } from '../../components/posts/CommentRow';
 import { ListHeading } from '../../components/posts/ListHeading';
 import { PostCard } from '../../components/posts/PostCard';
-import { VideoPlayer } from '../../components/posts/VideoPlayer';
+import { PostVideo } from '../../components/posts/PostVideo';
 import { Loaded, showableData } from '../../components/ui/Loaded';
 import { PagedList } from '../../components/ui/PagedList';
 import { Text } from '../../components/ui/Text';
@@ -22,7 +22,8 @@ export default function PostDetailScreen({ route, navigation }: ScreenProps<'Pos
   const query = usePost(postId);
   const comments = useComments(postId);
   const bar = useRef<CommentBarHandle>(null);
-  const canComment = useMe().accountType !== 'moderator' && showableData(query) !== undefined;
+  const me = useMe();
+  const canComment = me.accountType !== 'moderator' && showableData(query) !== undefined;
   return (
     <Screen title={t('post')} footer={canComment && <CommentBar ref={bar} postId={postId} />}>
       <Loaded query={query}>
@@ -36,9 +37,7 @@ export default function PostDetailScreen({ route, navigation }: ScreenProps<'Pos
                   <PostCard
                     post={post}
                     detail={{
-                      player: post.videoUrl && (
-                        <VideoPlayer path={post.videoUrl} aspectRatio={post.videoAspectRatio ?? 1} />
-                      ),
+                      player: <PostVideo post={post} />,
                       onComment: () => bar.current?.focus(),
                       onDeleted: () => navigation.goBack(),
                     }}
@@ -47,7 +46,7 @@ export default function PostDetailScreen({ route, navigation }: ScreenProps<'Pos
                 <ListHeading title={t('comments')} />
               </>
             }
-            renderItem={(comment) => <CommentRow comment={comment} />}
+            renderItem={(comment) => <CommentRow comment={comment} onOwnPost={post.authorId === me.id} />}
             empty={
               <Text variant="small" ink="muted" style={styles.inset}>
                 {t('noComments')}

@@ -34,7 +34,9 @@ export default function ProfileEditScreen({ navigation }: ScreenProps<'ProfileEd
   const about = accountType === 'club' ? ABOUT_CLUB : ABOUT_PERSON;
   const form = useProfileForm([...about, ...SPORT_DATA[accountType], ...AREA], ({ pendingIdentity }) => {
     flashMessage({ message: t(pendingIdentity ? 'savedPending' : 'saved') });
-    if (navigation.isFocused()) navigation.goBack();
+    if (!navigation.isFocused()) return;
+    if (pendingIdentity?.needsDocument) navigation.replace('Verification');
+    else navigation.goBack();
   });
   const uploading = form.photo.progress !== undefined;
   useLeaveGuard(form.unsaved || uploading);

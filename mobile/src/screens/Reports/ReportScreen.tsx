@@ -1,5 +1,5 @@
 import { ReportInput } from '@cantera/domain/moderation/inputs';
-import { REPORT_TARGETS } from '@cantera/domain/moderation/replies';
+import { REPORT_TARGETS, REPORTED_MESSAGES } from '@cantera/domain/moderation/replies';
 import type { ReactElement } from 'react';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
@@ -14,10 +14,10 @@ import { flashMessage } from '../../store/overlays';
 
 export default function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactElement {
   const t = useReportTexts();
-  const { targetType, targetId } = route.params;
+  const { targetType, targetId, conversationId } = route.params;
   const form = useForm({
     inputClass: ReportInput,
-    initialValues: { targetType, targetId, reason: '' },
+    initialValues: { targetType, targetId, conversationId, reason: '' },
     onSubmit: async (input) => {
       await fileReport(input);
       flashMessage({ message: t('sent') });
@@ -38,6 +38,9 @@ export default function ReportScreen({ navigation, route }: ScreenProps<'Report'
         placeholder={t('placeholder')}
         {...form.field('reason')}
       />
+      {conversationId && (
+        <Notice icon="chatbubbles-outline" message={t('withChat', { messages: REPORTED_MESSAGES })} />
+      )}
       <Notice icon="lock-closed" message={t('privacy')} />
     </Screen>
   );

@@ -1,9 +1,12 @@
 import type { Card } from '@cantera/domain/profiles/replies';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { AccountName } from '../../components/profile/AccountName';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { Row } from '../../components/ui/Layout';
 import { NothingHere } from '../../components/ui/NothingHere';
 import { ListRow } from '../../components/ui/ListRow';
 import { PagedList } from '../../components/ui/PagedList';
@@ -12,6 +15,7 @@ import { usePostTexts } from '../../i18n/posts';
 
 function BlockedRow({ card }: { card: Card }): ReactElement {
   const t = usePostTexts();
+  const navigation = useNavigation();
   const unblock = useSetBlocked(false);
   return (
     <ListRow
@@ -19,14 +23,22 @@ function BlockedRow({ card }: { card: Card }): ReactElement {
       title={<AccountName account={card} />}
       subtitle={`@${card.username}`}
       action={
-        <Button
-          compact
-          variant="secondary"
-          label={t('unblock')}
-          aria-label={t('unblockName', { name: card.displayName })}
-          busy={unblock.isPending}
-          onPress={() => unblock.mutate(card.id)}
-        />
+        <Row gap="none">
+          <IconButton
+            bare
+            icon="flag-outline"
+            label={t('reportName', { name: card.displayName })}
+            onPress={() => navigation.navigate('Report', { targetType: 'user', targetId: card.id })}
+          />
+          <Button
+            compact
+            variant="secondary"
+            label={t('unblock')}
+            aria-label={t('unblockName', { name: card.displayName })}
+            busy={unblock.isPending}
+            onPress={() => unblock.mutate(card.id)}
+          />
+        </Row>
       }
     />
   );

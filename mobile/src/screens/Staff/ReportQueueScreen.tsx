@@ -36,7 +36,7 @@ export default function ReportQueueScreen(): ReactElement {
         value={view}
         onChange={setView}
       />
-      {view === 'suspensions' ? <SuspensionList /> : <ReportList key={view} status={view} />}
+      {view === 'suspensions' ? <SuspensionList /> : <ReportList status={view} />}
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ test('a change of name shows before and after, and leaves the queue when a colle
   await screen.findByText('No hay solicitudes pendientes');
 });
 
-test('suspending asks first, and an account has no content to remove', async () => {
+test('suspending asks for a reason, and an account has no content to remove', async () => {
   serve({
     'GET /staff/reports': page([
       { ...common, targetType: 'user', reporter: aCard(), reason: 'Suplanta a otra' },
@@ -41,7 +41,8 @@ test('suspending asks first, and an account has no content to remove', async () 
   await screen.findByText('¿Suspender a @ana_gk?');
   const decisions = () => calls.filter(({ route }) => route.startsWith('PATCH'));
   expect(decisions()).toEqual([]);
+  fireEvent.changeText(screen.getByLabelText('Motivo'), 'Suplantación');
   fireEvent.press(screen.getAllByText('Suspender cuenta').at(-1));
   await screen.findByText('Cuenta suspendida');
-  expect(decisions()).toMatchObject([{ body: { outcome: 'suspended' } }]);
+  expect(decisions()).toMatchObject([{ body: { outcome: 'suspended', reason: 'Suplantación' } }]);
 });

@@ -23,7 +23,10 @@ test('after a rejection the reason shows, and a new photo is all that is needed'
   await screen.findByText('Cambiar foto');
   fireEvent.press(screen.getByText('Solicitar verificación'));
   await screen.findByText('Solicitud en revisión');
-  expect(calls.at(-1).body).toEqual({ docKey: 'document-key', licenceNumber: 'LIC-0001' });
+  expect(calls.find(({ route }) => route.startsWith('POST')).body).toEqual({
+    docKey: 'document-key',
+    licenceNumber: 'LIC-0001',
+  });
 });
 
 test('a verified account sees the name that waits', async () => {

@@ -28,6 +28,7 @@ function Status({ verified, latest }: OwnVerification): ReactElement {
   const t = useVerificationTexts();
   const { day } = useDates();
   const isClub = useMe().accountType === 'club';
+  if (latest?.needsDocument) return <RequestForm latest={latest} />;
   if (verified) {
     return (
       <>
@@ -51,8 +52,10 @@ function Status({ verified, latest }: OwnVerification): ReactElement {
   }
   return (
     <>
-      {latest?.reason && <Notice tone="error" message={t('rejected', { reason: latest.reason })} />}
-      <RequestForm licenceNumber={latest?.licenceNumber ?? ''} />
+      {latest?.reason && latest.status !== 'approved' && (
+        <Notice tone="error" message={t(latest.status, { reason: latest.reason })} />
+      )}
+      <RequestForm latest={latest} />
     </>
   );
 }

@@ -1,26 +1,25 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useDocument } from '../../hooks/useStaffQueues';
+import { usePrivateImage } from '../../hooks/useStaffQueues';
 import { useStaffTexts } from '../../i18n/staff';
 import { palette, radius } from '../../theme';
 import { Loaded } from '../ui/Loaded';
 import { Sheet } from '../ui/Sheet';
 import { Touchable } from '../ui/Touchable';
 
-/** A tap opens it large enough to read the small print. It is never cached on the moderator's device. */
-export function IdDocument({ docUrl }: { docUrl: string }): ReactElement {
+/** An image that needs a moderator's token, and is never cached on their device. A tap shows its small print. */
+export function PrivateImage({ path, label }: { path: string; label: string }): ReactElement {
   const t = useStaffTexts();
-  const query = useDocument(docUrl);
+  const query = usePrivateImage(path);
   const [enlarged, setEnlarged] = useState(false);
   const [aspectRatio, setAspectRatio] = useState(1.5);
-  const label = t('document');
   const image = { accessibilityLabel: label, cachePolicy: 'none', contentFit: 'contain' } as const;
   return (
     <Loaded query={query}>
       {(uri) => (
         <>
-          <Touchable aria-label={t('enlarge')} onPress={() => setEnlarged(true)}>
+          <Touchable aria-label={t('enlarge', { label })} onPress={() => setEnlarged(true)}>
             <Image
               {...image}
               source={{ uri }}
