@@ -224,7 +224,7 @@ test("users' text stays text, and another parser reads each page's Open Graph ta
       ogTitle,
       ogDescription: expect.stringContaining('Madrid'),
       ogUrl: server.url + path,
-      ogImage: [{ url: `${server.url}/share.png` }],
+      ogImage: [{ url: `${server.url}/icons/512.png` }],
     });
   }
 });
