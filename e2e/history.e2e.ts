@@ -132,7 +132,7 @@ test('a federated edit reaches the moderator, and the badge stays', async ({ ser
   await expect(staff.getByRole('group', { name: 'Antes' })).toContainText('2018/19');
   await expect(staff.getByRole('group', { name: 'Después' })).toContainText('2016/17');
   await button(staff, 'Cerrar alerta').click();
-  await expect(shown(staff, 'No hay alertas abiertas')).toBeVisible();
+  await expect(shown(staff, 'Alerta cerrada')).toBeVisible();
   await page.goto('/profile');
   await expect(page.getByRole('img', { name: 'Cuenta verificada' }).first()).toBeVisible();
 });

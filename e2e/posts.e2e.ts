@@ -71,7 +71,7 @@ test('acceptance check 8: a blocked account cannot find or message the blocker, 
 
   await page.goto('/settings/blocked');
   await button(page, 'Desbloquear a Bea Inventada').click();
-  await expect(shown(page, 'No has bloqueado a nadie')).toBeVisible();
+  await expect(shown(page, 'Sin bloqueo')).toBeVisible();
   expect((await ana.get(`/profiles/${bea.username}`)).body).toMatchObject({
     followerCount: 0,
     followingCount: 0,

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
 import { App } from './src/App';
-import { keepAppOnDevice } from './src/services/releases';
+import { keepAppOnDevice } from './src/services/keep-app';
 import { resumeSession } from './src/services/session';
 import { loadSharedCodeOnDemand } from './src/services/shared-code';
 import { FONT_FILES } from './src/theme';

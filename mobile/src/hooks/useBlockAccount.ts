@@ -1,5 +1,5 @@
 import type { Card } from '@cantera/domain/profiles/replies';
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { usePostTexts } from '../i18n/posts';
 import { fetchBlocked, setBlocked } from '../services/network';
 import { queryKeys } from '../services/query-keys';
@@ -9,20 +9,20 @@ import { usePages, type Pages } from './usePages';
 
 export const useBlockedAccounts = (): Pages<Card> => usePages(queryKeys.blocked, fetchBlocked);
 
-export function useSetBlocked(blocked: boolean): UseMutationResult<void, unknown, string> {
+export function useSetBlocked(): (userId: string, blocked: boolean) => Promise<void> {
   const queries = useQueryClient();
-  return useMutation({
-    mutationFn: (userId: string) => setBlocked(userId, blocked),
+  return async (userId, blocked) => {
+    await setBlocked(userId, blocked);
     // A block changes what every list and count shows.
-    onSuccess: () => void queries.invalidateQueries(),
-    onError: useErrorToast(),
-  });
+    void queries.invalidateQueries();
+  };
 }
 
 /** Asks first, then blocks. Resolves to whether the account was blocked. */
 export function useBlockAccount(): (account: Pick<Card, 'id' | 'displayName'>) => Promise<boolean> {
   const t = usePostTexts();
-  const { mutateAsync: block } = useSetBlocked(true);
+  const changeBlock = useSetBlocked();
+  const showError = useErrorToast();
   return async ({ id, displayName }) => {
     const question = {
       title: t('blockQuestion', { name: displayName }),
@@ -30,13 +30,14 @@ export function useBlockAccount(): (account: Pick<Card, 'id' | 'displayName'>) =
       confirmLabel: t('block'),
       destructive: true,
     };
-    const blocked =
-      (await askToConfirm(question)) &&
-      (await block(id).then(
-        () => true,
-        () => false,
-      ));
-    if (blocked) flashMessage({ message: t('blocked'), tone: 'success' });
-    return blocked;
+    if (!(await askToConfirm(question))) return false;
+    try {
+      await changeBlock(id, true);
+      flashMessage({ message: t('blocked'), tone: 'success' });
+      return true;
+    } catch (error) {
+      showError(error);
+      return false;
+    }
   };
 }

@@ -1,9 +1,16 @@
-import { useState } from 'react';
+import { isCancel } from 'axios';
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { useRef, useState } from 'react';
 import { pickImage, sendPickedFile } from '../services/media';
+import { isRefusal } from '../services/refusal';
 import { useErrorMessage } from './useErrorMessage';
 
 export interface PhotoUpload {
   pick: () => Promise<void>;
+  /** Gives up the photo that is on its way. */
+  skip: () => void;
+  /** Sends the same photo again, after a failure that was not about the photo. */
+  retry: (() => void) | undefined;
   /** Undefined unless a photo is on its way. */
   progress: number | undefined;
   failure: string | undefined;
@@ -12,20 +19,38 @@ export interface PhotoUpload {
 export function usePhotoUpload(onUploaded: (url: string) => void): PhotoUpload {
   const messageOf = useErrorMessage();
   const [progress, setProgress] = useState<number>();
-  const [failure, setFailure] = useState<string>();
-  const pick = async (): Promise<void> => {
-    setFailure(undefined);
+  const [failed, setFailed] = useState<{ error: unknown; photo?: ImagePickerAsset }>();
+  const upload = useRef<AbortController>(undefined);
+
+  async function send(photo: ImagePickerAsset): Promise<void> {
+    const { signal } = (upload.current = new AbortController());
+    setFailed(undefined);
+    setProgress(0);
     try {
-      const photo = await pickImage();
-      if (!photo) return;
-      setProgress(0);
-      const { url } = await sendPickedFile('photo', photo, setProgress);
+      const { url } = await sendPickedFile(
+        'photo',
+        photo,
+        (sent) => signal.aborted || setProgress(sent),
+        signal,
+      );
       onUploaded(url);
     } catch (error) {
-      setFailure(messageOf(error));
+      if (!isCancel(error)) setFailed({ error, photo: isRefusal(error) ? undefined : photo });
     } finally {
       setProgress(undefined);
     }
+  }
+
+  const unsent = failed?.photo;
+  return {
+    pick: () =>
+      pickImage().then(
+        (photo) => photo && send(photo),
+        (error: unknown) => setFailed({ error }),
+      ),
+    skip: () => upload.current?.abort(),
+    retry: unsent && (() => void send(unsent)),
+    progress,
+    failure: failed && messageOf(failed.error),
   };
-  return { pick, progress, failure };
 }

@@ -1,12 +1,13 @@
 import type { OwnVerification } from '@cantera/domain/verification/replies';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { sendPickedFile } from '../services/media';
 import { queryKeys } from '../services/query-keys';
 import { fetchOwnVerification, requestVerification } from '../services/verification';
+import { useShownQuery } from './useShownQuery';
 
 export const useOwnVerification = (): UseQueryResult<OwnVerification> =>
-  useQuery({ queryKey: queryKeys.verification, queryFn: fetchOwnVerification, staleTime: 0 });
+  useShownQuery({ queryKey: queryKeys.verification, queryFn: fetchOwnVerification });
 
 type Submit = (
   document: ImagePickerAsset,

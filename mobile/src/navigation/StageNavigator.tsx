@@ -19,7 +19,7 @@ const THEME: Theme = {
 };
 
 /** A question is about the screen that asked it, and would cover the one that a link opens. */
-const DROPPING_QUESTIONS = { blur: () => useOverlays.getState().question?.answer(false) };
+const DROPPING_QUESTIONS = { focus: () => useOverlays.getState().question?.answer(false) };
 
 /** Give it a new key for each stage. */
 export function StageNavigator({ stage }: { stage: Stage }): ReactElement {

@@ -1,7 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { Screen } from '../components/layout/Screen';
 import { Skeleton } from '../components/ui/Skeleton';
-import { reloadIfReplaced } from '../services/releases';
 
 export interface Route {
   /** Its URL and deep link. */
@@ -25,7 +24,7 @@ export function onDemand(path: string, importCode: () => Promise<{ default: Comp
   function OnDemand(props: object): ReactElement {
     const [{ Code, error }, setLoaded] = useState(known);
     useEffect(() => {
-      if (!Code) load().then(setLoaded, (error: unknown) => reloadIfReplaced() || setLoaded({ error }));
+      if (!Code) load().then(setLoaded, (error: unknown) => setLoaded({ error }));
     }, [Code]);
     if (error) throw error;
     return Code ? (

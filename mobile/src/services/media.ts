@@ -1,5 +1,6 @@
 import type { MediaKind } from '@cantera/domain/media/limits';
 import type { StoredMedia, UploadTarget } from '@cantera/domain/media/replies';
+import { AxiosError } from 'axios';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
@@ -7,7 +8,7 @@ import {
   type ImagePickerAsset,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { api } from './api';
+import { eitherSignal } from '../utils/either-signal';
 import { fileBody, sizeOf } from './file-body';
 import type { PickedFile } from './picked-file';
 import { onServer } from './server-address';
@@ -42,19 +43,45 @@ export async function pickVideo(): Promise<PickedVideo | undefined> {
   return { ...asset, fileSize: sizeOf(asset), seconds: Number.isFinite(seconds) ? seconds : 0 };
 }
 
-export async function beginUpload(kind: MediaKind, asset: ImagePickerAsset): Promise<UploadTarget> {
+export async function beginUpload(
+  kind: MediaKind,
+  asset: ImagePickerAsset,
+  signal?: AbortSignal,
+): Promise<UploadTarget> {
   const contentType = asset.mimeType || (kind === 'video' ? 'video/mp4' : 'image/jpeg');
-  return api.post('/media/uploads', { kind, contentType, size: sizeOf(asset) });
+  const input = { kind, contentType, size: sizeOf(asset) };
+  return (await activeClient().http.post<UploadTarget>('/media/uploads', input, { signal })).data;
 }
 
-async function put(path: string, file: PickedFile, onProgress?: (fraction: number) => void): Promise<void> {
-  await activeClient().http.request({
-    method: 'PUT',
-    url: onServer(path),
-    headers: { 'Content-Type': 'application/octet-stream' },
-    timeout: 0,
-    ...fileBody(file, onProgress),
-  });
+/** An upload has no time limit, but one that moves no byte for this long has lost its connection. */
+const STALLED_MS = 30_000;
+
+async function put(
+  path: string,
+  file: PickedFile,
+  onProgress?: (fraction: number) => void,
+  signal?: AbortSignal,
+): Promise<void> {
+  const stall = new AbortController();
+  let watchdog = setTimeout(() => stall.abort(), STALLED_MS);
+  try {
+    await activeClient().http.request({
+      method: 'PUT',
+      url: onServer(path),
+      headers: { 'Content-Type': 'application/octet-stream' },
+      timeout: 0,
+      signal: eitherSignal(stall.signal, signal),
+      ...fileBody(file, (fraction) => {
+        clearTimeout(watchdog);
+        watchdog = setTimeout(() => stall.abort(), STALLED_MS);
+        onProgress?.(fraction);
+      }),
+    });
+  } catch (error) {
+    throw stall.signal.aborted ? new AxiosError('The upload has stalled', AxiosError.ETIMEDOUT) : error;
+  } finally {
+    clearTimeout(watchdog);
+  }
 }
 
 /** Goes before the video itself. A clip often starts dark, so the frame is from a second in. */
@@ -70,11 +97,13 @@ export async function finishUpload(
   target: UploadTarget,
   asset: ImagePickerAsset,
   onProgress?: (fraction: number) => void,
+  signal?: AbortSignal,
 ): Promise<StoredMedia> {
   const { http } = activeClient();
-  await put(target.uploadUrl, asset, onProgress);
+  await put(target.uploadUrl, asset, onProgress, signal);
   // Videos take turns to be checked, so this can outlast the usual timeout.
-  return (await http.post<StoredMedia>(`/media/${target.id}/complete`, undefined, { timeout: 0 })).data;
+  return (await http.post<StoredMedia>(`/media/${target.id}/complete`, undefined, { timeout: 0, signal }))
+    .data;
 }
 
 /** Makes the three upload calls. */
@@ -82,6 +111,7 @@ export async function sendPickedFile(
   kind: MediaKind,
   asset: ImagePickerAsset,
   onProgress?: (fraction: number) => void,
+  signal?: AbortSignal,
 ): Promise<StoredMedia> {
-  return finishUpload(await beginUpload(kind, asset), asset, onProgress);
+  return finishUpload(await beginUpload(kind, asset, signal), asset, onProgress, signal);
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useMe } from '../../hooks/useMe';
 import type { ProfileForm } from '../../hooks/useProfileForm';
+import { useCommonTexts } from '../../i18n/common';
 import { useProfileTexts } from '../../i18n/profile';
+import { useFieldFault } from '../form/useFieldFault';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
@@ -10,12 +12,14 @@ import { ProgressBar } from '../ui/ProgressBar';
 
 export function PhotoField({ form }: { form: ProfileForm }): ReactElement {
   const t = useProfileTexts();
+  const common = useCommonTexts();
   const { accountType, username } = useMe();
   const { value: photoUrl, onChange, error } = form.field('photoUrl');
-  const { pick, progress, failure } = form.photo;
+  const { pick, skip, retry, progress, failure } = form.photo;
+  const ref = useFieldFault(t('addPhoto'), error);
   const uploading = progress !== undefined;
   return (
-    <Column gap="sm">
+    <Column ref={ref} collapsable={false} gap="sm">
       <Row gap="md">
         <Avatar
           size={96}
@@ -31,12 +35,15 @@ export function PhotoField({ form }: { form: ProfileForm }): ReactElement {
             onPress={() => void pick()}
           />
           {uploading && <ProgressBar fraction={progress} label={t('uploadingPhoto')} />}
+          {uploading && <Button compact variant="ghost" label={t('skipPhoto')} onPress={skip} />}
           {photoUrl && !uploading && (
             <Button compact variant="ghost" label={t('removePhoto')} onPress={() => onChange(null)} />
           )}
         </Column>
       </Row>
-      <Notice tone="error" message={failure ?? error} />
+      <Notice tone="error" message={failure ?? error}>
+        {retry && <Button compact variant="secondary" label={common('retry')} onPress={retry} />}
+      </Notice>
     </Column>
   );
 }

@@ -10,35 +10,44 @@ import { Row } from '../../components/ui/Layout';
 import { NothingHere } from '../../components/ui/NothingHere';
 import { ListRow } from '../../components/ui/ListRow';
 import { PagedList } from '../../components/ui/PagedList';
+import { RowActions, useRowAction } from '../../components/ui/RowActions';
 import { useBlockedAccounts, useSetBlocked } from '../../hooks/useBlockAccount';
 import { usePostTexts } from '../../i18n/posts';
 
 function BlockedRow({ card }: { card: Card }): ReactElement {
   const t = usePostTexts();
   const navigation = useNavigation();
-  const unblock = useSetBlocked(false);
+  const setBlocked = useSetBlocked();
+  const { run, busy } = useRowAction();
+  const unblock = (): void =>
+    run(async () => {
+      await setBlocked(card.id, false);
+      return { message: t('unblocked'), undo: () => setBlocked(card.id, true) };
+    });
   return (
     <ListRow
       leading={<Avatar account={card} />}
       title={<AccountName account={card} />}
       subtitle={`@${card.username}`}
       action={
-        <Row gap="none">
-          <IconButton
-            bare
-            icon="flag-outline"
-            label={t('reportName', { name: card.displayName })}
-            onPress={() => navigation.navigate('Report', { targetType: 'user', targetId: card.id })}
-          />
-          <Button
-            compact
-            variant="secondary"
-            label={t('unblock')}
-            aria-label={t('unblockName', { name: card.displayName })}
-            busy={unblock.isPending}
-            onPress={() => unblock.mutate(card.id)}
-          />
-        </Row>
+        <RowActions>
+          <Row gap="none">
+            <IconButton
+              bare
+              icon="flag-outline"
+              label={t('reportName', { name: card.displayName })}
+              onPress={() => navigation.navigate('Report', { targetType: 'user', targetId: card.id })}
+            />
+            <Button
+              compact
+              variant="secondary"
+              label={t('unblock')}
+              aria-label={t('unblockName', { name: card.displayName })}
+              busy={busy}
+              onPress={unblock}
+            />
+          </Row>
+        </RowActions>
       }
     />
   );
