@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addEntry, confirmed } from '../backend/test/history';
+import { addEntry, asked, confirmed } from '../backend/test/history';
 import { expect, shown, test } from './fixtures';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -28,7 +28,7 @@ test('a club reads a player on the first screen, and followers come after the ca
   const page = await openApp(await server.club(), `/u/${player.username}`);
   const glance = page.getByRole('group', { name: 'Resumen de la trayectoria' });
   await expect(glance).toContainText(
-    /Club actual.*Atlético Cañada.*1 club.*1 título.*confirmado.*2023\/24.*12/,
+    /Club actual.*Atlético Cañada.*Confirmado.*Federado.*1 club.*1 título.*2023\/24.*12/,
   );
   await expect(glance).toBeInViewport({ ratio: 1 });
   for (const fact of [/^Porter[oa]$/, 'Edad', '178 cm', 'Izquierdo', 'Disponible'])
@@ -71,7 +71,7 @@ test('two entries deleted in a row both come back', async ({ server, openApp }) 
     await button(page, 'Eliminar').click();
     await expect(button(page, `Opciones de ${name}`)).toBeHidden();
   }
-  await button(page, 'Entradas eliminadas').click();
+  await button(page, 'Entradas eliminadas (2)').click();
   for (const name of names) await button(page, `Recuperar ${name}`).click();
   await expect(shown(page, 'No has eliminado nada')).toBeVisible();
   await button(page, 'Volver').click();
@@ -92,4 +92,24 @@ test("a coach's qualification comes before the career, with no player's metrics"
   await expect(page).toHaveURL(/\/profile$/);
   await expect(shown(page, /^(Licencia UEFA B|Último club)$/)).toHaveText(['Licencia UEFA B', 'Último club']);
   await expect(button(page, 'Estadísticas')).toHaveCount(0);
+});
+
+test('a club undoes a refusal, and takes a confirmation back during a block', async ({ server, openApp }) => {
+  const player = await server.player({ displayName: 'Ana Ruiz' });
+  const club = await server.club({ verified: true });
+  await asked(player, club);
+  const page = await openApp(club, '/confirmations');
+  await button(page, 'Rechazar').click();
+  await button(page, 'Deshacer').click();
+  await button(page, 'Confirmar').click();
+  await expect(shown(page, 'Entrada confirmada')).toBeVisible();
+
+  await player.put(`/blocks/${club.id}`).expect(204);
+  await player.patch('/me', { displayName: 'Otro Nombre' }).expect(200);
+  await page.getByRole('tab', { name: 'Confirmadas' }).click();
+  await button(page, 'Retirar confirmación').click();
+  await expect(shown(page, /^Ana Ruiz perderá la marca.*sin recibir/)).toBeVisible();
+  await button(page, 'Retirar confirmación').last().click();
+  await expect(shown(page, 'Confirmación retirada')).toBeVisible();
+  expect((await player.get('/me/history')).body.items).toMatchObject([{ confirmation: 'none' }]);
 });

@@ -93,7 +93,7 @@ describe('a profile page', () => {
           'Federado',
         ],
         ...[
-          '2020/21: 12\u00A0goles',
+          '2020/21: Goles\u00A012',
           'Copa Regional',
           'Titulaciones',
           'Monitora',

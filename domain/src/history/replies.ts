@@ -71,9 +71,12 @@ export interface VersionList {
 }
 
 /** An item of GET /me/confirmations, newest request first. */
-export interface ConfirmationRequest extends HistoryEntry {
-  owner: Card;
-}
+export type ConfirmationRequest = HistoryEntry &
+  (
+    | { owner: Card; blocked?: undefined }
+    /** A confirmed entry of someone across a block, under the name that they had then. */
+    | { owner: Pick<Card, 'displayName'>; blocked: true }
+  );
 
 /** An item of GET /clubs/:id/members: current members, then former ones. */
 export interface ClubMember extends Card {

@@ -8,13 +8,11 @@ import { dotted, tagOf, textsIn, type Locale } from './locale';
 export interface StatWording {
   /** The season, and the sport if it is not the profile's. */
   title: (line: StatLine, profileSport: Sport) => string;
-  figures: (line: StatLine) => { label: string; value: string; unit: string }[];
-  /** A metric's name as it reads after its figure: "12 goles", "310 cm alcance de remate". */
-  afterFigure: (label: string, unit: string) => string;
+  /** `inShort` is the value with its unit, unless the label says that already. */
+  figures: (line: StatLine) => { label: string; value: string; unit: string; inShort: string }[];
 }
 
-/** Other units are in the metric's name already. */
-const SPOKEN_UNITS = ['cm', 'mph', 's'];
+const UNITS_IN_NAMES = ['', 'min', 'yd'];
 
 export function statWording(locale: Locale): StatWording {
   const t = textsIn(CAREER_WORDS, locale);
@@ -26,12 +24,11 @@ export function statWording(locale: Locale): StatWording {
     figures: ({ sport, values }) =>
       values.flatMap(({ metricCode, value }) => {
         const metric = findTerm(catalogOf(sport).metrics, metricCode);
-        return metric
-          ? { label: labels.term(metric), value: value.toLocaleString(tag), unit: metric.unit }
-          : [];
+        if (!metric) return [];
+        const { unit } = metric;
+        const figure = value.toLocaleString(tag);
+        const inShort = UNITS_IN_NAMES.includes(unit) ? figure : `${figure}\u00A0${unit}`;
+        return { label: labels.term(metric), value: figure, unit, inShort };
       }),
-    afterFigure: (label, unit) =>
-      (SPOKEN_UNITS.includes(unit) ? `${unit} ` : '') +
-      label.replace(/^\p{Lu}(?=\p{Ll})/u, (first) => first.toLowerCase()),
   };
 }

@@ -3,7 +3,7 @@ import type { HistoryEntry, HistoryList, StatList } from '@cantera/domain/histor
 import { isSpellAsPlayer } from '@cantera/domain/history/stat-rules';
 import { inTimelineOrder } from '@cantera/domain/history/timeline';
 import { queryOptions, useQueryClient } from '@tanstack/react-query';
-import { fetchHistory, fetchStats } from '../services/history';
+import { fetchDeleted, fetchHistory, fetchStats } from '../services/history';
 import { KEPT_OFFLINE } from '../services/query-cache';
 import { queryKeys } from '../services/query-keys';
 import { deviceDate } from '../utils/plain-date';
@@ -21,6 +21,8 @@ export const statsQuery = queryOptions({
   queryFn: fetchStats,
   ...KEPT_OFFLINE,
 });
+
+export const deletedQuery = queryOptions({ queryKey: queryKeys.deletedEntries, queryFn: fetchDeleted });
 
 export function useEntryOwner(): EntryOwner {
   const { accountType, sport } = useMe();

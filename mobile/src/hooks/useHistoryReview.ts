@@ -25,11 +25,11 @@ export const useMembers = (clubId: string): Pages<ClubMember> =>
 
 export const useAlerts = (): Pages<HistoryAlert> => usePages(queryKeys.historyAlerts, fetchAlerts);
 
-export function useAnswer(request: ConfirmationRequest): (answer: ClubAnswer) => Promise<HistoryEntry> {
+export function useAnswer(): (entry: HistoryEntry, answer: ClubAnswer) => Promise<HistoryEntry> {
   const queries = useQueryClient();
-  return (answer) =>
-    answerRequest(request, answer).finally(() =>
-      refreshQueries(queries, queryKeys.history, queryKeys.profile(request.owner.username)),
+  return (entry, answer) =>
+    answerRequest(entry, answer).finally(() =>
+      refreshQueries(queries, queryKeys.history, queryKeys.profiles),
     );
 }
 

@@ -22,14 +22,7 @@ export function careerSections({ profile, today, history, stats }: SharedProfile
   const entries = entryWording(locale, today);
   const figures = statWording(locale);
   const figuresOf = (line: StatLine): string =>
-    dotted(
-      ...figures
-        .figures(line)
-        .map(
-          ({ label, value, unit }) =>
-            `${value}${unit === '%' ? '%' : ''}\u00A0${figures.afterFigure(label, unit)}`,
-        ),
-    );
+    dotted(...figures.figures(line).map(({ label, inShort }) => `${label}\u00A0${inShort}`));
 
   const entryRow = (entry: HistoryEntry, depth: number): Row => ({
     name: entry.name,

@@ -4,19 +4,24 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { AccountRow } from '../profile/AccountRow';
 import { Column } from '../ui/Layout';
-import type { ListRowProps } from '../ui/ListRow';
+import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 
 interface Props extends Pick<ListRowProps, 'subtitle' | 'onPress'> {
-  card: Card;
+  /** A name alone stands for an account that cannot be opened. */
+  card: Card | string;
   children: ReactNode;
 }
 
 /** Something to review, under the account that it is about. */
-export function AccountPanel({ children, ...row }: Props): ReactElement {
+export function AccountPanel({ card, children, ...row }: Props): ReactElement {
   return (
     <Panel gap="none" style={styles.panel}>
-      <AccountRow {...row} />
+      {typeof card === 'string' ? (
+        <ListRow icon="person-outline" title={card} />
+      ) : (
+        <AccountRow card={card} {...row} />
+      )}
       <Column style={styles.content}>{children}</Column>
     </Panel>
   );

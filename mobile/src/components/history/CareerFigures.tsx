@@ -11,7 +11,7 @@ export function CareerFigures({ career: { clubs, titles, since } }: { career: Ca
   const figure = (value: number): ReactElement => <Text variant="heading">{value}</Text>;
   const look = { variant: 'small', ink: 'muted' } as const;
   return (
-    <Row wrap style={styles.figures}>
+    <Row wrap gap="none" style={styles.figures}>
       {clubs > 0 && (
         <Text {...look}>
           {figure(clubs)} {t('clubs', { count: clubs })}
@@ -31,4 +31,4 @@ export function CareerFigures({ career: { clubs, titles, since } }: { career: Ca
   );
 }
 
-const styles = StyleSheet.create({ figures: { columnGap: 20, rowGap: 0 } });
+const styles = StyleSheet.create({ figures: { columnGap: 20 } });

@@ -15,7 +15,7 @@ import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 import { CareerFigures } from './CareerFigures';
 import { Emblem } from './Emblem';
-import { CareerMarks } from './Marks';
+import { CareerMarks, Marks } from './Marks';
 import { StatTiles } from './StatFigures';
 
 /** What fits on the first screen: two rows of three figures. */
@@ -37,6 +37,11 @@ export function CareerGlance({ profile }: { profile: ProfilePage }): ReactElemen
   );
   const hasCareer = career && career.since !== null;
   if (!hasCareer && latest.length === 0) return null;
+  // The club's own marks say it all, unless another entry has more.
+  const addsMarks =
+    !spell ||
+    (career?.confirmed && spell.confirmation !== 'confirmed') ||
+    (career?.federated && !spell.federated);
   return (
     <Panel role="group" aria-label={t('glance')} style={styles.panel}>
       {spell && (
@@ -52,6 +57,7 @@ export function CareerGlance({ profile }: { profile: ProfilePage }): ReactElemen
             <Text variant="caption" ink="muted" numberOfLines={2}>
               {dotted(wording.seasons(spell), wording.details(spell, sport))}
             </Text>
+            <Marks entry={spell} />
           </Column>
         </Row>
       )}
@@ -63,7 +69,7 @@ export function CareerGlance({ profile }: { profile: ProfilePage }): ReactElemen
       {hasCareer && (
         <Column gap="none">
           <CareerFigures career={career} />
-          <CareerMarks career={career} />
+          {addsMarks && <CareerMarks career={career} />}
         </Column>
       )}
       {hasCareer && latest.length > 0 && <View style={styles.rule} />}
@@ -81,6 +87,6 @@ export function CareerGlance({ profile }: { profile: ProfilePage }): ReactElemen
 
 const styles = StyleSheet.create({
   panel: { gap: 12 },
-  club: { gap: 12 },
+  club: { gap: 12, alignItems: 'flex-start' },
   rule: { height: 1, backgroundColor: palette.hairline },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useRequests } from '../../hooks/useHistoryReview';
 import { useMe } from '../../hooks/useMe';
 import { useCareerTexts } from '../../i18n/career';
+import { useEntryTexts } from '../../i18n/history-entry';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 
@@ -28,6 +29,7 @@ function QueueShortcut(): ReactElement {
 export function CareerShortcuts(): ReactElement {
   const t = useCareerTexts();
   const navigation = useNavigation();
+  const fields = useEntryTexts();
   const { accountType } = useMe();
   const isClub = accountType === 'club';
   const look = { compact: true, variant: 'secondary', style: styles.shortcut } as const;
@@ -66,7 +68,8 @@ export function CareerShortcuts(): ReactElement {
         <Button
           {...look}
           icon="school-outline"
-          label={t('addQualification')}
+          label={fields('qualification')}
+          aria-label={t('addQualification')}
           onPress={() => navigation.navigate('NewEntry', { kind: 'qualification' })}
         />
       )}

@@ -4,8 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useEntryWrites } from '../../hooks/useEntryWrites';
-import { useEntryOwner, useTakesStats } from '../../hooks/useHistory';
+import { deletedQuery, useEntryOwner, useTakesStats } from '../../hooks/useHistory';
+import { useShownQuery } from '../../hooks/useShownQuery';
 import { useCareerTexts } from '../../i18n/career';
+import { useEditorTexts } from '../../i18n/history-editor';
 import { space } from '../../theme';
 import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/Layout';
@@ -61,26 +63,31 @@ function Overview({ entries }: Pick<Props, 'entries'>): ReactElement {
   const navigation = useNavigation();
   const { accountType, today } = useEntryOwner();
   const career = useMemo(() => summariseCareer(entries, today), [entries, today]);
+  const editor = useEditorTexts();
+  const deleted = useShownQuery(deletedQuery).data?.items.length ?? 0;
   const takesStats = useTakesStats(entries);
   return (
     <Column gap="xs" style={styles.overview}>
       {career && <CareerFigures career={career} />}
-      {accountType !== 'club' && (
-        <Row wrap style={styles.chips}>
-          {takesStats && (
-            <Chip
-              icon="stats-chart-outline"
-              label={t('stats')}
-              onPress={() => navigation.navigate('Stats')}
-            />
-          )}
+      <Row wrap gap="none" style={styles.chips}>
+        {takesStats && (
+          <Chip icon="stats-chart-outline" label={t('stats')} onPress={() => navigation.navigate('Stats')} />
+        )}
+        {accountType !== 'club' && (
           <Chip
             icon="school-outline"
             label={t('addQualification')}
             onPress={() => navigation.navigate('NewEntry', { kind: 'qualification' })}
           />
-        </Row>
-      )}
+        )}
+        {deleted > 0 && (
+          <Chip
+            icon="arrow-undo-outline"
+            label={`${editor('deletedEntries')} (${deleted})`}
+            onPress={() => navigation.navigate('DeletedEntries')}
+          />
+        )}
+      </Row>
     </Column>
   );
 }
@@ -132,6 +139,6 @@ export function EditorTimeline({ entries, stats, empty }: Props): ReactElement {
 const styles = StyleSheet.create({
   list: { padding: space.md, paddingTop: space.sm },
   overview: { marginBottom: space.md },
-  chips: { rowGap: 0 },
+  chips: { columnGap: space.sm },
   heading: { marginBottom: 12 },
 });

@@ -36,7 +36,7 @@ export function Marks({ entry, own }: { entry: ShownEntry; own?: boolean }): Rea
   const locale = useLocale();
   const { confirmation } = entry;
   return (
-    <Row wrap style={styles.marks}>
+    <Row wrap gap="none" style={styles.marks}>
       {marksOf(entry, locale).map(({ kind, label }) => (
         <Mark key={kind} mark={kind} label={label} />
       ))}
@@ -50,7 +50,7 @@ export function Marks({ entry, own }: { entry: ShownEntry; own?: boolean }): Rea
 export function CareerMarks({ career: { confirmed, federated } }: { career: CareerSummary }): ReactElement {
   const t = useCareerTexts();
   return (
-    <Row wrap style={styles.marks}>
+    <Row wrap gap="none" style={styles.marks}>
       {confirmed && <Mark mark="confirmed" label={t('someConfirmed')} />}
       {federated && <Mark mark="federated" label={t('someFederated')} />}
       {!confirmed && !federated && <Mark mark="declared" label={t('declared')} />}

@@ -30,4 +30,4 @@ export function Qualifications({ entries }: { entries: HistoryEntry[] }): ReactE
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: 12 } });
+const styles = StyleSheet.create({ row: { gap: 12, alignItems: 'flex-start' } });

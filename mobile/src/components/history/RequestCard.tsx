@@ -16,22 +16,27 @@ import { Marks } from './Marks';
 export function RequestCard({ request }: { request: ConfirmationRequest }): ReactElement {
   const t = useReviewTexts();
   const me = useMe();
-  const send = useAnswer(request);
+  const send = useAnswer();
   const { run, busy } = useRowAction();
   const answer = (given: 'confirmed' | 'declined' | 'none'): void =>
-    run(() => send(given).then(() => ({ message: t(`answered-${given}`) })));
+    run(async () => {
+      const answered = await send(request, given);
+      const message = t(`answered-${given}`);
+      return given === 'none' ? { message } : { message, undo: () => send(answered, before) };
+    });
   const { confirmation, owner } = request;
-  const renames = confirmation === 'pending' && request.kind === 'club' && request.name !== me.displayName;
+  const before = confirmation === 'declined' ? 'declined' : 'pending';
+  const renames = confirmation !== 'confirmed' && request.kind === 'club' && request.name !== me.displayName;
 
   async function takeBack(): Promise<void> {
-    const hint = t('takeBackHint', { name: owner.displayName });
+    const hint = t(request.blocked ? 'takeBackQuietly' : 'takeBackHint', { name: owner.displayName });
     if (
       await askToConfirm({ title: t('takeBackTitle'), hint, confirmLabel: t('takeBack'), destructive: true })
     )
       answer('none');
   }
   return (
-    <AccountPanel card={owner}>
+    <AccountPanel card={request.blocked ? owner.displayName : request.owner}>
       <Row gap="md">
         <Emblem entry={request} />
         <EntrySummary entry={request} profileSport={me.sport}>
@@ -44,16 +49,18 @@ export function RequestCard({ request }: { request: ConfirmationRequest }): Reac
         </Text>
       )}
       <RowActions>
-        {confirmation === 'pending' && (
+        {confirmation !== 'confirmed' && (
           <Row>
-            <Button
-              grow
-              compact
-              variant="secondary"
-              label={t('decline')}
-              disabled={busy}
-              onPress={() => answer('declined')}
-            />
+            {confirmation === 'pending' && (
+              <Button
+                grow
+                compact
+                variant="secondary"
+                label={t('decline')}
+                disabled={busy}
+                onPress={() => answer('declined')}
+              />
+            )}
             <Button
               grow
               compact

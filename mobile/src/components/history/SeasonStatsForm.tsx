@@ -1,6 +1,7 @@
 import { catalogOf } from '@cantera/domain/catalog/sports';
 import type { StatLine } from '@cantera/domain/history/replies';
 import { SeasonStatsInput } from '@cantera/domain/history/stat-inputs';
+import { statLineKey, statLinesOf } from '@cantera/domain/history/stat-lines';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,7 @@ import { useCareerTexts } from '../../i18n/career';
 import { useCommonTexts } from '../../i18n/common';
 import { useEditorTexts } from '../../i18n/history-editor';
 import { useEntryTexts } from '../../i18n/history-entry';
-import { putStatLine } from '../../services/history';
+import { fetchStats, putStatLine } from '../../services/history';
 import { flashMessage } from '../../store/overlays';
 import { dotted } from '../../utils/text';
 import { ChoiceField } from '../form/ChoiceField';
@@ -30,7 +31,7 @@ import { Text } from '../ui/Text';
 import { Emblem } from './Emblem';
 import { EntrySummary } from './EntrySummary';
 import { SeasonBox } from './SeasonBox';
-import { readStatDraft, type StatContext, type StatValues } from './stat-draft';
+import { figureTexts, readStatDraft, withUntouched, type StatContext, type StatValues } from './stat-draft';
 
 /** `season` is the one to start with. */
 export function SeasonStatsForm({ season, ...context }: StatContext & { season: string }): ReactElement {
@@ -52,12 +53,7 @@ export function SeasonStatsForm({ season, ...context }: StatContext & { season: 
   const form = useForm<SeasonStatsInput, StatValues & { values: never[] }>({
     inputClass: SeasonStatsInput,
     initialValues: {
-      ...Object.fromEntries(
-        (edited?.values ?? []).map(({ metricCode, value }) => [
-          `figure_${metricCode}`,
-          value.toLocaleString(tag, { useGrouping: false }),
-        ]),
-      ),
+      ...figureTexts(edited, tag),
       season,
       spellId: edited?.spellId ?? null,
       wholeSpell: edited?.season === null,
@@ -65,7 +61,13 @@ export function SeasonStatsForm({ season, ...context }: StatContext & { season: 
     },
     moreFaults: (_, values) => readStatDraft(values, context).faults,
     onSubmit: async (_, values) => {
-      const { line, leftBehind } = readStatDraft(values, context);
+      // A line is saved whole, so what was not touched here is taken from the server's latest.
+      const lines = statLinesOf((await fetchStats()).items);
+      const latest = edited && lines.find((each) => statLineKey(each) === statLineKey(edited));
+      const rebased = latest
+        ? withUntouched(values, figureTexts(edited, tag), figureTexts(latest, tag))
+        : values;
+      const { line, leftBehind } = readStatDraft(rebased, { ...context, lines });
       await put(line);
       for (const old of leftBehind) await put({ ...old, values: [] });
       flashMessage({ message: t('saved') });

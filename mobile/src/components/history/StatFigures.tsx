@@ -48,7 +48,7 @@ interface RowsProps {
   onEdit?: (line: StatLine) => void;
 }
 
-/** A spell's stats, a short paragraph for each season, so that a long career stays short. */
+/** A spell's stats, a line or two for each season, so that a long career stays short. */
 export function StatRows({ lines, profileSport, onEdit }: RowsProps): ReactElement {
   const wording = useStatWording();
   const Line = onEdit ? Touchable : View;
@@ -64,15 +64,13 @@ export function StatRows({ lines, profileSport, onEdit }: RowsProps): ReactEleme
             <Text variant="tag" ink="accentText">
               {wording.title(line, profileSport)}
             </Text>
-            <Text variant="caption" ink="muted" style={styles.paragraph}>
-              {wording.figures(line).map(({ label, value, unit }, place) => (
-                <Text key={label} variant="caption" ink="muted" style={styles.paragraph}>
-                  {place > 0 && '\u00A0· '}
-                  <Text variant="label">{unit === '%' ? `${value}%` : value}</Text>
-                  {`\u00A0${wording.afterFigure(label, unit)}`}
+            <Row wrap gap="none" style={styles.figures}>
+              {wording.figures(line).map(({ label, inShort }) => (
+                <Text key={label} variant="caption" ink="muted">
+                  {label} <Text variant="label">{inShort}</Text>
                 </Text>
               ))}
-            </Text>
+            </Row>
           </Column>
           {onEdit && <Icon name="pencil" size={14} ink="muted" />}
         </Line>
@@ -87,5 +85,5 @@ const styles = StyleSheet.create({
   box: { paddingHorizontal: 12, borderRadius: radius.md, backgroundColor: palette.panel },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
   divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
-  paragraph: { lineHeight: 20 },
+  figures: { columnGap: 12 },
 });

@@ -18,8 +18,11 @@ const NO_SPELL_AS_PLAYER = {
   en: 'You have no spell as a player in that season.',
 };
 
-/** A line of stats while it is typed. Each figure's text is under `figure_` and its metric's code. */
-export interface StatValues extends Record<`figure_${string}`, string | undefined> {
+/** Each figure's text is under `figure_` and its metric's code. */
+type FigureTexts = Record<`figure_${string}`, string | undefined>;
+
+/** A line of stats while it is typed. */
+export interface StatValues extends FigureTexts {
   season: string;
   /** The club that was tapped. */
   spellId: string | null;
@@ -48,6 +51,21 @@ export interface StatDraft {
   /** Lines that this one takes the place of, under another key. */
   leftBehind: StatLine[];
   faults: FieldFaults;
+}
+
+export const figureTexts = (line: StatLine | undefined, tag: string): FigureTexts =>
+  Object.fromEntries(
+    (line?.values ?? []).map(({ metricCode, value }) => [
+      `figure_${metricCode}`,
+      value.toLocaleString(tag, { useGrouping: false }),
+    ]),
+  );
+
+/** The values, with each figure that still reads as in `opened` taken from `latest`. */
+export function withUntouched(values: StatValues, opened: FigureTexts, latest: FigureTexts): StatValues {
+  const names = Object.keys({ ...opened, ...latest }) as (keyof FigureTexts)[];
+  const untouched = names.filter((name) => (values[name] ?? '') === (opened[name] ?? ''));
+  return { ...values, ...Object.fromEntries(untouched.map((name) => [name, latest[name]])) };
 }
 
 function spellsIn(

@@ -1,5 +1,5 @@
 import { DELETED_KEPT } from '@cantera/domain/history/limits';
-import type { DeletedEntry, DeletedList } from '@cantera/domain/history/replies';
+import type { DeletedEntry } from '@cantera/domain/history/replies';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -14,12 +14,11 @@ import { Panel } from '../../components/ui/Panel';
 import { Text } from '../../components/ui/Text';
 import { useDates } from '../../hooks/useDates';
 import { useErrorToast } from '../../hooks/useErrorMessage';
-import { useHistoryCache } from '../../hooks/useHistory';
+import { deletedQuery, useHistoryCache } from '../../hooks/useHistory';
 import { useMe } from '../../hooks/useMe';
 import { useShownQuery } from '../../hooks/useShownQuery';
 import { useEditorTexts } from '../../i18n/history-editor';
-import { fetchDeleted, undoDelete } from '../../services/history';
-import { queryKeys } from '../../services/query-keys';
+import { undoDelete } from '../../services/history';
 import { flashMessage } from '../../store/overlays';
 import { space } from '../../theme';
 
@@ -31,8 +30,8 @@ function DeletedRow({ entry }: { entry: DeletedEntry }): ReactElement {
   const restore = useMutation({
     mutationFn: () => undoDelete(entry.id),
     onSuccess: (restored) => {
-      queries.setQueryData<DeletedList>(
-        queryKeys.deletedEntries,
+      queries.setQueryData(
+        deletedQuery.queryKey,
         (list) => list && { items: list.items.filter(({ id }) => id !== entry.id) },
       );
       cache.put(restored);
@@ -68,7 +67,7 @@ function DeletedRow({ entry }: { entry: DeletedEntry }): ReactElement {
 
 export default function DeletedEntriesScreen(): ReactElement {
   const t = useEditorTexts();
-  const deleted = useShownQuery({ queryKey: queryKeys.deletedEntries, queryFn: fetchDeleted });
+  const deleted = useShownQuery(deletedQuery);
   const hint = t('deletedHint', { count: DELETED_KEPT });
   return (
     <Screen title={t('deletedEntries')}>

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
+import { anEntry, goalsIn } from '../../../test/history';
 import { aCard, anAccount, renderScreen } from '../../../test/render';
 import { calls, NETWORK_FAILURE, page, refuse, serve } from '../../../test/scripted-server';
 import { CareerSection } from '../../components/history/CareerSection';
@@ -17,36 +18,6 @@ jest.mock('expo-file-system', () => ({
   File: jest.fn((folder, name) => ({ uri: `${folder}/${name}`, create: jest.fn(), write: mockWrite })),
 }));
 
-const anEntry = (fields = {}) => ({
-  id: 'ribera',
-  kind: 'club',
-  name: 'CD Ribera',
-  season: '2018/19',
-  endSeason: '2020/21',
-  current: false,
-  categoryCode: null,
-  federated: false,
-  sport: 'football',
-  note: null,
-  spellType: 'team',
-  role: null,
-  clubId: null,
-  result: null,
-  spellId: null,
-  confirmation: 'none',
-  confirmedBy: null,
-  club: null,
-  version: 1,
-  ...fields,
-});
-const goalsIn = (season: string) => ({
-  id: season,
-  sport: 'football',
-  season,
-  spellId: null,
-  metricCode: 'goals',
-  value: 7,
-});
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -108,6 +79,7 @@ test('entries that tie are reordered, and the export goes to the share sheet', a
   serve({
     'GET /me/history': { items },
     'GET /me/stats': { items: [] },
+    'GET /me/history/deleted': { items: [] },
     'PUT /me/history/order': { items },
     'GET /me/history/export': 'a,b',
   });

@@ -62,21 +62,14 @@ export default function HistoryEditorScreen(): ReactElement {
       title={career(isClub ? 'cabinet' : 'career')}
       footer={footer}
       actions={
-        <>
+        entries.length > 0 && (
           <IconButton
-            icon="arrow-undo-outline"
-            label={t('deletedEntries')}
-            onPress={() => navigation.navigate('DeletedEntries')}
+            icon="download-outline"
+            label={t('exportCsv')}
+            disabled={exporting.isPending}
+            onPress={() => exporting.mutate()}
           />
-          {entries.length > 0 && (
-            <IconButton
-              icon="download-outline"
-              label={t('exportCsv')}
-              disabled={exporting.isPending}
-              onPress={() => exporting.mutate()}
-            />
-          )}
-        </>
+        )
       }
     >
       <Loaded query={history}>

@@ -1,0 +1,31 @@
+export const anEntry = (fields = {}) => ({
+  id: 'ribera',
+  kind: 'club',
+  name: 'CD Ribera',
+  season: '2018/19',
+  endSeason: '2020/21',
+  current: false,
+  categoryCode: null,
+  federated: false,
+  sport: 'football',
+  note: null,
+  spellType: 'team',
+  role: null,
+  clubId: null,
+  result: null,
+  spellId: null,
+  confirmation: 'none',
+  confirmedBy: null,
+  club: null,
+  version: 1,
+  ...fields,
+});
+
+export const goalsIn = (season: string) => ({
+  id: season,
+  sport: 'football',
+  season,
+  spellId: null,
+  metricCode: 'goals',
+  value: 7,
+});
