@@ -120,7 +120,7 @@ test("a club's tall, transparent crest shows whole with no initials, and a Samsu
     ['image/png', crest],
   ] as const) {
     const completed = page.waitForResponse('**/complete');
-    await choose(page, /escudo|foto/i, 'escudo', type, bytes);
+    await choose(page, /^(Añadir|Cambiar) foto$/, 'escudo', type, bytes);
     expect((await completed).status()).toBe(200);
   }
   await button(page, 'Guardar').click();

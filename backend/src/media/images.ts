@@ -59,6 +59,7 @@ function checkSize(image: Metadata): void {
 
 /** Encodes the picture afresh, upright, which leaves its EXIF data behind. */
 export async function cleanImage(source: string | Buffer, size: ResizeOptions): Promise<Buffer> {
+  if (source.length === 0) unreadable();
   // Some Samsung phones write a scan header that only earns a warning. A truncated file still fails.
   const image = sharp(source, { limitInputPixels: false, failOn: 'error' });
   const metadata = await image.metadata().catch(unreadable);
