@@ -33,6 +33,8 @@ test("the CSV has cards, fit, status and the club's note as text, and nothing th
       Estado: 'A prueba',
       'Criterios que cumple': '3',
       'No cumple': 'Nivel',
+      'Altura (cm)': '181',
+      Lado: 'Izquierdo',
       'Nota del club': '\'@ver, "ya"\nmañana',
     },
   ]);

@@ -43,6 +43,8 @@ function columnsIn(language: Language, country: Country): [Wording, (row: Receiv
     [{ es: 'Criterios que cumple', en: 'Criteria met' }, (row) => criteria(row, true).length],
     [{ es: 'No cumple', en: 'Not met' }, (row) => criteria(row, false).map(word).join(', ')],
     [WORDS.age, ({ applicant }) => applicant.age],
+    [{ es: 'Altura (cm)', en: 'Height (cm)' }, ({ applicant }) => applicant.heightCm],
+    [{ es: 'Lado', en: 'Side' }, ({ applicant }) => named(applicant.dominantSide)],
     [WORDS.sport, ({ applicant }) => label(catalogOf(applicant.sport))],
     [WORDS.role, ({ applicant }) => named(applicant.accountType === 'player' ? 'player' : applicant.proRole)],
     [

@@ -37,6 +37,9 @@ const TimeOfDay = (): PropertyDecorator =>
     ),
   );
 
+const ChatMessage = (): PropertyDecorator => allOf(Optional(), Text({ max: MESSAGE_MAX_LENGTH }));
+const Season = (): PropertyDecorator => allOf(Optional(), Text({ max: 60 }));
+
 export class ApplicationInput {
   @Optional() @Text({ max: APPLICATION_NOTE_MAX }) note?: string | null;
 }
@@ -53,7 +56,7 @@ export class DecisionTerms {
   /** With `trial`. Left out, an application goes back to the trial that it last had. */
   @Optional() @Nested(TrialInput) trial?: TrialInput | null;
   /** With `signed`. Left out, it is the usual one for the day. */
-  @Optional() @Text({ max: 60 }) season?: string | null;
+  @Season() season?: string | null;
 }
 
 export class ApplicationChange extends DecisionTerms {
@@ -63,7 +66,17 @@ export class ApplicationChange extends DecisionTerms {
 export class DecisionsInput extends DecisionTerms {
   @Ids(DECISIONS_MAX) applicationIds!: string[];
   @OneOf(DECISIONS) status!: Decision;
-  @Optional() @Text({ max: MESSAGE_MAX_LENGTH }) message?: string | null;
+  @ChatMessage() message?: string | null;
+}
+
+/** The app's forms for `DecisionsInput`, whose fields are flat. */
+export class TrialForm extends TrialInput {
+  @ChatMessage() message?: string | null;
+}
+
+export class DecisionForm {
+  @Season() season?: string | null;
+  @ChatMessage() message?: string | null;
 }
 
 export class TrialAnswerInput {
@@ -74,7 +87,7 @@ export class TrialAnswerInput {
 
 export class ClosingInput {
   @Optional() @Flag() rejectRest?: boolean | null;
-  @Optional() @Text({ max: MESSAGE_MAX_LENGTH }) message?: string | null;
+  @ChatMessage() message?: string | null;
 }
 
 export class ApplicationsQuery extends PageQuery {

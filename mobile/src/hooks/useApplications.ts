@@ -7,14 +7,10 @@ import type {
 } from '@cantera/domain/applications/replies';
 import type { ApplicationStatus } from '@cantera/domain/applications/statuses';
 import { useNavigation } from '@react-navigation/native';
-import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useApplicationTexts } from '../i18n/applications';
-import {
-  changeApplication,
-  fetchReceivedApplications,
-  fetchSentApplications,
-  sendApplication,
-} from '../services/applications';
+import { fetchReceivedApplications, fetchSentApplications, sendApplication } from '../services/applications';
+import { KEPT_OFFLINE } from '../services/query-cache';
 import { queryKeys } from '../services/query-keys';
 import { replyOf } from '../services/refusal';
 import { flashMessage } from '../store/overlays';
@@ -23,9 +19,12 @@ import { useErrorToast } from './useErrorMessage';
 import { amendOffer } from './useOffers';
 import { changeListed, usePages, type Pages } from './usePages';
 
-/** No event tells that a club has seen one, so the list is read again at each visit. */
-export const useSentApplications = (): Pages<SentApplication> =>
-  usePages(queryKeys.sentApplications, fetchSentApplications, { staleTime: 0 });
+export const useSentApplications = (offerId: string | undefined): Pages<SentApplication> =>
+  usePages(
+    queryKeys.sentApplications(offerId),
+    (cursor) => fetchSentApplications({ offerId, cursor }),
+    KEPT_OFFLINE,
+  );
 
 export function useReceivedApplications(
   offerId: string,
@@ -40,7 +39,6 @@ export function useReceivedApplications(
   };
   return usePages(queryKeys.receivedApplications(offerId, status), fetchPage, {
     placeholderData: keepPreviousData,
-    staleTime: 0,
   });
 }
 
@@ -63,38 +61,26 @@ export function useApply(offerId: string): (input: ApplicationInput) => Promise<
       throw error;
     } finally {
       // Also after a failure: the application may have been made, and only its reply lost.
-      refreshQueries(
-        queries,
-        queryKeys.offers,
-        queryKeys.sentApplications,
-        queryKeys.conversations,
-        queryKeys.me,
-      );
+      refreshQueries(queries, queryKeys.offers, queryKeys.sentLists, queryKeys.conversations, queryKeys.me);
     }
   };
 }
 
-/** Shows the new status at once, and resolves to whether the server took it. */
-export function useChangeStatus(): (application: Application, status: ApplicationStatus) => Promise<boolean> {
+/** An applicant's change to one of their applications. The list shows the server's answer at once. */
+export function useOwnChange<Input>(
+  send: (input: Input) => Promise<Application>,
+): UseMutationResult<Application, unknown, Input> {
   const queries = useQueryClient();
-  const showError = useErrorToast();
-  return async (application, status) => {
-    const show = (shown: ApplicationStatus): void =>
-      changeListed<Application>(queries, queryKeys.applications, (items) =>
-        items.map((item) => (item.id === application.id ? { ...item, status: shown } : item)),
+  return useMutation({
+    mutationFn: (input: Input) => send(input),
+    onSuccess: (changed) => {
+      changeListed<Application>(queries, queryKeys.sentLists, (items) =>
+        items.map((item) => (item.id === changed.id ? { ...item, ...changed } : item)),
       );
-    show(status);
-    try {
-      await changeApplication(application.id, status);
-      if (status === 'withdrawn')
-        amendOffer(queries, application.offerId, { applied: false, application: null });
-      return true;
-    } catch (error) {
-      show(application.status);
-      showError(error);
-      return false;
-    } finally {
-      refreshQueries(queries, queryKeys.applications, queryKeys.clubOffers);
-    }
-  };
+      if (changed.status === 'withdrawn')
+        amendOffer(queries, changed.offerId, { applied: false, application: null });
+    },
+    onError: useErrorToast(),
+    onSettled: () => refreshQueries(queries, queryKeys.applications, queryKeys.conversations),
+  });
 }

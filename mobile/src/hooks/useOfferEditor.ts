@@ -12,7 +12,7 @@ import { addDays } from 'date-fns/addDays';
 import { useEffect, useId, useRef, useState } from 'react';
 import { useCommonTexts } from '../i18n/common';
 import { useOfferEditorTexts } from '../i18n/offer-editor';
-import { changeOffer, closeOffer, createOffer, deleteOffer, publishOffer } from '../services/offers';
+import { changeOffer, createOffer, deleteOffer, publishOffer } from '../services/offers';
 import { queryKeys } from '../services/query-keys';
 import { replyOf } from '../services/refusal';
 import { askToConfirm, flashMessage } from '../store/overlays';
@@ -78,7 +78,8 @@ export interface OfferEditor {
   cap: { message: string; plan: Plan } | undefined;
   save: () => void;
   publish: () => void;
-  close: () => void;
+  /** Takes the offer as the closing sheet left it. */
+  onClosed: (offer: Offer) => void;
   remove: () => void;
 }
 
@@ -147,13 +148,6 @@ export function useOfferEditor(opened: Offer | undefined): OfferEditor {
     if (isDeleted) navigation.dispatch(StackActions.popToTop());
   }, [isDeleted, navigation]);
 
-  async function close(): Promise<void> {
-    const question = { title: t('closeTitle'), hint: t('closeHint'), confirmLabel: t('close') };
-    if (!offer || !(await askToConfirm(question))) return;
-    keep(await closeOffer(offer.id));
-    flashMessage({ message: t('closed') });
-  }
-
   async function remove(): Promise<void> {
     const question = {
       title: t('deleteTitle'),
@@ -174,7 +168,7 @@ export function useOfferEditor(opened: Offer | undefined): OfferEditor {
     cap,
     save: submitAs('save'),
     publish: submitAs('publish'),
-    close: () => void close().catch(showError),
+    onClosed: keep,
     remove: () => void remove().catch(showError),
   };
 }

@@ -1,3 +1,4 @@
+import type { ClosingInput } from '@cantera/domain/applications/inputs';
 import type { Page } from '@cantera/domain/common/replies';
 import type { OfferPreview } from '@cantera/domain/matching/replies';
 import type { ClubOffersQuery, OfferInput, OffersQuery } from '@cantera/domain/offers/inputs';
@@ -24,6 +25,7 @@ export const changeOffer = (id: string, changes: Partial<OfferInput>): Promise<O
 
 export const publishOffer = (id: string): Promise<Offer> => api.post(`${offerPath(id)}/publish`);
 
-export const closeOffer = (id: string): Promise<Offer> => api.post(`${offerPath(id)}/close`);
+export const closeOffer = (id: string, input: ClosingInput): Promise<Offer> =>
+  api.post(`${offerPath(id)}/close`, input);
 
 export const deleteOffer = (id: string): Promise<void> => api.delete(offerPath(id));

@@ -29,8 +29,12 @@ export const queryKeys = {
   offerPreview: (id: string) => ['offers', 'preview', id],
 
   applications: ['applications'],
-  sentApplications: ['applications', 'sent'],
+  sentLists: ['applications', 'sent'],
+  sentApplications: (offerId: string | undefined) => ['applications', 'sent', offerId],
+  receivedLists: ['applications', 'received'],
   receivedApplications: (offerId: string, status: string) => ['applications', 'received', offerId, status],
+  watchlist: ['watchlist'],
+  searchLists: ['search', 'results'],
 
   history: ['history'],
   historyEntries: ['history', 'entries'],

@@ -15,7 +15,7 @@ import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const COUNTED = ['submitted', 'shortlisted', 'rejected'] as const;
+const COUNTED = ['submitted', 'shortlisted', 'trial', 'signed'] as const;
 
 /** One of a club's offers. It opens its applications, or the editor while it is a draft. */
 export function ClubOfferPanel({ offer }: { offer: ClubOffer }): ReactElement {

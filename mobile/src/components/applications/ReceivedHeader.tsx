@@ -12,19 +12,19 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 /** Names the offer above its applications, and opens it unless it is deleted. */
-export function ReceivedHeader({ offer }: { offer: OfferSummary }): ReactElement {
+export function ReceivedHeader({ offer, flush }: { offer: OfferSummary; flush?: boolean }): ReactElement {
   const t = useApplicationTexts();
   const navigation = useNavigation();
   const wording = useOfferWording();
   const Body = offer.deleted ? View : Touchable;
   const open = (): void => navigation.navigate('OfferDetail', { offerId: offer.id });
   return (
-    <Body {...(!offer.deleted && { onPress: open })} style={styles.header}>
+    <Body {...(!offer.deleted && { onPress: open })} style={[styles.header, !flush && styles.padded]}>
       <Column grow gap="xs">
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={flush ? undefined : 2}>
           {wording.title(offer)}
         </Text>
-        <Row>
+        <Row wrap>
           <OfferStatusTag offer={offer} />
           {offer.status !== 'closed' && (
             <Text variant="small" ink="muted">
@@ -42,6 +42,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+  },
+  padded: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },

@@ -1,11 +1,12 @@
 import type { SentApplication } from '@cantera/domain/applications/replies';
-import { canMove, type ApplicationStatus } from '@cantera/domain/applications/statuses';
+import { canMove } from '@cantera/domain/applications/statuses';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useChangeStatus } from '../../hooks/useApplications';
+import { useOwnChange } from '../../hooks/useApplications';
 import { useDates } from '../../hooks/useDates';
 import { useApplicationTexts } from '../../i18n/applications';
+import { withdrawApplication } from '../../services/applications';
 import { askToConfirm } from '../../store/overlays';
 import { OfferHeading } from '../offers/OfferHeading';
 import { Button } from '../ui/Button';
@@ -13,25 +14,18 @@ import { Row } from '../ui/Layout';
 import { Panel } from '../ui/Panel';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import type { Tone } from '../ui/tones';
 import { Touchable } from '../ui/Touchable';
 import { ApplicationNote } from './ApplicationNote';
-
-const TONE_OF: Record<ApplicationStatus, Tone> = {
-  submitted: 'warning',
-  shortlisted: 'success',
-  trial: 'info',
-  signed: 'success',
-  rejected: 'error',
-  withdrawn: 'neutral',
-};
+import { ApplicationSteps } from './ApplicationSteps';
+import { SigningNews } from './SigningNews';
+import { TrialCall } from './TrialCall';
 
 export function SentApplicationPanel({ application }: { application: SentApplication }): ReactElement {
   const t = useApplicationTexts();
   const dates = useDates();
   const navigation = useNavigation();
-  const changeStatus = useChangeStatus();
-  const { offer, status, seenAt, conversationId } = application;
+  const withdrawal = useOwnChange(withdrawApplication);
+  const { id, offer, status, seenAt, trial, season, conversationId } = application;
 
   async function withdraw(): Promise<void> {
     const question = {
@@ -40,7 +34,7 @@ export function SentApplicationPanel({ application }: { application: SentApplica
       confirmLabel: t('withdraw'),
       destructive: true,
     };
-    if (await askToConfirm(question)) await changeStatus(application, 'withdrawn');
+    if (await askToConfirm(question)) withdrawal.mutate(id);
   }
   const Heading = offer.deleted ? View : Touchable;
   const open = (): void => navigation.navigate('OfferDetail', { offerId: offer.id });
@@ -49,8 +43,11 @@ export function SentApplicationPanel({ application }: { application: SentApplica
       <Heading {...(!offer.deleted && { onPress: open })}>
         <OfferHeading offer={offer} />
       </Heading>
+      <ApplicationSteps application={application} />
+      {status === 'trial' && trial && <TrialCall applicationId={id} trial={trial} />}
+      {season && <SigningNews application={application} season={season} />}
       <Row wrap gap="xs">
-        <Tag tone={TONE_OF[status]} label={t(status)} />
+        {status === 'shortlisted' && <Tag tone="success" icon="star" label={t(status)} />}
         {status === 'submitted' &&
           (seenAt ? <Tag tone="info" icon="eye-outline" label={t('seen')} /> : <Tag label={t('notSeen')} />)}
         {offer.status === 'closed' && <Tag label={t(offer.deleted ? 'offerDeleted' : 'offerClosed')} />}
@@ -69,7 +66,14 @@ export function SentApplicationPanel({ application }: { application: SentApplica
           onPress={() => navigation.navigate('Thread', { conversationId })}
         />
         {status !== 'withdrawn' && canMove('applicant', application, 'withdrawn') && (
-          <Button grow compact variant="secondary" label={t('withdraw')} onPress={withdraw} />
+          <Button
+            grow
+            compact
+            variant="secondary"
+            label={t('withdraw')}
+            busy={withdrawal.isPending}
+            onPress={withdraw}
+          />
         )}
       </Row>
     </Panel>

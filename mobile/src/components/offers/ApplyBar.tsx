@@ -37,6 +37,20 @@ export function ApplyBar({ offer }: { offer: OfferPreview }): ReactElement {
     return (
       <>
         {answer === 'shortlisted' && <Notice tone="success" icon="star" message={t('youAreShortlisted')} />}
+        {(answer === 'trial' || answer === 'signed') && (
+          <Notice
+            tone="success"
+            icon="star"
+            message={t(answer === 'trial' ? 'youAreCalled' : 'youAreSigned')}
+          >
+            <Button
+              compact
+              variant="outline"
+              label={t('seeMine')}
+              onPress={() => navigation.navigate('MyApplications', { offerId: offer.id })}
+            />
+          </Notice>
+        )}
         {answer === 'rejected' && <Notice tone="neutral" message={t('youAreRejected')} />}
         <Row>
           {applyButton}

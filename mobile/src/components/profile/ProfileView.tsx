@@ -10,6 +10,7 @@ import { OpensLeft } from '../plans/OpensLeft';
 import { ProfilePosts } from '../posts/ProfilePosts';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { PrivateNote } from '../watchlist/PrivateNote';
 import { FollowCounts } from './FollowCounts';
 import { OwnActions } from './OwnActions';
 import { ProfileHeader } from './ProfileHeader';
@@ -27,6 +28,7 @@ export function ProfileView({ profile }: { profile: ProfilePage }): ReactElement
       <ProfileHeader profile={profile} />
       {isPerson && <Vitals profile={profile} />}
       {profile.id === me.id ? <OwnActions /> : <VisitorActions profile={profile} />}
+      <PrivateNote card={profile} />
       {accountType === 'professional' && <Qualifications entries={history} />}
       {isPerson && <CareerGlance profile={profile} />}
       {isPerson && me.accountType === 'club' && <OpensLeft />}

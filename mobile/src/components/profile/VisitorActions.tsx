@@ -5,6 +5,7 @@ import { MessageButton } from '../chat/MessageButton';
 import { FollowButton } from '../posts/FollowButton';
 import { RevokeBadgeButton } from '../staff/RevokeBadgeButton';
 import { Row } from '../ui/Layout';
+import { ProspectButtons } from '../watchlist/ProspectButtons';
 
 export function VisitorActions({ profile }: { profile: ProfilePage }): ReactElement {
   if (useMe().accountType === 'moderator') return <RevokeBadgeButton account={profile} />;
@@ -12,6 +13,7 @@ export function VisitorActions({ profile }: { profile: ProfilePage }): ReactElem
     <Row>
       <MessageButton userId={profile.id} />
       <FollowButton profile={profile} />
+      <ProspectButtons card={profile} />
     </Row>
   );
 }

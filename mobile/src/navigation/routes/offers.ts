@@ -7,6 +7,7 @@ export type OfferParams = {
   OfferEditor: { offerId?: string } | undefined;
   OfferApplications: { offerId: string; status?: ApplicationStatus };
   MyApplications: { offerId?: string } | undefined;
+  Watchlist: undefined;
 };
 
 export const OFFER_ROUTES: RouteTable<OfferParams> = {
@@ -21,4 +22,5 @@ export const OFFER_ROUTES: RouteTable<OfferParams> = {
     'my-applications',
     () => import('../../screens/Applications/MyApplicationsScreen'),
   ),
+  Watchlist: onDemand('watchlist', () => import('../../screens/Watchlist/WatchlistScreen')),
 };

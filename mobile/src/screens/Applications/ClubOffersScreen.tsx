@@ -10,6 +10,7 @@ import { ChipTabs } from '../../components/ui/ChipTabs';
 import { NothingHere } from '../../components/ui/NothingHere';
 import { PagedList } from '../../components/ui/PagedList';
 import { Tag } from '../../components/ui/Tag';
+import { WatchlistButton } from '../../components/watchlist/WatchlistButton';
 import { useClubOffers } from '../../hooks/useOffers';
 import { useApplicationTexts } from '../../i18n/applications';
 import { useCommonTexts } from '../../i18n/common';
@@ -38,7 +39,12 @@ export default function ClubOffersScreen(): ReactElement {
   return (
     <Screen
       title={common('applicationsTab')}
-      actions={<NotificationBell />}
+      actions={
+        <>
+          <WatchlistButton />
+          <NotificationBell />
+        </>
+      }
       footer={<Button icon="add" label={t('newOffer')} onPress={() => navigation.navigate('OfferEditor')} />}
     >
       <ChipTabs

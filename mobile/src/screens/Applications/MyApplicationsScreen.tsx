@@ -1,16 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SentApplicationPanel } from '../../components/applications/SentApplicationPanel';
 import { Screen } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
 import { NothingHere } from '../../components/ui/NothingHere';
 import { PagedList } from '../../components/ui/PagedList';
 import { useSentApplications } from '../../hooks/useApplications';
 import { useApplicationTexts } from '../../i18n/applications';
+import { useOutcomeTexts } from '../../i18n/outcomes';
+import type { ScreenProps } from '../../navigation/types';
 
-export default function MyApplicationsScreen(): ReactElement {
+export default function MyApplicationsScreen({
+  route,
+  navigation,
+}: ScreenProps<'MyApplications'>): ReactElement {
   const t = useApplicationTexts();
-  const navigation = useNavigation();
-  const query = useSentApplications();
+  const outcomeText = useOutcomeTexts();
+  // A notification opens the applications to its own offer.
+  const offerId = route.params?.offerId;
+  const query = useSentApplications(offerId);
   const seeOffers = (): void => navigation.navigate('Tabs', { screen: 'Offers' }, { pop: true });
   return (
     <Screen title={t('mine')}>
@@ -18,6 +25,15 @@ export default function MyApplicationsScreen(): ReactElement {
         spaced
         query={query}
         renderItem={(application) => <SentApplicationPanel application={application} />}
+        footer={
+          offerId && (
+            <Button
+              variant="ghost"
+              label={outcomeText('seeAll')}
+              onPress={() => navigation.setParams({ offerId: undefined })}
+            />
+          )
+        }
         empty={
           <NothingHere
             icon="clipboard-outline"

@@ -34,15 +34,15 @@ test.each([
   ],
   [
     'Ha retirado su candidatura',
-    { type: 'status', actor, detail: { offerId, status: 'withdrawn' } },
+    { type: 'status', actor, detail: { offerId, status: 'withdrawn' }, applicationStatus: 'withdrawn' },
     'OfferApplications',
-    { offerId },
+    { offerId, status: 'withdrawn' },
   ],
   [
     'Ha preseleccionado tu candidatura',
     { type: 'status', detail: { offerId, status: 'shortlisted' } },
     'MyApplications',
-    undefined,
+    { offerId },
   ],
   [
     'Te pide confirmar su paso por el club',

@@ -1,5 +1,6 @@
 import type { Offer } from '@cantera/domain/offers/replies';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { CloseOfferSheet } from '../../components/applications/CloseOfferSheet';
 import { Screen } from '../../components/layout/Screen';
 import { FindCandidatesButton } from '../../components/offers/FindCandidatesButton';
 import { OfferEditorBar } from '../../components/offers/OfferEditorBar';
@@ -19,6 +20,7 @@ function Editor({ opened }: { opened?: Offer }): ReactElement {
   const t = useOfferEditorTexts();
   const editor = useOfferEditor(opened);
   const { form, offer } = editor;
+  const [isClosing, setClosing] = useState(false);
   return (
     <Screen scroll title={t(opened ? 'editOffer' : 'newOffer')} footer={<OfferEditorBar editor={editor} />}>
       {offer && <OfferStatusTag offer={offer} />}
@@ -27,7 +29,15 @@ function Editor({ opened }: { opened?: Offer }): ReactElement {
       <OfferPlaceFields form={form} />
       {offer && <FindCandidatesButton offer={offer} />}
       {offer?.status === 'open' && (
-        <Button variant="secondary" icon="lock-closed-outline" label={t('close')} onPress={editor.close} />
+        <Button
+          variant="secondary"
+          icon="lock-closed-outline"
+          label={t('close')}
+          onPress={() => setClosing(true)}
+        />
+      )}
+      {offer && isClosing && (
+        <CloseOfferSheet offer={offer} onClosed={editor.onClosed} onClose={() => setClosing(false)} />
       )}
       {offer && <Button variant="danger" icon="trash-outline" label={t('delete')} onPress={editor.remove} />}
     </Screen>
