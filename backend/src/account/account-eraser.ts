@@ -1,4 +1,5 @@
-import { isMinor } from '@cantera/domain/profiles/age';
+import type { AccountType } from '@cantera/domain/catalog/enums';
+import { isShieldedPlayer } from '@cantera/domain/profiles/age';
 import { Injectable, Logger, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
@@ -19,14 +20,15 @@ const LAST_TIME_ZONE = 'America/Tijuana';
 interface DeletedAccount {
   id: string;
   deletedAt: number;
+  accountType: AccountType;
   birthDate: string | null;
 }
 
 /** Erases what is due, and gives how many things that was. */
 type Leftovers = (now: number) => Promise<number>;
 
-const waitOf = ({ deletedAt, birthDate }: DeletedAccount): number =>
-  isMinor(dateIn(LAST_TIME_ZONE, deletedAt), birthDate) ? MINOR_WAIT : ADULT_WAIT;
+const waitOf = (account: DeletedAccount): number =>
+  isShieldedPlayer(dateIn(LAST_TIME_ZONE, account.deletedAt), account) ? MINOR_WAIT : ADULT_WAIT;
 
 /** Erases deleted accounts for good. Each has a transaction of its own, so several servers can run it at once. */
 @Injectable()
@@ -71,7 +73,7 @@ export class AccountEraser implements OnApplicationBootstrap, OnModuleDestroy {
   private async sweep(): Promise<void> {
     const now = this.clock.now();
     const deleted = await this.db.all<DeletedAccount>(sql`
-      SELECT u.id, u."deletedAt", p."birthDate" FROM users u JOIN profiles p ON p."userId" = u.id
+      SELECT u.id, u."deletedAt", p."accountType", p."birthDate" FROM users u JOIN profiles p ON p."userId" = u.id
       WHERE u."deletedAt" <= ${now - MINOR_WAIT} ORDER BY u."deletedAt"`);
     const due = deleted.filter((account) => account.deletedAt + waitOf(account) <= now);
     for (const { id } of due) {

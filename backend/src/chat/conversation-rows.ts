@@ -8,6 +8,7 @@ import { OFFER_NAME_COLUMNS, toOfferName, type OfferNameRow } from '../common/of
 import type { Viewer } from '../common/viewer';
 import { restrictionFor, type Restriction } from '../profiles/card-rows';
 import type { Profile } from '../profiles/entities/profile.entity';
+import { nameAsSeenBy, photoKeyAsSeenBy } from '../profiles/frozen-look-sql';
 import { isOpenTo, isShieldedFrom, otherThan } from './membership';
 
 const DELETED_USER: Wording = { es: 'Usuario eliminado', en: 'Deleted user' };
@@ -32,7 +33,8 @@ export function selectConversations(viewer: Viewer, conversations: Sql): Sql {
   return sql`
     SELECT c.id, c."lastMessageAt", ${isOpenTo(viewerId)} AS "isOpen", ${isShieldedFrom(viewer)} AS shielded, ${restrictionFor(viewer)},
       CASE WHEN c."firstId" = ${viewerId} THEN c."firstUnread" ELSE c."secondUnread" END AS "unreadCount",
-      u.id AS "otherId", p.username, p."displayName", p."accountType", p.verified, p."photoKey",
+      u.id AS "otherId", p.username, p."accountType", p.verified,
+      ${nameAsSeenBy(viewerId, 'p')} AS "displayName", ${photoKeyAsSeenBy(viewerId, 'p')} AS "photoKey",
       ${OFFER_NAME_COLUMNS},
       m."senderId" AS "lastSenderId", SUBSTR(m.body, 1, 200) AS "lastBody"
     FROM ${conversations} c

@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { everyPage, PASSWORD, useServer, type Actor } from '../../test/harness';
 import { applyTo, publishOffer } from '../../test/offers';
 import { chatBetween, connect } from '../../test/sockets';
+import { AccountEraser } from '../account/account-eraser';
 
 const server = useServer();
 
@@ -208,12 +209,15 @@ describe('an unfinished account', () => {
     expect(await finds(await server.player(), await justSignedUp('a_medias', 'club'))).toBe(false);
   });
 
-  test('a child under 14 stays hidden, and can delete the account', async () => {
+  test('a child under 14 stays hidden, and can delete the account, which is erased within a day', async () => {
     const child = await justSignedUp('muy_joven');
     await child.patch('/me', { birthDate: `${new Date().getFullYear() - 12}-01-01` }).expect(400);
     expect(await finds(await server.club({ verified: true }), child)).toBe(false);
     expect(await sees(await server.player(), child)).toBe(false);
     await child.delete('/me', { password: PASSWORD }).expect(204);
+    server.clock.advance(millisecondsInDay);
+    await server.app.get(AccountEraser).eraseDue();
+    expect((await justSignedUp('muy_joven')).id).not.toBe(child.id);
   });
 });
 

@@ -1,4 +1,4 @@
-import type { Card } from '@cantera/domain/profiles/replies';
+import type { Card, RestrictedCard } from '@cantera/domain/profiles/replies';
 import { useQueryClient } from '@tanstack/react-query';
 import { usePostTexts } from '../i18n/posts';
 import { fetchBlocked, setBlocked } from '../services/network';
@@ -7,7 +7,8 @@ import { askToConfirm, flashMessage } from '../store/overlays';
 import { useErrorToast } from './useErrorMessage';
 import { usePages, type Pages } from './usePages';
 
-export const useBlockedAccounts = (): Pages<Card> => usePages(queryKeys.blocked, fetchBlocked);
+export const useBlockedAccounts = (): Pages<Card | RestrictedCard> =>
+  usePages(queryKeys.blocked, fetchBlocked);
 
 export function useSetBlocked(): (userId: string, blocked: boolean) => Promise<void> {
   const queries = useQueryClient();

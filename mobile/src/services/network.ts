@@ -1,5 +1,5 @@
 import type { Page } from '@cantera/domain/common/replies';
-import type { Card } from '@cantera/domain/profiles/replies';
+import type { Card, RestrictedCard } from '@cantera/domain/profiles/replies';
 import { api } from './api';
 
 export type FollowList = 'followers' | 'following';
@@ -13,4 +13,5 @@ export const fetchFollows = (userId: string, list: FollowList, cursor?: string):
 export const setBlocked = (userId: string, blocked: boolean): Promise<void> =>
   api[blocked ? 'put' : 'delete'](`/blocks/${userId}`);
 
-export const fetchBlocked = (cursor?: string): Promise<Page<Card>> => api.get('/blocks', { cursor });
+export const fetchBlocked = (cursor?: string): Promise<Page<Card | RestrictedCard>> =>
+  api.get('/blocks', { cursor });

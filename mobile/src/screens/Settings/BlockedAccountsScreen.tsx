@@ -1,4 +1,4 @@
-import type { Card } from '@cantera/domain/profiles/replies';
+import type { Card, RestrictedCard } from '@cantera/domain/profiles/replies';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
@@ -14,7 +14,7 @@ import { RowActions, useRowAction } from '../../components/ui/RowActions';
 import { useBlockedAccounts, useSetBlocked } from '../../hooks/useBlockAccount';
 import { usePostTexts } from '../../i18n/posts';
 
-function BlockedRow({ card }: { card: Card }): ReactElement {
+function BlockedRow({ card }: { card: Card | RestrictedCard }): ReactElement {
   const t = usePostTexts();
   const navigation = useNavigation();
   const setBlocked = useSetBlocked();
