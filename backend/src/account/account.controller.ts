@@ -1,11 +1,11 @@
-import { AccountDeletionInput, PasswordChange } from '@cantera/domain/accounts/inputs';
+import { PasswordInput, PasswordChange } from '@cantera/domain/accounts/inputs';
 import { Body, Controller, Delete, HttpCode, Put } from '@nestjs/common';
 import { Allow, EVERY_ACCOUNT, SignedIn } from '../common/http/access';
 import { PerMinute } from '../common/http/rate-limit.guard';
 import type { Viewer } from '../common/viewer';
 import { OwnAccountService } from './own-account.service';
 
-const PASSWORD_TRIES = 10;
+export const PASSWORD_TRIES = 10;
 
 @Controller('me')
 @Allow(...EVERY_ACCOUNT)
@@ -22,7 +22,7 @@ export class AccountController {
   @Delete()
   @HttpCode(204)
   @PerMinute(PASSWORD_TRIES)
-  delete(@SignedIn() viewer: Viewer, @Body() input: AccountDeletionInput): Promise<void> {
+  delete(@SignedIn() viewer: Viewer, @Body() input: PasswordInput): Promise<void> {
     return this.account.delete(viewer, input);
   }
 }

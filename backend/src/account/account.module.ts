@@ -6,13 +6,15 @@ import { AccountEraser } from './account-eraser';
 import { AccountStanding } from './account-standing';
 import { AccountController } from './account.controller';
 import { OwnAccountService } from './own-account.service';
+import { RecoveryController } from './recovery.controller';
+import { RecoveryService } from './recovery.service';
 import { ShelvedTies } from './shelved-ties';
 import { SuspendedAccountController } from './suspended-account.controller';
 
 @Module({
   imports: [AuthModule, CommonModule, ProfilesModule],
-  controllers: [AccountController, SuspendedAccountController],
-  providers: [AccountEraser, AccountStanding, OwnAccountService, ShelvedTies],
+  controllers: [AccountController, RecoveryController, SuspendedAccountController],
+  providers: [AccountEraser, AccountStanding, OwnAccountService, RecoveryService, ShelvedTies],
   exports: [AccountEraser, AccountStanding],
 })
 export class AccountModule {}

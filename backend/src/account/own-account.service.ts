@@ -1,4 +1,4 @@
-import type { AccountDeletionInput, PasswordChange, SignInInput } from '@cantera/domain/accounts/inputs';
+import type { PasswordInput, PasswordChange, SignInInput } from '@cantera/domain/accounts/inputs';
 import type { Wording } from '@cantera/domain/common/wording';
 import { Injectable } from '@nestjs/common';
 import { AccountsService } from '../auth/accounts.service';
@@ -33,7 +33,7 @@ export class OwnAccountService {
     );
   }
 
-  delete(viewer: Viewer, { password }: AccountDeletionInput): Promise<void> {
+  delete(viewer: Viewer, { password }: PasswordInput): Promise<void> {
     return this.withPassword(viewer, password, 'password', () =>
       this.standing.close(viewer.id, 'deleted', viewer.now),
     );
@@ -52,7 +52,8 @@ export class OwnAccountService {
     });
   }
 
-  private async withPassword(
+  /** Checks the viewer's password, and runs `work` in a transaction that has locked the account. */
+  async withPassword(
     { id }: Viewer,
     password: string,
     field: string,

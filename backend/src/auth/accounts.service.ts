@@ -106,6 +106,7 @@ export class AccountsService {
   replacePassword(accountId: string, passwordHash: string, keptSessionId?: string): Promise<void> {
     return this.db.transaction(async () => {
       await this.db.run(sql`UPDATE users SET "passwordHash" = ${passwordHash} WHERE id = ${accountId}`);
+      await this.db.run(sql`DELETE FROM recovery_codes WHERE "userId" = ${accountId}`);
       await this.sessions.endAllOf(accountId, keptSessionId);
     });
   }

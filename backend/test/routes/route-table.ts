@@ -89,6 +89,12 @@ export const ROUTES: Record<string, Entry> = {
     'unrelated',
     ({ stranger }) => ({ input: { email: stranger.email, password: PASSWORD } }),
   ],
+  'POST /auth/recover': [
+    'player',
+    ANYONE,
+    'unrelated',
+    async ({ recoverable }) => ({ input: await recoverable() }),
+  ],
   'POST /auth/refresh': [
     'player',
     ANYONE,
@@ -124,6 +130,7 @@ export const ROUTES: Record<string, Entry> = {
     'omits',
     ({ surname }) => ({ input: { q: surname, lat: 40.4, lng: -3.7, radiusKm: 50 } }),
   ],
+  'POST /me/recovery-code': ['player', ACCOUNTS, 'unrelated', given({ password: PASSWORD })],
   'GET /me/share': ['player', MEMBERS, 'unrelated'],
   'POST /me/share': ['player', MEMBERS, 'unrelated'],
   'DELETE /me/share': ['player', MEMBERS, 'unrelated'],

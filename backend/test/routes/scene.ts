@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Actor, TestServer } from '../test-server';
+import { PASSWORD, type Actor, type TestServer } from '../test-server';
 import { picture, upload } from '../uploads';
 
 export type Scene = Awaited<ReturnType<typeof setScene>>;
@@ -79,6 +79,11 @@ export async function setScene(server: TestServer) {
     size: bytes.length,
   });
   const documentOf = async (actor: Actor) => (await upload(actor, 'id_document', bytes)).body.key as string;
+  const recoverable = async () => {
+    const owner = await server.player();
+    const { code } = await make(owner, '/me/recovery-code', { password: PASSWORD });
+    return { email: owner.email, code, password: PASSWORD };
+  };
   const docKey = await documentOf(player);
   const verification = await make(player, '/me/verification', { docKey, licenceNumber: LICENCE });
   const report = await make(stranger, '/reports', { targetType: 'post', targetId: post.id, reason: 'Spam' });
@@ -95,7 +100,19 @@ export async function setScene(server: TestServer) {
   const suspended = await suspendOne();
 
   return {
-    ...{ player, club, stranger, otherClub, moderator, suspended, surname, bytes, documentOf, suspendOne },
+    ...{
+      player,
+      club,
+      stranger,
+      otherClub,
+      moderator,
+      suspended,
+      surname,
+      bytes,
+      documentOf,
+      recoverable,
+      suspendOne,
+    },
     ...{ offer, freshOffer, draft, application, message, post, comment, publicPost },
     ...{ entry, asked, alert: alerts[0], photo, awaited, docKey, verification, report },
   };

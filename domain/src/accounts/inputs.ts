@@ -53,6 +53,12 @@ export class PasswordChange {
   @NewPassword() newPassword!: string;
 }
 
-export class AccountDeletionInput {
+export class PasswordInput {
   @CurrentPassword() password!: string;
+}
+
+export class RecoveryInput {
+  @Email() email!: string;
+  @Text({ max: 100 }) code!: string;
+  @NewPassword() password!: string;
 }

@@ -3,3 +3,8 @@ export interface SessionReply {
   refreshToken: string;
   user: { id: string; username: string };
 }
+
+/** The only time that the code is shown. */
+export interface RecoveryCodeReply {
+  code: string;
+}

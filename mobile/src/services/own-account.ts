@@ -1,4 +1,4 @@
-import type { AccountDeletionInput, PasswordChange, SignInInput } from '@cantera/domain/accounts/inputs';
+import type { PasswordInput, PasswordChange, SignInInput } from '@cantera/domain/accounts/inputs';
 import { useAccounts } from '../store/accounts';
 import { api } from './api';
 import { visitorHttp } from './http';
@@ -6,7 +6,7 @@ import { signOut } from './session';
 
 export const changePassword = (change: PasswordChange): Promise<void> => api.put('/me/password', change);
 
-export async function deleteAccount(userId: string, input: AccountDeletionInput): Promise<void> {
+export async function deleteAccount(userId: string, input: PasswordInput): Promise<void> {
   await api.delete('/me', { data: input });
   await signOut(userId);
 }

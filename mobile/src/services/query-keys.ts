@@ -10,6 +10,8 @@ export const queryKeys = {
   me: ['me'],
   unread: ['unread'],
   verification: ['verification'],
+  firstSteps: ['first-steps'],
+  shareLink: ['share-link'],
   shop: (country: string) => ['shop', country],
 
   profiles: ['profile'],
@@ -44,6 +46,7 @@ export const queryKeys = {
   confirmationQueues: ['history', 'requests'],
   confirmationQueue: (confirmation: string) => ['history', 'requests', confirmation],
   clubMembers: (clubId: string) => ['history', 'members', clubId],
+  clubMatches: ['history', 'club-matches'],
   clubSuggestions: (name: string) => ['club-suggestions', name],
 
   posts: ['posts'],

@@ -1,6 +1,7 @@
 export const TEXT_FORMATS = {
   // Decoding a reply strips its byte-order mark, without which Excel misreads accents.
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text', mark: '\uFEFF' },
+  txt: { mimeType: 'text/plain', UTI: 'public.plain-text', mark: '\uFEFF' },
   ics: { mimeType: 'text/calendar', UTI: 'com.apple.ical.ics', mark: '' },
 };
 

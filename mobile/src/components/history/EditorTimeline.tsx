@@ -9,6 +9,7 @@ import { useShownQuery } from '../../hooks/useShownQuery';
 import { useCareerTexts } from '../../i18n/career';
 import { useEditorTexts } from '../../i18n/history-editor';
 import { space } from '../../theme';
+import { ClubMatches } from '../sharing/ClubMatches';
 import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -88,6 +89,7 @@ function Overview({ entries }: Pick<Props, 'entries'>): ReactElement {
           />
         )}
       </Row>
+      <ClubMatches entries={entries} />
     </Column>
   );
 }

@@ -5,9 +5,11 @@ import type { ReactElement } from 'react';
 import { useErrorToast } from '../../hooks/useErrorMessage';
 import { useHistoryCache } from '../../hooks/useHistory';
 import { useMe } from '../../hooks/useMe';
+import { useInviteClub } from '../../hooks/useShare';
 import { useCareerTexts } from '../../i18n/career';
 import { useCommonTexts } from '../../i18n/common';
 import { useEditorTexts } from '../../i18n/history-editor';
+import { useSharingTexts } from '../../i18n/sharing';
 import { reorderEntries } from '../../services/history';
 import { MenuSheet } from '../ui/MenuButton';
 
@@ -26,6 +28,9 @@ export function EntryMenu({ entry, tied, onDelete, onClose }: Props): ReactEleme
   const cache = useHistoryCache();
   const showError = useErrorToast();
   const { accountType } = useMe();
+  const sharing = useSharingTexts();
+  const invite = useInviteClub();
+  const awaitsItsClub = entry.kind === 'club' && !entry.clubId && entry.confirmation !== 'confirmed';
   const { id } = entry;
   const place = tied.indexOf(entry);
 
@@ -55,6 +60,12 @@ export function EntryMenu({ entry, tied, onDelete, onClose }: Props): ReactEleme
           entry.kind !== 'qualification' &&
           !entry.clubId &&
           entry.confirmation !== 'confirmed' && { label: t('linkToAsk'), icon: 'link', onPress: edit },
+        awaitsItsClub &&
+          invite !== undefined && {
+            label: sharing('inviteClub'),
+            icon: 'share-social-outline',
+            onPress: () => invite(entry.name),
+          },
         place > 0 && { label: t('moveUp'), icon: 'arrow-up', onPress: () => moveTo(place - 1) },
         place < tied.length - 1 && {
           label: t('moveDown'),

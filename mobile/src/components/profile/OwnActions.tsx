@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useMe } from '../../hooks/useMe';
 import { useProfileTexts } from '../../i18n/profile';
+import { useSharingTexts } from '../../i18n/sharing';
 import { OwnShieldNotice } from '../shield/ShieldNotices';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 
 export function OwnActions(): ReactElement {
   const t = useProfileTexts();
+  const sharing = useSharingTexts();
   const navigation = useNavigation();
   const { accountType } = useMe();
   return (
@@ -27,6 +30,11 @@ export function OwnActions(): ReactElement {
           icon="star-outline"
           label={t('myPlan')}
           onPress={() => navigation.navigate('Subscription')}
+        />
+        <IconButton
+          icon="share-social-outline"
+          label={sharing('share')}
+          onPress={() => navigation.navigate('ShareProfile')}
         />
       </Row>
       {accountType !== 'club' && (

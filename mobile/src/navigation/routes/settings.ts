@@ -5,6 +5,7 @@ export type SettingsParams = {
   Settings: undefined;
   NotificationSettings: undefined;
   ChangePassword: undefined;
+  RecoveryCode: undefined;
   DeleteAccount: undefined;
   Credits: undefined;
   Subscription: { returnAfterPurchase?: boolean } | undefined;
@@ -19,6 +20,7 @@ export const SETTINGS_ROUTES: RouteTable<SettingsParams> = {
     () => import('../../screens/Settings/NotificationSettingsScreen'),
   ),
   ChangePassword: onDemand('settings/password', () => import('../../screens/Settings/ChangePasswordScreen')),
+  RecoveryCode: onDemand('settings/recovery', () => import('../../screens/Settings/RecoveryCodeScreen')),
   DeleteAccount: onDemand('settings/delete', () => import('../../screens/Settings/DeleteAccountScreen')),
   Credits: onDemand('settings/credits', () => import('../../screens/Settings/CreditsScreen')),
   Subscription: onDemand('subscription', () => import('../../screens/Subscription/SubscriptionScreen')),

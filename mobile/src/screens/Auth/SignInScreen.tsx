@@ -8,8 +8,6 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import { Text } from '../../components/ui/Text';
-import { useAbout } from '../../hooks/useAbout';
 import { useForm } from '../../hooks/useForm';
 import { useAuthTexts } from '../../i18n/auth';
 import type { ScreenProps } from '../../navigation/types';
@@ -21,7 +19,6 @@ export default function SignInScreen({ navigation, route }: ScreenProps<'SignIn'
   const t = useAuthTexts();
   const returning = useAccounts(({ saved }) => saved.find(({ userId }) => userId === route.params?.userId));
   const full = useAccounts(isFull);
-  const contactEmail = useAbout().data?.contactEmail;
   const password = useRef<TextInput>(null);
   const [suspension, setSuspension] = useState<{ message: string; credentials: SignInInput }>();
   const form = useForm({
@@ -61,13 +58,9 @@ export default function SignInScreen({ navigation, route }: ScreenProps<'SignIn'
         onSubmitEditing={form.submit}
       />
       <SubmitButton form={form} label={t('signIn')} />
+      <Button variant="ghost" label={t('forgotten')} onPress={() => navigation.navigate('Recover')} />
       {!returning && (
         <Button variant="ghost" label={t('noAccount')} onPress={() => navigation.replace('SignUp')} />
-      )}
-      {contactEmail && (
-        <Text selectable centered variant="small" ink="muted">
-          {t('forgotten', { email: contactEmail })}
-        </Text>
       )}
     </Screen>
   );

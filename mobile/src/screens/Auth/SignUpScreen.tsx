@@ -25,6 +25,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useAuthTexts } from '../../i18n/auth';
 import { deviceCountry } from '../../i18n/setup';
 import { useSportTexts } from '../../i18n/sport';
+import type { ScreenProps } from '../../navigation/types';
 import { signUp } from '../../services/session';
 import { isFull, useAccounts } from '../../store/accounts';
 
@@ -44,7 +45,7 @@ const NOT_DECLARED: FieldFaults = {
 
 const mustBeAdult = ({ accountType }: Values): boolean => accountType !== 'player';
 
-export default function SignUpScreen(): ReactElement {
+export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
   const t = useAuthTexts();
   const sportTexts = useSportTexts();
   const options = useCatalogOptions();
@@ -54,7 +55,7 @@ export default function SignUpScreen(): ReactElement {
   const form = useForm<SignUpInput, Values>({
     inputClass: SignUpInput,
     initialValues: {
-      accountType: 'player',
+      accountType: route.params?.accountType === 'club' ? 'club' : 'player',
       country: deviceCountry(),
       sport: null,
       email: '',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { lazy, Suspense, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
@@ -12,6 +12,8 @@ import { useFeed } from '../../hooks/usePosts';
 import { useCommonTexts } from '../../i18n/common';
 import { usePostTexts } from '../../i18n/posts';
 import { palette, radius, space } from '../../theme';
+
+const FirstSteps = lazy(() => import('../../components/sharing/FirstSteps'));
 
 const COMPOSE_SIZE = 56;
 
@@ -38,12 +40,17 @@ export default function FeedScreen(): ReactElement {
         query={feed}
         renderItem={(post) => <PostCard post={post} />}
         empty={
-          <NothingHere
-            icon="people-outline"
-            title={t('emptyFeed')}
-            hint={t('emptyFeedHint')}
-            action={{ label: common('search'), onPress: search }}
-          />
+          <>
+            <NothingHere
+              icon="people-outline"
+              title={t('emptyFeed')}
+              hint={t('emptyFeedHint')}
+              action={{ label: common('search'), onPress: search }}
+            />
+            <Suspense>
+              <FirstSteps />
+            </Suspense>
+          </>
         }
         contentContainerStyle={styles.clearOfButton}
       />

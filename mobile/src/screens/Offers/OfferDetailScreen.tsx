@@ -5,6 +5,7 @@ import { ApplyBar } from '../../components/offers/ApplyBar';
 import { FindCandidatesButton } from '../../components/offers/FindCandidatesButton';
 import { OfferBody } from '../../components/offers/OfferBody';
 import { OfferStatusTag } from '../../components/offers/OfferStatusTag';
+import { ShareOfferButton } from '../../components/sharing/ShareOfferButton';
 import { IconButton } from '../../components/ui/IconButton';
 import { Loaded, showableData } from '../../components/ui/Loaded';
 import { useMe } from '../../hooks/useMe';
@@ -35,7 +36,12 @@ export default function OfferDetailScreen({ route }: ScreenProps<'OfferDetail'>)
     <Screen
       scroll
       title={t('offer')}
-      actions={isOwn && <IconButton icon="create-outline" label={common('edit')} onPress={edit} />}
+      actions={
+        <>
+          {offer && <ShareOfferButton offer={offer} />}
+          {isOwn && <IconButton icon="create-outline" label={common('edit')} onPress={edit} />}
+        </>
+      }
       footer={footer}
     >
       {isOwn && <OfferStatusTag offer={offer} />}

@@ -1,4 +1,4 @@
-import { AccountDeletionInput } from '@cantera/domain/accounts/inputs';
+import { PasswordInput } from '@cantera/domain/accounts/inputs';
 import type { ReactElement } from 'react';
 import { PasswordField } from '../../components/accounts/CredentialFields';
 import { Screen } from '../../components/layout/Screen';
@@ -16,7 +16,7 @@ export default function DeleteAccountScreen(): ReactElement {
   const t = useSettingsTexts();
   const { id, username } = useMe();
   const form = useForm({
-    inputClass: AccountDeletionInput,
+    inputClass: PasswordInput,
     initialValues: { password: '' },
     onSubmit: async (input) => {
       await deleteAccount(id, input);

@@ -52,6 +52,11 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
           title={t('changePassword')}
           onPress={() => navigation.navigate('ChangePassword')}
         />
+        <SettingsLink
+          icon="help-buoy-outline"
+          title={t('recoveryCode')}
+          onPress={() => navigation.navigate('RecoveryCode')}
+        />
       </SettingsGroup>
       <SettingsGroup title={t('preferences')}>
         {isMember && (
