@@ -1,3 +1,4 @@
+import type { PostInput } from '@cantera/domain/posts/inputs';
 import { useQueryClient } from '@tanstack/react-query';
 import { useId } from 'react';
 import { beginUpload, type PickedVideo } from '../services/media';
@@ -10,7 +11,9 @@ import { useSendVideo } from './usePostVideo';
 export type DraftVideo = PickedVideo | 'kept' | null;
 
 /** Publishes a post, or changes the one given. It resolves once the post exists, while a new video is still on its way. */
-export function useSavePost(postId?: string): (text: string | null, video: DraftVideo) => Promise<ShownPost> {
+export function useSavePost(
+  postId?: string,
+): (text: PostInput['text'], video: DraftVideo) => Promise<ShownPost> {
   const queries = useQueryClient();
   const draftId = useId();
   const sendVideo = useSendVideo();

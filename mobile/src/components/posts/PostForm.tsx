@@ -32,7 +32,10 @@ export function PostForm({ post, onSaved }: Props): ReactElement {
   const form = useForm<PostInput, { text: string; video: DraftVideo }>({
     inputClass: PostInput,
     initialValues: { text: post?.text ?? '', video },
-    onSubmit: (input, values) => save(input.text ?? null, values.video).then(onSaved),
+    onSubmit: (input, values, changes) =>
+      save((post ? changes : input).text, post && values.video === video ? 'kept' : values.video).then(
+        onSaved,
+      ),
   });
   const text = form.field('text');
   const { input, suggestions, choose } = useMentionPicker(text.value, text.onChange);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { isRefusal } from '../../services/refusal';
 import { LoadFailure } from './LoadFailure';
 import { Skeleton } from './Skeleton';
+import { StaleNotice } from './StaleNotice';
 
 type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'isPlaceholderData'> & {
   refetch: () => unknown;
@@ -19,16 +20,25 @@ export const showableData = <Data,>({
   isPlaceholderData,
 }: Query<Data>): Data | undefined => (isRefusal(error) || (isPlaceholderData && isPaused) ? undefined : data);
 
-/** Draws a query's loading, offline and error states, and its data through `children`. */
+/** Draws a query's loading, offline, error and stale states, and its data through `children`. */
 export function Loaded<Data>({
   query,
   children,
 }: {
-  query: Query<Data>;
+  query: Query<Data> & Pick<UseQueryResult, 'isRefetchError'>;
   children: (data: Data) => ReactNode;
 }): ReactNode {
   const data = showableData(query);
-  if (data !== undefined) return children(data);
+  if (data === undefined) return <NotLoaded query={query} />;
+  return (
+    <>
+      <StaleNotice query={query} />
+      {children(data)}
+    </>
+  );
+}
+
+export function NotLoaded({ query }: { query: Query<unknown> }): ReactNode {
   if (query.error || query.isPaused)
     return <LoadFailure error={query.error} onRetry={() => void query.refetch()} />;
   return <Skeleton />;

@@ -6,7 +6,7 @@ import { useCommonTexts } from '../../i18n/common';
 import { palette, space } from '../../theme';
 import { Button } from './Button';
 import { RowContext, useHeldRows } from './held-rows';
-import { Loaded, showableData } from './Loaded';
+import { NotLoaded, showableData } from './Loaded';
 import { Skeleton } from './Skeleton';
 import { StaleNotice } from './StaleNotice';
 
@@ -72,7 +72,7 @@ export function PagedList<Item extends { id: string }>({
           </RowContext>
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+        ListEmptyComponent={<>{data ? empty : <NotLoaded query={query} />}</>}
         ListFooterComponent={<>{rows.length > 0 && (query.hasNextPage ? more : footer)}</>}
         // Asking for a page would cancel a refetch.
         onEndReached={query.isFetching || query.isFetchNextPageError ? undefined : fetchMore}
