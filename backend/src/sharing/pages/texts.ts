@@ -5,7 +5,7 @@ export const PAGE_TEXTS = catalogue({
     verified: 'Cuenta verificada',
     terms: 'Condiciones',
     deadline: 'Plazo',
-    apply: 'Ver la oferta y apuntarme',
+    apply: 'Ver la oferta e inscribirme',
     seeOffer: 'Ver en Cantera',
     seeProfile: 'Ver el perfil en Cantera',
     openOffers: 'Ofertas abiertas',

@@ -9,6 +9,7 @@ import { useDecisionTexts } from '../../i18n/decisions';
 import { fetchApplicantsCsv } from '../../services/applications';
 import { offerFile } from '../../services/text-file';
 import { deviceDate } from '../../utils/plain-date';
+import { useShareOffer } from '../sharing/useShareOffer';
 import { Button } from '../ui/Button';
 import type { MenuAction } from '../ui/MenuButton';
 import { Notice } from '../ui/Notice';
@@ -32,12 +33,14 @@ export function useOfferTools(offer: OfferSummary, counts: ApplicationCounts): O
     mutationFn: async () => offerFile(`cantera-${deviceDate()}`, 'csv', await fetchApplicantsCsv(offer.id)),
     onError: useErrorToast(),
   });
+  const share = useShareOffer(offer);
   const edit = (): void => navigation.navigate('OfferEditor', { offerId: offer.id });
   const close = (): void => setClosing(true);
   const waiting = THE_REST.reduce((sum, status) => sum + counts[status], 0);
   return {
     edit: !offer.deleted && { label: common('edit'), icon: 'create-outline', onPress: edit },
     others: [
+      share,
       {
         label: t('export'),
         icon: 'download-outline',

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/types';
 
 const SECTIONS = {
   terms: ['meetingPoint', 'account', 'minors', 'childSafety', 'conduct', 'plans'],
-  privacy: ['stored', 'shown', 'place', 'minors', 'deletion'],
+  privacy: ['stored', 'shown', 'links', 'place', 'minors', 'reports', 'deletion'],
 } as const;
 
 export default function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {

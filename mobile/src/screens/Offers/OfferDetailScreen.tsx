@@ -5,7 +5,7 @@ import { ApplyBar } from '../../components/offers/ApplyBar';
 import { FindCandidatesButton } from '../../components/offers/FindCandidatesButton';
 import { OfferBody } from '../../components/offers/OfferBody';
 import { OfferStatusTag } from '../../components/offers/OfferStatusTag';
-import { ShareOfferButton } from '../../components/sharing/ShareOfferButton';
+import { useShareOffer } from '../../components/sharing/useShareOffer';
 import { IconButton } from '../../components/ui/IconButton';
 import { Loaded, showableData } from '../../components/ui/Loaded';
 import { useMe } from '../../hooks/useMe';
@@ -22,6 +22,7 @@ export default function OfferDetailScreen({ route }: ScreenProps<'OfferDetail'>)
   const me = useMe();
   const query = useOffer(offerId);
   const offer = showableData(query);
+  const share = useShareOffer(offer);
   const isOwn = offer?.clubId === me.id;
 
   const edit = (): void => navigation.navigate('OfferEditor', { offerId });
@@ -38,7 +39,7 @@ export default function OfferDetailScreen({ route }: ScreenProps<'OfferDetail'>)
       title={t('offer')}
       actions={
         <>
-          {offer && <ShareOfferButton offer={offer} />}
+          {share && <IconButton {...share} />}
           {isOwn && <IconButton icon="create-outline" label={common('edit')} onPress={edit} />}
         </>
       }
