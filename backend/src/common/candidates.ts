@@ -1,4 +1,5 @@
 import { PAGE_SIZE, type Page } from '@cantera/domain/common/replies';
+import { setImmediate } from 'node:timers/promises';
 import { toPage } from './paging';
 
 /** Asked for beyond what the page needs, since `load` may drop a few. */
@@ -35,6 +36,7 @@ export async function fillPage<Found extends Candidate, Item>(
     }
     if (candidates.length < count) break;
     tried += candidates.length;
+    if (count === LARGEST_BATCH) await setImmediate();
   }
   return toPage(kept, ({ candidate }) => cursorOf(candidate));
 }

@@ -7,7 +7,7 @@ import {
 import type { Span } from './database/lists';
 
 // Cells are centred on the points of the privacy grid, and numbered west to east, then south to north.
-const COLUMNS = 360 * GRID_CELLS_PER_DEGREE;
+export const COLUMNS = 360 * GRID_CELLS_PER_DEGREE;
 const POLE_ROW = 90 * GRID_CELLS_PER_DEGREE;
 const CELL_RADIANS = toRadians(1 / GRID_CELLS_PER_DEGREE);
 

@@ -10,12 +10,11 @@ import { insertMany } from '../common/database/insert-many';
 import type { RawRow } from '../common/database/rows';
 import { found } from '../common/problem';
 import { Profile } from '../profiles/entities/profile.entity';
-import { SpellWord } from './entities/spell-word.entity';
 import { StoredEntry } from './entities/stored-entry.entity';
 import { selectEntries, toEntry, type EntryReadRow } from './entry-reads';
-import { careerOf, wordRowsOf } from './stored-rows';
+import { careerOf } from './stored-rows';
 
-/** Reads and writes entries, and keeps what derives from them in step: search words and the career summary. */
+/** Reads and writes entries, and keeps the career summary in step. */
 @Injectable()
 export class HistoryStore {
   constructor(
@@ -66,14 +65,11 @@ export class HistoryStore {
 
   async insert(rows: StoredEntry[]): Promise<void> {
     await insertMany(this.db, StoredEntry, rows);
-    await insertMany(this.db, SpellWord, rows.flatMap(wordRowsOf));
   }
 
   /** Raises the version. */
   async update(row: StoredEntry, changes: Partial<StoredEntry>): Promise<void> {
     await this.db.orm.update(StoredEntry, row.id, { ...changes, version: row.version + 1 });
-    await this.db.orm.delete(SpellWord, { userId: row.userId, entryId: row.id });
-    await insertMany(this.db, SpellWord, wordRowsOf({ ...row, ...changes }));
   }
 
   async rowsOf(ownerId: string): Promise<StoredEntry[]> {

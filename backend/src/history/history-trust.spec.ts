@@ -4,12 +4,11 @@ import { addEntry as add, answer, asked, confirmed, heardBy } from '../../test/h
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { ConfirmedNames } from './confirmed-names';
 import { StoredAlert } from './entities/stored-alert.entity';
-import type { HistoryFilters } from './history-filters';
 
 const server = useServer();
 
 const village = () => server.club({ displayName: 'CD Villarriba', verified: true });
-const matches = async ({ id }: Actor, filters: HistoryFilters) =>
+const matches = async ({ id }: Actor, filters: object) =>
   (await everyPage(await server.player(), '/search', filters)).some((card) => card.id === id);
 
 const heard = (actor: Actor) => heardBy(server, actor);

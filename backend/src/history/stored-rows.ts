@@ -1,8 +1,6 @@
-import { nameWordsOf } from '@cantera/domain/common/words';
 import { summariseCareer, type StoredCareer } from '@cantera/domain/history/career';
 import type { EntryFacts } from '@cantera/domain/history/replies';
 import { millisecondsInDay } from 'date-fns/constants';
-import type { SpellWord } from './entities/spell-word.entity';
 import type { StoredEntry } from './entities/stored-entry.entity';
 
 type Placing = Pick<StoredEntry, 'id' | 'userId' | 'position' | 'savedAt'>;
@@ -29,13 +27,6 @@ export const shownName = ({
   confirmedBy,
 }: Pick<StoredEntry, 'kind' | 'name' | 'confirmedBy'>): string =>
   kind === 'club' ? (confirmedBy ?? name) : name;
-
-export function wordRowsOf(row: StoredEntry): SpellWord[] {
-  if (row.kind !== 'club' || !isLive(row)) return [];
-  const { userId, id: entryId, federated } = row;
-  const confirmed = row.confirmation === 'confirmed';
-  return nameWordsOf(shownName(row)).map((word) => ({ userId, entryId, word, federated, confirmed }));
-}
 
 /** The value of `profiles.career`, from an account's rows in the order of their `position`. */
 export function careerOf(rows: StoredEntry[]): StoredCareer | null {

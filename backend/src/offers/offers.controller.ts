@@ -2,7 +2,12 @@ import { ClosingInput } from '@cantera/domain/applications/inputs';
 import type { Page } from '@cantera/domain/common/replies';
 import { ClubOffersQuery, OfferChanges, OfferInput, OffersQuery } from '@cantera/domain/offers/inputs';
 import type { ClubOffersPage, Offer, OfferCard } from '@cantera/domain/offers/replies';
+import type { OfferFilterName } from '@cantera/domain/offers/filters';
+import type { OfferFilters } from '@cantera/domain/search/filters';
+import { OfferFiltersInput } from '@cantera/domain/search/inputs';
+import type { Widening } from '@cantera/domain/search/replies';
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from '@nestjs/common';
+import { checkedFilters } from '../common/checked-filters';
 import { Allow, SignedIn } from '../common/http/access';
 import { Keyed, type Once } from '../common/http/once';
 import { IdParam } from '../common/http/params';
@@ -10,18 +15,28 @@ import type { Viewer } from '../common/viewer';
 import { ClubOffersService } from './club-offers.service';
 import { OfferEditingService } from './offer-editing.service';
 import { OfferReadingService } from './offer-reading.service';
+import { OfferSearch } from './offer-search';
 
 @Controller()
 export class OffersController {
   constructor(
     private readonly reading: OfferReadingService,
+    private readonly search: OfferSearch,
     private readonly editing: OfferEditingService,
     private readonly clubOffers: ClubOffersService,
   ) {}
 
   @Get('offers')
-  list(@SignedIn() viewer: Viewer, @Query() query: OffersQuery): Promise<Page<OfferCard>> {
-    return this.reading.list(viewer, query);
+  list(@SignedIn() viewer: Viewer, @Query() { cursor, ...fields }: OffersQuery): Promise<Page<OfferCard>> {
+    return this.search.page(viewer, checkedFilters<OfferFilters>(fields), cursor);
+  }
+
+  @Get('offers/widening')
+  widening(
+    @SignedIn() viewer: Viewer,
+    @Query() fields: OfferFiltersInput,
+  ): Promise<Widening<OfferFilterName>> {
+    return this.search.widening(viewer, checkedFilters<OfferFilters>(fields));
   }
 
   @Get('offers/:id')

@@ -7,6 +7,7 @@ import { OfferAccess } from './offer-access';
 import { OfferCloser } from './offer-closer';
 import { OfferEditingService } from './offer-editing.service';
 import { OfferReadingService } from './offer-reading.service';
+import { OfferSearch } from './offer-search';
 import { OffersController } from './offers.controller';
 
 @Module({
@@ -19,7 +20,8 @@ import { OffersController } from './offers.controller';
     OfferCloser,
     OfferEditingService,
     OfferReadingService,
+    OfferSearch,
   ],
-  exports: [ClosingEvents, OfferAccess],
+  exports: [ClosingEvents, OfferAccess, OfferSearch],
 })
 export class OffersModule {}

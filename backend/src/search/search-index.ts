@@ -1,64 +1,69 @@
-import { Injectable } from '@nestjs/common';
-import { isDeepStrictEqual } from 'node:util';
-import sql from 'sql-template-tag';
-import { AccountLifecycle } from '../common/account-lifecycle';
+import { Injectable, Logger } from '@nestjs/common';
+import { millisecondsInMinute } from 'date-fns/constants';
+import sql, { type Sql } from 'sql-template-tag';
+import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { forUpdate } from '../common/database/dialect';
-import { insertMany } from '../common/database/insert-many';
-import { isOneOf } from '../common/database/lists';
-import { Profile } from '../profiles/entities/profile.entity';
+import type { RawRow } from '../common/database/rows';
+import { openTermIndex } from '../common/database/term-index/open-term-index';
+import type { IndexRow, TermIndex } from '../common/database/term-index/term-index';
 import { ProfileEvents } from '../profiles/profile-events';
-import { SearchEntry } from './entities/search-entry.entity';
-import { SearchWord } from './entities/search-word.entity';
-import { searchRowsOf } from './search-rows';
+import { careersOf } from './careers';
+import { INDEX_SHAPE, indexRowOf, type IndexedProfile } from './index-rows';
 
+/** Keeps the index in step with profiles and histories, inside the transaction of each write. */
 @Injectable()
 export class SearchIndex {
+  readonly terms: TermIndex;
+  private minuteChecked = NaN;
+
   constructor(
     private readonly db: Database,
-    lifecycle: AccountLifecycle,
+    private readonly clock: Clock,
     profileEvents: ProfileEvents,
   ) {
+    this.terms = openTermIndex(db, INDEX_SHAPE);
     profileEvents.on((accountId) => this.refresh(accountId));
-    lifecycle.on(['suspended', 'deleted', 'erasing'], async (accountId) =>
-      this.remove(await this.lockedEntry(accountId)),
+  }
+
+  refresh(accountId: string): Promise<void> {
+    return this.db.transaction(async () =>
+      this.terms.write(await this.rowsOf(sql`WHERE "userId" = ${accountId} ${forUpdate(this.db)}`), false),
     );
   }
 
-  /** Brings what search keeps about an account in step with its profile and history, in the caller's transaction. */
-  refresh(accountId: string): Promise<void> {
-    return this.db.transaction(async () => {
-      const old = await this.lockedEntry(accountId);
-      const profile = await this.db.orm.findOneBy(Profile, { userId: accountId });
-      const spellWords = await this.db.all<{ word: string }>(
-        sql`SELECT DISTINCT word FROM history_words WHERE "userId" = ${accountId}`,
-      );
-      const rows =
-        profile &&
-        searchRowsOf(
-          profile,
-          spellWords.map(({ word }) => word),
-        );
-      if (rows && isDeepStrictEqual({ ...old }, rows.entry)) return;
-      await this.remove(old);
-      if (!rows) return;
-      await insertMany(this.db, SearchEntry, [rows.entry]);
-      await insertMany(this.db, SearchWord, rows.words);
+  /** The rows that the profiles picked by `clauses` should have. Writers take turns by locking those profiles. */
+  async rowsOf(clauses: Sql): Promise<IndexRow[]> {
+    const profiles = await this.db.all<RawRow<IndexedProfile>>(sql`SELECT * FROM profiles ${clauses}`);
+    const careers = await careersOf(
+      this.db,
+      profiles.map(({ userId }) => userId),
+    );
+    const now = this.clock.now();
+    return profiles.map((row) => {
+      const flags = {
+        hidden: !!row.hidden,
+        verified: !!row.verified,
+        available: !!row.available,
+        relocates: !!row.relocates,
+      };
+      return indexRowOf(Object.assign(row, flags), careers.get(row.userId) ?? [], now);
     });
   }
 
-  /** Writers take turns on the profile's row, which most hold already, so that this adds no order of locks. */
-  private async lockedEntry(userId: string): Promise<SearchEntry | null> {
-    await this.db.all(sql`SELECT 1 FROM profiles WHERE "userId" = ${userId} ${forUpdate(this.db)}`);
-    return this.db.orm.findOneBy(SearchEntry, { userId });
-  }
-
-  private async remove(entry: SearchEntry | null): Promise<void> {
-    if (!entry) return;
-    const { userId, words } = entry;
-    await this.db.run(
-      sql`DELETE FROM search_words WHERE ${isOneOf(this.db, 'word', words)} AND "userId" = ${userId}`,
+  /** Called before searching, so that the shield ends on a birthday whether or not any job has run. */
+  async releaseNewAdults(now: number): Promise<void> {
+    const minute = Math.floor(now / millisecondsInMinute);
+    if (minute === this.minuteChecked) return;
+    const grown = await this.db.all<{ id: string }>(
+      sql`SELECT id FROM search_entries WHERE "adultAt" <= ${now}`,
     );
-    await this.db.run(sql`DELETE FROM search_entries WHERE "userId" = ${userId}`);
+    // A full disk must not stop searches. Those left wait a minute, still shielded.
+    try {
+      for (const { id } of grown) await this.refresh(id);
+    } catch (error) {
+      new Logger(SearchIndex.name).error(error);
+    }
+    this.minuteChecked = minute;
   }
 }

@@ -1,14 +1,19 @@
 import { Module } from '@nestjs/common';
 import { CommonModule } from '../common/common.module';
 import { ProfilesModule } from '../profiles/profiles.module';
+import { Audiences } from './audiences';
+import { IndexBuilder } from './index-builder';
+import { Orders } from './orders';
+import { PeopleSearch } from './people-search';
 import { SearchIndex } from './search-index';
 import { SearchController } from './search.controller';
-import { SearchService } from './search.service';
-import { WalkChooser } from './walk-chooser';
+import { Sight } from './sight';
+import { Suggestions } from './suggestions';
 
 @Module({
   imports: [CommonModule, ProfilesModule],
   controllers: [SearchController],
-  providers: [SearchIndex, SearchService, WalkChooser],
+  providers: [Audiences, IndexBuilder, Orders, PeopleSearch, SearchIndex, Sight, Suggestions],
+  exports: [Audiences, PeopleSearch],
 })
 export class SearchModule {}

@@ -20,7 +20,6 @@ import type { Dice } from './dice';
 import * as words from './vocabulary';
 
 const SPREAD_DEGREES = 0.07;
-const WOMENS_LEAGUE = /femen|liga f$|^lf |s[oó]ft?bol/i;
 
 /** Each city as often as its population warrants. */
 const WEIGHTED_CITIES = CITIES.flatMap((city) => Array<City>(Math.ceil(city.population / 50_000)).fill(city));
@@ -36,7 +35,8 @@ function categoryFor(dice: Dice, sport: Sport, country: Country, branch: string,
   const categories = categoriesOf(sport, country);
   const youthBands = categories.filter(({ en }) => Number(/(?:\(U|Under )(\d+)/.exec(en)?.[1]) > age);
   const leagues = categories.filter(
-    ({ band, es }) => /senior|mayor/.test(band ?? '') && WOMENS_LEAGUE.test(es) === (branch === 'women'),
+    (league) =>
+      /senior|mayor/.test(league.band ?? '') && (league.branch === 'women') === (branch === 'women'),
   );
   // The catalog lists leagues from the top down, and most people play near the bottom.
   const league = leagues.length > 0 ? dice.pickSkewed(leagues.toReversed()) : dice.pick(categories);
@@ -80,6 +80,7 @@ export function inventProfile(
 
   profile.birthDate = toInstant(now - age * daysInYear * millisecondsInDay).slice(0, 10);
   profile.available = dice.chance(0.4);
+  profile.relocates = dice.chance(0.2);
   if (accountType === 'professional') {
     const proRole = dice.pickSkewed(PRO_ROLES, 1.5);
     return Object.assign(profile, {
@@ -88,8 +89,10 @@ export function inventProfile(
       bio: dice.pick(words.PROFESSIONAL_BIOS),
     });
   }
+  const [first, second] = [0, 1].map(() => dice.pick(catalogOf(sport).positions).code);
   return Object.assign(profile, {
-    positionCode: dice.pick(catalogOf(sport).positions).code,
+    positionCode: first,
+    secondPositionCode: second !== first && dice.chance(0.3) ? second : null,
     heightCm: Math.round((branch === 'women' ? 168 : 180) + dice.bell() * 6),
     dominantSide: dice.pickSkewed(DOMINANT_SIDES, 3),
     bio: dice.pick(words.PLAYER_BIOS),

@@ -5,18 +5,15 @@ import { User } from '../profiles/entities/user.entity';
 import { Conversation } from '../chat/entities/conversation.entity';
 import { Message } from '../chat/entities/message.entity';
 import { Follow } from '../follows/entities/follow.entity';
-import { SpellWord } from '../history/entities/spell-word.entity';
 import { StoredEntry } from '../history/entities/stored-entry.entity';
-import { careerOf, wordRowsOf } from '../history/stored-rows';
+import { careerOf } from '../history/stored-rows';
 import { Notification } from '../notifications/entities/notification.entity';
 import { OfferRecord } from '../offers/entities/offer.entity';
 import { Comment } from '../posts/entities/comment.entity';
 import { Like } from '../posts/entities/like.entity';
 import { Post } from '../posts/entities/post.entity';
+import { weekOf } from '../profiles/activity';
 import { Profile } from '../profiles/entities/profile.entity';
-import { SearchEntry } from '../search/entities/search-entry.entity';
-import { SearchWord } from '../search/entities/search-word.entity';
-import { searchRowsOf } from '../search/search-rows';
 import { Stat } from '../stats/entities/stat.entity';
 import { Batch } from './batch';
 import { Dice } from './dice';
@@ -75,17 +72,21 @@ export class Population {
     const { dice, batch, now } = this;
     const createdAt = now - YEAR_MS + this.accountIds.length * 20_000;
     const id = dice.idAt(createdAt);
-    const profile = Object.assign(inventProfile(dice, id, this.accountIds.length, now, casting), fixed);
+    const activity = {
+      listedAt: Math.min(createdAt, now),
+      activeWeek: weekOf(now - dice.next() ** 3 * (now - createdAt)),
+    };
+    const profile = Object.assign(
+      inventProfile(dice, id, this.accountIds.length, now, casting),
+      activity,
+      fixed,
+    );
+    if (profile.available) profile.listedAt = Math.max(activity.listedAt, this.daysAgo(365));
     this.accountIds.push(id);
 
     const club = dice.chance(0.3) ? this.latestClubs.get(neighbourhoodOf(profile))?.club : undefined;
     const entries = profile.accountType === 'club' ? [] : inventCareer(dice, profile, spells, club, now);
-    const spellWords = entries.flatMap(wordRowsOf);
     profile.career = careerOf(entries);
-    const search = searchRowsOf(
-      profile,
-      spellWords.map(({ word }) => word),
-    );
 
     batch.add(User, {
       id,
@@ -97,11 +98,6 @@ export class Population {
     });
     batch.add(Profile, profile);
     batch.add(StoredEntry, ...entries);
-    batch.add(SpellWord, ...spellWords);
-    if (search) {
-      batch.add(SearchEntry, search.entry);
-      batch.add(SearchWord, ...search.words);
-    }
     if (entries[0] && profile.accountType === 'player' && spells > 2)
       batch.add(Stat, ...inventStats(dice, profile, entries[0].season, now));
     if (profile.accountType === 'club') this.latestClubs.set(neighbourhoodOf(profile), { club: profile });

@@ -10,10 +10,13 @@ test('the demo can be signed in to and used, leaves the schema whole, and is nev
   for (const email of emails) await server.visitor.post('/auth/login', { email, password }).expect(200);
   expect((await server.db.source.driver.createSchemaBuilder().log()).upQueries).toEqual([]);
 
-  const scout = await server.club();
+  const scout = await server.club({ verified: true });
   const keepers = await everyPage(scout, '/search', { sport: 'football', position: 'goalkeeper' });
   expect(keepers).toHaveLength(
-    await server.db.orm.countBy(Profile, { sport: 'football', positionCode: 'goalkeeper' }),
+    await server.db.orm.countBy(Profile, [
+      { sport: 'football', positionCode: 'goalkeeper' },
+      { sport: 'football', secondPositionCode: 'goalkeeper' },
+    ]),
   );
   const player = await server.player({ country: 'MX' });
   const [offer] = (await player.get('/offers', { lat: 20.67, lng: -103.35, radiusKm: 25 })).body.items;

@@ -7,6 +7,7 @@ import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { OperatorError } from '../config/config';
 import { bulkLoad } from '../common/database/bulk-load';
+import { IndexBuilder } from '../search/index-builder';
 import { Population } from './population';
 
 const ACCOUNTS_PER_BATCH = 2000;
@@ -35,5 +36,6 @@ export async function seed(
     addMore?.(population);
     await population.batch.flush(db);
   });
+  await services.get(IndexBuilder).rebuild(() => undefined);
   return password;
 }

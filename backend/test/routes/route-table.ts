@@ -124,6 +124,8 @@ export const ROUTES: Record<string, Entry> = {
     given({ currentPassword: PASSWORD, newPassword: 'otra clave larga' }),
   ],
   'GET /profiles/{username}': ['club', ACCOUNTS, 'hides', ({ player }) => ({ id: player.username })],
+  'GET /search/widening': ['club', MEMBERS, 'unrelated', given({ region: 'ES-M', sport: 'futsal' })],
+  'GET /offers/widening': ['player', MEMBERS, 'unrelated', given({ region: 'ES-M', forMe: true })],
   'GET /search': [
     'club',
     MEMBERS,

@@ -85,12 +85,6 @@ export function categoriesOf(sport: Sport, country: Country): Category[] {
   return catalogOf(sport).categories.filter((category) => category.country === country);
 }
 
-/** The codes that satisfy a wanted category: itself and, for an age band, the leagues of that band. */
-export function categoriesWithin(code: string, sport?: Sport | null): string[] {
-  const categories = sport ? catalogOf(sport).categories : allCategories;
-  return [...new Set([code, ...categories.filter(({ band }) => band === code).map((league) => league.code)])];
-}
-
 export const findSpecialty = (code: string): CatalogTerm | undefined => findTerm(allSpecialties, code);
 
 /** A suggested specialty becomes its code, however it was typed; any other text stays as it is. */

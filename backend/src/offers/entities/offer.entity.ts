@@ -5,13 +5,24 @@ import { OfAccount } from '../../profiles/entities/profile.entity';
 
 const OPEN = { where: "status = 'open'" };
 /** Lists filter on these, and test them without leaving the index. */
-const FILTERED = ['endsAt', 'sport', 'targetRole', 'positionCode', 'categoryCode', 'level', 'branch'];
+const FILTERED = [
+  'endsAt',
+  'sport',
+  'targetRole',
+  'positionCode',
+  'categoryCode',
+  'level',
+  'branch',
+  'ageMin',
+  'ageMax',
+];
 
 @Entity('offers')
 @Index('offers_club', ['clubId', 'id'])
 @Index('offers_club_open', ['clubId', 'endsAt'], OPEN)
-@Index('offers_region', ['region', 'id', ...FILTERED], OPEN)
-@Index('offers_place', ['cell', 'x', 'y', 'z', 'id', ...FILTERED])
+@Index('offers_latest', ['publishedAt', 'id', 'region', ...FILTERED], OPEN)
+@Index('offers_region', ['region', 'publishedAt', 'id', ...FILTERED], OPEN)
+@Index('offers_place', ['cell', 'publishedAt', ...FILTERED, 'region', 'x', 'y', 'z', 'id'])
 export class OfferRecord {
   @PrimaryColumn('uuid') id!: string;
   @Column('uuid') @OfAccount() clubId!: string;

@@ -1,0 +1,96 @@
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { inTurns } from '../../in-turns';
+import { isOneOf } from '../lists';
+import { packRow, TermIndex, type IndexRow, type Match, type Ranked } from './term-index';
+import { writeQuery, type TermQuery } from './term-query';
+
+const OPERATORS = { and: 'AND', or: 'OR', andNot: 'NOT' };
+/** Room for 134 million accounts. */
+const SERIAL_BITS = 27;
+const SERIALS = 2 ** SERIAL_BITS;
+const PAGES_MERGED_AT_ONCE = 64;
+
+const KEY = raw(`(e.rank * ${SERIALS} + e.serial)`);
+const JOINED = raw(`search_terms t CROSS JOIN search_entries e
+  ON e.serial = t.rowid & ${SERIALS - 1} AND e.rank = t.rowid >> ${SERIAL_BITS}`);
+
+const hasTerms = (terms: TermQuery): Sql => sql`search_terms MATCH ${writeQuery(terms, OPERATORS)}`;
+
+/**
+ * FTS5 lists matches by rowid, so the rowid is the rank followed by a serial number, and a ranked page is one short
+ * walk. Accounts get their row at sign-up, which makes the serials follow the ids.
+ */
+export class SqliteTermIndex extends TermIndex {
+  async rebuild(fill: () => Promise<void>): Promise<void> {
+    await this.run(
+      'DROP TABLE IF EXISTS search_terms',
+      'DROP TABLE IF EXISTS search_entries',
+      `CREATE TABLE search_entries (serial integer PRIMARY KEY,
+        id text NOT NULL UNIQUE REFERENCES profiles ("userId") ON DELETE CASCADE,
+        rank integer, digest integer NOT NULL, ${this.numberColumns})`,
+      `CREATE VIRTUAL TABLE search_terms
+        USING fts5(terms, content = '', contentless_delete = 1, detail = none, tokenize = ascii)`,
+    );
+    await fill();
+    await this.indexNumbers();
+    await this.run(`INSERT INTO search_terms (search_terms) VALUES ('optimize')`);
+  }
+
+  async write(rows: IndexRow[], force: boolean): Promise<void> {
+    const { db, shape } = this;
+    const stored = await db.all<{ id: string; digest: number; key: number | null }>(sql`
+      SELECT id, digest, ${KEY} AS key FROM search_entries e WHERE ${isOneOf(
+        db,
+        'id',
+        rows.map(({ id }) => id),
+      )}`);
+    const storedById = new Map(stored.map((row) => [row.id, row]));
+    const changed = rows
+      .map(packRow)
+      .filter(({ id, digest }) => force || storedById.get(id)?.digest !== digest);
+    if (changed.length === 0) return;
+
+    const oldKeys = changed.flatMap(({ id }) => storedById.get(id)?.key ?? []).sort((a, b) => a - b);
+    for (const key of oldKeys) await db.run(sql`DELETE FROM search_terms WHERE rowid = ${key}`);
+    const entries = JSON.stringify(
+      changed.map(({ id, rank, digest, numbers }) => [id, rank, digest, ...numbers]),
+    );
+    const values = Array.from({ length: 3 + shape.columns.length }, (_, at) => `value ->> ${at}`);
+    await db.run(this.upsert([], sql`SELECT ${raw(values.join())} FROM json_each(${entries}) WHERE TRUE`));
+    // FTS5 writes a new segment whenever a rowid is lower than the one before.
+    const terms = JSON.stringify(Object.fromEntries(changed.map((row) => [row.id, row.terms])));
+    await db.run(sql`
+      INSERT OR REPLACE INTO search_terms (rowid, terms)
+      SELECT ${KEY}, row.value FROM json_each(${terms}) row CROSS JOIN search_entries e ON e.id = row.key
+      WHERE e.rank IS NOT NULL ORDER BY 1`);
+  }
+
+  rows({ terms, checks }: Match): Sql {
+    return sql`(SELECT e.* FROM ${JOINED} WHERE ${hasTerms(terms)} AND ${checks})`;
+  }
+
+  some(match: Match, limit: number): Promise<Ranked[]> {
+    return this.ranked(match, undefined, limit);
+  }
+
+  ranked({ terms, checks }: Match, after: Ranked | undefined, limit: number): Promise<Ranked[]> {
+    const afterKey = after ? after.rank * SERIALS + after.serial : -1;
+    return this.db.all(sql`
+      SELECT e.id, e.rank, e.serial FROM ${JOINED}
+      WHERE ${hasTerms(terms)} AND t.rowid > CAST(${afterKey} AS integer) AND ${checks}
+      ORDER BY t.rowid LIMIT CAST(${limit} AS integer)`);
+  }
+
+  /** A negative count starts a merge of every segment into one. FTS5 has finished when a step changes under 2 rows. */
+  async compact(): Promise<void> {
+    const changes = async (): Promise<number> =>
+      (await this.db.one<{ total: number }>(sql`SELECT total_changes() AS total`))?.total ?? 0;
+    const merge = (pages: number): Promise<boolean> =>
+      this.db.transaction(async () => {
+        const before = await changes();
+        await this.run(`INSERT INTO search_terms (search_terms, rank) VALUES ('merge', ${pages})`);
+        return (await changes()) - before >= 2;
+      });
+    if (await merge(-PAGES_MERGED_AT_ONCE)) await inTurns(() => merge(PAGES_MERGED_AT_ONCE));
+  }
+}

@@ -1,0 +1,96 @@
+import type { Point } from '@cantera/domain/geography/distance';
+import { Injectable } from '@nestjs/common';
+import { millisecondsInDay } from 'date-fns/constants';
+import sql from 'sql-template-tag';
+import { MAX } from 'uuid';
+import type { Candidate, NextCandidates } from '../common/candidates';
+import { Database } from '../common/database/database';
+import { opaque } from '../common/database/lists';
+import type { Match, Ranked } from '../common/database/term-index/term-index';
+import { instantOfId } from '../common/ids';
+import { cellsAround, gapSql, nearestOf, type ReadRing } from '../common/nearby';
+import { both, having } from './matches';
+import { within } from './ranges';
+import { SearchIndex } from './search-index';
+import { inTiles } from './tiles';
+
+/** A ring wider than this is first checked for a crowd, such as a city, that would be slow to sort. */
+const WIDE_RING_KM = 10;
+const CROWD = 2000;
+const WINDOW_GROWTH = 6;
+
+export interface TieredPlace extends Ranked {
+  tier: number;
+}
+
+/** The accounts that the index proposes, in each order. */
+@Injectable()
+export class Orders {
+  constructor(
+    private readonly db: Database,
+    private readonly index: SearchIndex,
+  ) {}
+
+  /** Tier after tier, each by rank. */
+  best(tiers: Match[], start?: TieredPlace): NextCandidates<TieredPlace> {
+    let after: Ranked | undefined = start;
+    let tier = start?.tier ?? 0;
+    return async (count) => {
+      const found: TieredPlace[] = [];
+      for (let match = tiers[tier]; match; match = tiers[++tier]) {
+        const rows = await this.index.terms.ranked(match, after, count - found.length);
+        for (const { id, rank, serial } of rows) found.push({ id, rank, serial, tier });
+        after = found.length === count ? rows.at(-1) : undefined;
+        if (after) break;
+      }
+      return found;
+    };
+  }
+
+  /** Ever longer windows of sign-up time, going back, each sorted. */
+  newest(match: Match, start?: Candidate): NextCandidates<Candidate> {
+    let before = start?.id ?? MAX;
+    let span: { oldest: number; until: number } | undefined;
+    let window = millisecondsInDay;
+    return async (count) => {
+      span ??= await this.signUpsBefore(before);
+      const found: Candidate[] = [];
+      while (found.length < count && span.until >= span.oldest) {
+        const from = Math.max(span.oldest, span.until - window);
+        const rows = this.index.terms.rows(both(match, within('signedUpAt', from, span.until)));
+        found.push(
+          ...(await this.db.all<Candidate>(sql`
+            SELECT id FROM ${rows} e WHERE ${opaque(sql`id < ${before}`)}
+            ORDER BY "signedUpAt" DESC, id DESC LIMIT CAST(${count - found.length} AS integer)`)),
+        );
+        if (found.length < count) [span.until, window] = [from - 1, window * WINDOW_GROWTH];
+      }
+      before = found.at(-1)?.id ?? before;
+      return found;
+    };
+  }
+
+  ringsOf(match: Match, centre: Point): ReadRing {
+    return async (ring, limit) => {
+      const cells = cellsAround(centre, ring.innerKm, ring.outerKm, 'on the grid');
+      if (cells.length === 0) return [];
+      const inRing = both(match, having(inTiles(cells)));
+      if (ring.outerKm - ring.innerKm > WIDE_RING_KM) {
+        const { length } = await this.index.terms.some(inRing, CROWD);
+        if (length === 0) return [];
+        if (length === CROWD) return 'crowded';
+      }
+      const rows = sql`SELECT id, ${gapSql('e', centre)} AS gap FROM ${this.index.terms.rows(inRing)} e`;
+      return this.db.all(nearestOf(rows, ring, limit));
+    };
+  }
+
+  private async signUpsBefore(id: string): Promise<{ oldest: number; until: number }> {
+    const ends = await this.db.one<{ first: string | null; last: string | null }>(sql`
+      SELECT (SELECT id FROM search_entries ORDER BY id LIMIT 1) AS first,
+        (SELECT id FROM search_entries WHERE id < ${id} ORDER BY id DESC LIMIT 1) AS last`);
+    return ends?.first && ends.last
+      ? { oldest: instantOfId(ends.first), until: instantOfId(ends.last) }
+      : { oldest: 0, until: -1 };
+  }
+}

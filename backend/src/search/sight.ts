@@ -1,0 +1,77 @@
+import type { SearchFilters } from '@cantera/domain/search/filters';
+import { Injectable } from '@nestjs/common';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { Database } from '../common/database/database';
+import { isOneOf } from '../common/database/lists';
+import type { Match } from '../common/database/term-index/term-index';
+import { any } from '../common/database/term-index/term-query';
+import { seesEveryMinor, type Onlooker } from '../profiles/shield';
+import { visibleTo } from '../profiles/visibility';
+import { careersOf } from './careers';
+import { except, spellTestOf } from './matches';
+import { SearchIndex } from './search-index';
+import { MINOR, minorTerm } from './terms';
+
+const SPARE = 20;
+const RETRY_GROWTH = 8;
+
+/** Whom a searcher can see. The index only proposes accounts: `visibleTo`, on each profile as it is now, decides. */
+@Injectable()
+export class Sight {
+  constructor(
+    private readonly db: Database,
+    private readonly index: SearchIndex,
+  ) {}
+
+  /** Gives a function that leaves out the minors with no tie to the viewer, so that no search wades through them. */
+  async of(viewer: Onlooker): Promise<(match: Match) => Match> {
+    await this.index.releaseNewAdults(viewer.now);
+    if (seesEveryMinor(viewer)) return (match) => match;
+    const applicants = sql`UNION ALL SELECT a."applicantId" FROM offers o CROSS JOIN applications a
+      WHERE o."clubId" = ${viewer.id} AND a."offerId" = o.id`;
+    const tied = await this.db.all<{ id: string }>(sql`
+      SELECT id FROM (
+        SELECT "followerId" AS id FROM follows WHERE "followeeId" = ${viewer.id}
+        ${viewer.accountType === 'club' ? applicants : empty}
+      ) tie WHERE (SELECT "adultAt" FROM search_entries e WHERE e.id = tie.id) IS NOT NULL`);
+    const strangers =
+      tied.length > 0 ? { keep: MINOR, without: any(...tied.map(({ id }) => minorTerm(id))) } : MINOR;
+    return (match) => except(match, strangers);
+  }
+
+  /** Reads `columns` of the profiles `p` that the viewer may be shown, of those proposed. */
+  async load<Row extends { userId: string }>(
+    viewer: Onlooker,
+    filters: SearchFilters,
+    ids: string[],
+    columns: Sql,
+  ): Promise<Row[]> {
+    if (ids.length === 0) return [];
+    const rows = await this.db.all<Row>(sql`
+      SELECT ${columns} FROM profiles p
+      WHERE ${isOneOf(this.db, 'p."userId"', ids)} AND p."userId" <> ${viewer.id} AND ${visibleTo(viewer, 'p')}`);
+    const isTheSpell = spellTestOf(filters);
+    if (!isTheSpell) return rows;
+    const careers = await careersOf(this.db, ids);
+    return rows.filter(({ userId }) => careers.get(userId)?.some(isTheSpell));
+  }
+
+  /** Any `limit` of the matches that the viewer may be shown, or all of them if there are fewer. */
+  async some<Row extends { userId: string }>(
+    viewer: Onlooker,
+    filters: SearchFilters,
+    match: Match,
+    { columns, limit }: { columns: Sql; limit: number },
+  ): Promise<Row[]> {
+    for (let asked = limit + SPARE; ; asked *= RETRY_GROWTH) {
+      const proposed = await this.index.terms.some(match, asked);
+      const rows = await this.load<Row>(
+        viewer,
+        filters,
+        proposed.map(({ id }) => id),
+        columns,
+      );
+      if (rows.length >= limit || proposed.length < asked) return rows.slice(0, limit);
+    }
+  }
+}
