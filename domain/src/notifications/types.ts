@@ -1,4 +1,5 @@
 import type { ApplicationStatus, TrialAnswer } from '../applications/statuses';
+import type { SearchFilters } from '../search/filters';
 import type { ModerationDetail } from '../moderation/notices';
 
 /** Those that can be muted. */
@@ -39,7 +40,7 @@ export type NotificationSubject =
   | {
       type: 'match';
       targetId: string;
-      detail: { of: 'offer'; title: string | null } | { of: 'people'; name: string | null; count: number };
+      detail: { of: 'offer' } | { of: 'people'; name: string | null; query: SearchFilters; count: number };
     }
   /** `targetId` is the offer. */
   | { type: 'invitation'; targetId: string; detail?: undefined }

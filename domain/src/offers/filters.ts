@@ -10,7 +10,7 @@ import type { OfferCriteria, OfferSummary } from './replies';
 
 export type OfferField = SuitedField | 'category' | 'level' | 'region' | 'clubId';
 
-interface Reader {
+export interface Reader {
   person: Candidate;
   today: PlainDate;
 }

@@ -1,68 +1,92 @@
 import { PRO_ROLES, type ProRole, type Role } from '../catalog/enums';
-import { REGIONS, type Region } from '../catalog/regions';
-import { kmBetween, type Point } from '../geography/distance';
-import type { SearchFilters } from './filters';
+import { branchOf } from '../catalog/sports';
+import type { SearchTarget } from '../matching/inputs';
+import { OFFER_FILTERS } from '../offers/filters';
+import type { Card } from '../profiles/replies';
+import { filtersInUse } from './definitions';
+import { sortOf, type OfferFilters, type SearchFilters, type Sort } from './filters';
+import { PEOPLE_FILTERS } from './people-filters';
 
-/** The filters as a person sees them, in the order shown, each with the fields that it sets. */
-const FIELDS_OF = {
-  sport: ['sport'],
-  role: ['role'],
-  position: ['position'],
-  specialty: ['specialty'],
-  age: ['ageMin', 'ageMax'],
-  region: ['region'],
-  radius: ['radiusKm', 'lat', 'lng'],
-  category: ['category'],
-  level: ['level'],
-  branch: ['branch'],
-  available: ['available'],
-  verified: ['verified'],
-  federated: ['federated'],
-  confirmed: ['confirmed'],
-  hasTitle: ['hasTitle'],
-  playedAt: ['playedAt'],
-} satisfies Record<string, (keyof SearchFilters)[]>;
+// How the app edits a search, of people or of offers.
 
-export type FilterName = keyof typeof FIELDS_OF;
+export type Filters = SearchFilters & Pick<OfferFilters, 'forMe' | 'clubId'>;
+
+/** In the order shown. The filters that both searches have set the same parameters in each. */
+const SHOWN = { forMe: OFFER_FILTERS.forMe, club: OFFER_FILTERS.club, ...PEOPLE_FILTERS };
+
+export type FilterName = keyof typeof SHOWN;
 
 /** Null, false and blank text take a filter off. */
-export type FilterChanges = { [Field in keyof SearchFilters]?: SearchFilters[Field] | null };
+export type FilterChanges = { [Field in keyof Filters]?: Filters[Field] | null };
 
-export const activeFilters = (filters: SearchFilters): FilterName[] =>
-  (Object.keys(FIELDS_OF) as FilterName[]).filter((name) =>
-    FIELDS_OF[name].some((field) => filters[field] !== undefined),
-  );
+export const FIRST_RADIUS_KM = 50;
+
+type Account = Pick<Card, 'sport' | 'branch' | 'categoryCode' | 'region'>;
+
+export function startingSearch(account: Account): Filters {
+  const branch = branchOf(account);
+  // A mixed side takes anyone.
+  return withoutBlanks({
+    sport: account.sport,
+    region: account.region,
+    branch: branch === 'mixed' ? null : branch,
+  });
+}
+
+/** The radius waits for the device to give it a centre. */
+export const startingOffers = ({ sport }: Account): Filters => ({
+  forMe: true,
+  sport,
+  radiusKm: FIRST_RADIUS_KM,
+});
+
+export const activeFilters = (filters: Filters): FilterName[] =>
+  filtersInUse<FilterName, Filters>(SHOWN, filters);
 
 export const proRoleOf = (role: Role | undefined): ProRole | undefined =>
   PRO_ROLES.find((proRole) => proRole === role);
 
 export const hasPosition = (role: Role | undefined): boolean => role === undefined || role === 'player';
 
-export const withoutBlanks = (fields: FilterChanges): SearchFilters =>
+export const withoutBlanks = (fields: FilterChanges): Filters =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => Boolean(value) || value === 0));
 
 /** A change takes with it the filters that no longer make sense, such as another sport's position. */
-export function changeFilters(filters: SearchFilters, changes: FilterChanges): SearchFilters {
-  const { sport, role } = withoutBlanks({ ...filters, ...changes });
+export function changeFilters(filters: Filters, changes: FilterChanges): Filters {
+  const { sport, role, lat, sort } = withoutBlanks({ ...filters, ...changes });
   return withoutBlanks({
     ...filters,
     ...(sport !== filters.sport && { position: null, category: null }),
     ...(role !== filters.role && { specialty: null }),
-    ...(!hasPosition(role) && { position: null }),
+    ...(!hasPosition(role) && { position: null, heightMin: null, dominantSide: null }),
     ...(role === 'club' && { ageMin: null, ageMax: null }),
     ...changes,
+    ...(sort === 'nearest' && lat === undefined && { sort: null }),
   });
 }
 
-export const removing = (name: FilterName): FilterChanges =>
-  Object.fromEntries(FIELDS_OF[name].map((field) => [field, null]));
+export const removing = (...names: FilterName[]): FilterChanges =>
+  Object.fromEntries(names.flatMap((name) => SHOWN[name].fields.map((field) => [field, null])));
 
-const HOME_REACH_KM = 100;
-
-/** The region for "the same search by region": one's own if the centre is near it, or else the nearest. */
-export function regionAround(centre: Point, home: Region): Region {
-  if (kmBetween(centre, home) <= HOME_REACH_KM) return home;
-  return REGIONS.reduce((best, region) =>
-    kmBetween(centre, region) < kmBetween(centre, best) ? region : best,
-  );
+/** Puts these filters in place of all others. The name and the order stay as they are. */
+export function replacing({ q: _name, sort: _order, ...filters }: Filters): FilterChanges {
+  return { ...removing(...(Object.keys(SHOWN) as FilterName[])), ...filters };
 }
+
+/** The orders that differ from each other. The best offers are the newest. */
+export const sortsFor = (target: SearchTarget, { lat }: Filters): Sort[] => [
+  ...(target === 'people' ? (['best'] as const) : []),
+  ...(lat === undefined ? [] : (['nearest'] as const)),
+  'newest',
+];
+
+export function shownSort(target: SearchTarget, filters: Filters): Sort {
+  const sort = sortOf(filters);
+  return target === 'offers' && sort === 'best' ? 'newest' : sort;
+}
+
+/** Whether two searches find the same, in whatever order. */
+export const isSameSearch = (one: Filters, other: Filters): boolean =>
+  (Object.keys({ ...one, ...other }) as (keyof Filters)[]).every(
+    (field) => field === 'sort' || one[field] === other[field],
+  );

@@ -1,4 +1,4 @@
-import { PRO_ROLES, type Sport } from '../catalog/enums';
+import { PRO_ROLES, type Branch, type Sport } from '../catalog/enums';
 import type { PlainDate } from '../common/replies';
 import type { EntryFacts, HistoryEntry, SeasonRange } from '../history/replies';
 import { hasBegun, rangeLabel } from '../history/seasons';
@@ -14,13 +14,14 @@ export interface EntryWording {
   details: (entry: EntryFacts, profileSport?: Sport) => string;
 }
 
-export function entryWording(locale: Locale, today: PlainDate): EntryWording {
+/** `branch` is that of the career's owner, whose positions it can put in the feminine. */
+export function entryWording(locale: Locale, today: PlainDate, branch?: Branch | null): EntryWording {
   const t = textsIn(CAREER_WORDS, locale);
   const sportTexts = textsIn(SPORT_TEXTS, locale);
   const labels = catalogLabels(locale);
   const role: EntryWording['role'] = (sport, code) => {
     const proRole = PRO_ROLES.find((candidate) => candidate === code);
-    return proRole ? sportTexts(proRole) : labels.position(sport, code);
+    return proRole ? sportTexts(proRole) : labels.position(sport, code, branch);
   };
   return {
     role,

@@ -1,10 +1,12 @@
-import type { Sport } from '@cantera/domain/catalog/enums';
+import type { Branch, Sport } from '@cantera/domain/catalog/enums';
 import { regionOf } from '@cantera/domain/catalog/regions';
 import {
+  branchOf,
   catalogOf,
   findSpecialty,
   findTerm,
   labelOf,
+  positionLabel,
   type CatalogTerm,
 } from '@cantera/domain/catalog/sports';
 import type { Card } from '@cantera/domain/profiles/replies';
@@ -16,7 +18,8 @@ type Code = string | null | undefined;
 interface CatalogLabels {
   term: (term: CatalogTerm) => string;
   sport: (sport: Sport) => string;
-  position: (sport: Sport, code: Code) => string | undefined;
+  /** In the feminine for the women's branch. */
+  position: (sport: Sport, code: Code, branch?: Branch | null) => string | undefined;
   category: (sport: Sport, code: Code) => string | undefined;
   specialty: (stored: Code) => string | undefined;
   region: (code: Code) => string | undefined;
@@ -31,8 +34,10 @@ export function useCatalog(): CatalogLabels {
   const { language, country } = useLocale();
   const term: CatalogLabels['term'] = (found) => labelOf(found, language, country);
   const maybe = (found: CatalogTerm | undefined): string | undefined => found && term(found);
-  const position: CatalogLabels['position'] = (sport, code) =>
-    maybe(findTerm(catalogOf(sport).positions, code));
+  const position: CatalogLabels['position'] = (sport, code, branch) => {
+    const found = findTerm(catalogOf(sport).positions, code);
+    return found && positionLabel(found, language, country, branch);
+  };
   return {
     term,
     position,
@@ -45,6 +50,7 @@ export function useCatalog(): CatalogLabels {
       if (min) return t('agesFrom', { min });
       return max ? t('agesUpTo', { max }) : undefined;
     },
-    occupation: (card) => position(card.sport, card.positionCode) ?? t(card.proRole ?? card.accountType),
+    occupation: (card) =>
+      position(card.sport, card.positionCode, branchOf(card)) ?? t(card.proRole ?? card.accountType),
   };
 }

@@ -22,7 +22,7 @@ interface CatalogOptions {
   levels: Option<Level>[];
   branches: Option<Branch>[];
   roles: <Listed extends Role>(roles: readonly Listed[]) => Option<Listed>[];
-  positions: (sport: Sport) => Option[];
+  positions: (sport: Sport, branch?: Branch | null) => Option[];
   specialties: (role: ProRole) => Option[];
   /** Without a country, those of both. */
   categories: (sport: Sport, country?: Country) => Option[];
@@ -42,7 +42,11 @@ export function useCatalogOptions(): CatalogOptions {
     levels: named(LEVELS),
     branches: named(BRANCHES),
     roles: named,
-    positions: (sport) => catalogOf(sport).positions.map(toOption),
+    positions: (sport, branch) =>
+      catalogOf(sport).positions.map(({ code }) => ({
+        value: code,
+        label: labels.position(sport, code, branch) ?? code,
+      })),
     specialties: (role) => SPECIALTIES[role].map(toOption),
     categories: (sport, country) =>
       country

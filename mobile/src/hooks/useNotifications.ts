@@ -7,6 +7,7 @@ import { KEPT_OFFLINE } from '../services/query-cache';
 import { queryKeys } from '../services/query-keys';
 import { useMarkSeen } from './useMarkSeen';
 import { usePages, type Pages } from './usePages';
+import { useOpenSavedSearch } from './useSavedSearches';
 import { useShownQuery } from './useShownQuery';
 
 /** Showing the list marks it read. Its rows keep their unread look until it is next fetched. */
@@ -29,6 +30,7 @@ export function useNotificationText(): (notification: Notification) => string {
 
 export function useOpenNotification(): (notification: Notification) => void {
   const navigation = useNavigation();
+  const openSearch = useOpenSavedSearch();
   return ({ type, targetId, detail, actor, applicationStatus }): void => {
     switch (type) {
       case 'view':
@@ -40,6 +42,9 @@ export function useOpenNotification(): (notification: Notification) => void {
       case 'message':
         return navigation.navigate('Thread', { conversationId: targetId });
       case 'match':
+        return detail.of === 'people'
+          ? openSearch({ id: targetId, target: 'people', query: detail.query, newCount: detail.count })
+          : navigation.navigate('OfferCard', { offerId: targetId });
       case 'invitation':
         return navigation.navigate('OfferCard', { offerId: targetId });
       case 'confirmation':

@@ -29,7 +29,7 @@ import { useSportDependencies } from './useSportDependencies';
 
 const USUAL_DAYS_OPEN = 30;
 
-type TypedField = 'title' | 'specialty' | 'ageMin' | 'ageMax' | 'requirements' | 'terms';
+type TypedField = 'title' | 'specialty' | 'ageMin' | 'ageMax' | 'requirements' | 'terms' | 'place';
 /** A new offer has no pin until the club gives it one. */
 type Unpinned = Omit<OfferInput, keyof Point> & Partial<Point>;
 export type OfferValues = Omit<Unpinned, TypedField> & Record<TypedField, string>;
@@ -52,6 +52,7 @@ function valuesOf(offer: Unpinned): OfferValues {
     ageMax: String(offer.ageMax ?? ''),
     requirements: offer.requirements ?? '',
     terms: offer.terms ?? '',
+    place: offer.place ?? '',
   };
 }
 

@@ -1,42 +1,55 @@
 import { homeRegion } from '@cantera/domain/catalog/regions';
-import type { OffersQuery } from '@cantera/domain/offers/inputs';
-import type { OfferCard } from '@cantera/domain/offers/replies';
-import type { Point } from '@cantera/domain/geography/distance';
-import { useState } from 'react';
+import { pointOf } from '@cantera/domain/geography/distance';
+import {
+  changeFilters,
+  removing,
+  startingOffers,
+  type FilterChanges,
+  type Filters,
+} from '@cantera/domain/search/editing';
+import { useRoute } from '@react-navigation/native';
+import { keepPreviousData } from '@tanstack/react-query';
+import { fetchOfferSections, type ListedOffer } from '../services/offer-sections';
+import { KEPT_OFFLINE } from '../services/query-cache';
+import { queryKeys } from '../services/query-keys';
 import { useDebounced } from './useDebounced';
 import { useDevicePosition } from './useDevicePosition';
+import { useFilters } from './useFilters';
 import { useMe } from './useMe';
-import { useOffers } from './useOffers';
-import type { Pages } from './usePages';
-
-const FIRST_RADIUS_KM = 50;
-
-export type OfferFilters = Omit<OffersQuery, 'lat' | 'lng' | 'radiusKm' | 'cursor'>;
+import { usePages, type Pages } from './usePages';
 
 export interface OfferSearch {
-  offers: Pages<OfferCard>;
-  /** Undefined while the device's position is looked for. */
-  area: { region: string } | { centre: Point; radiusKm: number } | undefined;
-  hasPosition: boolean;
-  radiusKm: number;
-  setRadiusKm: (radiusKm: number) => void;
-  filters: OfferFilters;
-  setFilters: (filters: OfferFilters) => void;
+  offers: Pages<ListedOffer>;
+  /** Undefined while the device is asked for them, and for its position. */
+  filters: Filters | undefined;
+  onChange: (changes: FilterChanges) => void;
 }
 
-/** Searches around the device; without its position, in the profile's region. A chosen region comes before both. */
+/** A radius follows the device, unless the search came with its own centre. With no position, it is the profile's region. */
 export function useOfferSearch(): OfferSearch {
   const me = useMe();
-  const centre = useDevicePosition();
-  // Most offers are for players, and would bury a professional's few.
-  const [filters, setFilters] = useState<OfferFilters>({ sport: me.sport, role: me.proRole ?? undefined });
-  const [radiusKm, setRadiusKm] = useState(FIRST_RADIUS_KM);
-  const settledKm = useDebounced(radiusKm);
+  const { params } = useRoute();
+  const { filters: chosen, setFilters } = useFilters('offers', startingOffers(me));
+  const device = useDevicePosition();
 
-  const region = filters.region ?? (centre === null ? homeRegion(me).code : undefined);
-  const area = region ? { region } : centre ? { centre, radiusKm: settledKm } : undefined;
-  const offers = useOffers(
-    area && { ...filters, ...(region ? { region } : { ...centre, radiusKm: settledKm }) },
+  function placed(): Filters | undefined {
+    if (!chosen?.radiusKm) return chosen;
+    const centre = (params && pointOf(chosen)) ?? device;
+    if (centre === undefined) return undefined;
+    return changeFilters(chosen, centre ?? { ...removing('radius'), region: homeRegion(me).code });
+  }
+  const filters = placed();
+  const settledKm = useDebounced(filters?.radiusKm) ?? filters?.radiusKm;
+  const searched = filters?.radiusKm ? { ...filters, radiusKm: settledKm } : filters;
+
+  const offers = usePages(
+    queryKeys.offerList(searched),
+    (cursor) => fetchOfferSections(searched ?? {}, cursor),
+    {
+      ...KEPT_OFFLINE,
+      enabled: searched !== undefined,
+      placeholderData: keepPreviousData,
+    },
   );
-  return { offers, area, hasPosition: Boolean(centre), radiusKm, setRadiusKm, filters, setFilters };
+  return { offers, filters, onChange: (changes) => filters && setFilters(changeFilters(filters, changes)) };
 }

@@ -24,13 +24,13 @@ export function useOfferWording(): OfferWording {
   const dates = useDates();
 
   return {
-    title: ({ title, sport, positionCode, targetRole }) =>
-      title ?? labels.position(sport, positionCode) ?? sportText(targetRole),
+    title: ({ title, sport, positionCode, targetRole, branch }) =>
+      title ?? labels.position(sport, positionCode, branch) ?? sportText(targetRole),
     criteria: (offer) => {
       const values: [StatedCriterion['name'], string | null | undefined][] = [
         ['sport', labels.sport(offer.sport)],
         ['role', sportText(offer.targetRole)],
-        ['position', labels.position(offer.sport, offer.positionCode)],
+        ['position', labels.position(offer.sport, offer.positionCode, offer.branch)],
         ['specialty', labels.specialty(offer.specialty)],
         ['category', labels.category(offer.sport, offer.categoryCode)],
         ['level', offer.level && sportText(offer.level)],

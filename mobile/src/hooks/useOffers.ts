@@ -1,15 +1,9 @@
 import type { OfferPreview } from '@cantera/domain/matching/replies';
-import type { OffersQuery } from '@cantera/domain/offers/inputs';
 import type { ClubOffer, ClubOffersPage, Offer, OfferCard } from '@cantera/domain/offers/replies';
 import type { OfferShelf } from '@cantera/domain/offers/statuses';
+import type { OfferFilters } from '@cantera/domain/search/filters';
 import { useFocusEffect } from '@react-navigation/native';
-import {
-  keepPreviousData,
-  useQuery,
-  useQueryClient,
-  type QueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { fetchClubOffers, fetchOfferPreview, fetchOffers, openOffer } from '../services/offers';
 import { KEPT_OFFLINE } from '../services/query-cache';
@@ -19,13 +13,8 @@ import { meQuery } from './useMe';
 import { changeListed, usePages, type Pages } from './usePages';
 import { useShownQuery } from './useShownQuery';
 
-/** Waits while `query` is undefined. The last results stay in view while the next ones load. */
-export function useOffers(query: OffersQuery | undefined): Pages<OfferCard> {
-  return usePages(queryKeys.offerList(query), (cursor) => fetchOffers({ ...query, cursor }), {
-    ...KEPT_OFFLINE,
-    enabled: query !== undefined,
-    placeholderData: keepPreviousData,
-  });
+export function useOffers(query: OfferFilters): Pages<OfferCard> {
+  return usePages(queryKeys.offerList(query), (cursor) => fetchOffers({ ...query, cursor }), KEPT_OFFLINE);
 }
 
 export function useClubOffers(status: OfferShelf | undefined): Pages<ClubOffer, ClubOffersPage> {

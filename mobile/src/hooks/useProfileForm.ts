@@ -17,7 +17,15 @@ import { usePhotoUpload, type PhotoUpload } from './usePhotoUpload';
 import { useSportDependencies } from './useSportDependencies';
 
 type Choice =
-  'sport' | 'country' | 'region' | 'positionCode' | 'proRole' | 'categoryCode' | 'level' | 'branch';
+  | 'sport'
+  | 'country'
+  | 'region'
+  | 'positionCode'
+  | 'secondPositionCode'
+  | 'proRole'
+  | 'categoryCode'
+  | 'level'
+  | 'branch';
 type Typed = 'displayName' | 'bio' | 'birthDate' | 'specialty' | 'heightCm';
 
 type Draft = { [Name in Choice | 'dominantSide' | 'photoUrl']: OwnProfile[Name] | null } & Record<
@@ -25,6 +33,7 @@ type Draft = { [Name in Choice | 'dominantSide' | 'photoUrl']: OwnProfile[Name] 
   string
 > & {
     available: boolean;
+    relocates: boolean;
     place: Point | null;
   };
 
@@ -63,7 +72,7 @@ const requestOf = ({ place, ...values }: Partial<Draft>): ProfileChanges =>
 
 /** The server clears what depends on a new sport or country, unless it comes along. */
 const COMPANIONS = {
-  sport: ['positionCode', 'categoryCode'],
+  sport: ['positionCode', 'secondPositionCode', 'categoryCode'],
   country: ['categoryCode', 'region', 'lat', 'lng'],
   lat: ['lng'],
   lng: ['lat'],
@@ -99,12 +108,18 @@ export function useProfileForm(names: ProfileFieldName[], onSaved?: (me: OwnProf
     onSubmit: save,
   });
   const countryOf = (values: Partial<Draft>): Country => values.country ?? me.country;
+  const ofSport = useSportDependencies((values: Partial<Draft>) => ({
+    sport: values.sport ?? me.sport,
+    country: countryOf(values),
+    role: me.accountType === 'player' ? 'player' : values.proRole,
+  }));
   const dependent = useDependentFields(form, {
-    ...useSportDependencies((values: Partial<Draft>) => ({
-      sport: values.sport ?? me.sport,
-      country: countryOf(values),
-      role: me.accountType === 'player' ? 'player' : values.proRole,
-    })),
+    ...ofSport,
+    secondPositionCode: {
+      label: t('secondPosition'),
+      fits: ({ secondPositionCode: positionCode }, now) =>
+        positionCode !== now.positionCode && ofSport.positionCode.fits({ positionCode }, now),
+    },
     region: { label: terms('region'), fits: (before, now) => countryOf(before) === countryOf(now) },
     place: { label: t('place'), fits: (before, now) => countryOf(before) === countryOf(now) },
   });

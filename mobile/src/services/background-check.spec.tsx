@@ -5,6 +5,7 @@ import * as Notifications from 'expo-notifications';
 import { aNotification } from '../../test/chat';
 import { scheduled, wakeApp } from '../../test/fake-scheduler';
 import { resetSocketScript, serverEmits, socketScript } from '../../test/fake-socket';
+import { anOffer } from '../../test/offers';
 import { anAccount, renderScreen } from '../../test/render';
 import { calls, NETWORK_FAILURE, page, serve } from '../../test/scripted-server';
 import LiveConnection from '../components/chat/LiveConnection';
@@ -18,7 +19,12 @@ const system = jest.mocked(Notifications);
 const { Success, Failed } = BackgroundTaskResult;
 const me = anAccount();
 const old = aNotification({ id: 'n1' });
-const match = aNotification({ id: 'n2', type: 'match', detail: { of: 'offer', title: 'Portera' } });
+const match = aNotification({
+  id: 'n2',
+  type: 'match',
+  detail: { of: 'offer' },
+  offer: anOffer({ title: 'Portera' }),
+});
 const raised = () => system.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content);
 const arrives = (...items: object[]) => serve({ 'GET /notifications': page([...items, old]) });
 
@@ -53,7 +59,7 @@ test('a notification that came while the app was closed is raised once, for its 
   arrives(aNotification({ id: 'n3', read: true }), match);
   expect([await wakeApp(), await wakeApp()]).toEqual([[Success], [Success]]);
   expect(raised()).toMatchObject([
-    { title: 'CD Inventado', body: 'Nueva oferta para ti: Portera', data: { token: me.id } },
+    { title: 'CD Inventado', body: 'Ha publicado una oferta para ti · Portera', data: { token: me.id } },
   ]);
 });
 
@@ -71,7 +77,7 @@ test("started with no screen, it reads the account from storage, renews its toke
   arrives(match);
   await wakeApp();
   expect(calls.at(-1)).toMatchObject({ route: 'GET /notifications', token: 'renewed' });
-  expect(raised()).toMatchObject([{ body: 'Nueva vacante para ti: Portera' }]);
+  expect(raised()).toMatchObject([{ body: 'Publicó una vacante para ti · Portera' }]);
 });
 
 test('one that the socket announces at the same moment is not raised twice', async () => {

@@ -1,6 +1,7 @@
 import type { Notification } from '@cantera/domain/notifications/replies';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { sourceOf } from './notification-text';
 import type { LocalPushGateway } from './push-gateway';
 
 const CHANNEL = 'activity';
@@ -61,7 +62,7 @@ export const localPush: LocalPushGateway = {
       // A conversation's notification replaces its last one.
       identifier: notification.type === 'message' ? notification.targetId : notification.id,
       content: {
-        title: notification.type === 'moderation' ? 'Cantera' : notification.actor.displayName,
+        title: sourceOf(notification) ?? notification.actor.displayName,
         body: text,
         // iOS keeps the data as a property list, which has no null.
         data: { token, notification: JSON.stringify(notification) },

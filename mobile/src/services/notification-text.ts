@@ -23,6 +23,15 @@ export function whatHappened({ type, detail }: Notification, t: Texts): string {
   }
 }
 
+/** The title of a notice that comes from no other account. */
+export function sourceOf(
+  { type, detail }: Notification,
+  t: Texts = useNotificationTexts.outsideScreens,
+): string | undefined {
+  if (type === 'moderation') return t('moderators');
+  return type === 'match' && detail.of === 'people' ? (detail.name ?? t('savedSearch')) : undefined;
+}
+
 /** For the system's notifications. The background check words it with no screen open. */
 export function notificationText(
   notification: Notification,

@@ -1,13 +1,15 @@
 import type { ClosingInput } from '@cantera/domain/applications/inputs';
 import type { Page } from '@cantera/domain/common/replies';
 import type { OfferPreview } from '@cantera/domain/matching/replies';
-import type { ClubOffersQuery, OfferInput, OffersQuery } from '@cantera/domain/offers/inputs';
+import type { ClubOffersQuery, OfferInput } from '@cantera/domain/offers/inputs';
 import type { ClubOffersPage, Offer, OfferCard } from '@cantera/domain/offers/replies';
+import type { Filters } from '@cantera/domain/search/editing';
 import { api } from './api';
 
 export const offerPath = (id: string): string => `/offers/${encodeURIComponent(id)}`;
 
-export const fetchOffers = (query: OffersQuery): Promise<Page<OfferCard>> => api.get('/offers', query);
+export const fetchOffers = (query: Filters & { cursor?: string }): Promise<Page<OfferCard>> =>
+  api.get('/offers', query);
 
 export const fetchClubOffers = (query: ClubOffersQuery): Promise<ClubOffersPage> =>
   api.get('/me/offers', query);

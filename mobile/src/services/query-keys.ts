@@ -19,7 +19,7 @@ export const queryKeys = {
 
   search: ['search'],
   searchResults: (filters: object) => ['search', 'results', filters],
-  filterToRelax: (filters: object) => ['search', 'relax', filters],
+  widening: (target: string, filters: object) => ['search', 'widening', target, filters],
   savedSearches: ['saved-searches'],
 
   offers: ['offers'],

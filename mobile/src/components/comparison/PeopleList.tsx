@@ -40,7 +40,7 @@ export function PeopleList({ label, showSport, header, ...list }: Props): ReactE
       {...list}
       header={header}
       keyboardDismissMode="on-drag"
-      renderItem={(card) => <ResultRow card={card} showSport={showSport} />}
+      renderItem={(card) => <ResultRow card={card} showSport={showSport} showBranch />}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { EARTH_RADIUS_KM, toRadians, type Point } from '@cantera/domain/geography/distance';
 import { REGION_OUTLINES } from '@cantera/domain/geography/outlines';
+import { regionsIn } from '@cantera/domain/search/filters';
 import type { MapArea } from './map-props';
 
 const KM_PER_DEGREE = toRadians(EARTH_RADIUS_KM);
@@ -14,7 +15,7 @@ export interface Bounds {
 function edgeOf(area: MapArea): Point[] {
   if ('region' in area) {
     return REGION_OUTLINES.features
-      .filter(({ properties }) => properties.code === area.region)
+      .filter(({ properties }) => regionsIn(area.region).includes(properties.code))
       .flatMap(({ geometry }) =>
         geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates,
       )

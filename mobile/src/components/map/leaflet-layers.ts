@@ -1,4 +1,5 @@
 import { CITIES, REGION_OUTLINES } from '@cantera/domain/geography/outlines';
+import { regionsIn } from '@cantera/domain/search/filters';
 import {
   circle,
   circleMarker,
@@ -33,7 +34,7 @@ export function areaLayer(area: MapArea): LayerGroup {
   const accent = { color: palette.accent, weight: 1.5, fillOpacity: 0.06 };
   if ('region' in area) {
     const isFramed = ({ properties }: { properties: { code: string } }): boolean =>
-      properties.code === area.region;
+      regionsIn(area.region).includes(properties.code);
     return layerGroup([
       land,
       geoJSON(REGION_OUTLINES, { interactive: false, filter: isFramed, style: accent }),

@@ -1,5 +1,6 @@
 import type { Point } from '@cantera/domain/geography/distance';
 
+/** `region` is one code, or several with commas between them. */
 export type MapArea = { region: string } | { centre: Point; radiusKm: number };
 
 export interface MapPin extends Point {

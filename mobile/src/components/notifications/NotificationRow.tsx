@@ -5,7 +5,7 @@ import { useDates } from '../../hooks/useDates';
 import { useOpenNotification } from '../../hooks/useNotifications';
 import { useOfferWording } from '../../hooks/useOfferWording';
 import { useNotificationTexts } from '../../i18n/notifications';
-import { whatHappened } from '../../services/notification-text';
+import { sourceOf, whatHappened } from '../../services/notification-text';
 import { AccountName } from '../profile/AccountName';
 import { Avatar } from '../ui/Avatar';
 import { Icon, type IconName } from '../ui/Icon';
@@ -21,7 +21,7 @@ const ICONS: Record<NotificationType, IconName> = {
   status: 'clipboard-outline',
   message: 'chatbubbles-outline',
   confirmation: 'ribbon-outline',
-  match: 'megaphone-outline',
+  match: 'flash-outline',
   invitation: 'megaphone-outline',
   moderation: 'shield-checkmark-outline',
 };
@@ -32,12 +32,12 @@ export function NotificationRow({ notification }: { notification: Notification }
   const wording = useOfferWording();
   const open = useOpenNotification();
   const { actor, type, offer, read, createdAt } = notification;
-  const byStaff = type === 'moderation';
+  const source = sourceOf(notification, t);
   return (
     <ListRow
       unread={!read}
-      leading={<Avatar account={byStaff ? { displayName: 'Cantera', accountType: 'club' } : actor} />}
-      title={byStaff ? t('moderators') : <AccountName account={actor} />}
+      leading={<Avatar account={source ? { displayName: 'Cantera', accountType: 'club' } : actor} />}
+      title={source ?? <AccountName account={actor} />}
       trailing={
         <Icon name={ICONS[type]} ink={read ? 'muted' : 'accentText'} label={read ? undefined : t('unread')} />
       }

@@ -6,6 +6,7 @@ import { useCatalog } from '../../hooks/useCatalog';
 import { useOfferWording } from '../../hooks/useOfferWording';
 import { useOfferTexts } from '../../i18n/offers';
 import { useSportTexts } from '../../i18n/sport';
+import { dotted } from '../../utils/text';
 import { hasMap } from '../map/has-map';
 import { MapFrame } from '../map/MapFrame';
 import { AccountName } from '../profile/AccountName';
@@ -85,7 +86,7 @@ export function OfferBody({ offer, children }: Props): ReactElement {
           <Icon name="chevron-forward" size={16} ink="muted" />
         </Touchable>
         <Row wrap gap="md">
-          <Fact icon="location-outline" text={regionName} />
+          <Fact icon="location-outline" text={dotted(offer.place, regionName)} />
           <Fact icon="calendar-outline" text={wording.closing(offer)} />
         </Row>
       </Column>

@@ -61,7 +61,7 @@ export function OfferCriteriaFields({ form }: Props): ReactElement {
         <SelectField
           optional
           label={names('position')}
-          options={options.positions(sport)}
+          options={options.positions(sport, form.values.branch)}
           {...form.field('positionCode')}
         />
       ) : (
@@ -102,6 +102,7 @@ export function OfferPlaceFields({ form }: Props): ReactElement {
         value={region}
         onChange={(next) => next && form.change({ region: next })}
       />
+      <TextField optional label={t('ground')} hint={t('groundHint')} {...form.field('place')} />
       <Field
         label={offerText('place')}
         hint={hasMap() ? t('placeHint') : undefined}

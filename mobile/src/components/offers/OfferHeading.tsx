@@ -25,7 +25,7 @@ export function OfferHeading({ offer }: { offer: OfferCard }): ReactElement {
         </Text>
         <AccountName account={offer.club} variant="label" />
         <Text variant="small" ink="muted">
-          {dotted(labels.region(offer.region), distance)}
+          {dotted(offer.place, labels.region(offer.region), distance)}
         </Text>
       </Column>
     </Row>

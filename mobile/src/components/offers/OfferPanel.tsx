@@ -44,7 +44,7 @@ export const OfferPanel = memo(function OfferPanel({ offer }: { offer: OfferCard
       </Touchable>
       <Row style={styles.foot}>
         <Fact icon="calendar-outline" text={wording.closing(offer)} />
-        <ApplyAtOnce offer={offer} open={open} />
+        {offer.fit && <ApplyAtOnce offer={offer} open={open} />}
       </Row>
     </Panel>
   );

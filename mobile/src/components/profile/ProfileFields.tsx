@@ -1,4 +1,5 @@
 import { DOMINANT_SIDES, PRO_ROLES } from '@cantera/domain/catalog/enums';
+import { branchOf } from '@cantera/domain/catalog/sports';
 import { ADULT_AGE } from '@cantera/domain/profiles/age';
 import { Fragment, type ReactElement } from 'react';
 import { useCatalogOptions } from '../../hooks/useCatalogOptions';
@@ -16,6 +17,13 @@ import { TextField } from '../form/TextField';
 import { PhotoField } from './PhotoField';
 import { PlaceField } from './PlaceField';
 
+const BRANCH_HINTS = {
+  player: 'branchOfPlayer',
+  professional: 'branchOfProfessional',
+  club: 'branchOfClub',
+  moderator: 'branchOfClub',
+} as const;
+
 /** The named fields of a profile form, in the order given. */
 export function ProfileFields({
   form,
@@ -31,6 +39,7 @@ export function ProfileFields({
   const { values, field, isOptional } = form;
   const sport = values.sport ?? me.sport;
   const country = values.country ?? me.country;
+  const positions = options.positions(sport, branchOf({ ...me, ...values }));
   const isClub = me.accountType === 'club';
 
   const text = (name: 'displayName' | 'bio' | 'birthDate' | 'heightCm'): FieldBinding<string> => ({
@@ -67,6 +76,14 @@ export function ProfileFields({
         value={values.available ?? false}
       />
     ),
+    relocates: (
+      <SwitchField
+        label={t('relocates')}
+        hint={t('relocatesHint')}
+        {...field('relocates')}
+        value={values.relocates ?? false}
+      />
+    ),
     sport: (
       <SelectField
         label={terms('sport')}
@@ -79,8 +96,16 @@ export function ProfileFields({
       <ChoiceField
         label={terms('position')}
         optional={isOptional('positionCode')}
-        options={options.positions(sport)}
+        options={positions}
         {...field('positionCode')}
+      />
+    ),
+    secondPositionCode: (
+      <SelectField
+        optional
+        label={t('secondPosition')}
+        options={positions.filter(({ value }) => value !== values.positionCode)}
+        {...field('secondPositionCode')}
       />
     ),
     proRole: <ChoiceField label={terms('role')} options={options.roles(PRO_ROLES)} {...field('proRole')} />,
@@ -96,7 +121,15 @@ export function ProfileFields({
       />
     ),
     level: <ChoiceField optional label={terms('level')} options={options.levels} {...field('level')} />,
-    branch: <ChoiceField optional label={terms('branch')} options={options.branches} {...field('branch')} />,
+    branch: (
+      <ChoiceField
+        optional
+        label={terms('branch')}
+        hint={t(BRANCH_HINTS[me.accountType])}
+        options={options.branches}
+        {...field('branch')}
+      />
+    ),
     heightCm: <TextField optional label={t('heightCm')} inputMode="numeric" {...text('heightCm')} />,
     dominantSide: (
       <ChoiceField

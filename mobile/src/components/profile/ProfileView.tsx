@@ -1,11 +1,13 @@
 import type { ProfilePage } from '@cantera/domain/profiles/replies';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { CareerOwner } from '../../hooks/useEntryWording';
 import { useMe } from '../../hooks/useMe';
 import { space } from '../../theme';
 import { CareerGlance } from '../history/CareerGlance';
 import { CareerSection } from '../history/CareerSection';
 import { Qualifications } from '../history/Qualifications';
+import { ClubOpenOffers } from '../offers/ClubOpenOffers';
 import { OpensLeft } from '../plans/OpensLeft';
 import { ProfilePosts } from '../posts/ProfilePosts';
 import { Column } from '../ui/Layout';
@@ -33,13 +35,14 @@ export function ProfileView({ profile }: { profile: ProfilePage }): ReactElement
       {isPerson && <CareerGlance profile={profile} />}
       {isPerson && me.accountType === 'club' && <OpensLeft />}
       {bio && <Text selectable>{bio}</Text>}
+      {!isPerson && me.accountType !== 'moderator' && <ClubOpenOffers clubId={profile.id} />}
       <CareerSection profile={profile} />
       {accountType === 'player' && <Qualifications entries={history} />}
       <SportFacts profile={profile} />
       <FollowCounts profile={profile} />
     </Column>
   );
-  return <ProfilePosts profile={profile} header={header} />;
+  return <ProfilePosts profile={profile} header={<CareerOwner value={profile}>{header}</CareerOwner>} />;
 }
 
 const styles = StyleSheet.create({ header: { padding: space.md, paddingTop: space.sm, gap: 12 } });

@@ -1,49 +1,66 @@
 import { homeRegion } from '@cantera/domain/catalog/regions';
 import { pointOf, roughPoint } from '@cantera/domain/geography/distance';
-import { removing } from '@cantera/domain/search/editing';
+import { FIRST_RADIUS_KM, removing, type Filters } from '@cantera/domain/search/editing';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useCatalog } from '../../hooks/useCatalog';
 import { useCatalogOptions } from '../../hooks/useCatalogOptions';
 import { useMe } from '../../hooks/useMe';
+import { usePlace } from '../../hooks/usePlace';
 import { useSearchTexts } from '../../i18n/search';
 import { useSportTexts } from '../../i18n/sport';
 import { findDevice } from '../../services/location';
 import { ChoiceField } from '../form/ChoiceField';
 import { RadiusSlider } from '../form/RadiusSlider';
-import { SelectField } from '../form/SelectField';
+import { Fact } from '../offers/Fact';
 import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import type { FilterProps } from './filter-props';
+import { RegionsField } from './RegionsField';
 
-const MODES = ['anywhere', 'byRegion', 'byRadius'] as const;
-const FIRST_RADIUS_KM = 50;
+const MODES = ['anywhere', 'byCountry', 'byRegion', 'byRadius'] as const;
+type Mode = (typeof MODES)[number];
 
-export function AreaFields({ filters, onChange }: FilterProps): ReactElement {
+const NOWHERE = { ...removing('radius'), region: null, country: null };
+
+function modeOf({ radiusKm, region, country }: Filters): Mode | undefined {
+  if (radiusKm) return 'byRadius';
+  if (region) return 'byRegion';
+  return country && 'byCountry';
+}
+
+export function AreaFields(editing: FilterProps): ReactElement {
   const t = useSearchTexts();
   const sportText = useSportTexts();
+  const labels = useCatalog();
   const options = useCatalogOptions();
   const me = useMe();
-  const { region, radiusKm } = filters;
+  const { filters, onChange } = editing;
+  const centre = usePlace(pointOf(filters));
+  // Taking the last region away, to put another in its place, stays in the same mode.
+  const [picked, setPicked] = useState(modeOf(filters));
   const ownPlace = pointOf(me);
   // Someone with a place on their profile is not asked for permission.
   const locating = useMutation({
     mutationFn: async () => (await findDevice(ownPlace ? 'ifGranted' : 'ask')) ?? ownPlace,
   });
+  const mode = locating.isPending
+    ? 'byRadius'
+    : (modeOf(filters) ?? (picked === 'byRegion' ? picked : 'anywhere'));
 
-  const byRegion = (code: string | null): void => onChange({ ...removing('radius'), region: code });
-  const choose = (mode: (typeof MODES)[number] | null): void => {
+  const choose = (next: Mode | null): void => {
+    if (next === mode) return;
     locating.reset();
-    const ownRegion = region ?? homeRegion(me).code;
-    if (mode !== 'byRadius') return byRegion(mode === 'byRegion' ? ownRegion : null);
-    if (radiusKm) return;
+    setPicked(next ?? undefined);
+    const byRegion = { ...NOWHERE, region: filters.region ?? homeRegion(me).code };
+    if (next === 'byRegion') return onChange(byRegion);
+    if (next !== 'byRadius')
+      return onChange({ ...NOWHERE, ...(next === 'byCountry' && { country: me.country }) });
     locating.mutate(undefined, {
-      onSuccess: (centre) =>
-        centre
-          ? onChange({ ...roughPoint(centre), radiusKm: FIRST_RADIUS_KM, region: null })
-          : byRegion(ownRegion),
+      onSuccess: (point) =>
+        onChange(point ? { ...NOWHERE, ...roughPoint(point), radiusKm: FIRST_RADIUS_KM } : byRegion),
     });
   };
-  const regions = [...options.regions(me.country), ...options.regions(me.country === 'ES' ? 'MX' : 'ES')];
 
   return (
     <Column gap="sm">
@@ -51,15 +68,29 @@ export function AreaFields({ filters, onChange }: FilterProps): ReactElement {
         label={t('area')}
         hint={locating.isPending ? t('locating') : undefined}
         options={MODES.map((value) => ({ value, label: t(value) }))}
-        value={radiusKm || locating.isPending ? 'byRadius' : region ? 'byRegion' : 'anywhere'}
+        value={mode}
         onChange={choose}
       />
       <Notice tone="warning" message={locating.data === null ? t('noPosition') : undefined} />
-      {radiusKm !== undefined && (
-        <RadiusSlider value={radiusKm} onChange={(km) => onChange({ radiusKm: km })} />
+      {mode === 'byCountry' && (
+        <ChoiceField
+          label={sportText('country')}
+          options={options.countries}
+          value={filters.country}
+          onChange={(country) => onChange({ country })}
+        />
       )}
-      {region && (
-        <SelectField label={sportText('region')} options={regions} value={region} onChange={byRegion} />
+      {mode === 'byRegion' && <RegionsField {...editing} />}
+      {filters.radiusKm !== undefined && (
+        <RadiusSlider value={filters.radiusKm} onChange={(radiusKm) => onChange({ radiusKm })} />
+      )}
+      {centre && (
+        <Fact
+          icon="location-outline"
+          text={t('centredOn', {
+            place: [...new Set([centre.city, labels.region(centre.region)])].filter(Boolean).join(', '),
+          })}
+        />
       )}
     </Column>
   );

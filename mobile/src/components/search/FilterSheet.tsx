@@ -1,8 +1,8 @@
-import { changeFilters, type FilterChanges } from '@cantera/domain/search/editing';
-import type { SearchFilters } from '@cantera/domain/search/filters';
+import { changeFilters, hasPosition, replacing, type FilterChanges } from '@cantera/domain/search/editing';
 import { searchFaults } from '@cantera/domain/search/rules';
 import { useState, type ReactElement } from 'react';
 import { useLocale } from '../../hooks/useLocale';
+import { useMe } from '../../hooks/useMe';
 import { useCommonTexts } from '../../i18n/common';
 import { useSearchTexts } from '../../i18n/search';
 import { useSportTexts } from '../../i18n/sport';
@@ -12,19 +12,34 @@ import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { AgeFields } from './AgeFields';
 import { AreaFields } from './AreaFields';
+import { BuildFields } from './BuildFields';
+import type { FilterProps } from './filter-props';
+import { FlagSwitches } from './FlagSwitches';
 import { HistoryFields } from './HistoryFields';
 import { RoleFields, StandingFields } from './ProfileFields';
+import { RegionsField } from './RegionsField';
 
 export type FilterSection = 'all' | 'age' | 'area';
 
-interface Props {
+interface Props extends FilterProps {
   section: FilterSection;
-  filters: SearchFilters;
-  onDone: (filters: SearchFilters) => void;
+  onClose: () => void;
+}
+
+function OfferFields(fields: FilterProps): ReactElement {
+  const isClub = useMe().accountType === 'club';
+  return (
+    <>
+      {!isClub && <FlagSwitches {...fields} flags={['forMe']} />}
+      <RoleFields {...fields} />
+      <RegionsField {...fields} />
+      <StandingFields {...fields} />
+    </>
+  );
 }
 
 /** Closing the sheet keeps what was chosen too, so a stray tap outside it loses nothing. */
-export function FilterSheet({ section, filters, onDone }: Props): ReactElement {
+export function FilterSheet({ section, target, filters, onChange, onClose }: Props): ReactElement {
   const t = useSearchTexts();
   const common = useCommonTexts();
   const sportText = useSportTexts();
@@ -35,18 +50,22 @@ export function FilterSheet({ section, filters, onDone }: Props): ReactElement {
   const error = tried ? ageFault : undefined;
   const isWhole = section === 'all';
   const fields = {
+    target,
     filters: draft,
     onChange: (changes: FilterChanges) => setDraft((current) => changeFilters(current, changes)),
   };
-  const close = (): void =>
-    onDone(ageFault ? changeFilters(draft, { ageMin: filters.ageMin, ageMax: filters.ageMax }) : draft);
+  const close = (): void => {
+    const ages = ageFault && { ageMin: filters.ageMin, ageMax: filters.ageMax };
+    onChange({ ...replacing(draft), ...ages });
+    onClose();
+  };
 
   const footer = (
     <>
       <Notice tone="error" message={isWhole && error ? common('checkFields') : undefined} />
       <Row>
         {isWhole && <Button variant="secondary" label={t('clear')} onPress={() => setDraft({})} />}
-        <Button grow label={t('showResults')} onPress={() => (ageFault ? setTried(true) : onDone(draft))} />
+        <Button grow label={t('showResults')} onPress={() => (ageFault ? setTried(true) : close())} />
       </Row>
     </>
   );
@@ -56,11 +75,19 @@ export function FilterSheet({ section, filters, onDone }: Props): ReactElement {
       onClose={close}
       footer={footer}
     >
-      {isWhole && <RoleFields {...fields} />}
-      {section !== 'area' && draft.role !== 'club' && <AgeFields {...fields} error={error} />}
-      {section !== 'age' && <AreaFields {...fields} />}
-      {isWhole && <StandingFields {...fields} />}
-      {isWhole && <HistoryFields {...fields} />}
+      {target === 'offers' ? (
+        <OfferFields {...fields} />
+      ) : (
+        <>
+          {isWhole && <RoleFields {...fields} />}
+          {section !== 'area' && draft.role !== 'club' && <AgeFields {...fields} error={error} />}
+          {section !== 'age' && <AreaFields {...fields} />}
+          {isWhole && <StandingFields {...fields} />}
+          {isWhole && hasPosition(draft.role) && <BuildFields {...fields} />}
+          {isWhole && <FlagSwitches {...fields} flags={['available', 'relocates', 'verified']} />}
+          {isWhole && <HistoryFields {...fields} />}
+        </>
+      )}
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { SwitchField } from '../form/SwitchField';
 import type { FilterProps } from './filter-props';
 
 interface Props extends FilterProps {
-  flags: ('available' | 'verified' | 'federated' | 'confirmed' | 'hasTitle')[];
+  flags: ('forMe' | 'available' | 'relocates' | 'verified' | 'federated' | 'confirmed' | 'hasTitle')[];
 }
 
 export function FlagSwitches({ flags, filters, onChange }: Props): ReactElement[] {

@@ -6,7 +6,8 @@ import { Text } from '../ui/Text';
 import type { FilterProps } from './filter-props';
 import { FlagSwitches } from './FlagSwitches';
 
-export function HistoryFields({ filters, onChange }: FilterProps): ReactElement {
+export function HistoryFields(editing: FilterProps): ReactElement {
+  const { filters, onChange } = editing;
   const t = useSearchTexts();
   return (
     <>
@@ -22,7 +23,7 @@ export function HistoryFields({ filters, onChange }: FilterProps): ReactElement 
         value={filters.playedAt ?? ''}
         onChange={(playedAt) => onChange({ playedAt: playedAt.trimStart() })}
       />
-      <FlagSwitches flags={['federated', 'confirmed', 'hasTitle']} filters={filters} onChange={onChange} />
+      <FlagSwitches flags={['federated', 'confirmed', 'hasTitle']} {...editing} />
     </>
   );
 }

@@ -1,35 +1,63 @@
-import { activeFilters, removing } from '@cantera/domain/search/editing';
-import type { ReactElement } from 'react';
-import { useFilterToRelax } from '../../hooks/useSearch';
+import { activeFilters, removing, replacing } from '@cantera/domain/search/editing';
+import { MOST_COUNTED } from '@cantera/domain/search/filters';
+import type { ReactElement, ReactNode } from 'react';
+import { useWidening } from '../../hooks/useSearch';
 import { useSearchTexts } from '../../i18n/search';
+import { Button } from '../ui/Button';
 import { NothingHere } from '../ui/NothingHere';
 import type { FilterProps } from './filter-props';
-import { RegionLink } from './RegionLink';
 import { useFilterLabel } from './useFilterLabel';
 
-/** Names the one filter that stands in the way, which the server is asked about, and takes it off in a tap. */
-export function NoResults({ filters, onChange }: FilterProps): ReactElement {
+type Advice = { hint?: string; action?: { label: string; onPress: () => void } };
+
+interface Props extends FilterProps {
+  suggestion?: string;
+  /** Further ways out. */
+  children?: ReactNode;
+}
+
+/** Offers the spelling that would find someone, and the one filter whose removal would find most. */
+export function NoResults({ suggestion, children, ...editing }: Props): ReactElement {
   const t = useSearchTexts();
+  const { target, onChange } = editing;
+  // An empty list of offers has none among the others either, so "For me" is not what is in the way.
+  const { forMe: _forMe, ...filters } = editing.filters;
   const labelOf = useFilterLabel(filters);
-  const { data: obstacle, isLoading } = useFilterToRelax(filters);
-  const active = activeFilters(filters);
+  const { data: widening, isLoading } = useWidening(target, filters);
 
-  const advice = (): { hint?: string; action?: { label: string; onPress: () => void } } => {
+  function widen(): Advice {
     if (isLoading) return {};
-    if (obstacle) {
-      const filter = labelOf(obstacle);
-      const action = { label: t('remove', { filter }), onPress: () => onChange(removing(obstacle)) };
-      return { hint: t('relaxHint', { filter }), action };
+    if (widening?.filter) {
+      const { filter: name, count } = widening;
+      const filter = labelOf(name);
+      return {
+        hint: t(count < MOST_COUNTED ? `without-${target}` : `withoutMany-${target}`, { filter, count }),
+        action: { label: t('remove', { filter }), onPress: () => onChange(removing(name)) },
+      };
     }
-    if (filters.q && active.length <= 1)
+    if (activeFilters(filters).length > 1)
+      return {
+        hint: t('tooNarrowHint'),
+        action: { label: t('removeAll'), onPress: () => onChange(replacing({})) },
+      };
+    if (filters.q)
       return { hint: t('nameHint'), action: { label: t('clearName'), onPress: () => onChange({ q: null }) } };
-    const removeAll = (): void => onChange(Object.assign({}, ...active.map(removing)));
-    return { hint: t('tooNarrowHint'), action: { label: t('removeAll'), onPress: removeAll } };
-  };
+    return { hint: t('nothingYetHint') };
+  }
 
+  const wider = widen();
+  const respell = suggestion && {
+    hint: t('didYouMean', { name: suggestion }),
+    action: { label: t('searchFor', { name: suggestion }), onPress: () => onChange({ q: suggestion }) },
+  };
   return (
-    <NothingHere icon="search-outline" title={t('emptyTitle')} {...advice()}>
-      <RegionLink filters={filters} onChange={onChange} />
+    <NothingHere
+      icon={target === 'people' ? 'search-outline' : 'megaphone-outline'}
+      title={t(`empty-${target}`)}
+      {...(respell || wider)}
+    >
+      {respell && widening?.filter && wider.action && <Button variant="ghost" {...wider.action} />}
+      {children}
     </NothingHere>
   );
 }

@@ -6,15 +6,15 @@ import { ChoiceField } from '../form/ChoiceField';
 import { SelectField } from '../form/SelectField';
 import { SpecialtyField } from '../form/SpecialtyField';
 import type { FilterProps } from './filter-props';
-import { FlagSwitches } from './FlagSwitches';
 import { useFilterChoices } from './useFilterChoices';
 
 /** Who is wanted: sport, role, and position or specialty. */
-export function RoleFields({ filters, onChange }: FilterProps): ReactElement {
+export function RoleFields(editing: FilterProps): ReactElement {
+  const { filters, onChange } = editing;
   const t = useSportTexts();
   const options = useCatalogOptions();
-  const choices = useFilterChoices({ filters, onChange });
-  const proRole = proRoleOf(filters.role);
+  const choices = useFilterChoices(editing);
+  const proRole = editing.target === 'people' && proRoleOf(filters.role);
   return (
     <>
       <SelectField
@@ -38,11 +38,12 @@ export function RoleFields({ filters, onChange }: FilterProps): ReactElement {
   );
 }
 
-/** Where they play, and whether they are free and verified. */
-export function StandingFields({ filters, onChange }: FilterProps): ReactElement {
+/** Where they play. */
+export function StandingFields(editing: FilterProps): ReactElement {
+  const { filters, onChange } = editing;
   const sportText = useSportTexts();
   const options = useCatalogOptions();
-  const choices = useFilterChoices({ filters, onChange });
+  const choices = useFilterChoices(editing);
   return (
     <>
       <SelectField clearable {...choices.category} />
@@ -60,7 +61,6 @@ export function StandingFields({ filters, onChange }: FilterProps): ReactElement
         value={filters.branch}
         onChange={(branch) => onChange({ branch })}
       />
-      <FlagSwitches flags={['available', 'verified']} filters={filters} onChange={onChange} />
     </>
   );
 }

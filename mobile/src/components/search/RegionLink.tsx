@@ -1,9 +1,9 @@
-import { homeRegion } from '@cantera/domain/catalog/regions';
+import { regionOf } from '@cantera/domain/catalog/regions';
 import { pointOf } from '@cantera/domain/geography/distance';
-import { regionAround, removing } from '@cantera/domain/search/editing';
+import { removing } from '@cantera/domain/search/editing';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMe } from '../../hooks/useMe';
+import { usePlace } from '../../hooks/usePlace';
 import { useSearchTexts } from '../../i18n/search';
 import { space } from '../../theme';
 import { Button } from '../ui/Button';
@@ -11,13 +11,11 @@ import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import type { FilterProps } from './filter-props';
 
-/** Ends a search by distance with the way to those who share no location. */
+/** Ends a search by distance with the way to those who share no location: the region that holds its centre. */
 export function RegionLink({ filters, onChange }: FilterProps): ReactElement | null {
   const t = useSearchTexts();
-  const me = useMe();
-  const centre = pointOf(filters);
-  if (!centre) return null;
-  const { code, name } = regionAround(centre, homeRegion({ ...me, region: filters.region ?? me.region }));
+  const region = usePlace(pointOf(filters))?.region;
+  if (!region) return null;
   return (
     <Column gap="xs" style={styles.link}>
       <Text variant="small" ink="muted" centered>
@@ -26,8 +24,8 @@ export function RegionLink({ filters, onChange }: FilterProps): ReactElement | n
       <Button
         variant="ghost"
         icon="map-outline"
-        label={t('searchRegion', { region: name })}
-        onPress={() => onChange({ ...removing('radius'), region: code })}
+        label={t('searchRegion', { region: regionOf(region).name })}
+        onPress={() => onChange({ ...removing('radius'), region })}
       />
     </Column>
   );

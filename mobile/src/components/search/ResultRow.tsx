@@ -1,39 +1,61 @@
+import { branchOf } from '@cantera/domain/catalog/sports';
 import type { Card } from '@cantera/domain/profiles/replies';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useProfileTexts } from '../../i18n/profile';
+import { useSearchTexts } from '../../i18n/search';
 import { useSportTexts } from '../../i18n/sport';
 import { dotted } from '../../utils/text';
 import { CareerLine } from '../history/CareerLine';
 import { AccountRow } from '../profile/AccountRow';
+import { Row } from '../ui/Layout';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
-/** Enough to choose by, without spending an open. `showSport` is for a search of every sport. */
-export const ResultRow = memo(function ResultRow({
-  card,
-  showSport,
-}: {
+interface Props {
   card: Card;
+  /** What the search already asks for is not said again on each card. */
   showSport: boolean;
-}): ReactElement {
-  const t = useSportTexts();
+  showBranch: boolean;
+}
+
+/** Enough to choose by, without spending an open. */
+export const ResultRow = memo(function ResultRow({ card, showSport, showBranch }: Props): ReactElement {
+  const t = useSearchTexts();
+  const terms = useSportTexts();
+  const profileText = useProfileTexts();
   const labels = useCatalog();
+  const branch = branchOf(card);
+  const secondPosition = labels.position(card.sport, card.secondPositionCode, branch);
   const facts = dotted(
     showSport && labels.sport(card.sport),
     labels.specialty(card.specialty),
     labels.category(card.sport, card.categoryCode),
-    card.level && t(card.level),
-    card.branch && t(card.branch),
+    card.level && terms(card.level),
+    showBranch && branch && terms(branch),
+  );
+  const build = dotted(
+    card.heightCm !== null && profileText('centimetres', { count: card.heightCm }),
+    card.dominantSide && t(`side-${card.dominantSide}`),
+    secondPosition && t('alsoPlays', { position: secondPosition.toLowerCase() }),
   );
   return (
     <AccountRow card={card}>
-      {facts !== '' && (
-        <Text variant="small" ink="muted" numberOfLines={2}>
-          {facts}
+      {[facts, build].filter(Boolean).map((line) => (
+        <Text key={line} variant="small" ink="muted" numberOfLines={2}>
+          {line}
         </Text>
-      )}
+      ))}
       <CareerLine card={card} />
-      {card.available && <Tag tone="success" label={t('available')} />}
+      {(card.available || card.relocates) && (
+        <Row wrap gap="xs" style={styles.tags}>
+          {card.available && <Tag tone="success" label={terms('available')} />}
+          {card.relocates && <Tag label={profileText('wouldRelocate')} />}
+        </Row>
+      )}
     </AccountRow>
   );
 });
+
+const styles = StyleSheet.create({ tags: { paddingTop: 2 } });

@@ -1,7 +1,8 @@
-import type { FilterChanges } from '@cantera/domain/search/editing';
-import type { SearchFilters } from '@cantera/domain/search/filters';
+import type { SearchTarget } from '@cantera/domain/matching/inputs';
+import type { FilterChanges, Filters } from '@cantera/domain/search/editing';
 
 export interface FilterProps {
-  filters: SearchFilters;
+  target: SearchTarget;
+  filters: Filters;
   onChange: (changes: FilterChanges) => void;
 }

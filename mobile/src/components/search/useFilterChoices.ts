@@ -1,4 +1,4 @@
-import { ROLES, type Role } from '@cantera/domain/catalog/enums';
+import { ROLES, TARGET_ROLES, type Role } from '@cantera/domain/catalog/enums';
 import { useCatalogOptions } from '../../hooks/useCatalogOptions';
 import { useMe } from '../../hooks/useMe';
 import { useSportTexts } from '../../i18n/sport';
@@ -9,6 +9,7 @@ export type ChoiceName = 'role' | 'position' | 'category';
 
 /** The lists that both the quick chips and the sheet offer. With no sport chosen, they use the account's own. */
 export function useFilterChoices({
+  target,
   filters,
   onChange,
 }: FilterProps): Record<ChoiceName, OptionFieldProps<string>> {
@@ -24,13 +25,13 @@ export function useFilterChoices({
   return {
     role: {
       label: t('role'),
-      options: options.roles(ROLES),
+      options: options.roles<Role>(target === 'people' ? ROLES : TARGET_ROLES),
       value: filters.role,
       onChange: (role) => onChange({ role: role as Role | null }),
     },
     position: {
       label: t('position'),
-      options: options.positions(sport),
+      options: options.positions(sport, filters.branch),
       value: filters.position,
       onChange: (position) => onChange({ sport, position }),
     },

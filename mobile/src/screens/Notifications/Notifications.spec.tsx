@@ -45,6 +45,18 @@ test.each([
     { offerId },
   ],
   [
+    'Ha publicado una oferta para ti',
+    { type: 'match', detail: { of: 'offer' } },
+    'OfferCard',
+    { offerId: 'target' },
+  ],
+  [
+    'Hay 3 perfiles nuevos en tu búsqueda',
+    { type: 'match', detail: { of: 'people', name: null, query: { region: 'ES-M' }, count: 3 } },
+    'Search',
+    { region: 'ES-M', sort: 'newest' },
+  ],
+  [
     'Te pide confirmar su paso por el club',
     { type: 'confirmation', detail: { confirmation: 'pending' } },
     'ConfirmationQueue',

@@ -1,35 +1,33 @@
-import { useNavigation } from '@react-navigation/native';
+import { homeRegion } from '@cantera/domain/catalog/regions';
+import { areaOf } from '@cantera/domain/geography/distance';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RadiusSlider } from '../../components/form/RadiusSlider';
 import { Screen } from '../../components/layout/Screen';
-import { hasMap } from '../../components/map/has-map';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
-import { NoOffers } from '../../components/offers/NoOffers';
-import { OfferFilterSheet } from '../../components/offers/OfferFilterSheet';
 import { OfferPanel } from '../../components/offers/OfferPanel';
-import { OfferSearchBar } from '../../components/offers/OfferSearchBar';
+import { OfferSectionHeading } from '../../components/offers/OfferSectionHeading';
 import { OffersMap } from '../../components/offers/OffersMap';
+import { OffersToolbar } from '../../components/offers/OffersToolbar';
 import { OpensLeft } from '../../components/plans/OpensLeft';
-import { Chip } from '../../components/ui/Chip';
+import { ActiveChips } from '../../components/search/ActiveChips';
+import { ListTools } from '../../components/search/ListTools';
+import { NoResults } from '../../components/search/NoResults';
 import { IconButton } from '../../components/ui/IconButton';
 import { PagedList } from '../../components/ui/PagedList';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { useMe } from '../../hooks/useMe';
 import { useOfferSearch } from '../../hooks/useOfferSearch';
 import { useApplicationTexts } from '../../i18n/applications';
 import { useCommonTexts } from '../../i18n/common';
-import { useOfferTexts } from '../../i18n/offers';
 import { space } from '../../theme';
 
-export default function OffersScreen(): ReactElement {
-  const t = useOfferTexts();
+function TabActions(): ReactElement {
   const common = useCommonTexts();
   const applicationText = useApplicationTexts();
   const navigation = useNavigation();
-  const search = useOfferSearch();
-  const [onMap, setOnMap] = useState(false);
-  const [filtering, setFiltering] = useState(false);
-  const openFilters = (): void => setFiltering(true);
-
-  const actions = (
+  return (
     <>
       <IconButton icon="search" label={common('search')} onPress={() => navigation.navigate('Search')} />
       <IconButton
@@ -40,40 +38,62 @@ export default function OffersScreen(): ReactElement {
       <NotificationBell />
     </>
   );
-  const viewSwitch = hasMap() && (
-    <Chip
-      icon={onMap ? 'list' : 'map-outline'}
-      label={t(onMap ? 'showList' : 'showMap')}
-      onPress={() => setOnMap(!onMap)}
-    />
+}
+
+/** The tab, and the screen over the tabs that shows a saved search or one club's offers. */
+export default function OffersScreen(): ReactElement {
+  const common = useCommonTexts();
+  const me = useMe();
+  const isTab = useRoute().name !== 'OfferSearch';
+  const { offers, filters = {}, onChange } = useOfferSearch();
+  const [onMap, setOnMap] = useState(false);
+  const editing = { target: 'offers', filters, onChange } as const;
+  const firstId = offers.data?.pages[0]?.items[0]?.id;
+
+  const inForce = (
+    <>
+      <ActiveChips {...editing} />
+      {filters.radiusKm !== undefined && (
+        <View style={styles.padded}>
+          <RadiusSlider value={filters.radiusKm} onChange={(radiusKm) => onChange({ radiusKm })} />
+        </View>
+      )}
+    </>
+  );
+  const header = (
+    <>
+      {inForce}
+      <ListTools {...editing} />
+      <View style={styles.padded}>{me.accountType !== 'club' && <OpensLeft />}</View>
+    </>
   );
   return (
-    <Screen title={common('offersTab')} actions={actions}>
-      <OfferSearchBar search={search} onOpenFilters={openFilters} trailing={viewSwitch} />
-      {onMap && search.area ? (
-        <OffersMap area={search.area} query={search.offers} />
+    <Screen title={common('offersTab')} actions={isTab && <TabActions />}>
+      <OffersToolbar {...editing} onMap={onMap} onSwitchView={() => setOnMap(!onMap)} />
+      {onMap ? (
+        <>
+          {inForce}
+          <OffersMap
+            area={areaOf(filters) ?? { region: filters.region ?? homeRegion(me).code }}
+            query={offers}
+          />
+        </>
       ) : (
         <PagedList
           spaced
-          query={search.offers}
-          header={
-            <View style={styles.allowance}>
-              <OpensLeft />
-            </View>
-          }
-          renderItem={(offer) => <OfferPanel offer={offer} />}
-          empty={<NoOffers search={search} onOpenFilters={openFilters} />}
-        />
-      )}
-      {filtering && (
-        <OfferFilterSheet
-          filters={search.filters}
-          onChange={search.setFilters}
-          onClose={() => setFiltering(false)}
+          query={offers}
+          header={header}
+          renderItem={(offer) => (
+            <>
+              {offer.heads && <OfferSectionHeading section={offer.heads} startsList={offer.id === firstId} />}
+              <OfferPanel offer={offer} />
+            </>
+          )}
+          empty={offers.isPlaceholderData ? <Skeleton /> : <NoResults {...editing} />}
         />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ allowance: { paddingHorizontal: space.md, paddingTop: space.sm } });
+const styles = StyleSheet.create({ padded: { paddingHorizontal: space.md } });

@@ -53,7 +53,7 @@ test('a professional finishes with location denied, and going back loses nothing
   await waitFor(() =>
     expect(changes().slice(2)).toEqual([
       { proRole: 'coach', specialty: 'high_performance' },
-      { region: 'ES-M', lat: null, lng: null },
+      { region: 'ES-M' },
     ]),
   );
 });

@@ -15,8 +15,9 @@ import { useOnboardingTexts } from '../../i18n/onboarding';
 
 const FIELDS: Record<'identity' | SignUpAccountType | 'area', ProfileFieldName[]> = {
   identity: ['photoUrl', 'displayName'],
-  player: ['positionCode', 'birthDate', 'categoryCode', 'level', 'branch'],
-  professional: ['proRole', 'specialty'],
+  // The branch comes first, because it decides how the positions read.
+  player: ['branch', 'positionCode', 'birthDate', 'categoryCode', 'level', 'available'],
+  professional: ['proRole', 'specialty', 'branch', 'available'],
   club: ['displayName', 'categoryCode', 'branch'],
   area: ['region', 'place'],
 };

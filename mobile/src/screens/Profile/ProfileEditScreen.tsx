@@ -16,11 +16,11 @@ import type { ScreenProps } from '../../navigation/types';
 import { flashMessage } from '../../store/overlays';
 
 const ABOUT_CLUB: ProfileFieldName[] = ['photoUrl', 'displayName', 'bio'];
-const ABOUT_PERSON: ProfileFieldName[] = [...ABOUT_CLUB, 'birthDate', 'available'];
+const ABOUT_PERSON: ProfileFieldName[] = [...ABOUT_CLUB, 'birthDate', 'available', 'relocates'];
 const COMPETITION: ProfileFieldName[] = ['categoryCode', 'level', 'branch'];
 const AREA: ProfileFieldName[] = ['country', 'region', 'place'];
 const SPORT_DATA: Record<AccountType, ProfileFieldName[]> = {
-  player: ['sport', 'positionCode', ...COMPETITION, 'heightCm', 'dominantSide'],
+  player: ['sport', 'positionCode', 'secondPositionCode', ...COMPETITION, 'heightCm', 'dominantSide'],
   professional: ['sport', 'proRole', 'specialty', ...COMPETITION],
   club: ['sport', ...COMPETITION],
   moderator: [],

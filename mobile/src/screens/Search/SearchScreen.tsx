@@ -1,48 +1,53 @@
-import { activeFilters, changeFilters, type FilterChanges } from '@cantera/domain/search/editing';
+import { activeFilters } from '@cantera/domain/search/editing';
 import { useRoute } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
-import { OpensLeft } from '../../components/plans/OpensLeft';
-import { FilterChips } from '../../components/search/FilterChips';
 import { FilterSheet, type FilterSection } from '../../components/search/FilterSheet';
 import { NameBox } from '../../components/search/NameBox';
+import { NameElsewhereLink } from '../../components/search/NameElsewhereLink';
 import { NoResults } from '../../components/search/NoResults';
+import { OpenUsernameRow } from '../../components/search/OpenUsernameRow';
 import { RegionLink } from '../../components/search/RegionLink';
 import { ResultRow } from '../../components/search/ResultRow';
+import { SavedSearchesButton } from '../../components/search/SavedSearchesButton';
+import { SearchHeader } from '../../components/search/SearchHeader';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Layout';
 import { PagedList } from '../../components/ui/PagedList';
 import { Skeleton } from '../../components/ui/Skeleton';
-import { useDebounced } from '../../hooks/useDebounced';
-import { useMe } from '../../hooks/useMe';
-import { filtersFromParams, useSearch } from '../../hooks/useSearch';
+import { usePeopleSearch } from '../../hooks/useSearch';
 import { useCommonTexts } from '../../i18n/common';
 import { useSearchTexts } from '../../i18n/search';
 import { space } from '../../theme';
 
-/** The club's tab, which starts on its own sport, and the screen that anyone opens over the tabs. */
+/** The club's tab, and the screen that anyone opens over the tabs. */
 export default function SearchScreen(): ReactElement {
   const t = useSearchTexts();
   const common = useCommonTexts();
-  const me = useMe();
-  const { name: route, params } = useRoute();
-  const isTab = route === 'SearchTab';
-  const [typed, setTyped] = useState(() => filtersFromParams(params ?? (isTab ? { sport: me.sport } : {})));
+  const isTab = useRoute().name === 'SearchTab';
   const [section, setSection] = useState<FilterSection>();
-  const filters = changeFilters(typed, { q: useDebounced(typed.q?.trim()) });
-  const query = useSearch(filters);
-  const editing = {
-    filters,
-    onChange: (changes: FilterChanges) => setTyped((current) => changeFilters(current, changes)),
-  };
+  const { results, filters, typedName, onChange } = usePeopleSearch();
+  const editing = { target: 'people', filters, onChange } as const;
 
+  const actions = (
+    <>
+      <SavedSearchesButton />
+      {isTab && <NotificationBell />}
+    </>
+  );
+  const empty = (
+    <NoResults {...editing} suggestion={results.data?.pages[0]?.suggestion}>
+      <NameElsewhereLink filters={filters} />
+      <RegionLink {...editing} />
+    </NoResults>
+  );
   return (
-    <Screen title={common('search')} actions={isTab && <NotificationBell />}>
+    <Screen title={common('search')} actions={actions}>
       <Row style={styles.bar}>
         <Column grow>
-          <NameBox value={typed.q ?? ''} onChange={(q) => editing.onChange({ q })} />
+          <NameBox value={typedName} onChange={(q) => onChange({ q })} />
         </Column>
         <IconButton
           icon="options-outline"
@@ -52,33 +57,23 @@ export default function SearchScreen(): ReactElement {
           style={styles.filtersButton}
         />
       </Row>
+      <OpenUsernameRow typed={typedName} />
       <PagedList
-        query={query}
+        query={results}
         keyboardDismissMode="on-drag"
-        header={
+        header={<SearchHeader {...editing} onOpen={setSection} />}
+        renderItem={(card) => (
+          <ResultRow card={card} showSport={!filters.sport} showBranch={!filters.branch} />
+        )}
+        empty={results.isPlaceholderData ? <Skeleton /> : empty}
+        footer={
           <>
-            <FilterChips {...editing} onOpen={setSection} />
-            {me.accountType === 'club' && (
-              <View style={styles.bar}>
-                <OpensLeft />
-              </View>
-            )}
+            <NameElsewhereLink filters={filters} />
+            <RegionLink {...editing} />
           </>
         }
-        renderItem={(card) => <ResultRow card={card} showSport={!filters.sport} />}
-        empty={query.isPlaceholderData ? <Skeleton /> : <NoResults {...editing} />}
-        footer={<RegionLink {...editing} />}
       />
-      {section && (
-        <FilterSheet
-          section={section}
-          filters={typed}
-          onDone={(chosen) => {
-            setTyped({ ...chosen, q: typed.q });
-            setSection(undefined);
-          }}
-        />
-      )}
+      {section && <FilterSheet {...editing} section={section} onClose={() => setSection(undefined)} />}
     </Screen>
   );
 }

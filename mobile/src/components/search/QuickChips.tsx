@@ -1,4 +1,4 @@
-import { activeFilters, hasPosition, removing, type FilterName } from '@cantera/domain/search/editing';
+import { activeFilters, hasPosition, type FilterName } from '@cantera/domain/search/editing';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSearchTexts } from '../../i18n/search';
@@ -10,19 +10,18 @@ import { Row } from '../ui/Layout';
 import type { FilterProps } from './filter-props';
 import type { FilterSection } from './FilterSheet';
 import { useFilterChoices, type ChoiceName } from './useFilterChoices';
-import { useFilterLabel } from './useFilterLabel';
 
 interface Props extends FilterProps {
   onOpen: (section: FilterSection) => void;
 }
 
-/** The usual filters that are still unset, a tap away; under them, every active one, which a tap removes. */
-export function FilterChips({ filters, onChange, onOpen }: Props): ReactElement {
+/** A scout's usual filters that are still unset, a tap away. */
+export function QuickChips({ onOpen, ...editing }: Props): ReactElement {
   const t = useSearchTexts();
   const sportText = useSportTexts();
-  const labelOf = useFilterLabel(filters);
-  const choices = useFilterChoices({ filters, onChange });
+  const choices = useFilterChoices(editing);
   const [choosing, setChoosing] = useState<ChoiceName>();
+  const { filters, onChange } = editing;
   const active = activeFilters(filters);
   const isUnset = (...names: FilterName[]): boolean => !names.some((name) => active.includes(name));
 
@@ -38,24 +37,12 @@ export function FilterChips({ filters, onChange, onOpen }: Props): ReactElement 
         <Row style={styles.chips}>
           {hasPosition(filters.role) && chooser('position')}
           {isUnset('age') && filters.role !== 'club' && opener(sportText('age'), () => onOpen('age'))}
-          {isUnset('region', 'radius') && opener(t('area'), () => onOpen('area'))}
+          {opener(t('area'), () => onOpen('area'))}
           {isUnset('verified') && <Chip label={t('verified')} onPress={() => onChange({ verified: true })} />}
           {chooser('category')}
           {chooser('role')}
         </Row>
       </ScrollView>
-      <Row wrap style={styles.chips}>
-        {active.map((name) => (
-          <Chip
-            key={name}
-            selected
-            label={labelOf(name)}
-            aria-label={t('remove', { filter: labelOf(name) })}
-            trailingIcon="close"
-            onPress={() => onChange(removing(name))}
-          />
-        ))}
-      </Row>
       {choosing && (
         <OptionSheet
           title={choices[choosing].label}
@@ -69,4 +56,4 @@ export function FilterChips({ filters, onChange, onOpen }: Props): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ chips: { paddingHorizontal: space.md, rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { paddingHorizontal: space.md } });
