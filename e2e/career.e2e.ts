@@ -73,7 +73,7 @@ test('two entries deleted in a row both come back', async ({ server, openApp }) 
   }
   await button(page, 'Entradas eliminadas (2)').click();
   for (const name of names) await button(page, `Recuperar ${name}`).click();
-  await expect(shown(page, 'No has eliminado nada')).toBeVisible();
+  await expect(shown(page, /^Se recuperó/)).toHaveCount(names.length);
   await button(page, 'Volver').click();
   for (const name of names) await expect(button(page, `Opciones de ${name}`)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import type { EntryOwner } from '@cantera/domain/history/entry-rules';
-import type { HistoryEntry, HistoryList, StatList } from '@cantera/domain/history/replies';
+import type { DeletedEntry, HistoryEntry, HistoryList, StatList } from '@cantera/domain/history/replies';
 import { isSpellAsPlayer } from '@cantera/domain/history/stat-rules';
 import { inTimelineOrder } from '@cantera/domain/history/timeline';
 import { queryOptions, useQueryClient } from '@tanstack/react-query';
@@ -9,6 +9,7 @@ import { queryKeys } from '../services/query-keys';
 import { deviceDate } from '../utils/plain-date';
 import { refreshQueries } from './refresh-queries';
 import { useMe } from './useMe';
+import { usePages, type Pages } from './usePages';
 
 export const historyQuery = queryOptions({
   queryKey: queryKeys.historyEntries,
@@ -22,7 +23,9 @@ export const statsQuery = queryOptions({
   ...KEPT_OFFLINE,
 });
 
-export const deletedQuery = queryOptions({ queryKey: queryKeys.deletedEntries, queryFn: fetchDeleted });
+/** They all come on one page. */
+export const useDeletedEntries = (): Pages<DeletedEntry> =>
+  usePages(queryKeys.deletedEntries, async () => ({ ...(await fetchDeleted()), nextCursor: null }));
 
 export function useEntryOwner(): EntryOwner {
   const { accountType, sport } = useMe();

@@ -4,8 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useEntryWrites } from '../../hooks/useEntryWrites';
-import { deletedQuery, useEntryOwner, useTakesStats } from '../../hooks/useHistory';
-import { useShownQuery } from '../../hooks/useShownQuery';
+import { useDeletedEntries, useEntryOwner, useTakesStats } from '../../hooks/useHistory';
 import { useCareerTexts } from '../../i18n/career';
 import { useEditorTexts } from '../../i18n/history-editor';
 import { space } from '../../theme';
@@ -65,7 +64,7 @@ function Overview({ entries }: Pick<Props, 'entries'>): ReactElement {
   const { accountType, today } = useEntryOwner();
   const career = useMemo(() => summariseCareer(entries, today), [entries, today]);
   const editor = useEditorTexts();
-  const deleted = useShownQuery(deletedQuery).data?.items.length ?? 0;
+  const deleted = useDeletedEntries().data?.pages[0]?.items.length ?? 0;
   const takesStats = useTakesStats(entries);
   return (
     <Column gap="xs" style={styles.overview}>

@@ -145,9 +145,12 @@ test('a refused message stays with its reason, to be retried or discarded', asyn
 });
 
 test('a message is marked read only once the app is in front', async () => {
-  focusManager.setFocused(false);
   serve({ [READ]: { conversationId: 'chat', readerId: ME, upToSequence: 1, readAt: NOON } });
-  await openThread([aMessage(1, 'Hola', { senderId: CLUB.id })]);
+  socketScript.attempts = [[['connect']]];
+  await openThread();
+  await act(async () => focusManager.setFocused(false));
+  await serverEmits(['message.new', aMessage(1, 'Hola', { senderId: CLUB.id })]);
+  await screen.findByText('Hola');
   expect(callsTo(READ)).toEqual([]);
   await act(async () => focusManager.setFocused(true));
   await waitFor(() => expect(callsTo(READ)[0].body).toEqual({ upToSequence: 1 }));
