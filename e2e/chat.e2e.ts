@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, shown, test, type TestServer } from './fixtures';
+import { cutOffServer, expect, shown, test, type TestServer } from './fixtures';
 
 async function pair(server: TestServer) {
   const ana = await server.player({ displayName: 'Ana Inventada' });
@@ -18,14 +18,6 @@ async function write(page: Page, body: string, button = 'Enviar') {
 async function startEditing(page: Page, body: string) {
   await page.getByRole('button', { name: body }).click({ delay: 700 });
   await page.getByRole('button', { name: 'Editar', exact: true }).click();
-}
-
-/** The page itself still loads, as an installed app does, but nothing reaches the server. */
-async function cutOffServer(page: Page) {
-  let cut = true;
-  await page.route('**/api/**', (route) => (cut ? route.abort() : route.continue()));
-  await page.routeWebSocket(/socket\.io/, (socket) => (cut ? socket.close() : void socket.connectToServer()));
-  return () => void (cut = false);
 }
 
 test('acceptance check 4: an unread message can be edited, and a read one cannot', async ({
@@ -101,6 +93,7 @@ test('a notification arrives live and opens its thread, which scrolls back to th
   openApp,
 }) => {
   const { ana, club, messages } = await pair(server);
+  await ana.post(messages, { body: 'Hola' });
   const page = await openApp(ana, '/chats');
   await expect(shown(page, 'CD Inventado')).toBeVisible();
   for (let number = 1; number <= 65; number++) await club.post(messages, { body: `Mensaje ${number}.` });
@@ -125,4 +118,32 @@ test('a chat outlives its access token', async ({ server, openApp }) => {
   await expect(page.getByRole('img', { name: 'Enviado' })).toBeVisible();
   await club.post(messages, { body: 'Después' });
   await expect(shown(page, 'Después')).toBeVisible();
+});
+
+test('a fault on the server keeps the order, and the chat list marks the message that waits', async ({
+  server,
+  openApp,
+}) => {
+  const { ana, club, path, messages, received } = await pair(server);
+  await club.post(messages, { body: 'Hola' });
+  const page = await openApp(ana, '/chats');
+  let failing = true;
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.route('**/messages', (route) =>
+    failing && route.request().postDataJSON()?.body === 'Uno'
+      ? route.fulfill({
+          status: 500,
+          json: { statusCode: 500, code: 'server_fault', message: 'Algo ha fallado.' },
+        })
+      : route.continue(),
+  );
+  await page.goto(path);
+  for (const body of ['Uno', 'Dos', 'Tres']) await write(page, body);
+  await expect(shown(page, 'No se ha enviado. Algo ha fallado.')).toBeVisible();
+  await page.goto('/chats');
+  await expect(shown(page, 'Hay un mensaje sin enviar')).toBeVisible();
+  expect(await received()).toEqual(['Hola']);
+  failing = false;
+  await expect.poll(received, { timeout: 30_000 }).toEqual(['Hola', 'Uno', 'Dos', 'Tres']);
+  await expect(shown(page, 'Tú: Tres')).toBeVisible();
 });

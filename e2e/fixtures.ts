@@ -65,3 +65,11 @@ export const test = base.extend<{ server: TestServer; serverEnv: NodeJS.ProcessE
 
 /** Screens under the one in front stay in the page, so text is looked for among what is shown. */
 export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+
+/** The page itself still loads, as an installed app does, but nothing reaches the server. */
+export async function cutOffServer(page: Page) {
+  let cut = true;
+  await page.route('**/api/**', (route) => (cut ? route.abort() : route.continue()));
+  await page.routeWebSocket(/socket\.io/, (socket) => (cut ? socket.close() : void socket.connectToServer()));
+  return () => void (cut = false);
+}

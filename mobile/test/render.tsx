@@ -45,6 +45,7 @@ export const anAccount = (fields: Partial<OwnProfile> = {}): OwnProfile => ({
   onboarded: true,
   plan: 'free',
   planRenewsAt: null,
+  planRenews: false,
   usage: { month: '2027-01', profileOpens: 0, offerOpens: 0, openLimit: 10 },
   mutedNotifications: [],
   ...fields,

@@ -15,6 +15,17 @@ export class BillingController {
     return this.billing.checkout();
   }
 
+  @Get('plan')
+  current(@SignedIn() viewer: Viewer): Promise<CurrentPlan> {
+    return this.billing.current(viewer);
+  }
+
+  @Post('cancel')
+  @HttpCode(200)
+  cancel(@SignedIn() viewer: Viewer): Promise<CurrentPlan> {
+    return this.billing.cancel(viewer);
+  }
+
   @Post('receipts')
   @HttpCode(200)
   @PerMinute(30)

@@ -4,6 +4,7 @@ import type { Language } from '@cantera/domain/common/wording';
 import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { AccountLifecycle } from '../common/account-lifecycle';
+import { DailyLimits } from '../common/daily-limits';
 import { Database } from '../common/database/database';
 import { PAGE_LIMIT, readRankedCursor, toPage, writeRankedCursor } from '../common/paging';
 import { found, invalid } from '../common/problem';
@@ -15,12 +16,15 @@ import { ConversationOpener } from './conversation-opener';
 import { selectConversations, toConversation, type ConversationRow } from './conversation-rows';
 import { hasMember, isBetween, isOpenTo, isShieldedFrom, onBothSides, otherThan } from './membership';
 
+/** A chat that was only opened is in no one's list. */
+const HAS_BEGUN = sql`(c."lastSequence" > 0 OR c."offerId" IS NOT NULL)`;
 const LATEST_FIRST = sql`ORDER BY c."lastMessageAt" DESC, c.id DESC ${PAGE_LIMIT}`;
 
 @Injectable()
 export class ConversationsService {
   constructor(
     private readonly db: Database,
+    private readonly limits: DailyLimits,
     private readonly cards: Cards,
     private readonly opener: ConversationOpener,
     lifecycle: AccountLifecycle,
@@ -32,7 +36,8 @@ export class ConversationsService {
     const last = cursor ? readRankedCursor(cursor) : undefined;
     const after = last ? sql`AND (c."lastMessageAt", c.id) < (${last.rank}, ${last.id})` : empty;
     const sides = onBothSides(
-      (member) => sql`SELECT * FROM conversations c WHERE ${member} = ${viewer.id} ${after} ${LATEST_FIRST}`,
+      (member) =>
+        sql`SELECT * FROM conversations c WHERE ${member} = ${viewer.id} AND ${HAS_BEGUN} ${after} ${LATEST_FIRST}`,
     );
     const rows = await this.db.all<ConversationRow>(
       sql`${selectConversations(viewer, sql`(${sides})`)} ${LATEST_FIRST}`,
@@ -60,7 +65,7 @@ export class ConversationsService {
       sql`SELECT id FROM conversations c WHERE ${isBetween(viewer.id, otherId)} AND NOT ${isShieldedFrom(viewer)}`,
     );
     if (restricted && !existing) throw minorProtected();
-    return this.read(viewer, language, existing?.id ?? (await this.opener.open(viewer, otherId)));
+    return this.read(viewer, language, existing?.id ?? (await this.openNew(viewer, otherId)));
   }
 
   /** Messages from blocked, suspended and deleted accounts do not count. */
@@ -71,6 +76,13 @@ export class ConversationsService {
         WHERE ${member} = ${viewer.id} AND ${unread} > 0 AND ${isOpenTo(viewer.id)}`,
     );
     return (await this.db.all<{ total: number }>(sides)).reduce((sum, { total }) => sum + total, 0);
+  }
+
+  private openNew(viewer: Viewer, otherId: string): Promise<string> {
+    return this.db.transaction(async () => {
+      await this.limits.spend(viewer.id, 'chats');
+      return this.opener.open(viewer, otherId);
+    });
   }
 
   private async dropWithNoMemberLeft(accountId: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { CROWDED_OUT, MOST_SOCKETS } from '@cantera/domain/chat/events';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import type { Server, Socket } from 'socket.io';
@@ -49,6 +50,11 @@ export class SocketRooms implements OnApplicationShutdown {
 
   join(socket: Socket, { id, sessionId }: Pick<Viewer, 'id' | 'sessionId'>): void {
     void socket.join([id, sessionId]);
+    const { adapter, sockets } = socket.nsp;
+    for (const socketId of [...(adapter.rooms.get(id) ?? [])].slice(0, -MOST_SOCKETS)) {
+      sockets.get(socketId)?.emit(CROWDED_OUT);
+      sockets.get(socketId)?.disconnect(true);
+    }
   }
 
   /** An operator's command ends sessions from another process, which cannot announce it. */

@@ -10,6 +10,7 @@ import { newId } from '../common/ids';
 import { LiveEvents } from '../common/live-events';
 import { found } from '../common/problem';
 import type { Onlooker } from '../profiles/shield';
+import { isTwin, ruleForRepeats } from './repeats';
 
 /**
  * What an outsider can send a minor: their one follow notice, a reply in a chat that the minor began,
@@ -39,8 +40,9 @@ export class Notifier {
     const byId = new Map(
       notices.filter(({ recipientId }) => recipientId !== actor.id).map((notice) => [newId(), notice]),
     );
-    const type = notices[0]?.type;
-    if (!type || byId.size === 0) return;
+    const [first] = notices;
+    if (!first || byId.size === 0) return;
+    const { type } = first;
     const rows = [...byId].map(([id, { recipientId, targetId, detail }]) => ({
       id,
       recipientId,
@@ -49,11 +51,22 @@ export class Notifier {
     }));
     const types = { id: 'uuid', recipientId: 'uuid', targetId: 'uuid', detail: 'text' } as const;
     const reached = PAST_THE_SHIELD.includes(type) ? existsFor(actor.id, 'p') : visibleTo(actor, 'p');
+    const incoming = jsonRows(this.db, 'n', types, rows);
+    const repeats = ruleForRepeats(first);
+    if (repeats === 'replaces') {
+      await this.db.run(sql`DELETE FROM notifications WHERE id IN (
+        SELECT twin.id FROM ${incoming} CROSS JOIN notifications twin WHERE ${isTwin(actor, type)})`);
+    }
+    const isNews =
+      repeats === 'dropped'
+        ? sql`NOT EXISTS (SELECT 1 FROM notifications twin WHERE ${isTwin(actor, type)})`
+        : sql`TRUE`;
     const stored = await this.db.all<{ id: string }>(sql`
       INSERT INTO notifications (id, "userId", "actorId", type, "targetId", detail, read, "createdAt")
       SELECT n.id, p."userId", ${actor.id}, ${type}, n."targetId", n.detail, FALSE, ${actor.now}
-      FROM ${jsonRows(this.db, 'n', types, rows)} CROSS JOIN profiles p
-      WHERE p."userId" = n."recipientId" AND ${reached} AND p."mutedNotifications" NOT LIKE ${`%"${type}"%`}
+      FROM ${incoming} CROSS JOIN profiles p
+      WHERE p."userId" = n."recipientId" AND ${reached} AND ${isNews}
+        AND p."mutedNotifications" NOT LIKE ${`%"${type}"%`}
       ON CONFLICT ("userId", "targetId") WHERE type = 'message'
         DO UPDATE SET id = excluded.id, read = FALSE, "createdAt" = excluded."createdAt"
       RETURNING id`);

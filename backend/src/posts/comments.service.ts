@@ -58,7 +58,7 @@ export class CommentsService {
         createdAt: viewer.now,
       });
       await this.notifier.send(viewer, postAuthorId, { type: 'comment', targetId: postId });
-      await this.mentions.notify(viewer, mentions, postId);
+      await this.mentions.notify(viewer, mentions, postId, postAuthorId);
       return this.one(viewer, id);
     });
   }

@@ -10,6 +10,9 @@ import { Notifier } from '../notifications/notifier';
 
 export type ShownMentions = Pick<Writing, 'mentions' | 'mentionedUsernames'>;
 
+/** For each post or comment, its edits included. Later mentions are links only. */
+const MOST_NOTIFIED = 10;
+
 const idsIn = (row: { mentions: string }): string[] => JSON.parse(row.mentions) as string[];
 
 @Injectable()
@@ -31,8 +34,10 @@ export class Mentions {
     return usernames.flatMap((username) => ids.get(username) ?? []);
   }
 
-  async notify(writer: Viewer, accountIds: string[], postId: string): Promise<void> {
-    for (const id of accountIds) await this.notifier.send(writer, id, { type: 'mention', targetId: postId });
+  /** `toldAlready` has had a notice of the same writing. */
+  async notify(writer: Viewer, accountIds: string[], postId: string, toldAlready?: string): Promise<void> {
+    for (const id of accountIds.slice(0, MOST_NOTIFIED))
+      if (id !== toldAlready) await this.notifier.send(writer, id, { type: 'mention', targetId: postId });
   }
 
   /** Skips whoever was told before, so that taking a name out and putting it back does not notify again. */
@@ -42,7 +47,9 @@ export class Mentions {
       SELECT "userId" FROM notifications WHERE "actorId" = ${writer.id} AND "targetId" = ${postId} AND type = 'mention'`);
     await this.notify(
       writer,
-      addedIds.filter((id) => !told.some(({ userId }) => userId === id)),
+      addedIds
+        .filter((id) => !told.some(({ userId }) => userId === id))
+        .slice(0, Math.max(0, MOST_NOTIFIED - told.length)),
       postId,
     );
   }

@@ -6,7 +6,6 @@ import type { ProfileChanges } from '@cantera/domain/profiles/inputs';
 import type { OwnProfile } from '@cantera/domain/profiles/replies';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { toInstantOrNull } from '../common/clock';
 import { Database } from '../common/database/database';
 import type { RawRow } from '../common/database/rows';
 import { found, refuseFaults } from '../common/problem';
@@ -15,6 +14,7 @@ import { Config } from '../config/config';
 import { keyOfMediaUrl } from '../common/media-urls';
 import { MediaClaims } from '../media/media-claims';
 import { OpenQuota } from '../plans/open-quota';
+import { currentPlanOf } from '../profiles/current-plan';
 import { ProfileEvents } from '../profiles/profile-events';
 import { IdentityChanges } from '../verification/identity-changes';
 import { toDetails } from '../profiles/card-rows';
@@ -43,8 +43,7 @@ export class OwnProfileService {
       lat: row.lat,
       lng: row.lng,
       onboarded: row.region !== null || row.accountType === 'moderator',
-      plan: viewer.plan,
-      planRenewsAt: viewer.plan === 'free' ? null : toInstantOrNull(row.planRenewsAt),
+      ...currentPlanOf(row, viewer.now),
       usage: await this.quota.usageOf(viewer),
       mutedNotifications: JSON.parse(row.mutedNotifications) as NotificationType[],
       pendingIdentity: await this.identityChanges.pendingOf(row, viewer.today),

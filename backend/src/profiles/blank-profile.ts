@@ -15,6 +15,7 @@ export function blankProfile({ userId, username, accountType, country, sport }: 
     available: false,
     plan: 'free',
     planRenewsAt: null,
+    planRenews: null,
     mutedNotifications: [],
     region: null,
     lat: null,

@@ -325,6 +325,8 @@ export const ROUTES: Record<string, Entry> = {
     'keeps',
     ({ player }) => ({ input: { targetType: 'user', targetId: player.id, reason: 'Spam' } }),
   ],
+  'GET /billing/plan': ['player', MEMBERS, 'unrelated'],
+  'POST /billing/cancel': ['player', MEMBERS, 'unrelated'],
   'GET /billing/checkout': ['player', MEMBERS, 'unrelated'],
   'POST /billing/receipts': [
     'player',

@@ -14,7 +14,11 @@ export const PLANS_ON_SALE: Record<AccountType, PaidPlan[]> = {
 
 export interface CurrentPlan {
   plan: Plan;
+  /** When a paid plan renews or, if `planRenews` is false, ends. */
   planRenewsAt: Instant | null;
+  planRenews: boolean;
+  /** A plan whose month ran out with no cancellation. It is in force again once its renewal's receipt arrives. */
+  renewalDue?: PaidPlan;
 }
 
 export interface CheckoutStatus {

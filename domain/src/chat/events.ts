@@ -16,3 +16,7 @@ export interface ClientEvents {
   'message.edit': { input: EditEvent; reply: Message };
   'message.read': { input: ReadEvent; reply: ReadReceipt };
 }
+
+export const MOST_SOCKETS = 10;
+/** Sent to an account's oldest socket as it is closed to make room for a new one. */
+export const CROWDED_OUT = 'socket.crowded';

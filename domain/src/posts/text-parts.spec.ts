@@ -4,12 +4,18 @@ import { completeMention, mentionBeingTyped, splitText, usernamesIn } from './te
 test.each([
   ['Bien, @Ana_GK. (@bea) @ana_gk', ['ana_gk', 'bea']],
   ['name@ana_gk.es https://example.com/@ana_gk https://example.com/?a=@bea', []],
+  ['IG: @juan.perez10 con @juan-carlos y @ana_gk.92', []],
+  ['@ana_gk... @bea- @eva. Luego', ['ana_gk', 'bea', 'eva']],
   [`@ab @${'a'.repeat(31)} @begoña`, []],
 ])('the mentions of %s', (text, usernames) => expect(usernamesIn(text)).toEqual(usernames));
 
 test.each([
   ['(mira https://example.com/a).', ['https://example.com/a']],
   ['http://example.com/Real_(club), ya', ['http://example.com/Real_(club)']],
+  [
+    'https://example.com/gol⚽🔥 https://example.com/año!🇲🇽',
+    ['https://example.com/gol', 'https://example.com/año'],
+  ],
   ['javascript:alert(1) ftp://example.com https://...', []],
 ])('the links of %s', (text, links) => {
   expect(splitText(text).flatMap((part) => (part.kind === 'link' ? [part.text] : []))).toEqual(links);

@@ -6,7 +6,10 @@ export type TextPart =
 // An @ that follows a word or a slash belongs to an address, not to a mention.
 const MENTION_START = String.raw`(?<![\p{L}\p{N}\p{M}_@/])@`;
 const WORD_CHARACTER = String.raw`[\p{L}\p{N}\p{M}_]`;
-const LINK_OR_MENTION = new RegExp(String.raw`https?://[^\s<>"]+|${MENTION_START}${WORD_CHARACTER}+`, 'giu');
+// A name that goes on after a dot or a hyphen is a handle from elsewhere.
+const MENTION = String.raw`${MENTION_START}${WORD_CHARACTER}+(?![.-]?${WORD_CHARACTER})`;
+const EMOJI = String.raw`\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}\u200D\uFE0F\u20E3`;
+const LINK_OR_MENTION = new RegExp(String.raw`https?://[^\s<>"${EMOJI}]+|${MENTION}`, 'giu');
 const MENTION_AT_END = new RegExp(`${MENTION_START}(${WORD_CHARACTER}{1,30})$`, 'u');
 const SENTENCE_MARKS = `.,;:!?'»”’…]}`;
 

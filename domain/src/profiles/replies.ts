@@ -1,8 +1,9 @@
+import type { CurrentPlan } from '../billing/plans';
 import type { AccountType, Branch, Country, DominantSide, Level, ProRole, Sport } from '../catalog/enums';
-import type { Instant, PlainDate } from '../common/replies';
+import type { PlainDate } from '../common/replies';
 import type { CareerSummary, HistoryEntry, StatEntry } from '../history/replies';
 import type { NotificationType } from '../notifications/types';
-import type { Plan, Usage } from '../plans/limits';
+import type { Usage } from '../plans/limits';
 
 /** A person or club in a list. It holds nothing private, and showing it spends no open. */
 export interface Card {
@@ -63,7 +64,7 @@ export interface ProfilePage extends ProfileDetails {
 /** What opening a username gives. */
 export type OpenedProfile = ProfilePage | RestrictedProfile;
 
-export interface OwnProfile extends ProfileDetails {
+export interface OwnProfile extends CurrentPlan, ProfileDetails {
   email: string;
   birthDate: PlainDate | null;
   lat: number | null;
@@ -71,8 +72,6 @@ export interface OwnProfile extends ProfileDetails {
   /** True once the last onboarding step has set the region. */
   onboarded: boolean;
   /** The plan in force: a lapsed one reads as free. */
-  plan: Plan;
-  planRenewsAt: Instant | null;
   usage: Usage;
   mutedNotifications: NotificationType[];
   /** A new name or birth date, while it waits for a moderator, or first for an ID photo. */

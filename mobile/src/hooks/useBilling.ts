@@ -3,18 +3,20 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { fetchCheckout, redeemReceipt, type Billing, type PlanOnSale } from '../services/billing';
+import { fetchCheckout, type Billing, type PlanOnSale } from '../services/billing';
 import { localBilling } from '../services/local-billing';
 import { queryKeys } from '../services/query-keys';
 import { replyOf } from '../services/refusal';
+import { buy, cancel, restore } from '../services/subscription';
 import { useErrorToast } from './useErrorMessage';
 import { meQuery, useMe } from './useMe';
 
 /** The one place that chooses the store. */
-const useBilling = (): Billing => localBilling(useMe());
+export const useBilling = (): Billing => localBilling(useMe());
 
 export interface Shop {
   plans: PlanOnSale[];
@@ -34,21 +36,29 @@ export function useShop(): UseQueryResult<Shop> {
   });
 }
 
-/** Gives the plan in force afterwards, or null if there was no receipt to send. */
+export function showPlan(queries: QueryClient): Promise<void> {
+  // Only what the old plan refused is asked for again: opening any other profile would record a view.
+  void queries.resetQueries({ predicate: ({ state }) => replyOf(state.error)?.code === 'plan_limit' });
+  return queries.invalidateQueries(meQuery);
+}
+
+/** Gives the plan in force afterwards, or null if the buyer backed out. */
 export function useCheckout(): UseMutationResult<CurrentPlan | null, unknown, PaidPlan | 'restore'> {
   const billing = useBilling();
   const queries = useQueryClient();
   return useMutation({
-    mutationFn: async (wanted) => {
-      const receipt = await (wanted === 'restore' ? billing.restore() : billing.purchase(wanted));
-      return receipt && redeemReceipt(receipt);
-    },
-    onSuccess: async (current) => {
-      if (!current) return;
-      // Only what the old plan refused is asked for again: opening any other profile would record a view.
-      void queries.resetQueries({ predicate: ({ state }) => replyOf(state.error)?.code === 'plan_limit' });
-      await queries.invalidateQueries(meQuery);
-    },
+    mutationFn: (wanted) => (wanted === 'restore' ? restore(billing) : buy(billing, wanted)),
+    onSuccess: (current) => current && showPlan(queries),
+    onError: useErrorToast(),
+  });
+}
+
+export function useCancelPlan(): UseMutationResult<CurrentPlan, unknown, void> {
+  const billing = useBilling();
+  const queries = useQueryClient();
+  return useMutation({
+    mutationFn: () => cancel(billing),
+    onSuccess: () => showPlan(queries),
     onError: useErrorToast(),
   });
 }

@@ -4,7 +4,7 @@ import type { OfferShelf } from '@cantera/domain/offers/statuses';
 import type { OfferFilters } from '@cantera/domain/search/filters';
 import { useFocusEffect } from '@react-navigation/native';
 import { useQuery, useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { fetchClubOffers, fetchOfferPreview, fetchOffers, openOffer } from '../services/offers';
 import { KEPT_OFFLINE } from '../services/query-cache';
 import { queryKeys } from '../services/query-keys';
@@ -27,6 +27,7 @@ export const useOfferPreview = (id: string): UseQueryResult<OfferPreview> =>
 /** Reading an offer can spend an open, so it is fetched only when the user opens its screen. */
 export function useOffer(id: string): UseQueryResult<Offer> {
   const queries = useQueryClient();
+  const [openedAt] = useState(Date.now);
   const query = useQuery({
     queryKey: queryKeys.offer(id),
     queryFn: async () => {
@@ -35,8 +36,11 @@ export function useOffer(id: string): UseQueryResult<Offer> {
       return offer;
     },
     // `static` ignores focus, reconnection and invalidation. An offer that was applied to is free to read again.
-    staleTime: ({ state }) => (state.data?.application ? Infinity : 'static'),
-    gcTime: 0,
+    staleTime: ({ state }) => {
+      if (Math.max(state.dataUpdatedAt, state.errorUpdatedAt) < openedAt) return 0;
+      return state.data?.application ? Infinity : 'static';
+    },
+    ...KEPT_OFFLINE,
   });
 
   const { refetch } = query;

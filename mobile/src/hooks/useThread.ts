@@ -11,6 +11,7 @@ import { storeMessage, type Thread } from './thread-cache';
 import { useMarkSeen } from './useMarkSeen';
 import { useMe } from './useMe';
 import { usePages, type Pages } from './usePages';
+import { useSeenMessages } from './useSeenMessages';
 
 interface OpenThread {
   query: Pages<Message>;
@@ -28,7 +29,8 @@ export function useThread(conversationId: string, isAtNewest: boolean): OpenThre
     (cursor) => fetchMessages(conversationId, cursor),
     KEPT_OFFLINE,
   );
-  const messages = useMemo(() => query.data?.pages.flatMap(({ items }) => items) ?? [], [query.data]);
+  const loaded = useMemo(() => query.data?.pages.flatMap(({ items }) => items) ?? [], [query.data]);
+  const messages = useSeenMessages(conversationId, loaded);
   const queue = useStore(outboxOf(me.id).queue);
   const unread = messages.find(({ senderId, readAt }) => senderId !== me.id && !readAt);
   useMarkSeen(unread && isAtNewest ? { conversationId, upToSequence: unread.sequence } : undefined);

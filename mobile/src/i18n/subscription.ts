@@ -8,7 +8,16 @@ export const useSubscriptionTexts = defineTexts('subscription', {
     free: 'Gratis',
     title: 'Suscripción',
     currentPlan: 'Plan actual',
-    renews: 'Fecha de renovación: {{date}}',
+    renews: 'Se renueva el {{date}}.',
+    ends: 'Termina el {{date}}.',
+    afterwards: 'Después pasas al plan Gratis, con {{opens}} ofertas al mes. Conservas tus candidaturas.',
+    clubAfterwards:
+      'Después pasas al plan Gratis, con {{opens}} perfiles al mes. Tus ofertas abiertas siguen abiertas, y podrás publicar otra cuando tengas menos de {{cap}}.',
+    cancel: 'Cancelar la suscripción',
+    askCancel: '¿Dejar de renovar {{plan}}?',
+    confirmCancel: 'Dejar de renovar',
+    overCap:
+      'Tienes {{open}} ofertas abiertas y tu plan actual permite {{cap}}. Siguen abiertas; para publicar otra, quédate con menos de {{cap}} o mejora tu plan.',
     profileOpens: 'Perfiles abiertos este mes: {{used}} de {{limit}}',
     offerOpens: 'Ofertas vistas este mes: {{used}} de {{limit}}',
     unlimitedProfiles: 'Abre perfiles sin límite',
@@ -27,6 +36,11 @@ export const useSubscriptionTexts = defineTexts('subscription', {
     active: 'Ya tienes el plan {{plan}}',
   },
   mx: {
+    afterwards: 'Después pasas al plan Gratis, con {{opens}} vacantes al mes. Conservas tus solicitudes.',
+    clubAfterwards:
+      'Después pasas al plan Gratis, con {{opens}} perfiles al mes. Tus vacantes abiertas siguen abiertas, y podrás publicar otra cuando tengas menos de {{cap}}.',
+    overCap:
+      'Tienes {{open}} vacantes abiertas y tu plan actual permite {{cap}}. Siguen abiertas; para publicar otra, quédate con menos de {{cap}} o mejora tu plan.',
     offerOpens: 'Vacantes vistas este mes: {{used}} de {{limit}}',
     unlimitedOffers: 'Abre vacantes y postúlate sin límite',
     offerCap: 'Hasta {{cap}} vacantes abiertas a la vez',
@@ -37,7 +51,16 @@ export const useSubscriptionTexts = defineTexts('subscription', {
     free: 'Free',
     title: 'Subscription',
     currentPlan: 'Current plan',
-    renews: 'Renewal date: {{date}}',
+    renews: 'Renews on {{date}}.',
+    ends: 'Ends on {{date}}.',
+    afterwards: 'You then move to the Free plan, with {{opens}} offers a month. You keep your applications.',
+    clubAfterwards:
+      'You then move to the Free plan, with {{opens}} profiles a month. Your open offers stay open, and you can publish another once you have fewer than {{cap}}.',
+    cancel: 'Cancel subscription',
+    askCancel: 'Stop renewing {{plan}}?',
+    confirmCancel: 'Stop renewing',
+    overCap:
+      'You have {{open}} open offers, and your current plan allows {{cap}}. They stay open; to publish another, get below {{cap}} or upgrade.',
     profileOpens: 'Profiles opened this month: {{used}} of {{limit}}',
     offerOpens: 'Offers opened this month: {{used}} of {{limit}}',
     unlimitedProfiles: 'Open profiles without limit',

@@ -18,9 +18,17 @@ export interface Billing {
   purchase(planId: PaidPlan): Promise<ReceiptInput | null>;
   /** The latest purchase, if there is one. */
   restore(): Promise<ReceiptInput | null>;
+  /** The charge for the month after one that has run out, or null if the store made none. */
+  renewal(planId: PaidPlan): Promise<ReceiptInput | null>;
+  /** Opens the store's page for cancelling, and resolves on the return from it. */
+  openSubscriptions?(): Promise<void>;
 }
 
 export const fetchCheckout = (): Promise<CheckoutStatus> => api.get('/billing/checkout');
+
+export const fetchCurrentPlan = (): Promise<CurrentPlan> => api.get('/billing/plan');
+
+export const cancelRenewal = (): Promise<CurrentPlan> => api.post('/billing/cancel');
 
 export const redeemReceipt = (receipt: ReceiptInput): Promise<CurrentPlan> =>
   api.post('/billing/receipts', receipt);

@@ -1,4 +1,4 @@
-import type { ClientEvents, ServerEvents } from '@cantera/domain/chat/events';
+import { CROWDED_OUT, type ClientEvents, type ServerEvents } from '@cantera/domain/chat/events';
 import type { ErrorReply } from '@cantera/domain/common/replies';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
@@ -73,6 +73,8 @@ export function keepSocketOpen(userId: string, listeners: ServerEvents, onConnec
     socket.disconnect();
     tryLater();
   });
+  // Coming straight back would push out another of the account's sockets, so this one waits to be looked at.
+  socket.on(CROWDED_OUT, () => (state = 'waiting'));
   socket.on('disconnect', tryLater);
   for (const [name, listener] of Object.entries(listeners)) socket.on(name, listener);
 

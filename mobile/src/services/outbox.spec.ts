@@ -51,6 +51,23 @@ test('a busy server holds the queue back without changing its order', async () =
   expect(sends()).toEqual(['token-a uno', 'token-a uno', 'token-a uno', 'token-a dos']);
 });
 
+test('after a fault on the server, a chat keeps its order and the other chats go on', async () => {
+  const delivered = [];
+  const take = ({ body }) => (delivered.push(body.body), {});
+  serve({
+    [SEND]: (call) =>
+      delivered.includes('aparte') ? take(call) : refuse(500, 'server_fault', 'Ha fallado.'),
+    'POST /conversations/other/messages': take,
+  });
+  await signIn('a');
+  for (const body of ['uno', 'dos', 'tres']) await outboxOf('a').add('chat', body);
+  await outboxOf('a').add('other', 'aparte');
+  run('a');
+  await emptied('a');
+  expect(sends()).toEqual(['token-a uno', 'token-a uno', 'token-a dos', 'token-a tres']);
+  expect(delivered).toEqual(['aparte', 'uno', 'dos', 'tres']);
+});
+
 test('signing out erases what was queued', async () => {
   serve({ [SEND]: NETWORK_FAILURE });
   await signIn('a');

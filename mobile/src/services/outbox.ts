@@ -14,8 +14,10 @@ export interface QueuedMessage {
   conversationId: string;
   body: string;
   queuedAt: number;
-  /** Why the server refused it. It then waits to be retried or discarded. */
+  /** Why the server did not take it. It can then be retried or discarded. */
   refusal?: string;
+  /** The fault was the server's own: it is tried again by itself, and its chat's later messages wait behind it. */
+  keepsItsTurn?: boolean;
 }
 
 /** Answers that are about the moment, not about the message. */
@@ -55,12 +57,13 @@ class Outbox {
   }
 
   retry(message: QueuedMessage): Promise<void> {
-    return this.keep({ ...message, refusal: undefined });
+    return this.keep({ ...message, refusal: undefined, keepsItsTurn: false });
   }
 
   async remove({ clientId }: QueuedMessage): Promise<void> {
     this.queue.setState((queue) => queue.filter((queued) => queued.clientId !== clientId), true);
     await AsyncStorage.removeItem(this.keyOf(clientId));
+    void this.flush();
   }
 
   /** A key for each message, so that two browser tabs cannot overwrite each other's. */
@@ -96,23 +99,33 @@ class Outbox {
     if (this.sending) return;
     this.sending = true;
     clearTimeout(this.nextTry);
-    try {
-      await this.loaded;
-      for (let next = this.nextToSend(); next; next = this.nextToSend()) await this.deliver(next);
-      this.failures = 0;
-    } catch {
-      if (this.onDelivered) this.nextTry = setTimeout(() => void this.flush(), backoff(this.failures++));
-    } finally {
-      this.sending = false;
-    }
+    const allTried = await this.sendInOrder().catch(() => false);
+    this.sending = false;
+    if (allTried) this.failures = 0;
+    else if (this.onDelivered) this.nextTry = setTimeout(() => void this.flush(), backoff(this.failures++));
   }
 
-  private nextToSend(): QueuedMessage | undefined {
+  /** Gives false if a chat is left waiting. */
+  private async sendInOrder(): Promise<boolean> {
+    await this.loaded;
+    const waiting: string[] = [];
+    for (let next = this.nextToSend(waiting); next; next = this.nextToSend(waiting))
+      if (!(await this.deliver(next))) waiting.push(next.conversationId);
+    return waiting.length === 0;
+  }
+
+  private nextToSend(waitingChats: string[]): QueuedMessage | undefined {
     if (!this.onDelivered || !this.isActive || !onlineManager.isOnline()) return undefined;
-    return this.queue.getState().find(({ refusal }) => !refusal);
+    return this.queue
+      .getState()
+      .find(
+        ({ conversationId, refusal, keepsItsTurn }) =>
+          (!refusal || keepsItsTurn) && !waitingChats.includes(conversationId),
+      );
   }
 
-  private async deliver(message: QueuedMessage): Promise<void> {
+  /** Gives false if the chat's later messages must wait. */
+  private async deliver(message: QueuedMessage): Promise<boolean> {
     const { conversationId, body, clientId } = message;
     try {
       const sent = await sendMessage({ conversationId, body, clientId });
@@ -120,9 +133,14 @@ class Outbox {
     } catch (error) {
       const reply = replyOf(error);
       if (!reply || PASSING_STATUSES.includes(reply.statusCode) || !this.isActive) throw error;
-      return this.keep({ ...message, refusal: reply.message });
+      const keepsItsTurn = reply.statusCode >= 500;
+      // It may have been discarded while it was tried again.
+      if (this.queue.getState().some((queued) => queued.clientId === clientId))
+        await this.keep({ ...message, refusal: reply.message, keepsItsTurn });
+      return !keepsItsTurn;
     }
     await this.remove(message);
+    return true;
   }
 }
 

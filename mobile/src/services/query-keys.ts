@@ -62,6 +62,7 @@ export const queryKeys = {
   conversations: ['conversations'],
   chatList: ['conversations', 'list'],
   conversation: (id: string) => ['conversations', 'one', id],
+  seenMessages: (conversationId: string) => ['seen-messages', conversationId],
   threads: ['threads'],
   thread: (conversationId: string) => ['threads', conversationId],
 

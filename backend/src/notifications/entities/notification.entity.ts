@@ -4,7 +4,7 @@ import { OfAccount } from '../../profiles/entities/profile.entity';
 
 @Entity('notifications')
 @Index('notifications_user', ['userId', 'id'])
-@Index('notifications_actor', ['actorId'])
+@Index('notifications_actor', ['actorId', 'userId', 'createdAt'])
 @Index('notifications_unread', ['userId', 'id'], { where: 'read = FALSE' })
 @Index('notifications_conversation', ['userId', 'targetId'], { unique: true, where: "type = 'message'" })
 export class Notification {

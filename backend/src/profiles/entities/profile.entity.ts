@@ -49,6 +49,7 @@ export class Profile {
   @Column('bigint', { nullable: true }) listedAt!: number | null;
   @Column('text') plan!: Plan;
   @Column('bigint', { nullable: true }) planRenewsAt!: number | null;
+  @Column('boolean', { nullable: true }) planRenews!: boolean | null;
   @Column('text') displayName!: string;
   @Column('uuid', { nullable: true }) photoKey!: string | null;
   @Column('integer', { nullable: true }) heightCm!: number | null;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { palette } from '../../theme';
-import { Text } from '../ui/Text';
+import { LinkedText } from '../ui/LinkedText';
 
 export function ApplicationNote({ note }: { note: string | null }): ReactElement | null {
   if (!note) return null;
   return (
-    <Text selectable variant="small" style={styles.quote}>
-      {note}
-    </Text>
+    <View style={styles.quote}>
+      <LinkedText selectable variant="small" text={note} />
+    </View>
   );
 }
 

@@ -12,6 +12,7 @@ import { dotted } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
+import { LinkedText } from '../ui/LinkedText';
 import { Text } from '../ui/Text';
 import { Holdable } from './Holdable';
 
@@ -26,9 +27,7 @@ interface BubbleProps {
 function Bubble({ look, body, selectable, children }: BubbleProps): ReactElement {
   return (
     <View style={[styles.bubble, styles[look]]}>
-      <Text ink={look === 'own' ? 'onAccent' : 'text'} selectable={selectable}>
-        {body}
-      </Text>
+      <LinkedText text={body} ink={look === 'own' ? 'onAccent' : 'text'} selectable={selectable} />
       <Row gap="xs" style={styles.meta}>
         {children}
       </Row>

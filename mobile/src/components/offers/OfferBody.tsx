@@ -13,6 +13,7 @@ import { AccountName } from '../profile/AccountName';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
+import { LinkedText } from '../ui/LinkedText';
 import { Panel } from '../ui/Panel';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
@@ -96,7 +97,7 @@ export function OfferBody({ offer, children }: Props): ReactElement {
         (part) =>
           offer[part] && (
             <Panel key={part} gap="sm" title={t(part)}>
-              <Text selectable>{offer[part]}</Text>
+              <LinkedText selectable text={offer[part]} />
             </Panel>
           ),
       )}

@@ -1,17 +1,16 @@
 import { OPEN_OFFER_CAPS } from '@cantera/domain/plans/limits';
 import type { ReactElement } from 'react';
-import { useDates } from '../../hooks/useDates';
 import { useMe } from '../../hooks/useMe';
 import { useSubscriptionTexts } from '../../i18n/subscription';
 import { Column } from '../ui/Layout';
 import { Panel } from '../ui/Panel';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
+import { PlanTerm } from './PlanTerm';
 
 export function CurrentPlanPanel(): ReactElement {
   const t = useSubscriptionTexts();
-  const { day } = useDates();
-  const { accountType, plan, planRenewsAt, usage } = useMe();
+  const { accountType, plan, usage } = useMe();
   const isClub = accountType === 'club';
   const kind = isClub ? 'profileOpens' : 'offerOpens';
   const [used, limit] = [usage[kind], usage.openLimit];
@@ -24,7 +23,7 @@ export function CurrentPlanPanel(): ReactElement {
         </Text>
         <Text variant="display">{t(plan)}</Text>
       </Column>
-      {planRenewsAt && <Text variant="small">{t('renews', { date: day(planRenewsAt) })}</Text>}
+      <PlanTerm />
       {limit !== null && (
         <>
           <Text variant="small">{t(kind, { used, limit })}</Text>

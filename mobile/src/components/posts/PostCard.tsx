@@ -10,11 +10,11 @@ import { useVideoUploads } from '../../store/video-uploads';
 import { space } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
+import { LinkedText } from '../ui/LinkedText';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Byline } from './Byline';
-import { LinkedText } from './LinkedText';
 import { UploadState } from './UploadState';
 import { VideoTile } from './VideoTile';
 
@@ -63,7 +63,7 @@ export const PostCard = memo(function PostCard({ post, detail }: Props): ReactEl
         onEdit={editable ? () => go('Composer') : undefined}
         onDelete={remove}
       />
-      <LinkedText writing={post} />
+      <LinkedText text={post.text} mentionedUsernames={post.mentionedUsernames} />
       {post.videoUrl && (detail?.player ?? <VideoTile post={post} onPress={open} />)}
       {unfinished && post.authorId === me.id && <UploadState post={post} />}
       <Row gap="md">

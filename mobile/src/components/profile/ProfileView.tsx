@@ -11,8 +11,8 @@ import { ClubOpenOffers } from '../offers/ClubOpenOffers';
 import { OpensLeft } from '../plans/OpensLeft';
 import { ProfilePosts } from '../posts/ProfilePosts';
 import { Column } from '../ui/Layout';
-import { Text } from '../ui/Text';
 import { PrivateNote } from '../watchlist/PrivateNote';
+import { LinkedText } from '../ui/LinkedText';
 import { FollowCounts } from './FollowCounts';
 import { OwnActions } from './OwnActions';
 import { ProfileHeader } from './ProfileHeader';
@@ -34,7 +34,7 @@ export function ProfileView({ profile }: { profile: ProfilePage }): ReactElement
       {accountType === 'professional' && <Qualifications entries={history} />}
       {isPerson && <CareerGlance profile={profile} />}
       {isPerson && me.accountType === 'club' && <OpensLeft />}
-      {bio && <Text selectable>{bio}</Text>}
+      {bio && <LinkedText selectable text={bio} />}
       {!isPerson && me.accountType !== 'moderator' && <ClubOpenOffers clubId={profile.id} />}
       <CareerSection profile={profile} />
       {accountType === 'player' && <Qualifications entries={history} />}

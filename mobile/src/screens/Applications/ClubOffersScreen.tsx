@@ -8,18 +8,21 @@ import { NotificationBell } from '../../components/notifications/NotificationBel
 import { Button } from '../../components/ui/Button';
 import { ChipTabs } from '../../components/ui/ChipTabs';
 import { NothingHere } from '../../components/ui/NothingHere';
+import { Notice } from '../../components/ui/Notice';
 import { PagedList } from '../../components/ui/PagedList';
 import { Tag } from '../../components/ui/Tag';
 import { WatchlistButton } from '../../components/watchlist/WatchlistButton';
 import { useClubOffers } from '../../hooks/useOffers';
 import { useApplicationTexts } from '../../i18n/applications';
 import { useCommonTexts } from '../../i18n/common';
+import { useSubscriptionTexts } from '../../i18n/subscription';
 import { space } from '../../theme';
 
 const SHELVES: (OfferShelf | 'all')[] = ['all', 'open', 'draft', 'closed', 'deleted'];
 
 export default function ClubOffersScreen(): ReactElement {
   const t = useApplicationTexts();
+  const plans = useSubscriptionTexts();
   const common = useCommonTexts();
   const navigation = useNavigation();
   const [shelf, setShelf] = useState<OfferShelf | 'all'>('all');
@@ -28,11 +31,15 @@ export default function ClubOffersScreen(): ReactElement {
 
   const allowance = openCap ? (
     <View style={styles.allowance}>
-      <Tag
-        icon="megaphone-outline"
-        tone={openCount >= openCap ? 'warning' : 'neutral'}
-        label={t('openOfCap', { open: openCount, cap: openCap })}
-      />
+      {openCount > openCap ? (
+        <Notice tone="warning" message={plans('overCap', { open: openCount, cap: openCap })} />
+      ) : (
+        <Tag
+          icon="megaphone-outline"
+          tone={openCount >= openCap ? 'warning' : 'neutral'}
+          label={t('openOfCap', { open: openCount, cap: openCap })}
+        />
+      )}
     </View>
   ) : undefined;
   const emptyText = shelf === 'all' ? 'noOffers' : 'emptyShelf';

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
-import { LinkedText } from '../../components/posts/LinkedText';
 import { PostForm } from '../../components/posts/PostForm';
 import { UploadState } from '../../components/posts/UploadState';
 import { Button } from '../../components/ui/Button';
+import { LinkedText } from '../../components/ui/LinkedText';
 import { Loaded } from '../../components/ui/Loaded';
 import { Panel } from '../../components/ui/Panel';
 import { Text } from '../../components/ui/Text';
@@ -45,7 +45,7 @@ export default function ComposerScreen({ route, navigation }: ScreenProps<'Compo
       footer={<Button variant="secondary" label={common('done')} onPress={() => navigation.goBack()} />}
     >
       <Panel>
-        <LinkedText writing={saved} />
+        <LinkedText text={saved.text} mentionedUsernames={saved.mentionedUsernames} />
         {sending && <UploadState post={saved} />}
       </Panel>
       {sending && (

@@ -58,7 +58,9 @@ function NotYours(): ReactElement {
 function StoredOfferEditor({ offerId }: { offerId: string }): ReactElement {
   const t = useOfferEditorTexts();
   const me = useMe();
-  const query = useOffer(offerId);
+  const read = useOffer(offerId);
+  // A copy kept for reading offline is no start for an edit.
+  const query = { ...read, data: read.isFetchedAfterMount ? read.data : undefined };
   if (query.data) return query.data.clubId === me.id ? <Editor opened={query.data} /> : <NotYours />;
   return (
     <Screen title={t('editOffer')}>

@@ -8,6 +8,7 @@ const button = (name: string) => screen.findByRole('button', { name });
 test('a purchase whose receipt did not get through can be restored, and then leads back', async () => {
   serve({
     'GET /billing/checkout': { available: true },
+    'GET /billing/plan': { plan: 'free', planRenewsAt: null, planRenews: false },
     'POST /billing/receipts': refuse(429, 'too_fast', 'Espera'),
   });
   const { navigated } = await renderScreen(SubscriptionScreen, { params: { returnAfterPurchase: true } });
@@ -32,6 +33,6 @@ test('a server with no validator shows the plan and its date, and sells nothing'
   const me = anAccount({ accountType: 'club', plan: 'gold', planRenewsAt: '2027-02-05T12:00:00.000Z' });
   await renderScreen(SubscriptionScreen, { me });
   await screen.findByText(/compras no están disponibles/);
-  expect(screen.getByText(/Fecha de renovación: \d feb 2027/)).toBeTruthy();
+  expect(screen.getByText(/Termina el \d feb 2027\. Después pasas al plan Gratis/)).toBeTruthy();
   expect(await button('Elegir Star')).toBeDisabled();
 });
