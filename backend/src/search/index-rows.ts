@@ -21,7 +21,7 @@ import { rankOf, STAGE_ENDS } from './rank';
 import * as term from './terms';
 import { tileTermsOf } from './tiles';
 
-export type IndexedProfile = Omit<Profile, 'career' | 'mutedNotifications'>;
+export type IndexedProfile = Omit<Profile, 'career' | 'mutedNotifications' | 'planRenews'>;
 
 /** `adultAt` is set for a minor, whose row must be written again at that instant. */
 const COLUMNS = [...RANGE_FIELDS, 'x', 'y', 'z', 'adultAt'] as const;
