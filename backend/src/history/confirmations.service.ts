@@ -4,6 +4,7 @@ import type { ConfirmationRequest, HistoryEntry } from '@cantera/domain/history/
 import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { DailyLimits } from '../common/daily-limits';
+import { nameAsSeenBy } from '../profiles/frozen-look-sql';
 import { visibleTo } from '../profiles/visibility';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
@@ -107,10 +108,12 @@ export class ConfirmationsService {
     { confirmation, cursor }: ConfirmationsQuery,
   ): Promise<Page<ConfirmationRequest>> {
     const after = cursor ? readRankedCursor(cursor) : undefined;
-    const rows = await this.db.all<EntryReadRow>(sql`
-      ${selectEntries(club.id)} JOIN profiles p ON p."userId" = e."userId"
+    // What the club has confirmed stays in its list across a block, so that it can be taken back.
+    const listed = confirmation === 'confirmed' ? sql`p.hidden = FALSE` : visibleTo(club, 'p');
+    const rows = await this.db.all<EntryReadRow & { ownerName: string }>(sql`
+      ${selectEntries(club.id, sql`, ${nameAsSeenBy(club.id, 'p')} AS "ownerName"`)} JOIN profiles p ON p."userId" = e."userId"
       WHERE e."clubId" = ${club.id} AND e.confirmation = ${confirmation ?? 'pending'} AND e."deletedAt" IS NULL
-        AND ${visibleTo(club, 'p')} ${after ? sql`AND (e."askedAt", e.id) < (${after.rank}, ${after.id})` : empty}
+        AND ${listed} ${after ? sql`AND (e."askedAt", e.id) < (${after.rank}, ${after.id})` : empty}
       ORDER BY e."askedAt" DESC, e.id DESC ${PAGE_LIMIT}`);
     const { items, nextCursor } = toPage(rows, ({ askedAt, id }) =>
       writeRankedCursor({ rank: askedAt ?? 0, id }),
@@ -121,9 +124,11 @@ export class ConfirmationsService {
     );
     return {
       nextCursor,
-      items: items.flatMap((row) => {
+      items: items.map((row) => {
         const owner = owners.get(row.userId);
-        return owner ? { ...toEntry(row), owner } : [];
+        return owner
+          ? { ...toEntry(row), owner }
+          : { ...toEntry(row), owner: { displayName: row.ownerName }, blocked: true };
       }),
     };
   }

@@ -1,6 +1,6 @@
 import { factsOf, FACT_FIELDS } from '@cantera/domain/history/changes';
 import type { HistoryEntry } from '@cantera/domain/history/replies';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { existsFor } from '../profiles/visibility';
 import { columnsOf, type RawRow } from '../common/database/rows';
 import type { StoredEntry } from './entities/stored-entry.entity';
@@ -28,9 +28,9 @@ export type EntryReadRow = Pick<RawRow<StoredEntry>, (typeof FIELDS)[number]> & 
 };
 
 /** `SELECT … FROM` for entries, aliased `e`, as a viewer sees them: with no deleted spell and no hidden club. */
-export const selectEntries = (viewerId: string): Sql => sql`
+export const selectEntries = (viewerId: string, moreColumns: Sql = empty): Sql => sql`
   SELECT ${COLUMNS}, spell.id AS "spellId",
-    club.username AS "clubUsername", club."displayName" AS "clubName", club.verified AS "clubVerified"
+    club.username AS "clubUsername", club."displayName" AS "clubName", club.verified AS "clubVerified" ${moreColumns}
   FROM history_entries e
   LEFT JOIN history_entries spell ON spell.id = e."spellId" AND spell."deletedAt" IS NULL
   LEFT JOIN profiles club ON club."userId" = e."clubId" AND ${existsFor(viewerId, 'club')}`;

@@ -109,6 +109,28 @@ test('a club undoes either answer, and confirms what it had declined', async () 
   expect((await answer(club, id, 'confirmed').expect(200)).body.confirmation).toBe('confirmed');
 });
 
+test.each(['club', 'owner'])(
+  'during a block by the %s, a club can only take a confirmation back',
+  async (blocker) => {
+    const [owner, club] = [await server.player({ displayName: 'Ana Ruiz' }), await village()];
+    const [kept, waiting] = [await confirmed(owner, club), await asked(owner, club)];
+    await (blocker === 'club' ? club.put(`/blocks/${owner.id}`) : owner.put(`/blocks/${club.id}`)).expect(
+      204,
+    );
+    await owner.patch('/me', { displayName: 'Otro Nombre' }).expect(200);
+    const listed = () => everyPage(club, '/me/confirmations', { confirmation: 'confirmed' });
+    expect((await listed()).map(({ id, blocked, owner }) => ({ id, blocked, owner }))).toEqual([
+      { id: kept.id, blocked: true, owner: { displayName: 'Ana Ruiz' } },
+    ]);
+    for (const given of ['confirmed', 'declined', 'pending', 'none'])
+      await answer(club, waiting.id, given).expect(404);
+    for (const given of ['declined', 'pending']) await answer(club, kept.id, given).expect(404);
+    await answer(club, kept.id, 'none').expect(200);
+    expect([await listed(), (await entryOf(owner, kept.id)).confirmation]).toEqual([[], 'none']);
+    expect(await heardBy(server, owner)).toEqual(['confirmed']);
+  },
+);
+
 describe.each([true, false])('with a verified account: %s', (verified) => {
   async function scene() {
     const [owner, moderator] = [await server.player(), await server.moderator()];
