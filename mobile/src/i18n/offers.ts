@@ -1,7 +1,9 @@
+import { OFFER_WORDS } from '@cantera/domain/wording/offer-wording';
 import { defineTexts } from './define-texts';
 
 export const useOfferTexts = defineTexts('offers', {
   es: {
+    ...OFFER_WORDS.es,
     offer: 'Oferta',
     readOn: 'Leer descripción y requisitos',
     showList: 'Lista',
@@ -15,12 +17,9 @@ export const useOfferTexts = defineTexts('offers', {
     openOffers: 'Ofertas abiertas',
     allOffers: 'Ver todas las ofertas',
     mapPartial: 'El mapa muestra las {{count}} primeras. Afina la búsqueda para ver el resto.',
-    closesOn: 'Hasta el {{date}}',
     draft: 'Borrador',
     open: 'Abierta',
-    closed: 'Cerrada',
     deleted: 'Eliminada',
-    closedHint: 'Esta oferta está cerrada y ya no admite candidaturas.',
     wanted: 'A quién buscan',
     fitCount: 'Cumples {{met}} de {{count}}',
     met: 'cumple',
@@ -32,6 +31,7 @@ export const useOfferTexts = defineTexts('offers', {
     findCandidates: 'Buscar candidatos',
   },
   mx: {
+    ...OFFER_WORDS.mx,
     offer: 'Vacante',
     forMeHint: 'Coinciden con tu deporte, puesto, rama y edad.',
     notForMe: 'Otras vacantes',
@@ -39,9 +39,9 @@ export const useOfferTexts = defineTexts('offers', {
     noneForMe: 'Aquí aún no hay vacantes para ti. Te avisaremos cuando un club cercano publique una.',
     openOffers: 'Vacantes abiertas',
     allOffers: 'Ver todas las vacantes',
-    closedHint: 'Esta vacante está cerrada y ya no recibe solicitudes.',
   },
   en: {
+    ...OFFER_WORDS.en,
     offer: 'Offer',
     readOn: 'Read description and requirements',
     showList: 'List',
@@ -55,12 +55,9 @@ export const useOfferTexts = defineTexts('offers', {
     openOffers: 'Open offers',
     allOffers: 'See all offers',
     mapPartial: 'The map shows the first {{count}}. Narrow the search to see the rest.',
-    closesOn: 'Until {{date}}',
     draft: 'Draft',
     open: 'Open',
-    closed: 'Closed',
     deleted: 'Deleted',
-    closedHint: 'This offer is closed and takes no more applications.',
     wanted: 'Who they want',
     fitCount: 'You meet {{met}} of {{count}}',
     met: 'met',

@@ -1,3 +1,4 @@
+import { branchOf } from '@cantera/domain/catalog/sports';
 import type { HistoryEntry, StatLine } from '@cantera/domain/history/replies';
 import { isQualification, timelineLines } from '@cantera/domain/history/timeline-lines';
 import { CAREER_WORDS } from '@cantera/domain/wording/career-words';
@@ -19,7 +20,7 @@ export function legendOf(locale: Locale): Mark[] {
 /** The timeline with its stats, and the qualifications, in the order of the app's profile. */
 export function careerSections({ profile, today, history, stats }: SharedProfile, locale: Locale): Section[] {
   const t = textsIn(CAREER_WORDS, locale);
-  const entries = entryWording(locale, today);
+  const entries = entryWording(locale, today, branchOf(profile));
   const figures = statWording(locale);
   const figuresOf = (line: StatLine): string =>
     dotted(...figures.figures(line).map(({ label, inShort }) => `${label}\u00A0${inShort}`));

@@ -1,3 +1,4 @@
+import { branchOf } from '@cantera/domain/catalog/sports';
 import { isQualification } from '@cantera/domain/history/timeline-lines';
 import type { OfferSummary } from '@cantera/domain/offers/replies';
 import type { ProfileDetails } from '@cantera/domain/profiles/replies';
@@ -54,7 +55,11 @@ export function profilePage(shared: SharedProfile, locale: Locale): Page {
   const terms = textsIn(SPORT_TEXTS, locale);
   const labels = catalogLabels(locale);
   const { age, available, accountType, displayName } = profile;
-  const subheading = dotted(labels.occupation(profile), age !== undefined && terms('years', { count: age }));
+  const subheading = dotted(
+    labels.occupation(profile),
+    labels.position(profile.sport, profile.secondPositionCode, branchOf(profile)),
+    age !== undefined && terms('years', { count: age }),
+  );
   const region = labels.region(profile.region);
   return {
     locale,
