@@ -3,6 +3,8 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import * as backend from '../src/testing';
+import { POSTGRES_URL } from './postgres';
+import { releasedOnPostgres } from './released-on-postgres';
 import { launch, type TestServer } from './test-server';
 
 // Each folder was written by a release, and never changes. Its replies.json holds what that release answered.
@@ -11,11 +13,13 @@ const RELEASES = join(__dirname, 'fixtures/releases');
 async function withRelease(release: string, check: (server: TestServer) => Promise<void>) {
   const dataDir = mkdtempSync(join(tmpdir(), 'cantera-release-'));
   cpSync(join(RELEASES, release), dataDir, { recursive: true });
-  const server = await launch(backend, { DATA_DIR: dataDir, DATABASE_URL: '' });
+  const postgres = POSTGRES_URL ? await releasedOnPostgres(dataDir) : undefined;
+  const server = await launch(backend, { DATA_DIR: dataDir, ...postgres?.env });
   try {
     await check(server);
   } finally {
     await server.stop();
+    await postgres?.drop();
     rmSync(dataDir, { recursive: true });
   }
 }
