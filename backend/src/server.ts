@@ -1,8 +1,9 @@
 import 'reflect-metadata';
+import { PASTE_BODY_MB } from '@cantera/domain/history/paste/limits';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
-import type { NextFunction, Request, Response } from 'express';
+import { json, type NextFunction, type Request, type Response } from 'express';
 import helmet from 'helmet';
 import { AppModule } from './app.module';
 import { Clock } from './common/clock';
@@ -46,6 +47,7 @@ export async function startServer(config: Config, clock = new Clock()): Promise<
   app.useLogger(new JsonLogger());
   app.set('trust proxy', config.trustedProxies).set('etag', false);
   app.use(securityHeaders, webApp(), noStore);
+  app.use('/api/me/history/import', json({ limit: `${PASTE_BODY_MB}mb` }));
   app.useBodyParser('json', { limit: `${JSON_BODY_MB}mb` });
   const db = app.get(Database);
   app.use((request: Request, _response: Response, next: NextFunction) =>

@@ -25,9 +25,10 @@ export function toProblem(error: unknown): Problem {
   const status = statusOf(error);
   if (status === 404) return notFound();
   if (status === 413) {
+    const megabytes = ((error as { limit?: number }).limit ?? JSON_BODY_MB * 2 ** 20) / 2 ** 20;
     return new Problem(413, 'too_large', {
-      es: `La petición supera el límite de ${JSON_BODY_MB} MB.`,
-      en: `The request is over the limit of ${JSON_BODY_MB} MB.`,
+      es: `La petición supera el límite de ${megabytes} MB.`,
+      en: `The request is over the limit of ${megabytes} MB.`,
     });
   }
   if (typeof status === 'number' && status >= 400 && status < 500) {

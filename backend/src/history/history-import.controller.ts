@@ -1,5 +1,4 @@
 import type { Language } from '@cantera/domain/common/wording';
-import { exportCsv } from '@cantera/domain/history/paste/export-csv';
 import { ImportInput, PasteInput } from '@cantera/domain/history/paste/inputs';
 import type { ImportResult, PastePreview } from '@cantera/domain/history/paste/replies';
 import { Body, Controller, Get, HttpCode, Post, StreamableFile } from '@nestjs/common';
@@ -7,14 +6,10 @@ import { ReplyLanguage, SignedIn } from '../common/http/access';
 import { Keyed, type Once } from '../common/http/once';
 import type { Viewer } from '../common/viewer';
 import { HistoryImportService } from './history-import.service';
-import { HistoryStore } from './history-store';
 
 @Controller('me/history')
 export class HistoryImportController {
-  constructor(
-    private readonly store: HistoryStore,
-    private readonly imports: HistoryImportService,
-  ) {}
+  constructor(private readonly imports: HistoryImportService) {}
 
   @Post('import/preview')
   @HttpCode(200)
@@ -38,7 +33,7 @@ export class HistoryImportController {
 
   @Get('export')
   async export(@SignedIn() viewer: Viewer, @ReplyLanguage() language: Language): Promise<StreamableFile> {
-    const csv = exportCsv(await this.store.timeline(viewer.id, viewer.id), language);
+    const csv = await this.imports.export(viewer, language);
     return new StreamableFile(Buffer.from(csv), {
       type: 'text/csv; charset=utf-8',
       disposition: `attachment; filename="cantera-${viewer.username}.csv"`,

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { CommonModule } from '../common/common.module';
 import { NotificationsModule } from '../notifications/notifications.module';
 import { ProfilesModule } from '../profiles/profiles.module';
+import { StatsModule } from '../stats/stats.module';
 import { ClubMembers } from './club-members';
 import { ConfirmationRecall } from './confirmation-recall';
 import { ConfirmationsService } from './confirmations.service';
@@ -17,7 +18,7 @@ import { OwnHistoryService } from './own-history.service';
 import { SignedSpells } from './signed-spells';
 
 @Module({
-  imports: [CommonModule, NotificationsModule, ProfilesModule],
+  imports: [CommonModule, NotificationsModule, ProfilesModule, StatsModule],
   controllers: [HistoryController, HistoryImportController, HistoryTrustController],
   providers: [
     ClubMembers,

@@ -1,3 +1,4 @@
+import { historyCategoriesOf } from '../catalog/history-categories';
 import { PRO_ROLES, type AccountType, type Sport } from '../catalog/enums';
 import { catalogOf, findTerm } from '../catalog/sports';
 import type { PlainDate } from '../common/replies';
@@ -81,11 +82,12 @@ export function readEntry(input: EntryInput, owner: EntryOwner): EntryReading {
     result: isTrophy ? (input.result ?? 'champion') : null,
     spellId: isTrophy ? (input.spellId ?? null) : null,
   };
-  const { categories, positions } = catalogOf(facts.sport);
+  const { positions } = catalogOf(facts.sport);
   const faults: FieldFaults = {};
   if ('field' in range) faults[range.field] = SEASON_FAULTS[range.fault];
   if (!isTrophy && owner.accountType === 'club') faults.kind = TROPHIES_ONLY;
-  if (facts.categoryCode && !findTerm(categories, facts.categoryCode)) faults.categoryCode = NOT_A_CATEGORY;
+  if (facts.categoryCode && !findTerm(historyCategoriesOf(facts.sport), facts.categoryCode))
+    faults.categoryCode = NOT_A_CATEGORY;
   if (facts.role && !findTerm(positions, facts.role) && !PRO_ROLES.some((role) => role === facts.role))
     faults.role = NOT_A_ROLE;
   return { facts, faults };

@@ -27,9 +27,39 @@ const SEPARATOR = new RegExp(`-|/| (?:${UNTIL_WORDS})(?: el)? `, 'g');
 const YEARS = '(\\d{4}|\\d\\d)(?:[/-](\\d{4}|\\d\\d))?';
 const NAME_FIRST = new RegExp(`^(${TOURNAMENT_WORDS}|a|c)(?: de |[ .-]{0,2})${YEARS}$`);
 const YEAR_FIRST = new RegExp(`^${YEARS}[ -](${TOURNAMENT_WORDS})$`);
+/** How most seasons are typed, which needs no tidying. */
+const LABEL = /^\d{4}(?:[/-]\d+)?$/;
 const FULL_DATE = /^\d{1,4}([/.-])\d{1,2}\1\d{1,4}(?:$|[ t]\d\d?:)/;
 const DATE_LIKE = new RegExp(
   `\\b(?:${MONTH_WORDS})\\b|^\\d{5}$|(?:^|[ -])\\d\\d?[/.-]\\d{4}|\\d[/.]\\d\\d?[/.]\\d`,
+);
+
+const MONTH = new RegExp(`\\b(?:${MONTH_WORDS})\\b`);
+const MONTH_NUMBERS: Record<string, number> = {
+  ene: 1,
+  jan: 1,
+  feb: 2,
+  mar: 3,
+  abr: 4,
+  apr: 4,
+  may: 5,
+  jun: 6,
+  jul: 7,
+  ago: 8,
+  aug: 8,
+  sep: 9,
+  oct: 10,
+  nov: 11,
+  dic: 12,
+  dec: 12,
+};
+const DAY = '(?:\\d\\d? (?:de )?)?';
+const MONTH_OF_YEAR = new RegExp(
+  `(?<![\\d/.])(?:${DAY}(?:${MONTH_WORDS})\\.?(?: \\d\\d?)?,?(?: del? | |/)|(?:0?[1-9]|1[0-2])[/.])(\\d{4})(?![\\d/])`,
+  'g',
+);
+const MONTHS_OF_ONE_YEAR = new RegExp(
+  `\\b((?:${MONTH_WORDS})\\.?)(?=(?:-| (?:${UNTIL_WORDS}) )(?:${MONTH_WORDS})\\.?(?: del?)? (\\d{4}))`,
 );
 
 const NAMES: Record<string, string> = {
@@ -99,6 +129,23 @@ function oneLabel(text: string): string | undefined {
   return dated ? tournament(dated[3] ?? '', dated[1] ?? '', dated[2]) : undefined;
 }
 
+/** The month of a date, by name or by number. The day comes first, unless that is impossible. */
+export function monthIn(date: string): number | undefined {
+  const named = MONTH.exec(fold(date));
+  if (named) return MONTH_NUMBERS[named[0].slice(0, 3)];
+  const [first = 0, second = 0, third] = date.split(/[/.-]/).map(Number);
+  return (third === undefined || second > 12 ? first : second) || undefined;
+}
+
+/** Months with years become the seasons that hold them. One date alone may be a spreadsheet's doing, and stays. */
+function withMonthsAsSeasons(text: string): string {
+  const dated = text.replace(MONTHS_OF_ONE_YEAR, '$1 $2');
+  return dated.replace(MONTH_OF_YEAR, (date, year: string) => {
+    if (date === dated && /\d\D+\d/.test(date)) return date;
+    return splitLabel(Number(year) - ((monthIn(date) ?? 0) < 7 ? 1 : 0));
+  });
+}
+
 function twoLabels(text: string): [string, string] | undefined {
   for (const { 0: separator, index } of text.matchAll(SEPARATOR)) {
     const [left, right] = [text.slice(0, index), text.slice(index + separator.length)];
@@ -125,14 +172,20 @@ export function checkRange({ season, endSeason, current }: SeasonRange, today: P
 /** Reads a season or a whole spell as people type it. */
 export function readSeasons(typed: string, today: PlainDate): SeasonReading {
   if (typed.length > TYPED_SEASON_MAX) return { fault: 'unreadable' };
+  if (LABEL.test(typed)) {
+    const season = oneLabel(typed);
+    if (season) return checkRange({ season, endSeason: null, current: false }, today);
+  }
   const whole = tidy(typed);
   if (whole === '') return { fault: 'missing' };
   if (FULL_DATE.test(whole)) return { fault: 'date' };
   if (/\d.*(?:[?¿]|-\.*…*\.$)/.test(whole))
     return { fault: /^[?¿]|^\d+\?$/.test(whole) ? 'unreadable' : 'unknownEnd' };
 
-  const [, since, text = ''] =
-    /^(?:(desde|since|from|a partir del?) |(?:del?|en|in) )?(?:el )?(.*)$/.exec(whole) ?? [];
+  const [, since, said = ''] =
+    /^(?:(desde|since|from|a partir del?) |(?:del?|en|in|durante|during) )?(?:el |la )?(.*)$/.exec(whole) ??
+    [];
+  const text = withMonthsAsSeasons(said.replace(/^(?:entre|between) (.+) (?:y|and) /, '$1 a '));
   const openStart = OPEN_END.exec(text)?.[1];
   const range = oneLabel(text) ? undefined : twoLabels(text);
   if (range) {

@@ -1,4 +1,5 @@
 import type { Branch, Sport } from '../catalog/enums';
+import { historyCategoriesOf } from '../catalog/history-categories';
 import { regionOf } from '../catalog/regions';
 import {
   branchOf,
@@ -42,7 +43,7 @@ export function catalogLabels(locale: Locale): CatalogLabels {
     term,
     position,
     sport: (sport) => term(catalogOf(sport)),
-    category: (sport, code) => maybe(findTerm(catalogOf(sport).categories, code)),
+    category: (sport, code) => maybe(findTerm(historyCategoriesOf(sport), code)),
     specialty: (stored) => (stored ? (maybe(findSpecialty(stored)) ?? stored) : undefined),
     region: (code) => (code ? regionOf(code).name : undefined),
     ages: (min, max) => {

@@ -5,4 +5,4 @@ export const previewPaste = (text: string): Promise<PastePreview> =>
   api.post('/me/history/import/preview', { text });
 
 export const importEntries = (entries: PastedEntry[]): Promise<ImportResult> =>
-  api.post('/me/history/import', { entries });
+  api.create('/me/history/import', { entries });

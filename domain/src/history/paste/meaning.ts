@@ -1,141 +1,200 @@
-import type { TrophyResult } from '../enums';
-import type { ImportedEntry } from './inputs';
-import { meansPresent } from '../season-reader';
-import type { Section } from './headings';
-import type { PasteOwner, Statement } from './statement';
-import { foldInPlace, termKey } from './text';
-import {
-  answerNamed,
-  categoryNamed,
-  LOAN_WORDS,
-  nameSuggests,
-  RESULT_WORDS,
-  resultNamed,
-  roleNamed,
-  spellTypeNamed,
-} from './vocabulary';
+import type { EntryKind } from '../enums';
+import { readSeasons } from '../season-reader';
+import { DOUBTS, type Doubt } from './doubts';
+import { doubtAboutName } from './name-doubts';
+import type { Fields, Line, PasteOwner, Section, Statement } from './statement';
+import { foldInPlace, without } from './text';
+import { splitClub, splitResult } from './trophy-name';
+import { isLeague } from './words/catalog-words';
+import { clueOf, isPrizeClue, isTeamClue, type Clue } from './words/clues';
+import { isNationalSide, isPlace, nationNamed } from './words/places';
 
-type Fields = Partial<ImportedEntry>;
-
-const RESULT_AFFIXES = (['runner_up', 'third', 'champion'] as const).map((result) => ({
-  result,
-  pattern: new RegExp(
-    `^(?:${RESULT_WORDS[result]}) (?!de campeones|de goleo)(?:(?:del?|en|of|in) )?(?:(?:la|el|the) )?|(?<! de| of) (?:${RESULT_WORDS[result]})$`,
-  ),
-}));
-const PROMOTION = new RegExp(`^(?:${RESULT_WORDS.promotion})\\b| promotion$`);
-const LOAN_AFFIX = new RegExp(`^${LOAN_WORDS} (?:(?:al?|en|to|at) )?(?:el )?| ${LOAN_WORDS}$`);
-const NARRATION =
-  /^(?:(?:y|luego|despues|and|then) )?(?:(?:jugue|juego|estuve|milite|jugador|jugadora) (?:en|con|para|del?)|(?:i )?play(?:ed)? (?:for|at|with)|en(?= el | la )|at) (?:(?:el|la) )?/;
-const WON_WITH = /(?:^| )(?:con|with) (?:(?:el|la|los|las) )?/;
-
-/** The text without the match of a pattern over its folded form, or undefined if there is none. */
-function without(text: string, pattern: RegExp): string | undefined {
-  const match = pattern.exec(foldInPlace(text));
-  return match ? text.slice(0, match.index) + text.slice(match.index + match[0].length) : undefined;
+/** A statement with its kind and name settled. */
+export interface Meaning {
+  fields: Fields;
+  notes: string[];
+  doubt?: Doubt;
 }
 
-/** "Subcampeón de la Copa" is the Copa, with a result. A promotion keeps its words: "Ascenso a Tercera". */
-function splitResult(text: string): { name: string; result?: TrophyResult } {
-  for (const { result, pattern } of RESULT_AFFIXES) {
-    const name = without(text, pattern);
-    if (name) return { name, result };
+export interface Setting {
+  line: Line;
+  owner: PasteOwner;
+  /** A label or an unknown heading above may or may not reach this line. */
+  unsure: boolean;
+}
+
+type Verdict = [kind: EntryKind, sure: boolean];
+
+/** Whether a typed season is a spell of several, which no trophy has. Any date will do for today. */
+function isRange(typed: string): boolean {
+  const reading = readSeasons(typed, '2999-01-01');
+  return !reading.fault && (reading.current || reading.endSeason !== null);
+}
+
+function kindUnder(section: Section, clue: Clue | undefined, statement: Statement): Verdict | undefined {
+  const { names, words, seasons, count } = statement;
+  if (section.kind === 'qualification') {
+    if (clue === 'individual' || clue === 'trophy') return ['trophy', false];
+    // "Formación" also heads the clubs that someone came up through.
+    if (isTeamClue(clue) || words.category) return ['club', false];
+    return ['qualification', names.some(clueOf) || !seasons.some(isRange)];
   }
-  return { name: text, result: PROMOTION.test(foldInPlace(text)) ? 'promotion' : undefined };
+  if (section.kind !== 'trophy') return undefined;
+  const namesPrize = words.result || count || isLeague(statement.fields.categoryCode) || names.length > 1;
+  return !namesPrize && (isTeamClue(clue) || (!clue && seasons.some(isRange)))
+    ? ['club', false]
+    : ['trophy', true];
 }
 
-/** What a piece says if it is a mark and not a name. */
-function markOf(piece: string, { sport, country }: PasteOwner): Fields | undefined {
-  const key = termKey(piece);
-  const categoryCode = categoryNamed(piece.replace(/^categor[ií]a /i, ''), sport, country);
-  if (categoryCode) return { categoryCode };
-  const role = roleNamed(piece.replace(/^(?:como|as) /i, ''), sport);
-  if (role) return { role };
-  const spellType = key.length > 1 && spellTypeNamed(piece);
-  if (spellType) return { spellType };
-  if (meansPresent(piece)) return { current: true };
-  const answer = key.length > 1 && answerNamed(piece);
-  return answer ? { federated: answer === 'yes' } : undefined;
+/** Weighs the name, its marks and its section. Where they disagree, or nothing speaks, the verdict is not sure. */
+function kindOf(statement: Statement, { line: { section }, owner, unsure }: Setting): Verdict {
+  const { names, words, fields, count, seasons } = statement;
+  const lead = splitClub(names[0] ?? '').name;
+  const clue = clueOf(lead);
+  if (fields.kind && fields.kind !== 'stats')
+    return [fields.kind, !(fields.kind === 'club' && (clue === 'trophy' || clue === 'individual'))];
+  if (owner.accountType === 'club') return ['trophy', true];
+  if (splitResult(lead).result) return ['trophy', true];
+  if (clue === 'qualification') return ['qualification', true];
+  const sectioned = kindUnder(section, clue, statement);
+  if (sectioned) return sectioned;
+  if (isTeamClue(clue))
+    return [
+      'club',
+      !names.slice(1).some((name) => /^(?:trophy|individual)$/.test(clueOf(name) ?? '')) ||
+        seasons.some(isRange),
+    ];
+  if (clue === 'individual' || clue === 'trophy') return ['trophy', true];
+  if (clue === 'league') {
+    if (names.length > 1 && !words.result && !count) return ['club', false];
+    return seasons.some(isRange) && !count
+      ? ['club', false]
+      : ['trophy', section.kind !== 'club' || Boolean(words.result ?? count)];
+  }
+  if (words.result || count) return ['trophy', names.length === 0 || (count ?? 0) > 1];
+  if (names.length === 0 && isLeague(fields.categoryCode) && !fields.wonWith && !words.role)
+    return ['trophy', false];
+  if (names.length === 0 && words.category && fields.wonWith) return ['trophy', false];
+  if (names.length > 0 && fields.wonWith && clueOf(fields.wonWith) === 'club') return ['trophy', false];
+  const isListOfEditions =
+    seasons.length > 1 && !seasons.some(isRange) && !section.kind && statement.doubt !== DOUBTS.listOrRange;
+  return ['club', !isListOfEditions && (!unsure || seasons.some(isRange))];
 }
 
-function spellFields(texts: string[]): Fields {
-  const at = Math.max(
-    0,
-    texts.findIndex((text) => nameSuggests(text) !== 'country'),
+function spellOf({ names, bracketed, fields, notes, words }: Statement, section: Section): Meaning {
+  const { wonWith, result: _result, ...own } = fields;
+  const candidates =
+    names.length > 1 ? names.filter((name) => !nationNamed(name) && clueOf(name) !== 'league') : names;
+  const named =
+    candidates.length > 1 && !own.kind ? candidates.find((name) => clueOf(name) === 'club') : undefined;
+  const name = (own.kind ? names[0] : undefined) ?? named ?? candidates[0] ?? names[0] ?? wonWith;
+  const rivals = candidates.filter(
+    (other) => other !== name && !bracketed.includes(other) && !isPlace(other),
   );
-  const written = texts[at] ?? '';
-  const told = without(written, NARRATION) ?? written;
-  const lent = without(told, LOAN_AFFIX);
-  const name = lent ?? told;
+  const isSelection =
+    name &&
+    !own.spellType &&
+    (own.kind ? isNationalSide(name) || /^selecci/i.test(name) : clueOf(name) === 'selection');
   return {
-    kind: 'club',
-    name,
-    spellType: lent ? 'loan' : nameSuggests(name) === 'selection' ? 'selection' : undefined,
-    note: texts.filter((_text, index) => index !== at).join(' · '),
+    fields: {
+      ...(!words.role && { role: section.role }),
+      spellType: isSelection ? 'selection' : section.spellType,
+      ...own,
+      kind: 'club',
+      name,
+    },
+    notes: [
+      ...notes,
+      ...names.filter((other) => other !== name),
+      words.result ?? '',
+      wonWith && wonWith !== name ? wonWith : '',
+    ],
+    doubt: rivals.length > 0 && !isTeamClue(clueOf(name)) ? DOUBTS.whichName : undefined,
   };
 }
 
-function trophyFields(texts: string[]): Fields {
-  const fields: Fields = { kind: 'trophy' };
-  const notes: string[] = [];
-  for (const text of texts) {
-    const withClub = WON_WITH.exec(foldInPlace(text));
-    if (withClub) fields.wonWith = text.slice(withClub.index + withClub[0].length);
-    const said = withClub ? text.slice(0, withClub.index) : text;
-    const result = resultNamed(said);
-    if (result) fields.result = result;
-    else if (said && fields.name) notes.push(said);
-    else if (said) Object.assign(fields, defined(splitResult(said)));
-  }
-  if (nameSuggests(fields.name ?? '') === 'individual') fields.result = 'individual';
-  if (fields.result === 'promotion') fields.name ??= texts[0];
-  return { ...fields, note: notes.join(' · ') };
+const FELL_SHORT =
+  /semi-? ?final|cuartos|octavos|quarter|particip|nominad|nominee|nominat|candidat|convocad|clasificad|qualif|descens|relegat|play-?off|\b(?:[4-9]|\d\d)\.? ?(?:o|to|th)\b|\b(?:cuarto|quinto|sexto|fourth|fifth) (?:puesto|lugar|place)|\bfinal\b|\brecord\b|\bdebut/;
+const OF_THE_SEASON = / (?:de la|del|en la|en el|of the) (?:temporada|ano|season|torneo)$/;
+
+function trophyOf({ names, fields, notes, words, seasons }: Statement, section: Section): Meaning {
+  const parts = names.map(splitClub);
+  const clues = parts.map(({ name }) => clueOf(name));
+  const prizeAt = parts.findIndex(({ name }, index) => isPrizeClue(clues[index]) || splitResult(name).result);
+  // A league is a category beside a trophy, and the name when it is what was won.
+  const leagueIsName = prizeAt < 0 && words.category && (isLeague(fields.categoryCode) || names.length === 0);
+  const at = leagueIsName
+    ? -1
+    : prizeAt >= 0
+      ? prizeAt
+      : Math.max(
+          0,
+          clues.findIndex((clue) => !isTeamClue(clue)),
+        );
+  const written = leagueIsName ? words.category : parts[at]?.name;
+  const isIndividual = clues.includes('individual') || section.result === 'individual';
+  const split = splitResult(written ?? '');
+  const others = names.filter((_name, index) => index !== at);
+  const club =
+    fields.wonWith ?? parts[at]?.club ?? others.find((name) => clueOf(name) === 'club' && !isIndividual);
+  const said = fields.result ?? (clues[at] === 'individual' ? undefined : split.result);
+  const result =
+    isIndividual && (said ?? 'champion') === 'champion' ? 'individual' : (said ?? section.result);
+  const name = result === 'individual' ? written : (without(split.name, OF_THE_SEASON) ?? split.name);
+  // "Campeón Apertura 2021" names the tournament by its season, and "Ascenso" is its own name.
+  const implied =
+    result === 'promotion' ? words.result : said && /apertura|clausura/i.exec(seasons[0] ?? '')?.[0];
+  const rest = [...notes, ...others.filter((other) => other !== club)];
+  const saysOtherwise =
+    (!said && FELL_SHORT.test(foldInPlace([written, ...rest].join(' '))) && result !== 'individual') ||
+    (result !== 'individual' && rest.some((text) => (splitResult(text).result ?? result) !== result)) ||
+    (isIndividual && result !== 'individual');
+  const isUnknownAward = section.mixed && !result && !isPrizeClue(clues[at]) && !leagueIsName;
+  return {
+    fields: {
+      ...fields,
+      kind: 'trophy',
+      name: name || implied,
+      result: isUnknownAward ? 'individual' : result,
+      wonWith: club,
+      ...(leagueIsName && { categoryCode: undefined }),
+    },
+    notes: rest,
+    doubt:
+      saysOtherwise || isUnknownAward
+        ? DOUBTS.result
+        : isTeamClue(clues[at]) && !split.result
+          ? DOUBTS.whichName
+          : undefined,
+  };
 }
 
-function soundsLikeTrophy(text: string): boolean {
-  const suggested = nameSuggests(text);
-  return (
-    suggested === 'trophy' ||
-    suggested === 'individual' ||
-    Boolean(resultNamed(text) ?? splitResult(text).result)
-  );
+function qualificationOf({ names, fields, notes, words }: Statement): Meaning {
+  const texts = [words.role && !notes.includes(words.role) ? words.role : '', ...names].filter(Boolean);
+  const name =
+    texts.find((text) => clueOf(text) === 'qualification') ??
+    texts.find((text) => clueOf(text) !== 'school') ??
+    texts[0];
+  return {
+    fields: { kind: 'qualification', name, endSeason: fields.endSeason, current: fields.current },
+    notes: [...texts.filter((text) => text !== name), ...notes],
+  };
 }
 
-const defined = <Values extends object>(values: Values): Partial<Values> =>
-  Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined)) as Partial<Values>;
-
-/** Works out which piece is the name and what the others say. Text with no known meaning goes to the note. */
-export function fieldsOf(
-  { fields, pieces, seasons }: Statement,
-  section: Section,
-  owner: PasteOwner,
-): Fields {
-  const marks: Fields = {};
-  const texts: string[] = [];
-  const read = pieces.map((piece) => ({
-    piece,
-    mark: markOf(piece, { ...owner, sport: fields.sport ?? owner.sport }),
-  }));
-  const hasName = read.some(({ piece, mark }) => !mark && !resultNamed(piece));
-  const wantsTrophy =
-    (fields.kind ?? section.kind) === 'trophy' || pieces.some((piece) => resultNamed(piece));
-  for (const { piece, mark } of read) {
-    // A league is a category beside a club, and the name when it is what was won.
-    const namesTrophy = mark?.categoryCode && wantsTrophy && (!hasName || piece === pieces[0]);
-    if (mark && !namesTrophy && !Object.keys(mark).some((field) => field in marks))
-      Object.assign(marks, mark);
-    else texts.push(piece);
-  }
-
-  const isTrophy = fields.kind
-    ? fields.kind === 'trophy'
-    : section.kind === 'trophy' ||
-      owner.accountType === 'club' ||
-      soundsLikeTrophy(texts[0] ?? '') ||
-      (wantsTrophy && !hasName);
-  const named = isTrophy ? trophyFields(texts) : spellFields(texts);
-  // "Campeón Apertura 2021" names the tournament by its season.
-  if (isTrophy && named.result) named.name ??= /apertura|clausura/i.exec(seasons[0] ?? '')?.[0];
-  const note = [fields.note, named.note].filter(Boolean).join(' · ');
-  return { ...defined(section), ...defined(named), ...marks, ...defined(fields), note };
+/** Works out what kind of entry a statement is, which of its texts is the name, and what is in doubt. */
+export function meaningOf(statement: Statement, setting: Setting): Meaning {
+  const { fields, notes, doubt } = statement;
+  if (fields.name !== undefined || fields.kind === 'stats')
+    return { fields: { ...fields, kind: fields.kind ?? 'club' }, notes, doubt };
+  const [kind, isSure] = kindOf(statement, setting);
+  const { section } = setting.line;
+  const meaning =
+    kind === 'club'
+      ? spellOf(statement, section)
+      : kind === 'trophy'
+        ? trophyOf(statement, section)
+        : qualificationOf(statement);
+  const nameDoubt = doubtAboutName(meaning.fields, { inColumn: setting.line.table !== undefined });
+  const standing = kind !== 'club' && doubt?.field === 'endSeason' ? undefined : doubt;
+  return { ...meaning, doubt: standing ?? (isSure ? undefined : DOUBTS.kind) ?? meaning.doubt ?? nameDoubt };
 }

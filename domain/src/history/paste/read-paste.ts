@@ -1,208 +1,124 @@
 import type { Wording } from '../../common/wording';
-import { checkInput } from '../../input/check';
-import { nameKey } from '../career';
-import { readEntry } from '../entry-rules';
-import { ImportedEntry } from './inputs';
-import { ENTRIES_MAX, ENTRY_NOTE_MAX } from '../limits';
-import { PASTE_LINES_MAX } from './limits';
-import type { EntryFacts } from '../replies';
-import type { PastedEntry, PreviewRow, SkipReason } from './replies';
-import { SEASON_FAULTS } from '../season-faults';
-import { readFreeLine, readLooseCells } from './free-line';
-import { sectionNamed, totalNamed, type Section } from './headings';
-import { fieldsOf } from './meaning';
-import { cellsOf, delimiterOf, recordsOf, type PasteRecord } from './records';
-import { findSeasons } from './season-finder';
-import { DOUBTS, type Doubt, type PasteOwner, type Statement } from './statement';
-import { readHeader, readTableRow, type Table } from './table';
-import { hasContent, plain, withoutBullet } from './text';
+import { ENTRIES_MAX } from '../limits';
+import { joinBlocks } from './blocks';
+import { draftsOf, type Draft } from './drafts';
+import { readHonours } from './honours';
+import { Layout } from './layout';
+import { PASTE_LINES_MAX, PASTE_MAX, type PasteLimit } from './limits';
+import { recordsOf, type PasteRecord } from './records';
+import type { PreviewRow } from './replies';
+import { soleStatement, statementsOf, type Line, type PasteOwner } from './statement';
+import { unstackTables } from './tables/stacked';
+import { closeTransfers } from './tables/transfers';
+import { clip, hasContent } from './text';
+import { tieDrafts } from './ties';
+import { clueOf } from './words/clues';
 
 export type PasteRow = PreviewRow<Wording>;
 
-/** No pattern runs on a longer cell, which keeps the cost of a paste linear. */
-const CELL_MAX = 2 * ENTRY_NOTE_MAX + 2;
-const CELLS_MAX = 60;
-const PIECES_MAX = 12;
-/** How many lines of any text count as a title when the first header follows them. */
-const TITLE_LINES_MAX = 5;
+/** A row repeats at most this much of its line, which keeps a reply in proportion to its paste. */
+const LINE_SHOWN = 300;
+const PART_SHOWN = 80;
 
-interface Line extends PasteRecord {
-  section: Section;
-  says: Statement[] | SkipReason;
-}
-
-function isTotal(cells: string[]): boolean {
-  const totals = cells.slice(0, 2).map(totalNamed);
-  return (
-    totals.includes('sure') ||
-    (totals.includes('likely') && cells.every((cell) => findSeasons(cell).length === 0))
-  );
-}
-
-/** Reads records in order, since a title or a header changes what the following ones mean. */
-class LineReader {
-  private section: Section = {};
-  private table?: Table;
-  private readonly clubs = new Set<string>();
-
-  constructor(private readonly owner: PasteOwner) {}
-
-  read(record: PasteRecord): Line {
-    const says = this.statementsOf(record.text);
-    if (typeof says !== 'string' && this.section.kind !== 'trophy')
-      for (const { pieces } of says) this.clubs.add(nameKey(pieces[0] ?? ''));
-    return { ...record, section: this.section, says };
+class PastLimit extends Error {
+  constructor(readonly limit: PasteLimit) {
+    super(limit);
   }
+}
 
-  private statementsOf(text: string): Line['says'] {
-    const delimiter = delimiterOf(text, this.table?.delimiter);
-    const rawCells = cellsOf(text, delimiter);
-    if (rawCells.some((cell, index) => cell.length > CELL_MAX || (index >= CELLS_MAX && cell)))
-      return [{ seasons: [], fields: {}, pieces: [], doubt: DOUBTS.tooLong }];
-    const cells = rawCells.map(plain);
-    const filled = cells.filter(hasContent);
+/** In characters, as every other limit counts them. */
+const lengthOf = (text: string): number => text.replace(/[\ud800-\udbff]/g, '').length;
+const isOverLong = (text: string): boolean => text.length > PASTE_MAX && lengthOf(text) > PASTE_MAX;
 
-    const header = delimiter && readHeader(cells, delimiter, this.section);
-    if (header) {
-      this.table = header;
-      this.section = header.section;
-      return 'header';
+function* readLines(text: string, layout: Layout): Generator<void, Map<Line, PasteRecord[]>> {
+  const records: PasteRecord[] = [];
+  for (const record of recordsOf(text)) {
+    if (records.push(record) > PASTE_LINES_MAX) throw new PastLimit('lines');
+    if (isOverLong(record.text)) throw new PastLimit('characters');
+    yield;
+  }
+  const folded = new Map<Line, PasteRecord[]>();
+  let [characters, seasons] = [0, 0];
+  for (const record of unstackTables(records)) {
+    const line = layout.read(record);
+    if (record.folded) folded.set(line, record.folded);
+    if (!layout.inExport(line)) {
+      characters += lengthOf(record.text);
+      for (const statement of statementsOf(line)) seasons += statement.seasons.length;
     }
-    if (filled.length === 0) return 'title';
-    if (!this.table?.isExport && isTotal(filled)) return 'total';
-    if (filled.length === 1 && this.opensSection(withoutBullet(filled[0] ?? ''))) return 'title';
-    if (this.table && delimiter === this.table.delimiter)
-      return readTableRow(this.table, rawCells, this.owner);
-
-    // A comma with a space after it is punctuation, not a delimiter.
-    const isProse = !delimiter || (delimiter === ',' && !/,\S|",/.test(text));
-    const statements =
-      isProse || filled.length === 1
-        ? this.readProse(isProse ? cells.join(', ') : (filled[0] ?? ''))
-        : readLooseCells(
-            cells.map((cell) => (cell.startsWith('→') ? cell : withoutBullet(cell))),
-            this.owner.today,
-          );
-    return withMedal(statements, text);
+    if (characters > PASTE_MAX) throw new PastLimit('characters');
+    if (seasons > ENTRIES_MAX) throw new PastLimit('entries');
+    yield;
   }
-
-  private opensSection(title: string): boolean {
-    // "Palmarés: Copa 2019" is a title and an entry.
-    if (/:.*\d/.test(title)) return false;
-    const namesClub = this.section.kind === 'trophy' && this.clubs.has(nameKey(title));
-    const section = namesClub
-      ? { kind: 'trophy' as const, wonWith: title.replace(/:$/, '') }
-      : sectionNamed(title, this.section);
-    if (!section) return false;
-    if (section.kind !== this.section.kind) this.table = undefined;
-    this.section = section;
-    return true;
-  }
-
-  private readProse(line: string): Statement[] {
-    const text = withoutBullet(line);
-    const [, title = '', rest = ''] = /^([^:\d]+):(.*)$/.exec(text) ?? [];
-    const section = sectionNamed(title, this.section);
-    if (section?.kind) this.section = section;
-    return readFreeLine(section?.kind ? rest.trim() : text);
-  }
+  return folded;
 }
 
-const MEDALS = { '🏆': undefined, '🥇': 'champion', '🥈': 'runner_up', '🥉': 'third' } as const;
-
-/** In a message, a line that starts with a cup or a medal is a trophy. */
-function withMedal(statements: Statement[], text: string): Statement[] {
-  const medal = Object.entries(MEDALS).find(([emoji]) => withoutBullet(text.trim()).startsWith(emoji));
-  if (!medal) return statements;
-  return statements.map((statement) => ({
-    ...statement,
-    fields: { ...statement.fields, kind: 'trophy', result: medal[1] },
-  }));
+/** Whether a line leaves it open what the lines below are: a label for one line, or a heading that is not known. */
+function unsettles(line: Line, followsSpell: boolean): boolean {
+  if (line.labelled) return line.section.kind !== 'club' && !followsSpell;
+  const statement = soleStatement(line);
+  const isHeading =
+    statement?.seasons.length === 0 && !line.text.includes('\t') && !clueOf(statement.names[0]);
+  return isHeading && (followsSpell || line.text.trimEnd().endsWith(':'));
 }
 
-function halfOf({ says }: Line): { half: 'name' | 'season'; statement: Statement } | undefined {
-  const [statement, ...others] = typeof says === 'string' ? [] : says;
-  if (!statement || others.length > 0 || statement.doubt || Object.keys(statement.fields).length > 0)
-    return undefined;
-  const hasName = statement.pieces.length > 0;
-  return hasName === statement.seasons.length > 0
-    ? undefined
-    : { half: hasName ? 'name' : 'season', statement };
-}
-
-/** A CV may give each name and its seasons on two lines. They are joined only where every line has its partner. */
-function joinHalves(lines: Line[]): void {
-  const halves = lines.map(halfOf);
-  for (let start = 0, end = 0; start < lines.length; start = end = end + 1) {
-    while (halves[end]) end++;
-    const run = halves.slice(start, end);
-    if (run.length % 2 === 1 || run.some((each, index) => each?.half === run[index - 1]?.half)) continue;
-    for (let index = start; index < end; index += 2) {
-      const [upper, lower] = [lines[index], lines[index + 1]];
-      const pair = [halves[index], halves[index + 1]].flatMap((each) => each?.statement ?? []);
-      if (!upper || !lower) continue;
-      upper.says = 'title';
-      lower.says = [
-        { fields: {}, seasons: pair.flatMap((s) => s.seasons), pieces: pair.flatMap((s) => s.pieces) },
-      ];
+function* readDrafts(lines: Line[], owner: PasteOwner): Generator<void, Draft[]> {
+  const drafts: Draft[] = [];
+  let unsure = false;
+  for (const line of lines) {
+    if (line.says === 'title' || line.says === 'header') unsure = false;
+    const followsSpell = drafts.at(-1)?.entry.kind === 'club';
+    for (const statement of statementsOf(line)) {
+      drafts.push(...draftsOf(statement, { line, owner, unsure: unsure && !line.labelled }));
+      yield;
     }
+    unsure ||= unsettles(line, followsSpell);
   }
+  return drafts;
 }
 
-function rowOf({ line, text }: Line, raw: object, doubt: Doubt | undefined, owner: PasteOwner): PasteRow {
-  const { input, faults: fieldFaults } = checkInput(ImportedEntry, raw);
-  // Checking turns blank text into null.
-  const [name, season] = [(input.name as string | null) ?? '', (input.season as string | null) ?? ''];
-  const { facts, faults } = readEntry({ ...input, name, season }, owner);
-  const entry: PastedEntry = {
-    ...facts,
-    ...(facts.kind === 'trophy' && input.wonWith && { wonWith: input.wonWith }),
-  };
-  if (input.endSeason && /[?¿]/.test(input.endSeason)) faults.endSeason = SEASON_FAULTS.unknownEnd;
-  const [field, cause] = Object.entries(faults).concat(Object.entries(fieldFaults))[0] ?? [];
-  const problem = doubt ?? (name ? cause && { field: field as keyof EntryFacts, cause } : DOUBTS.noName);
-  return problem
-    ? { line, text, problem: problem.cause, field: problem.field, draft: entry }
-    : { line, text, entry };
+function rowOf({ line, statement, entry, doubt, joined }: Draft, isAlone: boolean): PasteRow {
+  const text = isAlone ? clip(line.text, LINE_SHOWN) : clip(statement.text ?? line.text, PART_SHOWN);
+  if (joined) return { line: line.line, text, skipped: 'joined' };
+  if (!doubt) return { line: line.line, text, entry };
+  const problem = { line: line.line, text, problem: doubt.cause, field: doubt.field, draft: entry };
+  return doubt.needsMending ? problem : { ...problem, acceptable: true };
 }
 
-function rowsOf(line: Line, owner: PasteOwner): PasteRow[] {
-  if (typeof line.says === 'string') return [{ line: line.line, text: line.text, skipped: line.says }];
-  return line.says.flatMap((statement) => {
-    const pieces = statement.pieces.slice(0, PIECES_MAX);
-    const doubt = pieces.length < statement.pieces.length ? DOUBTS.tooLong : statement.doubt;
-    const fields = fieldsOf({ ...statement, pieces }, line.section, owner);
-    const seasons = statement.seasons.length > 0 ? statement.seasons : [''];
-    return seasons.map((season) => rowOf(line, { ...fields, season }, doubt, owner));
-  });
-}
-
-/** What stands above a table's header and is no entry is its title, whatever it says. */
-function withTableTitle(rows: PasteRow[]): PasteRow[] {
-  const header = rows.findIndex((row) => 'skipped' in row && row.skipped === 'header');
-  if (header > TITLE_LINES_MAX || rows.slice(0, Math.max(header, 0)).some((row) => 'entry' in row))
-    return rows;
-  return rows.map((row, index) =>
-    index < header ? { line: row.line, text: row.text, skipped: 'title' } : row,
-  );
-}
-
-const entryCount = ({ says }: Line): number =>
-  typeof says === 'string' ? 0 : says.reduce((sum, { seasons }) => sum + seasons.length, 0);
-
-/** Reads a pasted career. Every line with content gives at least one row, unless there are too many to save. */
-export function readPaste(text: string, owner: PasteOwner): PasteRow[] | 'too_many' {
-  const records = recordsOf(text);
-  if (records.length > PASTE_LINES_MAX) return 'too_many';
-  const reader = new LineReader(owner);
-  const lines: Line[] = [];
-  let entries = 0;
-  for (const record of records) {
-    const line = reader.read(record);
-    lines.push(line);
-    entries += entryCount(line);
-    if (entries > ENTRIES_MAX) return 'too_many';
+function rowsOf(lines: Line[], folded: Map<Line, PasteRecord[]>, drafts: Draft[]): PasteRow[] {
+  const rows: PasteRow[] = [];
+  let next = 0;
+  for (const line of lines) {
+    const first = next;
+    while (drafts[next]?.line === line) next++;
+    for (const draft of drafts.slice(first, next)) rows.push(rowOf(draft, next - first === 1));
+    if (typeof line.says === 'string' && hasContent(line.text))
+      rows.push({ line: line.line, text: clip(line.text, LINE_SHOWN), skipped: line.says });
+    for (const cell of folded.get(line)?.filter(({ text }) => hasContent(text)) ?? [])
+      rows.push({ line: cell.line, text: cell.text, skipped: line.says === 'header' ? 'header' : 'joined' });
   }
-  joinHalves(lines);
-  return withTableTitle(lines.flatMap((line) => rowsOf(line, owner)));
+  return rows;
+}
+
+/**
+ * Reads a pasted career, or names the limit that it passes. Every line with content gives at least one row.
+ * It yields after each small piece of work, so that a server can answer others meanwhile.
+ */
+export function* readPaste(text: string, owner: PasteOwner): Generator<void, PasteRow[] | PasteLimit> {
+  try {
+    const layout = new Layout(owner);
+    const folded = yield* readLines(text, layout);
+    const { lines, clubs } = layout;
+    if (isOverLong(text) && !lines.some((line) => layout.inExport(line))) return 'characters';
+    yield closeTransfers(lines, owner.today);
+    yield readHonours(lines, clubs);
+    yield joinBlocks(lines);
+    const drafts = yield* readDrafts(lines, owner);
+    yield tieDrafts(drafts, owner.today);
+    const entries = drafts.filter(({ entry, joined }) => entry.season && entry.kind !== 'stats' && !joined);
+    return entries.length > ENTRIES_MAX ? 'entries' : rowsOf(lines, folded, drafts);
+  } catch (error) {
+    if (error instanceof PastLimit) return error.limit;
+    throw error;
+  }
 }

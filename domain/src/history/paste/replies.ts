@@ -1,13 +1,24 @@
-import type { EntryFacts } from '../replies';
+import type { EntryKind } from '../enums';
+import type { EntryFacts, StatLine } from '../replies';
 
-export interface PastedEntry extends EntryFacts {
+export type PastedStats = Pick<StatLine, 'season' | 'values'>;
+
+export interface PastedEntry extends Omit<EntryFacts, 'kind'> {
+  /** `stats` is a season's figures on their own, or for the spell in `spellRef`. It adds nothing to the history. */
+  kind: EntryKind | 'stats';
   /** Trophies: the name of the club that it was won with, which ties it to that spell on saving. */
   wonWith?: string;
+  /** Spells: what its trophies give as their `spellRef`, so that the tie outlives a change of name. */
+  ref?: number;
+  spellRef?: number;
+  /** The figures read with a spell. A null season is the total of the whole spell. */
+  stats?: PastedStats[];
 }
 
 interface PastedLine {
   /** From 1. A line that holds several entries gives several rows. */
   line: number;
+  /** The part of the line that the row was read from, cut short if it is long. */
   text: string;
 }
 
@@ -21,12 +32,15 @@ export interface ProblemRow<Message = string> extends PastedLine {
   /** The cause and an example. */
   problem: Message;
   /** The field to mend. */
-  field: keyof EntryFacts;
+  field: keyof PastedEntry;
   /** What could be read. An unreadable season is left as typed, and a missing name or season is ''. */
   draft: PastedEntry;
+  /** The draft is the reader's best reading, and can be saved as it is. */
+  acceptable?: true;
 }
 
-export type SkipReason = 'title' | 'header' | 'total';
+/** A `joined` line is part of an entry that another row shows. A `remark` is a caption or a personal detail. */
+export type SkipReason = 'title' | 'header' | 'total' | 'joined' | 'remark';
 
 export interface SkippedRow extends PastedLine {
   skipped: SkipReason;

@@ -1,76 +1,94 @@
-import type { Country } from '../../catalog/enums';
-import type { Wording } from '../../common/wording';
+import type { Branch, Country } from '../../catalog/enums';
+import type { Metric } from '../../catalog/sports';
 import type { EntryOwner } from '../entry-rules';
-import type { ImportedEntry } from './inputs';
-import type { EntryFacts } from '../replies';
+import type { Doubt } from './doubts';
+import type { PasteRecord } from './records';
+import type { PastedEntry, SkipReason } from './replies';
 
 export interface PasteOwner extends EntryOwner {
   country: Country;
+  branch?: Branch | null;
 }
 
-export interface Doubt {
-  field: keyof EntryFacts;
-  cause: Wording;
+export type Fields = Partial<Omit<PastedEntry, 'season' | 'note' | 'stats'>>;
+
+/** What a title says about the lines under it. */
+export interface Section extends Pick<Fields, 'kind' | 'spellType' | 'result' | 'role'> {
+  /** Under "Awards" or "Highlights", what is listed may be a team's title or a person's. */
+  mixed?: boolean;
 }
 
-/** What a line says about one club or trophy. Each of its seasons becomes an entry. */
+export interface Figure {
+  metric: Metric;
+  text: string;
+  /** "Puntos" may be a season's total, where the metric is an average. */
+  mayBeTotal?: boolean;
+}
+
+/** What some text says about one club, trophy or qualification. Each of its seasons becomes an entry. */
 export interface Statement {
+  /** As typed. */
   seasons: string[];
-  /** Fields that a column or a marker gave outright. */
-  fields: Partial<ImportedEntry>;
-  /** Text whose meaning is still to be worked out: a name, a category, "(cedido)". */
-  pieces: string[];
+  /** Text with no known meaning. One will be the name, and the rest go to the note. */
+  names: string[];
+  /** Those of `names` that stood in brackets, which makes them poor names. */
+  bracketed: string[];
+  /** What a column or a mark, such as "(cedido)", gave outright. */
+  fields: Fields;
+  notes: string[];
+  figures: Figure[];
+  /** The words behind `categoryCode`, `role` and `result`, for when they turn out to be a name or a note. */
+  words: { category?: string; role?: string; result?: string };
+  /** How many times it says that the trophy was won. */
+  count?: number;
+  /** The part of its line, where the line holds several. */
+  text?: string;
   doubt?: Doubt;
+  /** A row of a table of transfers, whose end comes from the next one. */
+  transfer?: { date: string; move: 'joins' | 'returns' | 'leaves' };
+  /** An export's row: the number of the spell that it is, or belongs to. */
+  spellNumber?: string;
 }
 
-export const DOUBTS = {
-  noName: {
-    field: 'name',
-    cause: {
-      es: 'Falta el nombre del club o del título. Por ejemplo: CD Alcalá 2021/22.',
-      en: 'The name of the club or trophy is missing. For example: CD Alcalá 2021/22.',
-    },
-  },
-  tangled: {
-    field: 'season',
-    cause: {
-      es: 'No queda claro qué temporada va con cada nombre. Pon uno por línea, por ejemplo: CD Alcalá 2021/22.',
-      en: 'It is unclear which season goes with which name. Put one on each line, such as: CD Alcalá 2021/22.',
-    },
-  },
-  listOrRange: {
-    field: 'season',
-    cause: {
-      es: 'Pueden ser dos años sueltos o un periodo. Escribe el periodo como 2015-2021, o un año por línea.',
-      en: 'These may be two separate years or a period. Write the period like 2015-2021, or one year on each line.',
-    },
-  },
-  tooLong: {
-    field: 'name',
-    cause: {
-      es: 'La línea es demasiado larga. Deja solo el nombre y la temporada, por ejemplo: CD Alcalá 2021/22.',
-      en: 'This line is too long. Leave only the name and the season, such as: CD Alcalá 2021/22.',
-    },
-  },
-  federated: {
-    field: 'federated',
-    cause: {
-      es: 'No se entiende si es federado. Escribe Sí o No.',
-      en: 'It is unclear whether this is federated. Write Yes or No.',
-    },
-  },
-  result: {
-    field: 'result',
-    cause: {
-      es: 'No se entiende el resultado. Escribe Campeón, Subcampeón, Tercer puesto, Ascenso o Individual.',
-      en: 'This result cannot be read. Write Champion, Runner-up, Third place, Promotion or Individual.',
-    },
-  },
-  sport: {
-    field: 'sport',
-    cause: {
-      es: 'No es un deporte de Cantera. Escribe uno como Fútbol o Baloncesto.',
-      en: "This is not one of Cantera's sports. Write one such as Football or Basketball.",
-    },
-  },
-} satisfies Record<string, Doubt>;
+export interface Line extends PasteRecord {
+  section: Section;
+  says: Statement[] | SkipReason;
+  /** The line of its table's header. */
+  table?: number;
+  /** Its section comes from a label at its start. */
+  labelled?: boolean;
+}
+
+export const statementOf = (parts: Partial<Statement> = {}): Statement => ({
+  seasons: [],
+  names: [],
+  bracketed: [],
+  fields: {},
+  notes: [],
+  figures: [],
+  words: {},
+  ...parts,
+});
+
+/** One statement out of two that speak of the same thing. Where they differ, the first holds. */
+export const together = (first: Statement, second: Statement): Statement => ({
+  ...second,
+  ...first,
+  seasons: [...first.seasons, ...second.seasons],
+  names: [...first.names, ...second.names],
+  bracketed: [...first.bracketed, ...second.bracketed],
+  fields: { ...second.fields, ...first.fields },
+  notes: [...first.notes, ...second.notes],
+  figures: [...first.figures, ...second.figures],
+  words: { ...second.words, ...first.words },
+  doubt: first.doubt ?? second.doubt,
+});
+
+export const statementsOf = (line: Line | undefined): Statement[] =>
+  line && typeof line.says !== 'string' ? line.says : [];
+
+/** The statement of a line that has exactly one. */
+export function soleStatement(line: Line | undefined): Statement | undefined {
+  const statements = statementsOf(line);
+  return statements.length === 1 ? statements[0] : undefined;
+}

@@ -1,26 +1,64 @@
 import { fold } from '../../common/words';
 import { DASHES } from '../season-reader';
 
-/** Folded words with single spaces, for looking a cell up in a vocabulary. */
-export const termKey = (text: string): string =>
-  fold(text)
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim();
+const FOLDABLE = /[\u00aa\u00b0\u00ba\u00c0-\u024f]/g;
+const foldedLetters = new Map([['°', 'o']]);
 
-/** Folds without moving any character, so that a match in the result can be cut out of the original. */
-export function foldInPlace(text: string): string {
-  return text.replace(DASHES, '-').replace(/[A-Z\u00c0-\u024f]/g, (letter) => {
-    const folded = fold(letter);
-    return folded.length === 1 ? folded : letter;
-  });
+function foldLetter(letter: string): string {
+  let folded = foldedLetters.get(letter);
+  if (folded === undefined) {
+    folded = fold(letter).length === 1 ? fold(letter) : letter;
+    foldedLetters.set(letter, folded);
+  }
+  return folded;
 }
 
-const FOOTNOTE = /\[(?:(?:not[ae]|n\.?) ?)?(?:\d{1,3}|[a-z]|editar|edit|cita requerida|citation needed)\]/gi;
+/** Folds without moving any character, so that a match in the result can be cut out of the original. */
+export const foldInPlace = (text: string): string =>
+  text.replace(DASHES, '-').replace(FOLDABLE, foldLetter).toLowerCase();
+
+/** No term of any vocabulary is longer, so longer text costs nothing to look up. */
+const TERM_MAX = 160;
+
+let last = { text: '', key: '' };
+
+/** Folded words with single spaces, for a vocabulary. One text is usually put to several in a row. */
+export function termKey(text: string): string {
+  if (text !== last.text) {
+    const words = foldInPlace(text.slice(0, TERM_MAX)).replace(/[^\p{L}\p{N}]+/gu, ' ');
+    last = { text, key: words.trim() };
+  }
+  return last.key;
+}
+
+/** Makes a look-up from patterns over `termKey` text, each of which must match all of it. The first one wins. */
+export function lookUp<Meaning extends string>(
+  patterns: Record<Meaning, string>,
+): (text: string) => Meaning | undefined {
+  const meanings = Object.keys(patterns) as Meaning[];
+  const groups = meanings.map((meaning) => `(${patterns[meaning]})`);
+  const rule = new RegExp(`^(?:${groups.join('|')})$`);
+  return (text) => {
+    const match = rule.exec(termKey(text));
+    return match ? meanings.find((_meaning, index) => match[index + 1] !== undefined) : undefined;
+  };
+}
+
+/** The text without the match of a pattern over its folded form, or undefined if there is none. */
+export function without(text: string, pattern: RegExp): string | undefined {
+  const match = pattern.exec(foldInPlace(text));
+  return match ? text.slice(0, match.index) + text.slice(match.index + match[0].length) : undefined;
+}
+
+const FOOTNOTE =
+  /\[(?:(?:not[ae]|nb|n\.?) ?)?(?:\d{1,3}|[a-z]|editar|edit|cita requerida|citation needed)\]/gi;
 const DECORATION =
-  /[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}\p{Co}*†_~]|\ufe0f|\u20e3/gu;
+  /[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}\p{Co}\p{Cs}*†‡_~\0]|\ufe0f|\u20e3/gu;
+const ALREADY_PLAIN = /^(?:[!-)+-Za-z\u00bf-\u017f–]+(?: (?!$)|$))*$/;
 
 /** Without footnotes, emoji, WhatsApp's bold marks, invisible characters and odd spaces. */
 export function plain(text: string): string {
+  if (text.length <= TERM_MAX && ALREADY_PLAIN.test(text)) return text;
   return text
     .normalize('NFC')
     .replace(/\p{Cf}/gu, '')
@@ -36,15 +74,16 @@ const CHAT_STAMP =
 /** Takes off the date and sender that WhatsApp puts before a copied message. */
 export const withoutChatStamp = (line: string): string => line.replace(CHAT_STAMP, '');
 
-const BULLET = /^(?:[-–—•·●○◦▪■□►▸➢➤✓>#+→]+ ?|\d{1,3}(?:\.-|[.)]) (?!FC\b)|[a-z]\) |o (?=[A-Z\d]))/;
+// "1. FC Köln" and "2. Bundesliga" are names, not items of a list.
+const BULLET =
+  /^(?!–\d{4}$)(?:[-–—•·●○◦▪■□►▸➢➤✓>#+]+ ?|\d{1,3}(?:\.-|[.)]) (?!F[CS]|Bundes|Liga:)|[a-z]\) |o (?=[A-Z\d]))/;
 
 export const withoutBullet = (line: string): string => line.replace(BULLET, '');
 
 export const hasContent = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
 
-/** Games, goals and other figures, which sit beside a career and are not part of it. */
-export const FIGURE_WORDS =
-  'partidos?|gol(?:es)?|pj|apps|games|goals?|matches|veces|times|titulos|titles|puntos|points';
-const FIGURE = new RegExp(`^(?:x?\\d[\\d ]*x?(?: ?(?:${FIGURE_WORDS}))?|n a|n d)?$`);
+export const wordCount = (text: string): number => termKey(text).split(' ').length;
 
-export const isFigure = (text: string): boolean => FIGURE.test(termKey(text));
+/** At most `max` characters, and never half of one. */
+export const clip = (text: string, max: number): string =>
+  text.length <= max ? text : [...text.slice(0, 2 * max)].slice(0, max).join('');

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useCatalogOptions } from '../../hooks/useCatalogOptions';
 import type { EntryForm } from '../../hooks/useEntryForm';
 import { useEntryWording } from '../../hooks/useEntryWording';
+import { useHistoryCategories } from '../../hooks/useHistoryCategories';
 import { useMe } from '../../hooks/useMe';
 import { useCareerTexts } from '../../i18n/career';
 import { useEntryTexts } from '../../i18n/history-entry';
@@ -138,23 +139,13 @@ function QualificationFields({ form, autoFocus }: Props): ReactElement {
 export function EntryFields(props: Props): ReactElement {
   const { form } = props;
   const t = useEntryTexts();
-  const options = useCatalogOptions();
-  const { country } = useMe();
   const { kind, sport } = form.values;
+  const categories = useHistoryCategories(sport);
   if (kind === 'qualification') return <QualificationFields {...props} />;
-  const local = options.categories(sport, country);
-  const abroad = options
-    .categories(sport)
-    .filter(({ value }) => !local.some((category) => category.value === value));
   return (
     <>
       {kind === 'club' ? <SpellFields {...props} /> : <TrophyFields {...props} />}
-      <SelectField
-        optional
-        label={t('category')}
-        options={[...local, ...abroad]}
-        {...form.field('categoryCode')}
-      />
+      <SelectField optional label={t('category')} options={categories} {...form.field('categoryCode')} />
       <SwitchField label={t('federated')} hint={t('federatedHint')} {...form.field('federated')} />
       <TextField optional multiline label={t('note')} {...form.field('note')} />
     </>

@@ -13,12 +13,9 @@ function PasteSteps({ found, keep }: KeptDraft<PasteDraft>): ReactElement {
   useEffect(() => keep(paste.text ? paste : null), [keep, paste]);
 
   const type = useCallback((text: string) => setPaste({ text }), []);
-  const changeRow = useCallback(
-    (index: number, change: (row: ReviewRow) => ReviewRow) =>
-      setPaste(({ text, rows }) => ({
-        text,
-        rows: rows?.map((row, at) => (at === index ? change(row) : row)),
-      })),
+  const changeRows = useCallback(
+    (change: (rows: ReviewRow[]) => ReviewRow[]) =>
+      setPaste(({ text, rows = [] }) => ({ text, rows: change(rows) })),
     [],
   );
   if (!paste.rows)
@@ -26,7 +23,7 @@ function PasteSteps({ found, keep }: KeptDraft<PasteDraft>): ReactElement {
   return (
     <PasteReview
       rows={paste.rows}
-      onChangeRow={changeRow}
+      onChange={changeRows}
       onBackToText={() => type(paste.text)}
       onSaved={() => {
         keep(null);

@@ -1,0 +1,209 @@
+import { DOUBTS } from './doubts';
+import { readLooseCells } from './prose/loose-cells';
+import { readProse } from './prose/read-prose';
+import { findSeasons } from './prose/season-finder';
+import { cellsOf, delimiterOf, type PasteRecord } from './records';
+import { soleStatement, statementOf, statementsOf } from './statement';
+import type { Line, PasteOwner, Section, Statement } from './statement';
+import { readExportRow } from './tables/export-row';
+import {
+  CLUB_COLUMNS,
+  cellsAfterTotal,
+  readHeader,
+  readSubheader,
+  spacedLabels,
+  type Table,
+} from './tables/header';
+import { isFigureCell, isSeasonCell } from './tables/merged-cells';
+import { readSpacedRow } from './tables/spaced-row';
+import { TableReader } from './tables/table-reader';
+import { readTransfer } from './tables/transfers';
+import { hasContent, plain, withoutBullet, withoutChatStamp, wordCount } from './text';
+import { ClubNames, clueOf, isTeamClue } from './words/clues';
+import { detailNamed, remarkNamed, sectionNamed, totalNamed } from './words/headings';
+
+/** A comma or semicolon is punctuation where a space follows it, inside brackets and inside a number. */
+const PUNCTUATION = /\([^()]{0,200}\)|\d,\d{3}(?!\d)|(?<= \d\d?),\d\d? |(?<!")[,;] /g;
+const LABELLED = /^(?:([^:\d]{3,40}):|(trayectoria(?: deportiva)?|palmar[eé]s|historial)\.? )(.*\d.*)$/is;
+const MEDALS = { '🏆': undefined, '🥇': 'champion', '🥈': 'runner_up', '🥉': 'third' } as const;
+/** How many lines of any text count as the paste's title when a header follows them. */
+const TITLE_LINES_MAX = 5;
+
+function isTotal(filled: string[]): boolean {
+  const totals = filled.slice(0, 2).map(totalNamed);
+  return (
+    totals.includes('sure') ||
+    (totals.includes('likely') && !filled.some((cell) => findSeasons(cell).length > 0))
+  );
+}
+
+/** A caption, a footnote, or a personal detail with its label. */
+function isRemark([first = '', second]: string[]): boolean {
+  const label = second === undefined ? /^([^:]{2,30}):/.exec(first)?.[1] : first;
+  const detail = label && detailNamed(label);
+  if (detail) return detail === 'detail' || !/\d\d[/-]\d\d|\d{4}/.test(`${first} ${second}`);
+  return Boolean(remarkNamed(first)) || /^(?:\w\. )?\^|@\w+\.\w/.test(first);
+}
+
+/** Tells titles, headers, totals and remarks from the rest. Reads in order, since each changes what follows. */
+export class Layout {
+  readonly lines: Line[] = [];
+  readonly clubs = new ClubNames<true>();
+  private readonly exports = new Set<number>();
+  private section: Section = {};
+  private reader?: TableReader;
+  /** Of a row of groups, such as "League, Cup, Total", that the next header may complete. */
+  private afterTotal?: number;
+
+  constructor(private readonly owner: PasteOwner) {}
+
+  read(record: PasteRecord): Line {
+    const line: Line = { ...record, section: this.section, says: 'title' };
+    line.says = this.sayingOf(line);
+    for (const { names, fields } of statementsOf(line))
+      if (
+        names[0] &&
+        (fields.kind ?? line.section.kind ?? 'club') === 'club' &&
+        line.section.kind !== 'trophy'
+      )
+        this.clubs.add(names[0], true);
+    this.lines.push(line);
+    return line;
+  }
+
+  inExport(line: Line): boolean {
+    return line.table !== undefined && this.exports.has(line.table);
+  }
+
+  private sayingOf(line: Line): Line['says'] {
+    const text = withoutChatStamp(line.text);
+    const table = this.reader?.table;
+    const delimiter = delimiterOf(text, table?.delimiter === ' ' ? undefined : table?.delimiter);
+    const inTable = delimiter !== undefined && delimiter === table?.delimiter;
+    const isProse =
+      !delimiter ||
+      (!inTable && ',;'.includes(delimiter) && !text.replace(PUNCTUATION, '').includes(delimiter));
+    const rawCells =
+      isProse && (!delimiter || text.length > 200 || /\d/.test(text)) && !text.startsWith('"')
+        ? [text]
+        : cellsOf(text, delimiter);
+    if (!rawCells) return [statementOf({ names: [plain(text.slice(0, 100))], doubt: DOUBTS.tooLong })];
+    line.table = inTable ? table.line : undefined;
+    if (inTable && table.lists === 'export' && /\d/.test(text))
+      return [readExportRow(table, rawCells, this.owner)];
+
+    const cells = rawCells.map(plain);
+    if (this.takeHeader(line, cells, delimiter)) return 'header';
+    const filled = isProse ? [cells.join(', ')].filter(hasContent) : cells.filter(hasContent);
+    if (filled.length === 0) return 'remark';
+    const [first = ''] = filled;
+    if (filled.length === 1 && this.opensSection(withoutBullet(first))) return 'title';
+    if (isTotal(filled) && !(inTable && this.reader?.figures.exist && !cells.some(isSeasonCell)))
+      return 'total';
+    if (!(inTable && filled.length > 2) && isRemark(filled.map(withoutBullet))) return 'remark';
+    const row = this.reader && this.tableRow(this.reader, line, inTable ? cells : filled, inTable);
+    if (row) return row;
+    if (filled.length === 2 && isFigureCell(filled[1]?.split(' ')[0] ?? '') && findSeasons(text).length === 0)
+      return 'total';
+    const statements =
+      filled.length === 1
+        ? this.prose(withoutBullet(first), line)
+        : readLooseCells(cells.map(withoutBullet), this.owner);
+    return withMedal(statements, text);
+  }
+
+  private takeHeader(line: Line, cells: string[], delimiter: string | undefined): boolean {
+    const labels = delimiter ? cells : spacedLabels(cells[0] ?? '');
+    const { afterTotal, section, reader } = this;
+    this.afterTotal = undefined;
+    if (!labels) return false;
+    const follows = this.lines.at(-1)?.says === 'header' && reader && !reader.hasRows;
+    const table =
+      readHeader(labels, { line: line.line, delimiter: delimiter ?? ' ', section, afterTotal }) ??
+      (follows ? readSubheader(labels, reader.table) : undefined);
+    if (table) this.open(table);
+    else this.afterTotal = cellsAfterTotal(labels);
+    return Boolean(table) || this.afterTotal !== undefined;
+  }
+
+  private open(table: Table): void {
+    const subject = this.reader?.table.line === table.line ? this.reader.subject : undefined;
+    const reader = new TableReader(table, this.owner, (name) => this.clubs.find(name).length > 0);
+    reader.subject = subject;
+    this.reader = reader;
+    if (table.lists === 'export') this.exports.add(table.line);
+    const above = this.lines.at(-1);
+    const [name] = undated(above)?.names ?? [];
+    if (above && name && table.lists === 'spells' && !reader.has(...CLUB_COLUMNS)) {
+      reader.groupUnder(name);
+      above.says = 'joined';
+    }
+    // Undated text at the top of a sheet is its title, whatever it says.
+    const isTop = this.lines.length <= TITLE_LINES_MAX;
+    for (const top of isTop ? this.lines : [])
+      if (undated(top) && !isTeamClue(clueOf(undated(top)?.names[0]))) top.says = 'title';
+  }
+
+  private opensSection(title: string): boolean {
+    // "Palmarés: Copa 2019" is a label and an entry.
+    const section = /:.*[\p{L}\d]/u.test(title) ? undefined : sectionNamed(title, this.section);
+    if (!section) return false;
+    const listsTrophies = this.reader?.table.lists === 'trophies';
+    if (section.kind !== this.section.kind && section.kind !== (listsTrophies ? 'trophy' : 'club'))
+      this.reader = undefined;
+    this.section = section;
+    return true;
+  }
+
+  /** Undefined for a line that is no row of the open table. */
+  private tableRow(
+    reader: TableReader,
+    line: Line,
+    cells: string[],
+    inTable: boolean,
+  ): Line['says'] | undefined {
+    const { table } = reader;
+    if (table.lists === 'transfers') {
+      const transfer = inTable ? readTransfer(cells) : undefined;
+      return transfer && [transfer];
+    }
+    if (inTable) return reader.read(cells);
+    const [text = ''] = cells;
+    if (cells.length > 1 || (line.afterGap && reader.hasRows && table.delimiter !== ' ')) return undefined;
+    if (table.delimiter === ' ') return readSpacedRow(reader, line, this.owner);
+    if (table.delimiter !== '\t') return undefined;
+    // All that is left of a row whose other cells span from above.
+    const isUndated = findSeasons(text).length === 0;
+    if (table.lists === 'trophies' && reader.hasRows && (isUndated || isSeasonCell(text)))
+      return reader.read(cells);
+    if (isSeasonCell(text) && reader.hasRows) return reader.read(cells);
+    if (!isUndated || reader.hasRows || !reader.figures.exist || wordCount(text) > 5) return undefined;
+    reader.groupUnder(text);
+    return 'joined';
+  }
+
+  /** A label, as in "Logros: Copa del Valle 2019", speaks for its own line only. */
+  private prose(text: string, line: Line): Statement[] {
+    const [, label, opening, rest = ''] = LABELLED.exec(text) ?? [];
+    const labelled = (label ?? opening) ? sectionNamed(label ?? opening ?? '', this.section) : undefined;
+    if (!labelled?.kind || (opening && /^(?:de|del|y|en) /.test(rest))) return readProse(text, this.owner);
+    line.section = labelled;
+    line.labelled = true;
+    return readProse(rest.trim(), this.owner);
+  }
+}
+
+function undated(line: Line | undefined): Statement | undefined {
+  const statement = soleStatement(line);
+  return statement?.seasons.length === 0 ? statement : undefined;
+}
+
+/** In a message, a line that starts with a cup or a medal is a trophy. */
+function withMedal(statements: Statement[], text: string): Statement[] {
+  const start = withoutBullet(text.slice(0, 20).trim());
+  const medal = Object.entries(MEDALS).find(([emoji]) => start.startsWith(emoji));
+  if (medal)
+    for (const { fields } of statements)
+      Object.assign(fields, { kind: 'trophy', result: medal[1] ?? fields.result });
+  return statements;
+}

@@ -1,0 +1,53 @@
+import { DOUBTS, type Doubt } from './doubts';
+import type { Fields } from './statement';
+import { foldInPlace, lookUp, wordCount } from './text';
+
+/** Numbers that names do carry: "Sub-19", "1º de Mayo", "1. FC", "76ers", "Almenara 1912", "Almenara 04". */
+const NUMBER_OF_NAME =
+  /\b(?:sub|u|under)[ -]?\d\d?\b|\b\d+(?:o|a|ers|st|nd|rd|th)\b|\b\d\d? de |^\d\.|\b(?:1[89]\d\d|200\d|0\d|9\d)\b|\p{L}\d|\b(?:futbol|f)[ -](?:7|8|11)\b/gu;
+
+const STRAY_FIGURE = /\d{1,2}[/.-]\d|\d{4} ?[-/] ?\d|\b\d{3}\b|\d \d|\d%|^\d\d? ?x? (?!de )|[€$£?]/;
+
+const proseNamed = lookUp({
+  sentence:
+    '(?:.* )?(?:que|donde|cuando|como|hasta|desde|durante|tras|sin|pero|mis?|sus?|es|son|fue|soy|tengo|hay|lesion\\w*|debut\\w*|retir\\w+|operacion|renov\\w+|contrato|fichaje|temporadas?|anos?|meses|actualidad|ingles|idiomas?|who|which|where|when|until|since|after|before|his|her|my|is|was|vs|against|injur\\w+|contract|seasons?|years?|statistics|stats|estadisticas|datos|resumen|plantilla|career|carrera|totals|totales|inducted|present)(?: .*)?',
+});
+const toldNamed = lookUp({
+  sentence:
+    '(?:.* )?(?:que|donde|cuando|hasta|desde|tras|pero|mis?|soy|tengo|fue|who|which|where|when|until|since|his|her|my|is|was|vs|debut|record|retired|lesion)(?: .*)?',
+});
+
+/** Lower-case words that a club's name can have. Any other, among capitals, is a sign of a sentence. */
+const SMALL_WORD =
+  /^(?:de|del|la|las|el|los|y|e|i|d|l|da|do|dos|di|of|the|and|en|am|sur|[a-d]|futbol|sala|club|femenin[oa]|femenil|amateur|national|football|team|absolut[oa]|nacional|juvenil|cadete|infantil|alevin|senior|filial|sub.*|u\d+)$/;
+
+function hasStrayWord(name: string): boolean {
+  if (name === name.toLowerCase() || (/^\p{Lu}?[^\p{Lu}]*$/u.test(name) && wordCount(name) <= 2))
+    return false;
+  return name
+    .split(' ')
+    .some(
+      (word) =>
+        /^\p{Ll}{2}/u.test(word) && word === word.toLowerCase() && !SMALL_WORD.test(foldInPlace(word)),
+    );
+}
+
+const DAMAGED = /\ufffd|[ÃÂ][\u0080-\u00bf‘‰“š]/;
+
+export const isDamaged = (text: string): boolean => DAMAGED.test(text);
+
+/** Whether a name holds more than a name. A column's header vouches for the words in it, but not for figures. */
+export function doubtAboutName(
+  { kind, name }: Fields,
+  { inColumn }: { inColumn: boolean },
+): Doubt | undefined {
+  if (!name) return undefined;
+  if (/\d/.test(name)) {
+    const folded = foldInPlace(name);
+    const hasFigure = kind === 'club' && !inColumn ? /\d/.test(folded.replace(NUMBER_OF_NAME, '')) : false;
+    if (hasFigure || STRAY_FIGURE.test(folded)) return DOUBTS.figureInName;
+  }
+  if (inColumn) return undefined;
+  if (kind !== 'club') return wordCount(name) > 12 || toldNamed(name) ? DOUBTS.notAName : undefined;
+  return wordCount(name) > 7 || proseNamed(name) || hasStrayWord(name) ? DOUBTS.notAName : undefined;
+}

@@ -1,0 +1,65 @@
+import type { Sport } from '../../../catalog/enums';
+import { readFigure } from '../../figures';
+import { addsUp } from '../../stat-rules';
+import { DOUBTS, type Doubt } from '../doubts';
+import type { Figure } from '../statement';
+import { metricsNamed, type MetricColumn } from '../words/metric-words';
+import type { Table } from './header';
+
+/** Which of a table's cells are figures, and of what. */
+export class TableFigures {
+  /** By column, or by place in a group. A metric that two columns claim is left to neither. */
+  private readonly metrics: (MetricColumn | undefined)[];
+  readonly exist: boolean;
+
+  constructor(
+    private readonly table: Table,
+    sport: Sport,
+  ) {
+    const { groups, labels, columns } = table;
+    const isFree = (index: number): boolean => (columns[index] ?? 'figure') === 'figure';
+    const named = metricsNamed(
+      groups?.labels ?? labels.map((label, index) => (isFree(index) ? label : '')),
+      sport,
+    );
+    this.metrics = named.map((column) =>
+      named.filter((other) => other?.metric === column?.metric).length === 1 ? column : undefined,
+    );
+    this.exist = Boolean(groups) || columns.includes('figure') || this.metrics.some(Boolean);
+  }
+
+  /** Of a whole row or, where figures come in groups, of its cells after the names. */
+  in(cells: string[]): { figures: Figure[]; doubt?: Doubt } {
+    const { groups } = this.table;
+    if (!this.exist) return { figures: [] };
+    if (!groups) return { figures: this.under(cells) };
+    const size = groups.labels.length;
+    if (groups.afterTotal !== undefined) {
+      // Groups with nothing to show are often merged, so the total is counted from the right.
+      const end = cells.length - groups.afterTotal;
+      return { figures: this.under(cells.slice(Math.max(0, end - size), end)) };
+    }
+    if (cells.length !== size * groups.count) return { figures: this.under(cells), doubt: DOUBTS.figures };
+    const parts = Array.from({ length: groups.count }, (_, index) => this.under(cells.slice(index * size)));
+    return { figures: summed(parts.flat()) };
+  }
+
+  private under(cells: string[]): Figure[] {
+    return this.metrics.flatMap((column, index) => {
+      const text = cells[index] ?? '';
+      return column && /\d/.test(text) ? { ...column, text } : [];
+    });
+  }
+}
+
+function summed(figures: Figure[]): Figure[] {
+  const sums = new Map<string, Figure>();
+  for (const figure of figures.filter(({ metric }) => addsUp(metric))) {
+    const before = Number(sums.get(figure.metric.code)?.text ?? 0);
+    sums.set(figure.metric.code, {
+      ...figure,
+      text: String(before + readFigure(figure.text, figure.metric)),
+    });
+  }
+  return [...sums.values()];
+}

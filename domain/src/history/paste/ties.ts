@@ -1,0 +1,144 @@
+import type { PlainDate } from '../../common/replies';
+import { catalogOf } from '../../catalog/sports';
+import { contains, formOf, overlaps, spanOfRange, type Span } from '../seasons';
+import { addsUp, readStatLine } from '../stat-rules';
+import { DOUBTS } from './doubts';
+import type { Draft } from './drafts';
+import type { PastedEntry, PastedStats } from './replies';
+import { ANY_SPELL, statsOf } from './stats';
+import { ClubNames } from './words/clues';
+
+interface Spell {
+  draft: Draft;
+  span: Span;
+}
+
+const isDated = ({ doubt }: Draft): boolean => !doubt?.needsMending;
+
+/** How far to look among spells of one name, so that a paste of nothing else stays cheap. */
+const NAMESAKES_MAX = 40;
+
+/** The spells of a paste, by name and by an export's number. */
+class Spells {
+  private readonly names = new ClubNames<Spell>();
+  private readonly numbers = new Map<string, Draft>();
+
+  add(draft: Draft): void {
+    const { entry, statement, line } = draft;
+    if (statement.spellNumber) this.numbers.set(`${line.table} ${statement.spellNumber}`, draft);
+    this.names.add(entry.name, { draft, span: isDated(draft) ? spanOfRange(entry) : { from: 0, to: -1 } });
+  }
+
+  named(name: string): Spell[] {
+    return this.names.find(name).slice(0, NAMESAKES_MAX);
+  }
+
+  /** The number holds only while the row still names that spell. */
+  numbered({ statement, line }: Draft, name = ''): Draft | undefined {
+    const spell = this.numbers.get(`${line.table} ${statement.spellNumber}`);
+    return spell?.entry.name === name ? spell : undefined;
+  }
+}
+
+/** Two rows of one season in one table are two competitions. From two tables, the later is the fuller count. */
+function addStats(spell: Draft, from: Draft, line: PastedStats, today: PlainDate): boolean {
+  const { entry } = spell;
+  // What the spell's own row gave under another kind of season is its total, and must not count twice.
+  const others = (entry.stats ?? [])
+    .filter(({ season }) => season !== line.season)
+    .map((other) =>
+      other.season &&
+      line.season &&
+      formOf(other.season) !== formOf(line.season) &&
+      other.season === entry.season
+        ? { ...other, season: null }
+        : other,
+    );
+  const same = entry.stats?.find(({ season }) => season === line.season);
+  let { values } = line;
+  if (same && from.line.table === spell.line.table) {
+    if (from.line.text === spell.line.text) return false;
+    const { metrics } = catalogOf(entry.sport);
+    const codes = new Set([...same.values, ...values].map(({ metricCode }) => metricCode));
+    const sumOf = (code: string): number =>
+      [...same.values, ...line.values].reduce(
+        (sum, each) => sum + (each.metricCode === code ? each.value : 0),
+        0,
+      );
+    if (metrics.some((metric) => codes.has(metric.code) && !addsUp(metric))) spell.doubt ??= DOUBTS.figures;
+    values =
+      spell.doubt === DOUBTS.figures
+        ? same.values
+        : [...codes].map((metricCode) => ({ metricCode, value: sumOf(metricCode) }));
+    if (
+      Object.keys(readStatLine({ ...line, values }, { sport: entry.sport, spell: entry, today }).faults)
+        .length > 0
+    )
+      return false;
+  }
+  entry.stats = [...others, { season: line.season, values }];
+  return true;
+}
+
+/** A season's row of figures belongs to a spell at that club which the paste has already. */
+function holderOf(draft: Draft, spells: Spells): Draft | undefined {
+  const { entry, line } = draft;
+  if (entry.endSeason || entry.current || draft.doubt || !entry.stats || draft.statement.fields.name)
+    return undefined;
+  const span = spanOfRange(entry);
+  const fitting = spells.named(entry.name).filter(({ draft: spell, span: held }) => {
+    if (spell.doubt || (entry.spellType === 'loan' && spell.entry.spellType !== 'loan')) return false;
+    if (spell.line.table !== line.table) return overlaps(held, span);
+    return (
+      contains(span, held) &&
+      contains(held, span) &&
+      spell.entry.spellType === entry.spellType &&
+      (!entry.categoryCode || entry.categoryCode === spell.entry.categoryCode)
+    );
+  });
+  return (fitting.find((spell) => contains(spell.span, span)) ?? fitting[0])?.draft;
+}
+
+function joinExportedStats(draft: Draft, spell: Draft, today: PlainDate): void {
+  const { seasons, figures } = draft.statement;
+  const setting = { sport: spell.entry.sport, spell: isDated(spell) ? spell.entry : ANY_SPELL, today };
+  const { line, doubt } = statsOf(figures, seasons[0] || null, { ...setting, isStored: () => true });
+  if (line) spell.entry.stats = [...(spell.entry.stats ?? []), line];
+  spell.doubt ??= doubt;
+  draft.joined = true;
+}
+
+function refer(entry: PastedEntry, spell: PastedEntry, freeRef: number): void {
+  spell.ref ??= freeRef;
+  entry.spellRef = spell.ref;
+  if (entry.kind === 'trophy') entry.wonWith = spell.name;
+}
+
+/** Moves figures to the spell that they belong to, and ties each trophy to the spell that it was won in. */
+export function tieDrafts(drafts: Draft[], today: PlainDate): void {
+  const spells = new Spells();
+  for (const draft of drafts.filter(({ entry }) => entry.kind === 'club')) {
+    const holder = holderOf(draft, spells);
+    const [stats] = draft.entry.stats ?? [];
+    draft.joined = Boolean(holder && stats && addStats(holder, draft, stats, today));
+    if (!draft.joined) spells.add(draft);
+  }
+  drafts.forEach((draft, index) => {
+    const { entry, statement } = draft;
+    const numbered = statement.spellNumber && spells.numbered(draft, entry.wonWith ?? statement.fields.name);
+    if (entry.kind === 'stats' && numbered) {
+      // A season that cannot be read stays on its own row, to be mended.
+      if (statement.seasons[0] && !isDated(draft)) refer(entry, numbered.entry, index + 1);
+      else joinExportedStats(draft, numbered, today);
+    }
+    if (entry.kind !== 'trophy' || !entry.wonWith) return;
+    const span = isDated(draft) ? spanOfRange(entry) : undefined;
+    const named = numbered ? [] : spells.named(entry.wonWith);
+    const held =
+      span &&
+      (named.find((spell) => contains(spell.span, span)) ??
+        named.find((spell) => overlaps(spell.span, span)));
+    const spell = numbered || (held ?? (named.length === 1 ? named[0] : undefined))?.draft;
+    if (spell) refer(entry, spell.entry, index + 1);
+  });
+}

@@ -1,0 +1,92 @@
+import type { Section } from '../statement';
+import { lookUp } from '../text';
+
+const MINE = '(?:(?:mis?|my|sus?|otros|other|principales|main) )?';
+const SCOPE =
+  '(?: (?:(?:inter)?nacional(?:es)?|regionales|estatales|locales|amistosos|oficiales|colectiv[oa]s?|deportiv[oa]s?|profesional(?:es)?|laboral|futbolistic[oa]|destacad[oa]s|anteriores|obtenidos|conseguidos|ganados|won))*';
+// Years may follow a title, but not its free words: "Premios del Deporte 2019" is an entry.
+const OF_SOMEONE = '(?: (?:como|as|de|del|en|con|of|in|with|y|e|and)(?: \\D*)?| [\\d ]+)?';
+const CAREER =
+  'clubes|clubs|equipos|teams|trayectoria|historial|carrera|experiencia|etapas|career|history|experience';
+const PRIZES = 'premios|reconocimientos|galardones|distinciones|awards|accolades|highlights|recognitions?';
+const TITLES =
+  'palmares|titulos|trofeos|logros|exitos|meritos|campeonatos|copas|torneos|medallas|medallero|honou?rs|trophies|titles|championships|achievements|accomplishments|medals|medal record';
+const COACH = '(?:entrenadora?|director tecnico|tecnico|dt|(?:head )?coach|manager)';
+
+const titleNamed = lookUp({
+  qualifications: `${MINE}(?:formacion|educacion|estudios|titulacion(?:es)?|titulos academicos|licencias|certificaciones|certificados|cursos|education|qualifications|licen[cs]es|certifications|courses|coaching (?:licen[cs]es|qualifications|badges))(?: (?:academica|complementaria|deportivas?|federativas?|reglada|y \\w+|and \\w+|certifications))*`,
+  individual: `${MINE}(?:(?:${PRIZES}|${TITLES}) (?:individuales|personales)|distinciones|(?:individual|personal) (?:${PRIZES}|${TITLES})(?: and \\w+)?|individual(?:es)?)`,
+  mixed: `${MINE}(?:career )?(?:(?:${PRIZES})${SCOPE}${OF_SOMEONE}|(?:${TITLES}) (?:y |e |and )?(?:${PRIZES})|(?:${PRIZES}) (?:${TITLES}))`,
+  trophies: `${MINE}(?:(?:career|team|club|international|national|domestic|playing|managerial) )?(?:${TITLES})${SCOPE}${OF_SOMEONE}|competitor for .*|representing .*`,
+  runnersUp: 'subcampeonatos',
+  selections: `${MINE}(?:seleccion(?: nacional)?|selecciones(?: nacionales)?|(?:carrera|trayectoria) internacional|(?:international|national team)(?: career)?(?: statistics)?(?<!^international)|national teams|representative)`,
+  loans: `${MINE}(?:cesiones|prestamos|loans)`,
+  coaching: `(?:teams|clubs) (?:managed|coached)|(?:managerial|coaching) (?:career|history|experience|statistics|record)(?: \\D*)?|(?:${CAREER})${SCOPE} (?:como|as|de) ${COACH}|(?:equipos|clubes) (?:dirigidos|entrenados)`,
+  clubs: `${MINE}(?:(?:youth|senior|club|college|playing|professional|work|amateur|sports?|transfer|former|previous) )*(?:${CAREER})(?: history| information)?${SCOPE}${OF_SOMEONE}|categorias inferiores|fuerzas basicas|futbol base|cantera|(?:club|equipo) actual|current (?:club|team)|fichajes|traspasos|transfers|(?:club|playing) information`,
+  statistics:
+    '(?:(?:club|career|\\w+ career|career \\w+) )?(?:statistics|stats)|estadisticas(?: \\D*)?|rendimiento',
+  aside:
+    'datos personales|informacion personal|personal (?:information|details)|contacto|contact|perfil|profile|sobre mi|about(?: me)?|idiomas|languages|aptitudes|habilidades|skills|referencias|references|records|notas|notes',
+  document: `${MINE}(?:cv(?: deportivo| de .*)?|(?:curriculum|curriculo|resume|ficha|informe|report)(?: \\D*)?)|sep|hola|hello|regular season|temporada regular`,
+  asCoach: `(?:como|as(?: an?)?) ${COACH}`,
+  asPlayer: '(?:como|as(?: an?)?) (?:jugadora?|futbolista|player)',
+  international: 'internacional(?:es)?|international|country',
+  subheading: 'club|team|equipo|nacional(?:es)?|national|domestic|colectiv[oa]s?|college|regional(?:es)?',
+});
+
+type Title = NonNullable<ReturnType<typeof titleNamed>>;
+
+const SECTIONS: Partial<Record<Title, Section>> = {
+  qualifications: { kind: 'qualification' },
+  individual: { kind: 'trophy', result: 'individual' },
+  mixed: { kind: 'trophy', mixed: true },
+  trophies: { kind: 'trophy' },
+  runnersUp: { kind: 'trophy', result: 'runner_up' },
+  selections: { kind: 'club', spellType: 'selection' },
+  loans: { kind: 'club', spellType: 'loan' },
+  coaching: { kind: 'club', role: 'coach' },
+  clubs: { kind: 'club' },
+  statistics: { kind: 'club' },
+  aside: {},
+  asCoach: { kind: 'club', role: 'coach' },
+  asPlayer: { kind: 'club' },
+  international: { kind: 'club', spellType: 'selection' },
+};
+
+/** Inside a list of honours these only sort its trophies. */
+const SORTS_HONOURS: Title[] = ['asCoach', 'asPlayer', 'international', 'subheading'];
+
+/** The section that a title opens, or undefined for text that is no known title. */
+export function sectionNamed(text: string, current: Section): Section | undefined {
+  const title = titleNamed(text);
+  if (!title) return undefined;
+  const sortsHonours =
+    SORTS_HONOURS.includes(title) || /^(?:selecci[oó]n|national team|clubs?|clubes)$/i.test(text);
+  if (current.kind === 'trophy' && sortsHonours && !/^club[e]?s$/i.test(text)) return { kind: 'trophy' };
+  return SECTIONS[title] ?? { kind: current.kind };
+}
+
+/** `likely` is a total only in a row with no season, since a club may be called "Total Fútbol". */
+export const totalNamed = lookUp({
+  sure: '(?:(?:career|club|gran|grand) )?(?:sub)?total(?:es|s)?(?: (?:club|carrera|general|en (?:su|la) carrera))?(?: \\d.*)?|suma',
+  likely:
+    '(?:sub)?total(?:es|s)? .*|.* totals?|career|carrera|overall|all star|\\d+ (?:seasons|yrs|years|temporadas)',
+});
+
+/** A caption, a source or a footnote: it may hold a date, but no spell. */
+export const remarkNamed = lookUp({
+  caption:
+    '(?:.* )?(?:(?:correct|accurate|statistics|stats) (?:as (?:of|at)|to)|as of|(?:last )?updated|actualizad[oa]s?|ultima actualizacion|datos (?:a|al|hasta)|a fecha de|appearances (?:and )?goals|caps and goals)(?: .*)?',
+  source:
+    '(?:stats at|includes?|incluye|(?:informe |report )?(?:generado|generated)|exportado|exported|impreso|printed|(?:pagina|page) \\d+|https?|www|copyright)(?: .*)?',
+  birth: '(?:nacid[oa]|naci|nacio|born(?= in| on| \\d)|debuted in|last played in|selected by)(?: .*)?',
+});
+
+/** The label of a personal detail, as in "Fecha de nacimiento: 3 de mayo de 1998". */
+export const detailNamed = lookUp({
+  detail:
+    'fuentes?|sources?|nombre(?: completo| y apellidos)?|apellidos|apodo|(?:full )?name|(?:(?:fecha|lugar|ano) de )?nacimiento|(?:date|place) of birth|edad|age|altura|estatura|height|peso|weight|nacionalidad|nationality|telefono|tel|movil|celular|phone|e ?mail|correo(?: electronico)?|direccion|address|dni|curp|dorsal|number|numero|pie|pierna \\w+|(?:\\w+ )?draft|(?:\\w+ ){0,3}debut(?: \\w+){0,2}|retirada(?: deportiva)?|(?:pro )?playing career|pro career|anos en activo|roster status|high school|contrato(?: hasta)?|overall',
+  // With a year, the line is more likely an entry.
+  undatedDetail:
+    'posicion|demarcacion|(?:playing )?position|liga|league|(?:club|equipo) actual|current (?:club|team)|college|categoria',
+});
