@@ -1,5 +1,5 @@
 import { everyPage, useServer } from '../../test/harness';
-import { applyTo, publishOffer } from '../../test/offers';
+import { applyTo, offerFields, publishOffer } from '../../test/offers';
 
 const server = useServer();
 const idsOf = (offers: { id: string }[]) => offers.map(({ id }) => id);
@@ -20,7 +20,7 @@ test.each([[{ region: 'ES-M' }], [{ lat: 40.4, lng: -3.7, radiusKm: 10 }]])(
         ({ clubId }) => clubId === club.id,
       );
 
-    expect(idsOf(await listed({})).sort()).toEqual([keeper, physio]);
+    expect(idsOf(await listed({ sort: 'newest' }))).toEqual([physio, keeper]);
     for (const filters of [{ sport: 'handball' }, { role: 'physio' }])
       expect(idsOf(await listed(filters))).toEqual([physio]);
     for (const filters of [
@@ -47,6 +47,20 @@ test.each([[{ region: 'ES-M' }], [{ lat: 40.4, lng: -3.7, radiusKm: 10 }]])(
   },
 );
 
+test('the newest is the last published for the first time, and its card has its place', async () => {
+  const [club, player] = [await server.club(), await server.player()];
+  const { body: draft } = await club.post('/offers', offerFields({ place: 'Campo del Prado' })).expect(201);
+  const earlier = await publishOffer(club);
+  server.clock.advance(1000);
+  await club.post(`/offers/${draft.id}/publish`).expect(200);
+  server.clock.advance(1000);
+  for (const step of ['close', 'publish']) await club.post(`/offers/${earlier}/${step}`).expect(200);
+  expect(await everyPage(player, '/offers', { clubId: club.id })).toMatchObject([
+    { id: draft.id, place: 'Campo del Prado' },
+    { id: earlier, place: null },
+  ]);
+});
+
 test.each([
   [{ lat: 40 }],
   [{ radiusKm: 20 }],
@@ -54,6 +68,8 @@ test.each([
   [{ lat: 40, lng: -3, cursor: 'nonsense' }],
   [{ region: 'ES-M', cursor: 'nonsense' }],
   [{ region: 'ES-XX' }],
+  [{ sort: 'cheapest' }],
+  [{ clubId: 'nonsense' }],
 ])('%j is a 400', async (query) => {
   await (await server.player()).get('/offers', query).expect(400);
 });

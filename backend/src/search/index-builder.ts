@@ -68,7 +68,7 @@ export class IndexBuilder implements OnModuleInit {
       await this.db.run(sql`INSERT INTO search_layout VALUES (1, '') ON CONFLICT DO NOTHING`);
       if (await isCurrent(forUpdate(this.db))) return;
       await this.rebuild((done, total) =>
-        new Logger(IndexBuilder.name).log(`Rebuilding the search index: ${done} of ${total} accounts`),
+        new Logger(IndexBuilder.name).warn(`Rebuilding the search index: ${done} of ${total} accounts`),
       );
       await this.db.run(sql`UPDATE search_layout SET layout = ${LAYOUT}`);
     });
