@@ -106,7 +106,7 @@ test('a toggle silences its notification and no other', async ({ server, openApp
   const page = await openApp(ana, '/settings');
   await button(page, 'Notificaciones').click();
   await page.getByRole('switch', { name: 'Nuevos seguidores' }).click();
-  await expect.poll(async () => (await ana.get('/me')).body.mutedNotifications).toEqual(['follow']);
+  await expect.poll(async () => (await ana.get('/me')).body.mutedNotifications).toEqual(['match', 'follow']);
   await club.put(`/follows/${ana.id}`);
   await club.get(`/profiles/${ana.username}`);
   await page.goto('/chats');

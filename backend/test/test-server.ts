@@ -100,6 +100,8 @@ export async function launch(backend: typeof Backend, env: NodeJS.ProcessEnv = {
       if (accountType === 'moderator') return actor;
       const reply = await actor.patch('/me', {
         ...ONBOARDED[accountType],
+        // Matches arrive in their own time, and would race with the tests that list notifications.
+        mutedNotifications: ['match'],
         ...(country === 'MX' && { region: 'MX-CMX' }),
         ...profile,
       });

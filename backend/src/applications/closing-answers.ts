@@ -1,11 +1,10 @@
 import type { ClosingInput } from '@cantera/domain/applications/inputs';
 import { THE_REST, UNDECIDED, type ApplicationStatus } from '@cantera/domain/applications/statuses';
-import { homeRegion } from '@cantera/domain/catalog/regions';
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import sql, { empty, raw } from 'sql-template-tag';
 import { Circulars } from '../chat/circulars';
-import { Clock, dateIn } from '../common/clock';
+import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { insertMany } from '../common/database/insert-many';
 import { isOneOf } from '../common/database/lists';
@@ -14,7 +13,7 @@ import { inTurns } from '../common/in-turns';
 import { Notifier } from '../notifications/notifier';
 import { ClosingEvents } from '../offers/closing-events';
 import { Profile } from '../profiles/entities/profile.entity';
-import type { Onlooker } from '../profiles/shield';
+import { onlookerOf } from '../profiles/shield';
 import { ApplicationAccess } from './application-access';
 import { statusIn } from './application-rows';
 import { OfferClosing } from './entities/offer-closing.entity';
@@ -72,7 +71,10 @@ export class ClosingAnswers {
   private async answerSome({ id, offerId, rejectRest, message }: OfferClosing): Promise<boolean> {
     const offer = await this.access.lockOffer(offerId);
     if (!(await this.db.one(sql`SELECT 1 FROM offer_closings WHERE id = ${id}`))) return false;
-    const club = await this.asOnlooker(offer.clubId);
+    const club = onlookerOf(
+      await this.db.orm.findOneByOrFail(Profile, { userId: offer.clubId }),
+      this.clock.now(),
+    );
     const rejected = rejectRest ? await this.mark(offerId, id, club.now, 'rejected') : [];
     const batch = rejected.length > 0 ? rejected : await this.mark(offerId, id, club.now);
     if (batch.length === 0) {
@@ -103,12 +105,5 @@ export class ClosingAnswers {
         SELECT id FROM applications WHERE "offerId" = ${offerId} AND id < ${closingId} AND ${isDue} LIMIT ${raw(String(BATCH))}
       )
       RETURNING id, "applicantId", "conversationId", status`);
-  }
-
-  private async asOnlooker(clubId: string): Promise<Onlooker> {
-    const club = await this.db.orm.findOneByOrFail(Profile, { userId: clubId });
-    const now = this.clock.now();
-    const today = dateIn(homeRegion(club).timeZone, now);
-    return { id: clubId, accountType: 'club', verified: club.verified, now, today };
   }
 }

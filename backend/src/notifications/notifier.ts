@@ -20,6 +20,10 @@ const PAST_THE_SHIELD: NotificationType[] = ['follow', 'message', 'status'];
 
 export type AddressedNotice = NotificationSubject & { recipientId: string };
 
+/** The one notice whose actor is its recipient. */
+const isOfOwnSearch = ({ type, detail }: NotificationSubject): boolean =>
+  type === 'match' && detail.of === 'people';
+
 @Injectable()
 export class Notifier {
   constructor(
@@ -38,7 +42,9 @@ export class Notifier {
   /** `send` for many notices of one type, in one statement. */
   async sendMany(actor: Onlooker, notices: AddressedNotice[]): Promise<void> {
     const byId = new Map(
-      notices.filter(({ recipientId }) => recipientId !== actor.id).map((notice) => [newId(), notice]),
+      notices
+        .filter((notice) => notice.recipientId !== actor.id || isOfOwnSearch(notice))
+        .map((notice) => [newId(), notice]),
     );
     const [first] = notices;
     if (!first || byId.size === 0) return;

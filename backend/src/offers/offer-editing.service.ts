@@ -17,6 +17,7 @@ import { OfferRecord } from './entities/offer.entity';
 import { OfferAccess } from './offer-access';
 import { lastDayFaults, pinFaults } from './offer-checks';
 import { isOpenAt, statusAt } from './offer-rows';
+import { PublishingEvents } from './publishing-events';
 
 type Revision = Partial<OfferRecord>;
 
@@ -35,6 +36,7 @@ export class OfferEditingService {
     private readonly limits: DailyLimits,
     private readonly access: OfferAccess,
     private readonly closings: ClosingEvents,
+    private readonly publishing: PublishingEvents,
   ) {}
 
   /** Gives the id of the new draft. */
@@ -77,6 +79,7 @@ export class OfferEditingService {
         });
       }
       await this.limits.spend(club.id, 'offers');
+      if (offer.status === 'draft') await this.publishing.announce(id, club.now);
       return { status: 'open', publishedAt: offer.publishedAt ?? club.now };
     });
   }

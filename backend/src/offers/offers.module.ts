@@ -9,6 +9,7 @@ import { OfferEditingService } from './offer-editing.service';
 import { OfferReadingService } from './offer-reading.service';
 import { OfferSearch } from './offer-search';
 import { OffersController } from './offers.controller';
+import { PublishingEvents } from './publishing-events';
 
 @Module({
   imports: [CommonModule, PlansModule],
@@ -21,7 +22,8 @@ import { OffersController } from './offers.controller';
     OfferEditingService,
     OfferReadingService,
     OfferSearch,
+    PublishingEvents,
   ],
-  exports: [ClosingEvents, OfferAccess, OfferSearch],
+  exports: [ClosingEvents, OfferAccess, OfferSearch, PublishingEvents],
 })
 export class OffersModule {}

@@ -1,14 +1,22 @@
+import { homeRegion } from '@cantera/domain/catalog/regions';
 import { ADULT_AGE, bornBy } from '@cantera/domain/profiles/age';
 import { millisecondsInDay } from 'date-fns/constants';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import { dateIn } from '../common/clock';
 import { Problem } from '../common/problem';
 import type { Viewer } from '../common/viewer';
+import type { Profile } from './entities/profile.entity';
 
 // The shield for minors, as conditions on a `profiles` row. `visibleTo` includes it.
 
 /** Whoever is looking, and when. A job that acts for an account builds one from that account's profile. */
 export type Onlooker = Pick<Viewer, 'id' | 'accountType' | 'verified' | 'now' | 'today'>;
 type Moment = Pick<Viewer, 'now' | 'today'>;
+
+export function onlookerOf(profile: Profile, now: number): Onlooker {
+  const { userId: id, accountType, verified } = profile;
+  return { id, accountType, verified, now, today: dateIn(homeRegion(profile).timeZone, now) };
+}
 
 const APPLICATION_COUNTS_FOR = 90 * millisecondsInDay;
 

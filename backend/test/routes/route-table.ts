@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { trialFields } from '../offers';
+import { saveSearch } from '../matches';
 import { PASSWORD, type Actor, type TestServer } from '../test-server';
 import { offerFields, type Scene } from './scene';
 
@@ -75,6 +76,9 @@ const decided =
     await club.patch(`/applications/${id}`, decision);
     return { id, input };
   };
+const aSavedSearch = async ({ player }: Scene) => ({
+  id: await saveSearch(player, 'people', { sport: 'futsal' }),
+});
 const inChat = (input?: object) => (scene: Scene) => ({ id: scene.application.conversationId, input });
 
 /** Every route, with a call that succeeds for `by`. The access, block, privacy and bad-input tests all walk it. */
@@ -151,6 +155,15 @@ export const ROUTES: Record<string, Entry> = {
   'GET /me/offers': ['club', ['otherClub'], 'unrelated'],
   'GET /offers/{id}': ['player', MEMBERS, 'hides', on('offer')],
   'GET /offers/{id}/card': ['player', MEMBERS, 'hides', on('offer')],
+  'GET /me/searches': ['player', MEMBERS, 'unrelated'],
+  'POST /me/searches': [
+    'player',
+    MEMBERS,
+    'unrelated',
+    given({ target: 'offers', query: { sport: 'football' }, name: 'Fútbol' }),
+  ],
+  'POST /me/searches/{id}/seen': ['player', NO_ONE, 'unrelated', aSavedSearch],
+  'DELETE /me/searches/{id}': ['player', NO_ONE, 'unrelated', aSavedSearch],
   'GET /place': ['player', MEMBERS, 'unrelated', given({ lat: 21.16, lng: -86.84 })],
   'PATCH /offers/{id}': ['club', NO_ONE, 'unrelated', on('offer', { title: 'Portera' })],
   'DELETE /offers/{id}': ['club', NO_ONE, 'unrelated', on('offer')],

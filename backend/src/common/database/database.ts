@@ -79,7 +79,12 @@ export class Database implements OnApplicationShutdown {
 
   /** Before closing an account: waits for its own writes in flight, and holds later ones until the transaction ends. */
   async awaitWritesOf(accountId: string): Promise<void> {
-    if (this.isPostgres) await this.run(raw(turnOf(accountId)));
+    await this.takeTurn(accountId);
+  }
+
+  /** Makes the transactions that give the same name run one at a time, on every server. */
+  async takeTurn(name: string): Promise<void> {
+    if (this.isPostgres) await this.run(raw(turnOf(name)));
   }
 
   /** Runs `effect` once the current transaction has committed, or now if there is none. */
