@@ -96,6 +96,7 @@ function join(block: Block): Statement | undefined {
 }
 
 function joinRun(run: Part[]): void {
+  if (run.every((part) => isWhole([part]))) return;
   const isDated = run.some(({ slots }) => slots.includes('season'));
   const parts = run.filter((part) => {
     const isLeftOut = (isDated || wordCount(part.line.text) >= DESCRIPTION_WORDS) && isAside(part);

@@ -2,15 +2,16 @@ import type { PlainDate } from '../../common/replies';
 import { NAME_MAX } from '../../profiles/limits';
 import { readEntry } from '../entry-rules';
 import { ENTRY_NOTE_MAX } from '../limits';
+import type { EntryFacts } from '../replies';
 import { SEASON_FAULTS } from '../season-faults';
 import { isSpellAsPlayer } from '../stat-rules';
-import { datingsOf, type Dating } from './dating';
 import { DOUBTS, type Doubt } from './doubts';
-import { meaningOf, type Meaning, type Setting } from './meaning';
-import { isDamaged } from './name-doubts';
+import { datingsOf, type Dating } from './meaning/dating';
+import { meaningOf } from './meaning/meaning';
+import { isDamaged } from './meaning/name-doubts';
+import { ANY_SPELL, statsOf } from './meaning/stats';
 import type { PastedEntry } from './replies';
-import { ANY_SPELL, statsOf } from './stats';
-import type { Line, Statement } from './statement';
+import type { Fields, Line, Meaning, PasteOwner, Setting, Statement } from './statement';
 import { clip } from './text';
 import { jobNamed } from './words/marks';
 
@@ -32,27 +33,34 @@ const storable = (text: string, max: number): string =>
 function entryOf(
   meaning: Meaning,
   dating: Dating,
-  { owner }: Setting,
+  given: Fields,
+  owner: PasteOwner,
 ): { entry: PastedEntry; fault?: Doubt } {
-  const { kind = 'club', name = '', wonWith, ...fields } = meaning.fields;
-  const note = meaning.notes.length > 0 ? [...new Set(meaning.notes.filter(Boolean))].join(' · ') : '';
+  const { kind, name = '', wonWith, notes } = meaning;
+  const note = notes.some(Boolean) ? [...new Set(notes.filter(Boolean))].join(' · ') : '';
   const { facts, faults } = readEntry(
     {
-      ...fields,
+      // Figures on their own have only a season to check, as a qualification has.
       kind: kind === 'stats' ? 'qualification' : kind,
       name: storable(name, NAME_MAX),
       note: storable(note, ENTRY_NOTE_MAX) || null,
       season: dating.season,
       endSeason: dating.endSeason,
-      current: dating.current || fields.current,
+      current: dating.current || given.current,
+      categoryCode: meaning.categoryCode,
+      spellType: meaning.spellType,
+      role: meaning.role,
+      result: meaning.result,
+      federated: given.federated,
+      sport: given.sport,
+      clubId: given.clubId,
     },
     owner,
   );
-  const entry: PastedEntry = { ...facts, kind };
+  const entry: PastedEntry = facts;
+  if (kind === 'stats') Object.assign(entry, { kind, name: entry.name || entry.season });
   if (kind === 'trophy' && wonWith) entry.wonWith = storable(wonWith, NAME_MAX) || undefined;
   if (dating.unknownEnd) faults.endSeason ??= SEASON_FAULTS.unknownEnd;
-  if (kind === 'stats')
-    return { entry: { ...entry, name: entry.name || entry.season }, fault: faultOf(faults) };
   if (!entry.name) return { entry, fault: DOUBTS.noName };
   if (isDamaged(name)) return { entry, fault: DOUBTS.damaged };
   const isCut = clip(name, NAME_MAX) !== name || clip(note, ENTRY_NOTE_MAX) !== note;
@@ -74,7 +82,7 @@ function takeStats(
 ): Doubt | undefined {
   const { kind, sport, season, endSeason, current } = entry;
   const isStaff = words.role ? jobNamed(words.role) === 'staff' : false;
-  const asPlayer = kind === 'club' && !isStaff && isSpellAsPlayer({ ...entry, kind }, 'player');
+  const asPlayer = kind === 'club' && !isStaff && isSpellAsPlayer(entry as EntryFacts, 'player');
   if (!asPlayer && kind !== 'stats') return undefined;
   const isTotal = !isDated || endSeason || current;
   const { line, doubt } = statsOf(figures, isTotal ? null : season, {
@@ -91,11 +99,12 @@ export function draftsOf(statement: Statement, setting: Setting): Draft[] {
   const meaning = meaningOf(statement, setting);
   const datings = datingsOf(statement, meaning, setting.owner.today);
   return datings.map((dating) => {
-    const { entry, fault } = entryOf(meaning, dating, setting);
+    const { entry, fault } = entryOf(meaning, dating, statement.fields, setting.owner);
     const hasFigures = statement.figures.length > 0 && datings.length === 1;
     const statsDoubt = hasFigures ? takeStats(entry, statement, !fault, setting.owner.today) : undefined;
-    const read = entry.kind === 'club' || meaning.doubt !== DOUBTS.listOrRange ? meaning.doubt : undefined;
-    const doubt = read?.needsMending ? read : (fault ?? read ?? dating.doubt ?? statsDoubt);
+    const doubt = meaning.doubt?.needsMending
+      ? meaning.doubt
+      : (fault ?? meaning.doubt ?? dating.doubt ?? statsDoubt);
     return { line: setting.line, statement, entry, doubt };
   });
 }

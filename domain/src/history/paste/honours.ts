@@ -1,9 +1,10 @@
 import { DOUBTS } from './doubts';
+import { splitResult } from './meaning/trophy-name';
 import { soundsWon } from './prose/pieces';
 import { soleStatement, statementsOf, type Line, type Statement } from './statement';
 import { termKey, wordCount } from './text';
-import { splitResult } from './trophy-name';
-import { clueOf, isPrizeClue, isTeamClue, type ClubNames } from './words/clues';
+import type { ClubNames } from './words/club-names';
+import { clueOf, isPrizeClue, isTeamClue } from './words/clues';
 
 /** The statement of a line that is only a name. */
 function bareName(line: Line | undefined): Statement | undefined {

@@ -1,8 +1,11 @@
+import { isLabelledFigure, isRemark, isTotal } from './asides';
+import { splitLine } from './cells';
 import { DOUBTS } from './doubts';
 import { readLooseCells } from './prose/loose-cells';
 import { readProse } from './prose/read-prose';
 import { findSeasons } from './prose/season-finder';
-import { cellsOf, delimiterOf, type PasteRecord } from './records';
+import type { PasteRecord } from './records';
+import type { SkipReason } from './replies';
 import { soleStatement, statementOf, statementsOf } from './statement';
 import type { Line, PasteOwner, Section, Statement } from './statement';
 import { readExportRow } from './tables/export-row';
@@ -14,36 +17,19 @@ import {
   spacedLabels,
   type Table,
 } from './tables/header';
-import { isFigureCell, isSeasonCell } from './tables/merged-cells';
+import { isSeasonCell } from './tables/merged-cells';
 import { readSpacedRow } from './tables/spaced-row';
 import { TableReader } from './tables/table-reader';
 import { readTransfer } from './tables/transfers';
 import { hasContent, plain, withoutBullet, withoutChatStamp, wordCount } from './text';
-import { ClubNames, clueOf, isTeamClue } from './words/clues';
-import { detailNamed, remarkNamed, sectionNamed, totalNamed } from './words/headings';
+import { ClubNames } from './words/club-names';
+import { clueOf, isTeamClue } from './words/clues';
+import { sectionNamed } from './words/headings';
 
-/** A comma or semicolon is punctuation where a space follows it, inside brackets and inside a number. */
-const PUNCTUATION = /\([^()]{0,200}\)|\d,\d{3}(?!\d)|(?<= \d\d?),\d\d? |(?<!")[,;] /g;
 const LABELLED = /^(?:([^:\d]{3,40}):|(trayectoria(?: deportiva)?|palmar[eé]s|historial)\.? )(.*\d.*)$/is;
 const MEDALS = { '🏆': undefined, '🥇': 'champion', '🥈': 'runner_up', '🥉': 'third' } as const;
 /** How many lines of any text count as the paste's title when a header follows them. */
 const TITLE_LINES_MAX = 5;
-
-function isTotal(filled: string[]): boolean {
-  const totals = filled.slice(0, 2).map(totalNamed);
-  return (
-    totals.includes('sure') ||
-    (totals.includes('likely') && !filled.some((cell) => findSeasons(cell).length > 0))
-  );
-}
-
-/** A caption, a footnote, or a personal detail with its label. */
-function isRemark([first = '', second]: string[]): boolean {
-  const label = second === undefined ? /^([^:]{2,30}):/.exec(first)?.[1] : first;
-  const detail = label && detailNamed(label);
-  if (detail) return detail === 'detail' || !/\d\d[/-]\d\d|\d{4}/.test(`${first} ${second}`);
-  return Boolean(remarkNamed(first)) || /^(?:\w\. )?\^|@\w+\.\w/.test(first);
-}
 
 /** Tells titles, headers, totals and remarks from the rest. Reads in order, since each changes what follows. */
 export class Layout {
@@ -57,16 +43,12 @@ export class Layout {
 
   constructor(private readonly owner: PasteOwner) {}
 
-  read(record: PasteRecord): Line {
-    const line: Line = { ...record, section: this.section, says: 'title' };
+  read({ line: number, text, afterGap }: PasteRecord): Line {
+    const line: Line = { line: number, text, afterGap, section: this.section, says: 'title' };
     line.says = this.sayingOf(line);
-    for (const { names, fields } of statementsOf(line))
-      if (
-        names[0] &&
-        (fields.kind ?? line.section.kind ?? 'club') === 'club' &&
-        line.section.kind !== 'trophy'
-      )
-        this.clubs.add(names[0], true);
+    const listsClubs = (line.section.kind ?? 'club') === 'club';
+    for (const { names, fields } of listsClubs ? statementsOf(line) : [])
+      if (names[0] && (fields.kind ?? 'club') === 'club') this.clubs.add(names[0], true);
     this.lines.push(line);
     return line;
   }
@@ -78,38 +60,33 @@ export class Layout {
   private sayingOf(line: Line): Line['says'] {
     const text = withoutChatStamp(line.text);
     const table = this.reader?.table;
-    const delimiter = delimiterOf(text, table?.delimiter === ' ' ? undefined : table?.delimiter);
-    const inTable = delimiter !== undefined && delimiter === table?.delimiter;
-    const isProse =
-      !delimiter ||
-      (!inTable && ',;'.includes(delimiter) && !text.replace(PUNCTUATION, '').includes(delimiter));
-    const rawCells =
-      isProse && (!delimiter || text.length > 200 || /\d/.test(text)) && !text.startsWith('"')
-        ? [text]
-        : cellsOf(text, delimiter);
-    if (!rawCells) return [statementOf({ names: [plain(text.slice(0, 100))], doubt: DOUBTS.tooLong })];
-    line.table = inTable ? table.line : undefined;
-    if (inTable && table.lists === 'export' && /\d/.test(text))
-      return [readExportRow(table, rawCells, this.owner)];
+    const { delimiter, cells: raw, isProse } = splitLine(text, table?.delimiter);
+    if (!raw) return [statementOf({ names: [plain(text.slice(0, 100))], doubt: DOUBTS.tooLong })];
+    if (table && delimiter === table.delimiter) line.table = table.line;
+    if (table && this.inExport(line) && /\d/.test(text)) return [readExportRow(table, raw, this.owner)];
 
-    const cells = rawCells.map(plain);
+    const cells = raw.map(plain);
     if (this.takeHeader(line, cells, delimiter)) return 'header';
-    const filled = isProse ? [cells.join(', ')].filter(hasContent) : cells.filter(hasContent);
-    if (filled.length === 0) return 'remark';
+    const filled = (isProse ? [cells.join(', ')] : cells).map(withoutBullet).filter(hasContent);
     const [first = ''] = filled;
-    if (filled.length === 1 && this.opensSection(withoutBullet(first))) return 'title';
-    if (isTotal(filled) && !(inTable && this.reader?.figures.exist && !cells.some(isSeasonCell)))
-      return 'total';
-    if (!(inTable && filled.length > 2) && isRemark(filled.map(withoutBullet))) return 'remark';
-    const row = this.reader && this.tableRow(this.reader, line, inTable ? cells : filled, inTable);
+    if (filled.length === 1 && this.opensSection(first)) return 'title';
+    const aside = this.asideIn(filled, line);
+    if (aside === 'total') this.reader?.noteTotal();
+    if (aside) return aside;
+    const row = this.reader && this.tableRow(this.reader, line, line.table ? cells : filled);
     if (row) return row;
-    if (filled.length === 2 && isFigureCell(filled[1]?.split(' ')[0] ?? '') && findSeasons(text).length === 0)
-      return 'total';
-    const statements =
-      filled.length === 1
-        ? this.prose(withoutBullet(first), line)
-        : readLooseCells(cells.map(withoutBullet), this.owner);
-    return withMedal(statements, text);
+    if (isLabelledFigure(filled)) return 'total';
+    return withMedal(
+      filled.length === 1 ? this.prose(first, line) : readLooseCells(cells.map(withoutBullet), this.owner),
+      text,
+    );
+  }
+
+  private asideIn(filled: string[], line: Line): SkipReason | undefined {
+    if (filled.length === 0) return 'remark';
+    if (isTotal(filled)) return 'total';
+    const isFullRow = line.table !== undefined && filled.length > 2;
+    return !isFullRow && isRemark(filled) ? 'remark' : undefined;
   }
 
   private takeHeader(line: Line, cells: string[], delimiter: string | undefined): boolean {
@@ -156,13 +133,9 @@ export class Layout {
   }
 
   /** Undefined for a line that is no row of the open table. */
-  private tableRow(
-    reader: TableReader,
-    line: Line,
-    cells: string[],
-    inTable: boolean,
-  ): Line['says'] | undefined {
+  private tableRow(reader: TableReader, line: Line, cells: string[]): Line['says'] | undefined {
     const { table } = reader;
+    const inTable = line.table !== undefined;
     if (table.lists === 'transfers') {
       const transfer = inTable ? readTransfer(cells) : undefined;
       return transfer && [transfer];

@@ -10,7 +10,7 @@ import type { PreviewRow } from './replies';
 import { soleStatement, statementsOf, type Line, type PasteOwner } from './statement';
 import { unstackTables } from './tables/stacked';
 import { closeTransfers } from './tables/transfers';
-import { clip, hasContent } from './text';
+import { clip, forgetTexts, hasContent } from './text';
 import { tieDrafts } from './ties';
 import { clueOf } from './words/clues';
 
@@ -81,8 +81,8 @@ function rowOf({ line, statement, entry, doubt, joined }: Draft, isAlone: boolea
   const text = isAlone ? clip(line.text, LINE_SHOWN) : clip(statement.text ?? line.text, PART_SHOWN);
   if (joined) return { line: line.line, text, skipped: 'joined' };
   if (!doubt) return { line: line.line, text, entry };
-  const problem = { line: line.line, text, problem: doubt.cause, field: doubt.field, draft: entry };
-  return doubt.needsMending ? problem : { ...problem, acceptable: true };
+  const acceptable = doubt.needsMending ? undefined : true;
+  return { line: line.line, text, problem: doubt.cause, field: doubt.field, draft: entry, acceptable };
 }
 
 function rowsOf(lines: Line[], folded: Map<Line, PasteRecord[]>, drafts: Draft[]): PasteRow[] {
@@ -120,5 +120,7 @@ export function* readPaste(text: string, owner: PasteOwner): Generator<void, Pas
   } catch (error) {
     if (error instanceof PastLimit) return error.limit;
     throw error;
+  } finally {
+    forgetTexts();
   }
 }

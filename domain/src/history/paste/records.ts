@@ -1,6 +1,3 @@
-import { parse } from 'papaparse';
-import { hasContent } from './text';
-
 /** A line, or the lines that a quoted cell spans. */
 export interface PasteRecord {
   line: number;
@@ -9,15 +6,10 @@ export interface PasteRecord {
   afterGap: boolean;
 }
 
-const DELIMITERS = ['\t', '|', ';', ','];
-
 /** Longer than any cell that can be saved, so a stray quote never swallows the rest of a paste. */
 export const CELL_MAX = 1200;
-const CELLS_MAX = 100;
-const QUOTED_ROW_MAX = 4 * CELL_MAX;
 
-const QUOTED = `(?<=^|[\\t|;,\\n])"(?:[^"]|""){0,${CELL_MAX}}"(?=[\\t|;,\\n]|$)`;
-const QUOTED_CELL = new RegExp(QUOTED, 'g');
+export const QUOTED = `(?<=^|[\\t|;,\\n])"(?:[^"]|""){0,${CELL_MAX}}"(?=[\\t|;,\\n]|$)`;
 const RECORD = new RegExp(`(?:[^\\n"]+|${QUOTED}|")*`, 'y');
 const FILLED = /[^\s\ufeff|;,"]/g;
 
@@ -44,28 +36,4 @@ export function* recordsOf(paste: string): Generator<PasteRecord> {
     end = start + record.length;
     line += lineBreaksIn(text, start, end);
   }
-}
-
-/** The table's own delimiter if the record has it, or else the least ambiguous one that it has outside quotes. */
-export function delimiterOf(text: string, preferred?: string): string | undefined {
-  const unquoted = text.includes('"') ? text.replace(QUOTED_CELL, '') : text;
-  if (preferred && unquoted.includes(preferred)) return preferred;
-  return DELIMITERS.find((delimiter) => unquoted.includes(delimiter));
-}
-
-/** Undefined for a record with more cells, or a longer one, than any table of a career has. */
-export function cellsOf(text: string, delimiter = '\t'): string[] | undefined {
-  let cells = text.split(delimiter, CELLS_MAX);
-  if (text.includes('"') && text.length <= QUOTED_ROW_MAX) {
-    const { data, errors } = parse<string[]>(text, { delimiter, newline: '\n' });
-    // Quotes that do not pair up are part of a name, as in "Peña" Sport.
-    if (errors.length === 0 && data.length === 1) {
-      const parsed = data[0] ?? [];
-      if (parsed.slice(CELLS_MAX).some(hasContent)) return undefined;
-      cells = parsed.slice(0, CELLS_MAX);
-      return cells.some((cell) => cell.length > CELL_MAX) ? undefined : cells;
-    }
-  }
-  const overflows = cells.length === CELLS_MAX && hasContent(text.slice(cells.join(delimiter).length));
-  return overflows || cells.some((cell) => cell.length > CELL_MAX) ? undefined : cells;
 }

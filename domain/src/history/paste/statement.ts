@@ -92,3 +92,21 @@ export function soleStatement(line: Line | undefined): Statement | undefined {
   const statements = statementsOf(line);
   return statements.length === 1 ? statements[0] : undefined;
 }
+
+/** Where a statement stands. */
+export interface Setting {
+  line: Line;
+  owner: PasteOwner;
+  /** A label or an unknown heading above may or may not reach this line. */
+  unsure: boolean;
+}
+
+/** A statement with its kind and name settled. */
+export interface Meaning extends Pick<
+  Fields,
+  'name' | 'spellType' | 'role' | 'result' | 'wonWith' | 'categoryCode'
+> {
+  kind: PastedEntry['kind'];
+  notes: (string | undefined)[];
+  doubt?: Doubt;
+}

@@ -13,22 +13,49 @@ function foldLetter(letter: string): string {
   return folded;
 }
 
-/** Folds without moving any character, so that a match in the result can be cut out of the original. */
-export const foldInPlace = (text: string): string =>
-  text.replace(DASHES, '-').replace(FOLDABLE, foldLetter).toLowerCase();
-
 /** No term of any vocabulary is longer, so longer text costs nothing to look up. */
 const TERM_MAX = 160;
+const REMEMBERED_MAX = 4096;
+const memories: Map<string, unknown>[] = [];
 
-let last = { text: '', key: '' };
+/** No text outlives its paste: a short piece can hold the whole of it in memory. */
+export const forgetTexts = (): void => memories.forEach((answers) => answers.clear());
 
-/** Folded words with single spaces, for a vocabulary. One text is usually put to several in a row. */
-export function termKey(text: string): string {
-  if (text !== last.text) {
-    const words = foldInPlace(text.slice(0, TERM_MAX)).replace(/[^\p{L}\p{N}]+/gu, ' ');
-    last = { text, key: words.trim() };
+/** Each step asks about the same few texts, so the latest answers are kept. */
+export function remembering<Answer>(work: (text: string) => Answer): (text: string) => Answer {
+  const answers = new Map<string, Answer>();
+  memories.push(answers);
+  return (text) => {
+    const known = answers.get(text);
+    if (known !== undefined || answers.has(text)) return known as Answer;
+    const answer = work(text);
+    if (answers.size >= REMEMBERED_MAX) answers.clear();
+    if (text.length <= 2 * TERM_MAX) answers.set(text, answer);
+    return answer;
+  };
+}
+
+/** Folds without moving any character, so that a match in the result can be cut out of the original. */
+export const foldInPlace = remembering((text) =>
+  text.replace(DASHES, '-').replace(FOLDABLE, foldLetter).toLowerCase(),
+);
+
+/** Folded words with single spaces, for looking a text up in a vocabulary. */
+export const termKey = remembering((text) =>
+  foldInPlace(text.slice(0, TERM_MAX))
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim(),
+);
+
+/** As `matchAll`, which copies its pattern for every text: too slow for the long ones here. */
+export function* matchesOf(pattern: RegExp, text: string): Generator<RegExpExecArray> {
+  for (let from = 0; ;) {
+    pattern.lastIndex = from;
+    const match = pattern.exec(text);
+    if (!match) return;
+    from = pattern.lastIndex;
+    yield match;
   }
-  return last.key;
 }
 
 /** Makes a look-up from patterns over `termKey` text, each of which must match all of it. The first one wins. */
@@ -40,7 +67,7 @@ export function lookUp<Meaning extends string>(
   const rule = new RegExp(`^(?:${groups.join('|')})$`);
   return (text) => {
     const match = rule.exec(termKey(text));
-    return match ? meanings.find((_meaning, index) => match[index + 1] !== undefined) : undefined;
+    return match ? meanings[match.indexOf(match[0], 1) - 1] : undefined;
   };
 }
 

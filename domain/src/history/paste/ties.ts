@@ -5,8 +5,8 @@ import { addsUp, readStatLine } from '../stat-rules';
 import { DOUBTS } from './doubts';
 import type { Draft } from './drafts';
 import type { PastedEntry, PastedStats } from './replies';
-import { ANY_SPELL, statsOf } from './stats';
-import { ClubNames } from './words/clues';
+import { ANY_SPELL, statsOf } from './meaning/stats';
+import { ClubNames } from './words/club-names';
 
 interface Spell {
   draft: Draft;

@@ -1,6 +1,6 @@
 import { ENTRIES_MAX } from '../../limits';
 import { FILLER_WORDS, MONTH_WORDS, PRESENT_WORDS, TOURNAMENT_WORDS, UNTIL_WORDS } from '../../season-reader';
-import { foldInPlace, hasContent } from '../text';
+import { foldInPlace, hasContent, matchesOf } from '../text';
 
 /** Seasons listed together in a line, such as "2010-2015, 2018". They are only found here, not yet read. */
 export interface SeasonList {
@@ -56,7 +56,7 @@ export function findSeasons(text: string): SeasonList[] {
   const folded = foldInPlace(text);
   const lists: SeasonList[] = [];
   let count = 0;
-  for (const { 0: found, index } of folded.matchAll(SEASON)) {
+  for (const { 0: found, index } of matchesOf(SEASON, folded)) {
     const end = index + found.length;
     const inName =
       /^del? (?:mar|mayo|abril|julio) /.test(found) && MONTH_OF_NAME.exec(text.slice(index, end));

@@ -1,6 +1,6 @@
 import type { Sport } from '../../../catalog/enums';
 import type { Figure } from '../statement';
-import { foldInPlace } from '../text';
+import { foldInPlace, matchesOf } from '../text';
 import { metricNamed } from '../words/metric-words';
 
 const WORD =
@@ -14,6 +14,9 @@ const TOLD = new RegExp(
 /** An encyclopedia's box ends each line with games and, in brackets, goals. */
 const GAMES_AND_GOALS = /(?<= )(\d{1,3}|\?) \((-?\d{1,3}|\?)\)$/;
 
+/** Enough for three in each entry of a full history. */
+const FIGURES_MAX = 1500;
+
 export type PlacedFigure = Figure & { at: number };
 
 export function gamesAndGoals(games: string, goals: string, sport: Sport): Figure[] {
@@ -22,7 +25,7 @@ export function gamesAndGoals(games: string, goals: string, sport: Sport): Figur
 
 function figureOf(label: string, text: string, sport: Sport): Figure[] {
   const column = metricNamed(label, sport);
-  return column ? [{ ...column, text }] : [];
+  return column ? [{ text, ...column }] : [];
 }
 
 /** Finds "28 partidos" and "Goles: 7", and blanks them out so that no figure is taken for a season or a name. */
@@ -30,16 +33,18 @@ export function takeFigures(line: string, sport: Sport): { text: string; figures
   const figures: PlacedFigure[] = [];
   let [text, from] = ['', 0];
   const take = (at: number, length: number, found: Figure[]): void => {
-    figures.push(...found.map((figure) => ({ ...figure, at })));
+    figures.push(...found.map((figure) => ({ at, ...figure })));
     text += line.slice(from, at) + '·'.repeat(length);
     from = at + length;
   };
-  for (const match of foldInPlace(line).matchAll(TOLD))
+  for (const match of matchesOf(TOLD, foldInPlace(line))) {
+    if (figures.length >= FIGURES_MAX) break;
     take(
       match.index,
       match[0].length,
       figureOf(match[2] ?? match[3] ?? '', match[1] ?? match[4] ?? '', sport),
     );
+  }
   const pair = GAMES_AND_GOALS.exec(line);
   if (pair && pair.index >= from)
     take(pair.index, pair[0].length, gamesAndGoals(pair[1] ?? '', pair[2] ?? '', sport));

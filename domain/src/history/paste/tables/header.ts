@@ -161,10 +161,9 @@ export function readSubheader(cells: string[], top: Table): Table | undefined {
 
 /** A header whose tabs became spaces: "Years Team Apps (Gls)". */
 export function spacedLabels(text: string): string[] | undefined {
-  const words = text.length < 200 ? text.split(' ') : [];
-  const known = words.filter(columnOf).length;
-  const hasSeason = words.some((word) => columnNamed(word) === 'season');
-  return hasSeason && known > 1 && known >= 0.6 * words.length && !/ (?:de|y|por|and|by) /.test(text)
-    ? words
-    : undefined;
+  const words = text.length < 200 && !/\d\d/.test(text) ? text.split(' ') : [];
+  const hasSeason =
+    /temp|season|a[ñn]o|year|period/i.test(text) && words.some((word) => columnNamed(word) === 'season');
+  const known = hasSeason ? words.filter(columnOf).length : 0;
+  return known > 1 && known >= 0.6 * words.length && !/ (?:de|y|por|and|by) /.test(text) ? words : undefined;
 }

@@ -47,7 +47,7 @@ export class TableFigures {
   private under(cells: string[]): Figure[] {
     return this.metrics.flatMap((column, index) => {
       const text = cells[index] ?? '';
-      return column && /\d/.test(text) ? { ...column, text } : [];
+      return column && /\d/.test(text) ? { text, ...column } : [];
     });
   }
 }

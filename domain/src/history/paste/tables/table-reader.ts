@@ -39,6 +39,10 @@ export class TableReader {
     return columns.some((column) => this.table.columns.includes(column));
   }
 
+  noteTotal(): void {
+    this.afterTotal = true;
+  }
+
   /** A name on a line of its own stands for the club of the short rows below it. */
   groupUnder(name: string): void {
     const at = this.table.columns.findIndex((column) => column && CLUB_COLUMNS.includes(column));
@@ -50,7 +54,7 @@ export class TableReader {
     const { columns, groups, delimiter } = this.table;
     const hasSeason = cells.some(isSeasonCell);
     if (!hasSeason && this.isTotal(cells)) {
-      this.afterTotal = true;
+      this.noteTotal();
       return 'total';
     }
     this.afterTotal = false;
@@ -65,8 +69,13 @@ export class TableReader {
           })
         : { row: [...lead], seasonFromAbove: false };
     const { row } = merged;
-    const cell: CellOf = (...names) =>
-      names.map((name) => row[columns.indexOf(name)] ?? '').find(Boolean) ?? '';
+    const cell: CellOf = (...names) => {
+      for (const name of names) {
+        const text = columns.includes(name) && row[columns.indexOf(name)];
+        if (text) return text;
+      }
+      return '';
+    };
     const seasonCell =
       cell(...SEASON_COLUMNS) || (seasonsFilling(cell('competition')) ? cell('competition') : '');
     if (hasSeason && !/\d/.test(seasonCell) && !seasonsFilling(cell('to')))

@@ -1,9 +1,9 @@
-import { lookUp, termKey } from '../text';
+import { lookUp, remembering, termKey } from '../text';
 import { isNationalSide } from './places';
 
 const containing = (words: string): string => `(?:.* )?(?:${words})(?: .*)?`;
 
-const INITIALS =
+export const INITIALS =
   'fc|cf|cd|ud|sd|cb|cv|ad|ac|sc|rc|rcd|ce|ue|ca|cp|bm|fs|fsf|hc|ch|cfs|cff|ef|efb|afc|cdb|cde|sad|bc|bk|sk|fk|if|sv';
 const CLUB_WORDS =
   'club|clube|deportiv[oa]|atletico?|athletic|real|racing|sporting|union|united|city|town|rovers|wanderers|balompie|basquet|basket|voley|volei|balonmano|handbol|escuela de futbol|academia|academy|agrupacion|sociedad|pena|gimnastica?|juventud';
@@ -41,49 +41,18 @@ const clueNamed = lookUp({
 export type Clue = 'qualification' | 'individual' | 'trophy' | 'selection' | 'league' | 'school' | 'club';
 
 /** "C.D. Ribera" has the words of "CD Ribera". */
-const joinedInitials = (name: string): string => termKey(name).replace(/\b([a-z]) (?=[a-z]\b)/g, '$1');
+export const joinedInitials = (name: string): string => termKey(name).replace(/\b([a-z]) (?=[a-z]\b)/g, '$1');
 
 /** What a name alone suggests that it names. */
-export function clueOf(name: string | undefined): Clue | undefined {
-  if (!name) return undefined;
+export const clueOf = (name: string | undefined): Clue | undefined => (name ? clueIn(name) : undefined);
+
+const clueIn = remembering((name): Clue | undefined => {
   const clue = clueNamed(name.includes('.') ? joinedInitials(name) : name);
   if (clue) return clue === 'initials' ? 'club' : clue;
   return isNationalSide(name) ? 'selection' : undefined;
-}
+});
 
 export const isTeamClue = (clue: Clue | undefined): boolean => clue === 'club' || clue === 'selection';
 
 export const isPrizeClue = (clue: Clue | undefined): boolean =>
   clue === 'trophy' || clue === 'individual' || clue === 'league';
-
-const AFFIX = new RegExp(`\\b(?:${INITIALS}|club|\\d+|national (?:\\w+ )?team|seleccion(?: de)?)\\b| `, 'g');
-
-/** The names of the clubs of a paste, to know one again under a shorter name: "Köln" for "1. FC Köln". */
-export class ClubNames<Value> {
-  private readonly whole = new Map<string, Value[]>();
-  private readonly cores = new Map<string, Value[]>();
-
-  add(name: string, value: Value): void {
-    const { whole, core } = keysOf(name);
-    listIn(this.whole, whole).push(value);
-    listIn(this.cores, core).push(value);
-  }
-
-  /** "CD Ribera" is "Ribera", but not "UD Ribera". */
-  find(name: string): Value[] {
-    const { whole, core } = keysOf(name);
-    const alike = core ? (whole === core ? this.cores : this.whole).get(core) : undefined;
-    return this.whole.get(whole) ?? alike ?? [];
-  }
-}
-
-function keysOf(name: string): { whole: string; core: string } {
-  const key = joinedInitials(name);
-  return { whole: key.replaceAll(' ', '') || name, core: key.replace(AFFIX, '') };
-}
-
-function listIn<Value>(lists: Map<string, Value[]>, key: string): Value[] {
-  const list = lists.get(key) ?? [];
-  lists.set(key, list);
-  return list;
-}

@@ -8,6 +8,8 @@ const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 const OTHER_NATIONS =
   'England,Inglaterra,Scotland,Escocia,Wales,Gales,Northern Ireland,Irlanda del Norte,Republic of Ireland,Holanda,Holland,USA,EE UU,EEUU,Turkey,Czech Republic,Republica Checa,Ivory Coast,Costa de Marfil,Bosnia and Herzegovina,Korea Republic,China PR,Yugoslavia,FR Yugoslavia,Serbia and Montenegro,Soviet Union,URSS,Czechoslovakia,Checoslovaquia,West Germany,East Germany,Great Britain,Macedonia,Catalonia,Basque Country,Euskadi';
 
+const NAME_MAX = 50;
+
 let nations: Map<string, Country | 'abroad'> | undefined;
 
 function listNations(): NonNullable<typeof nations> {
@@ -33,7 +35,9 @@ export function nationNamed(text: string): Country | 'abroad' | undefined {
   if (/ñ/i.test(text) && !/espa|breta/i.test(text)) return undefined;
   nations ??= listNations();
   // A flag is copied as its country's name, right before the name itself.
-  return nations.get(termKey(text).replace(/^(?:bandera de |flag of )?(.+?)(?: \1)?$/, '$1'));
+  return nations.get(
+    text.length > NAME_MAX ? '' : termKey(text).replace(/^(?:bandera de |flag of )?(.+?)(?: \1)?$/, '$1'),
+  );
 }
 
 const AGE_GROUP = / (?:(?:sub|u|under) ?\d\d|absoluta|olimpica|olympic|amateur|b|xi|femenin[oa]|women)$/;

@@ -1,10 +1,10 @@
-import { catalogOf, findTerm } from '../../catalog/sports';
-import { readFigure } from '../figures';
-import type { SeasonRange, StatValue } from '../replies';
-import { readStatLine, type StatSetting } from '../stat-rules';
-import { DOUBTS, type Doubt } from './doubts';
-import type { PastedStats } from './replies';
-import type { Figure } from './statement';
+import { catalogOf, findTerm } from '../../../catalog/sports';
+import { readFigure } from '../../figures';
+import type { SeasonRange, StatValue } from '../../replies';
+import { readStatLine, type StatSetting } from '../../stat-rules';
+import { DOUBTS, type Doubt } from '../doubts';
+import type { PastedStats } from '../replies';
+import type { Figure } from '../statement';
 
 /** Stands in for a spell whose seasons are yet to be mended, so that its figures are not lost meanwhile. */
 export const ANY_SPELL: SeasonRange = { season: '1990', endSeason: null, current: true };

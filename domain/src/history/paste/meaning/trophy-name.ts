@@ -1,6 +1,6 @@
-import type { TrophyResult } from '../enums';
-import { foldInPlace, without } from './text';
-import { RESULT_WORDS } from './words/marks';
+import type { TrophyResult } from '../../enums';
+import { foldInPlace, without } from '../text';
+import { RESULT_WORDS } from '../words/marks';
 
 const RESULT_AFFIXES = (['runner_up', 'third', 'champion'] as const).map((result) => ({
   result,

@@ -1,6 +1,6 @@
-import { DOUBTS, type Doubt } from './doubts';
-import type { Fields } from './statement';
-import { foldInPlace, lookUp, wordCount } from './text';
+import { DOUBTS, type Doubt } from '../doubts';
+import type { Meaning } from '../statement';
+import { foldInPlace, lookUp, wordCount } from '../text';
 
 /** Numbers that names do carry: "Sub-19", "1º de Mayo", "1. FC", "76ers", "Almenara 1912", "Almenara 04". */
 const NUMBER_OF_NAME =
@@ -38,7 +38,7 @@ export const isDamaged = (text: string): boolean => DAMAGED.test(text);
 
 /** Whether a name holds more than a name. A column's header vouches for the words in it, but not for figures. */
 export function doubtAboutName(
-  { kind, name }: Fields,
+  { kind, name }: Meaning,
   { inColumn }: { inColumn: boolean },
 ): Doubt | undefined {
   if (!name) return undefined;

@@ -1,11 +1,10 @@
-import type { PlainDate } from '../../common/replies';
-import { TYPED_SEASON_MAX } from '../limits';
-import { monthIn, readSeasons } from '../season-reader';
-import { formOf, nextSeason, spanOf } from '../seasons';
-import { DOUBTS, type Doubt } from './doubts';
-import type { Meaning } from './meaning';
-import { isBareYear } from './prose/season-finder';
-import type { Statement } from './statement';
+import type { PlainDate } from '../../../common/replies';
+import { TYPED_SEASON_MAX } from '../../limits';
+import { monthIn, readSeasons } from '../../season-reader';
+import { formOf, nextSeason, spanOf } from '../../seasons';
+import { DOUBTS, type Doubt } from '../doubts';
+import { isBareYear } from '../prose/season-finder';
+import type { Meaning, Statement } from '../statement';
 
 /** When one entry was, in the form that an entry's input takes. */
 export interface Dating {
@@ -58,7 +57,7 @@ function yearOfMonth(typed: string): string {
     : typed;
 }
 
-function trophyDatings({ seasons, count }: Statement, today: PlainDate): Dating[] {
+function trophyDatings(seasons: string[], count: number | undefined, today: PlainDate): Dating[] {
   if (!count || count === seasons.length || seasons.length === 0)
     return seasons.map((typed) => ({ season: yearOfMonth(typed) }));
   for (const splitsPairs of seasons.length < count ? [false, true] : []) {
@@ -78,15 +77,15 @@ function qualificationDating(typed: string, end: string | null | undefined, toda
 }
 
 /** One dating for each entry that a statement makes. */
-export function datingsOf(statement: Statement, { fields, doubt }: Meaning, today: PlainDate): Dating[] {
+export function datingsOf(statement: Statement, { kind, doubt }: Meaning, today: PlainDate): Dating[] {
+  const { fields, count } = statement;
   const seasons = statement.seasons.map((typed) => typed.slice(0, TYPED_SEASON_MAX + 1));
   const end = fields.endSeason?.slice(0, TYPED_SEASON_MAX + 1);
   if (seasons.length === 0) return [{ season: '' }];
-  if (fields.name !== undefined && statement.fields.name !== undefined)
+  if (fields.name !== undefined || (kind === 'trophy' && end))
     return seasons.map((season) => ({ season, endSeason: end }));
-  if (fields.kind === 'trophy')
-    return trophyDatings({ ...statement, seasons }, today).map((dating) => ({ ...dating, endSeason: end }));
-  if (fields.kind === 'qualification') return seasons.map((typed) => qualificationDating(typed, end, today));
+  if (kind === 'trophy') return trophyDatings(seasons, count, today);
+  if (kind === 'qualification') return seasons.map((typed) => qualificationDating(typed, end, today));
   if (doubt === DOUBTS.listOrRange && seasons.every(isBareYear)) return [{ season: seasons.join('-') }];
   return seasons.map((typed) => spellDating(typed, end, today));
 }

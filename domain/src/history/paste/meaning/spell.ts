@@ -1,0 +1,32 @@
+import { DOUBTS } from '../doubts';
+import type { Meaning, Section, Statement } from '../statement';
+import { clueOf, isTeamClue } from '../words/clues';
+import { isPlace, nationNamed } from '../words/places';
+
+/** The club among several texts: not a country or a league, and by preference one that sounds like a club. */
+function pickName({ names, bracketed, fields }: Statement): { name?: string; hasRival: boolean } {
+  if (names.length < 2) return { name: names[0] ?? fields.wonWith, hasRival: false };
+  const candidates = names.filter((name) => !nationNamed(name) && clueOf(name) !== 'league');
+  const name = fields.kind
+    ? names[0]
+    : (candidates.find((each) => clueOf(each) === 'club') ?? candidates[0] ?? names[0]);
+  const rivals = candidates.filter(
+    (other) => other !== name && !bracketed.includes(other) && !isPlace(other),
+  );
+  return { name, hasRival: rivals.length > 0 && !isTeamClue(clueOf(name)) };
+}
+
+export function spellOf(statement: Statement, section: Section): Meaning {
+  const { names, fields, notes, words } = statement;
+  const { name, hasRival } = pickName(statement);
+  const leftOver = [...names, words.result, fields.wonWith].filter((text) => text !== name);
+  return {
+    kind: 'club',
+    name,
+    spellType: fields.spellType ?? (clueOf(name) === 'selection' ? 'selection' : section.spellType),
+    role: fields.role ?? (words.role ? undefined : section.role),
+    categoryCode: fields.categoryCode,
+    notes: [...notes, ...leftOver],
+    doubt: hasRival ? DOUBTS.whichName : undefined,
+  };
+}

@@ -1,0 +1,65 @@
+import type { TrophyResult } from '../../enums';
+import { DOUBTS } from '../doubts';
+import type { Meaning, Section, Statement } from '../statement';
+import { foldInPlace, without } from '../text';
+import { isLeague } from '../words/catalog-words';
+import { clueOf, isPrizeClue, isTeamClue } from '../words/clues';
+import { splitClub, splitResult } from './trophy-name';
+
+const FELL_SHORT =
+  /semi-? ?final|cuartos|octavos|quarter|particip|nominad|nominee|nominat|candidat|convocad|clasificad|qualif|descens|relegat|play-?off|\b(?:[4-9]|\d\d)\.? ?(?:o|to|th)\b|\b(?:cuarto|quinto|sexto|fourth|fifth) (?:puesto|lugar|place)|\bfinal\b/;
+const OF_THE_SEASON = / (?:de la|del|en la|en el|of the) (?:temporada|ano|season|torneo)$/;
+
+/** The text that names what was won. A league is the name if nothing else is, and otherwise the category. */
+function pickText({ names, words, fields }: Statement): string | undefined {
+  const bare = (text: string): string => splitClub(text).name;
+  const prize = names.find((text) => isPrizeClue(clueOf(bare(text))) || splitResult(bare(text)).result);
+  const league = isLeague(fields.categoryCode) || names.length === 0 ? words.category : undefined;
+  return prize ?? league ?? names.find((text) => !isTeamClue(clueOf(bare(text)))) ?? names[0];
+}
+
+/** `said` is a result in words; `rest` is the text beside the name. */
+function resultOf(
+  title: string,
+  rest: string[],
+  said: TrophyResult | undefined,
+  section: Section,
+): { result: TrophyResult; isSure: boolean } {
+  if (section.result === 'individual' || [title, ...rest].some((text) => clueOf(text) === 'individual')) {
+    const isPlacing = said !== undefined && said !== 'champion' && said !== 'individual';
+    return { result: isPlacing ? said : 'individual', isSure: !isPlacing };
+  }
+  const result = said ?? section.result ?? 'champion';
+  if (!said && section.mixed && !isPrizeClue(clueOf(title))) return { result: 'individual', isSure: false };
+  const isGainsaid = rest.some((text) => (splitResult(text).result ?? result) !== result);
+  const fellShort = !said && FELL_SHORT.test(foldInPlace([title, ...rest].join(' ')));
+  return { result, isSure: !isGainsaid && !fellShort };
+}
+
+export function trophyOf(statement: Statement, section: Section): Meaning {
+  const { names, fields, notes, words, seasons } = statement;
+  const text = pickText(statement);
+  const { name: title, club: namedClub } = splitClub(text ?? '');
+  const others = names.filter((other) => other !== text);
+  const wonWith = fields.wonWith ?? namedClub ?? others.find((other) => clueOf(other) === 'club');
+  const rest = [...notes, ...others.filter((other) => other !== wonWith)];
+
+  // "Campeón de goleo" is an award's whole name.
+  const split = clueOf(title) === 'individual' ? { name: title } : splitResult(title);
+  const said = fields.result ?? split.result;
+  const { result, isSure } = resultOf(title, rest, said, section);
+  const name = result === 'individual' ? title : (without(split.name, OF_THE_SEASON) ?? split.name);
+  // "Campeón Apertura 2021" names the tournament by its season, and "Ascenso" is its own name.
+  const implied =
+    result === 'promotion' ? words.result : said && /apertura|clausura/i.exec(seasons[0] ?? '')?.[0];
+  const isClubsName = isTeamClue(clueOf(title)) && !split.result;
+  return {
+    kind: 'trophy',
+    name: name || implied,
+    result,
+    wonWith,
+    categoryCode: text === words.category ? undefined : fields.categoryCode,
+    notes: rest,
+    doubt: !isSure ? DOUBTS.result : isClubsName ? DOUBTS.whichName : undefined,
+  };
+}
