@@ -37,10 +37,13 @@ export class SocketRooms implements OnApplicationShutdown {
     const close = (sessionId: string): void => server.local.in(sessionId).disconnectSockets(true);
 
     // A plain broadcast would make this server's own sockets wait for the database.
-    server.on('event', deliver).on('sessionEnded', close);
+    server.on('event', (...events: LiveEvent[]) => events.forEach(deliver)).on('sessionEnded', close);
+    const unsent: LiveEvent[] = [];
     this.live.events.subscribe((event) => {
       deliver(event);
-      if (this.link) server.serverSideEmit('event', event);
+      // A decision on 200 applicants announces hundreds of events at once, and they travel as one.
+      if (this.link && unsent.push(event) === 1)
+        process.nextTick(() => server.serverSideEmit('event', ...unsent.splice(0)));
     });
     this.live.endedSessions.subscribe((sessionId) => {
       close(sessionId);
