@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useComparisonTexts } from '../../i18n/comparison';
 import { useSportTexts } from '../../i18n/sport';
 import { ComparisonRow } from '../comparison/ComparisonRow';
-import { IconButton } from '../ui/IconButton';
 import { RowActions } from '../ui/RowActions';
 import { PrivateNote } from '../watchlist/PrivateNote';
 import { ApplicantChoice } from './ApplicantChoice';
@@ -16,7 +15,7 @@ import { useApplicantActions } from './useApplicantActions';
 export function ApplicantRow({ application, offer, selection }: ApplicantProps): ReactElement {
   const t = useComparisonTexts();
   const sportText = useSportTexts();
-  const { chat, menu, isDecided } = useApplicantActions(application, offer);
+  const { menu, isDecided } = useApplicantActions(application, offer);
   const { applicant, fit, note, trial, season } = application;
   const unmet = (Object.keys(fit) as FitCriterion[]).filter((criterion) => !fit[criterion]);
   const choice = !isDecided && <ApplicantChoice application={application} selection={selection} />;
@@ -29,13 +28,8 @@ export function ApplicantRow({ application, offer, selection }: ApplicantProps):
           ? t('unmet', { criteria: unmet.map((name) => sportText(name).toLowerCase()).join(', ') })
           : undefined
       }
-      actionCount={2}
-      actions={
-        <>
-          <IconButton bare {...chat} />
-          {menu}
-        </>
-      }
+      actionCount={1}
+      actions={menu}
     >
       {Boolean(isDecided || note || applicant.note || trial || season) && (
         <>

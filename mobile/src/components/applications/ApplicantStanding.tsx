@@ -35,3 +35,17 @@ export function ApplicantStanding({ application }: { application: Application })
     </Row>
   );
 }
+
+type Answer = keyof typeof ANSWERS;
+
+/** Who is coming, out of all those called. */
+export function Attendance({ counts }: { counts: Record<Answer, number> }): ReactElement {
+  const t = useDecisionTexts();
+  return (
+    <Row wrap gap="xs">
+      {(Object.keys(ANSWERS) as Answer[]).map((answer) => (
+        <Tag key={answer} tone={ANSWERS[answer].tone} label={t(`all-${answer}`, { total: counts[answer] })} />
+      ))}
+    </Row>
+  );
+}

@@ -55,21 +55,22 @@ export function useApplicantActions(application: ReceivedApplication, offer: Off
         : run(async () => resultOf(to, await decide([application], { status: to }))),
   });
   const decisions = isDecided || busy ? [] : decisionsFor(application).map(decision);
+  const chat: MenuAction = {
+    label: applicationText('message', { name: applicant.displayName }),
+    icon: 'chatbubble-outline',
+    onPress: () => navigation.navigate('Thread', { conversationId }),
+  };
   return {
     decision,
     busy,
     isDecided,
-    chat: {
-      label: applicationText('message', { name: applicant.displayName }),
-      icon: 'chatbubble-outline',
-      onPress: () => navigation.navigate('Thread', { conversationId }),
-    },
+    chat,
     menu: (
       <>
         <MenuButton
           bare
           title={applicant.displayName}
-          actions={[...decisions, prospect.watch, prospect.invite]}
+          actions={[...decisions, chat, prospect.watch, prospect.invite]}
         />
         {prospect.sheet}
         {asking && (

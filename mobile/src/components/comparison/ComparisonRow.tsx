@@ -2,7 +2,7 @@ import type { Fit } from '@cantera/domain/offers/replies';
 import type { Card } from '@cantera/domain/profiles/replies';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useCareerTexts } from '../../i18n/career';
 import { useSportTexts } from '../../i18n/sport';
@@ -16,6 +16,10 @@ import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { columns, FACTS, type Fact } from './columns';
+
+/** In a narrower window the name needs that room. */
+const AVATARS_FROM = 1100;
+const AVATAR_ROOM = 36 + space.sm;
 
 interface Props {
   card: Card;
@@ -71,7 +75,9 @@ export function ComparisonRow({
   const t = useSportTexts();
   const labels = useCatalog();
   const navigation = useNavigation();
+  const hasAvatar = useWindowDimensions().width >= AVATARS_FROM;
   const { career, distanceKm } = card;
+  const indent = (applicant ? TOUCH_TARGET + space.xs : 0) + (hasAvatar ? AVATAR_ROOM : 0);
   const cells: Record<Fact, ReactElement | undefined> = {
     fit: applicant && <FitCount fit={applicant.fit} />,
     age: <Value text={card.age} />,
@@ -93,7 +99,7 @@ export function ComparisonRow({
           style={styles.person}
           onPress={() => navigation.navigate('Profile', { username: card.username })}
         >
-          <Avatar account={card} size={36} />
+          {hasAvatar && <Avatar account={card} size={36} />}
           <Column grow gap="none">
             <AccountName account={card} variant="label" />
             <Text variant="caption" ink="muted" numberOfLines={1}>
@@ -123,7 +129,7 @@ export function ComparisonRow({
         {actions}
       </Row>
       {children && (
-        <Column role="cell" gap="xs" style={[columns.below, styles.below, applicant && styles.pastChoice]}>
+        <Column role="cell" gap="xs" style={[columns.below, styles.below, { paddingLeft: indent }]}>
           {children}
         </Column>
       )}
@@ -141,6 +147,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     paddingRight: space.sm,
   },
-  below: { paddingLeft: 44, paddingBottom: space.sm },
-  pastChoice: { paddingLeft: 92 },
+  below: { paddingBottom: space.sm },
 });

@@ -14,7 +14,9 @@ interface Props extends Pick<
   'query' | 'empty' | 'header' | 'footer'
 > {
   label: string;
-  showSport: boolean;
+  /** What a search already asks for is not said again on each card. */
+  showSport?: boolean;
+  showBranch?: boolean;
 }
 
 const PersonRow = memo(function PersonRow({ card, actions }: { card: Card; actions: number }): ReactElement {
@@ -26,7 +28,13 @@ const PersonRow = memo(function PersonRow({ card, actions }: { card: Card; actio
 });
 
 /** Cards as rows on a phone, and as a table in a wide window. The header is the phone's alone. */
-export function PeopleList({ label, showSport, header, ...list }: Props): ReactElement {
+export function PeopleList({
+  label,
+  showSport = false,
+  showBranch = true,
+  header,
+  ...list
+}: Props): ReactElement {
   const actions = useMe().accountType === 'club' ? 2 : 0;
   return useIsWide() ? (
     <ComparisonTable
@@ -40,7 +48,7 @@ export function PeopleList({ label, showSport, header, ...list }: Props): ReactE
       {...list}
       header={header}
       keyboardDismissMode="on-drag"
-      renderItem={(card) => <ResultRow card={card} showSport={showSport} showBranch />}
+      renderItem={(card) => <ResultRow card={card} showSport={showSport} showBranch={showBranch} />}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { activeFilters, hasPosition, type FilterName } from '@cantera/domain/search/editing';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useSearchTexts } from '../../i18n/search';
 import { useSportTexts } from '../../i18n/sport';
 import { space } from '../../theme';
@@ -20,6 +21,8 @@ export function QuickChips({ onOpen, ...editing }: Props): ReactElement {
   const t = useSearchTexts();
   const sportText = useSportTexts();
   const choices = useFilterChoices(editing);
+  // Beside a table they wrap, since a mouse does not scroll sideways.
+  const isWide = useIsWide();
   const [choosing, setChoosing] = useState<ChoiceName>();
   const { filters, onChange } = editing;
   const active = activeFilters(filters);
@@ -33,8 +36,12 @@ export function QuickChips({ onOpen, ...editing }: Props): ReactElement {
 
   return (
     <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <Row style={styles.chips}>
+      <ScrollView
+        horizontal={!isWide}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <Row wrap={isWide} style={styles.chips}>
           {hasPosition(filters.role) && chooser('position')}
           {isUnset('age') && filters.role !== 'club' && opener(sportText('age'), () => onOpen('age'))}
           {opener(t('area'), () => onOpen('area'))}
@@ -56,4 +63,4 @@ export function QuickChips({ onOpen, ...editing }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ chips: { paddingHorizontal: space.md } });
+const styles = StyleSheet.create({ chips: { paddingHorizontal: space.md, rowGap: 0 } });

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AllApplicantsChoice } from '../../components/applications/ApplicantChoice';
 import { ApplicantPanel } from '../../components/applications/ApplicantPanel';
 import { ApplicantRow } from '../../components/applications/ApplicantRow';
+import { Attendance } from '../../components/applications/ApplicantStanding';
 import { ReceivedHeader } from '../../components/applications/ReceivedHeader';
 import { SelectionBar } from '../../components/applications/SelectionBar';
 import { useOfferTools } from '../../components/applications/useOfferTools';
@@ -23,7 +24,6 @@ import { Column } from '../../components/ui/Layout';
 import { Loaded, showableData } from '../../components/ui/Loaded';
 import { MenuButton } from '../../components/ui/MenuButton';
 import { NothingHere } from '../../components/ui/NothingHere';
-import { Notice } from '../../components/ui/Notice';
 import { PagedList } from '../../components/ui/PagedList';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { useReceivedApplications } from '../../hooks/useApplications';
@@ -33,7 +33,6 @@ import type { Pages } from '../../hooks/usePages';
 import { useSelection } from '../../hooks/useSelection';
 import { useApplicationTexts } from '../../i18n/applications';
 import { useCommonTexts } from '../../i18n/common';
-import { useDecisionTexts } from '../../i18n/decisions';
 import type { ScreenProps } from '../../navigation/types';
 import { space } from '../../theme';
 
@@ -47,7 +46,6 @@ interface Props {
 
 function Applicants({ query, offer, counts, status, onStatus }: Props): ReactElement {
   const t = useApplicationTexts();
-  const decisionText = useDecisionTexts();
   const common = useCommonTexts();
   const wording = useOfferWording();
   const isWide = useIsWide();
@@ -64,9 +62,7 @@ function Applicants({ query, offer, counts, status, onStatus }: Props): ReactEle
     label: `${t(`tab-${value}`)} ${counts[value]}`,
   }));
   const attendance = counts.trial > 0 && pages[0]?.attendance;
-  const coming = attendance && (
-    <Notice icon="people-outline" message={decisionText('attendance', attendance)} />
-  );
+  const coming = attendance && <Attendance counts={attendance} />;
   const findMore = <FindCandidatesButton compact={isWide} offer={offer} />;
   const empty = (
     <NothingHere icon="people-outline" title={t(`empty-${status}`)} hint={t('emptyHint')}>
@@ -78,7 +74,7 @@ function Applicants({ query, offer, counts, status, onStatus }: Props): ReactEle
       label={t(`tab-${status}`)}
       query={query}
       choice={<AllApplicantsChoice selection={selection} total={counts[status]} />}
-      actions={2}
+      actions={1}
       renderItem={(application) => (
         <ApplicantRow application={application} offer={offer} selection={selection} />
       )}

@@ -2,6 +2,8 @@ import { activeFilters } from '@cantera/domain/search/editing';
 import { useRoute } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { PeopleList } from '../../components/comparison/PeopleList';
+import { SidePane } from '../../components/comparison/SidePane';
 import { Screen } from '../../components/layout/Screen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { FilterSheet, type FilterSection } from '../../components/search/FilterSheet';
@@ -10,13 +12,12 @@ import { NameElsewhereLink } from '../../components/search/NameElsewhereLink';
 import { NoResults } from '../../components/search/NoResults';
 import { OpenUsernameRow } from '../../components/search/OpenUsernameRow';
 import { RegionLink } from '../../components/search/RegionLink';
-import { ResultRow } from '../../components/search/ResultRow';
 import { SavedSearchesButton } from '../../components/search/SavedSearchesButton';
 import { SearchHeader } from '../../components/search/SearchHeader';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Layout';
-import { PagedList } from '../../components/ui/PagedList';
 import { Skeleton } from '../../components/ui/Skeleton';
+import { useIsWide } from '../../hooks/useIsWide';
 import { usePeopleSearch } from '../../hooks/useSearch';
 import { useCommonTexts } from '../../i18n/common';
 import { useSearchTexts } from '../../i18n/search';
@@ -27,6 +28,7 @@ export default function SearchScreen(): ReactElement {
   const t = useSearchTexts();
   const common = useCommonTexts();
   const isTab = useRoute().name === 'SearchTab';
+  const isWide = useIsWide();
   const [section, setSection] = useState<FilterSection>();
   const { results, filters, typedName, onChange } = usePeopleSearch();
   const editing = { target: 'people', filters, onChange } as const;
@@ -43,28 +45,31 @@ export default function SearchScreen(): ReactElement {
       <RegionLink {...editing} />
     </NoResults>
   );
-  return (
-    <Screen title={common('search')} actions={actions}>
-      <Row style={styles.bar}>
-        <Column grow>
-          <NameBox value={typedName} onChange={(q) => onChange({ q })} />
-        </Column>
-        <IconButton
-          icon="options-outline"
-          label={t('filters')}
-          count={activeFilters(filters).length}
-          onPress={() => setSection('all')}
-          style={styles.filtersButton}
-        />
-      </Row>
+  const nameBar = (
+    <Row style={styles.bar}>
+      <Column grow>
+        <NameBox value={typedName} onChange={(q) => onChange({ q })} />
+      </Column>
+      <IconButton
+        icon="options-outline"
+        label={t('filters')}
+        count={activeFilters(filters).length}
+        onPress={() => setSection('all')}
+        style={styles.filtersButton}
+      />
+    </Row>
+  );
+  const header = <SearchHeader {...editing} onOpen={setSection} />;
+  const list = (
+    <>
+      {nameBar}
       <OpenUsernameRow typed={typedName} />
-      <PagedList
+      <PeopleList
+        label={common('search')}
         query={results}
-        keyboardDismissMode="on-drag"
-        header={<SearchHeader {...editing} onOpen={setSection} />}
-        renderItem={(card) => (
-          <ResultRow card={card} showSport={!filters.sport} showBranch={!filters.branch} />
-        )}
+        header={header}
+        showSport={!filters.sport}
+        showBranch={!filters.branch}
         empty={results.isPlaceholderData ? <Skeleton /> : empty}
         footer={
           <>
@@ -73,6 +78,17 @@ export default function SearchScreen(): ReactElement {
           </>
         }
       />
+    </>
+  );
+  return (
+    <Screen wide={isWide} title={common('search')} actions={actions}>
+      {isWide ? (
+        <SidePane flush pane={header}>
+          {list}
+        </SidePane>
+      ) : (
+        list
+      )}
       {section && <FilterSheet {...editing} section={section} onClose={() => setSection(undefined)} />}
     </Screen>
   );

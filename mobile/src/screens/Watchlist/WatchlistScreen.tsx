@@ -17,7 +17,6 @@ export default function WatchlistScreen(): ReactElement {
       <PeopleList
         label={t('title')}
         query={query}
-        showSport={false}
         empty={
           <NothingHere
             icon="bookmark-outline"
