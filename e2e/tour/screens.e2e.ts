@@ -56,7 +56,7 @@ const TOURS: Record<string, (scene: CrowdedScene) => string[]> = {
       `/offers/${offer.id}/applications`,
       '/offer-editor',
     ],
-    ...['/confirmations', `/u/${player.username}`],
+    ...['/watchlist', '/confirmations', `/u/${player.username}`],
   ],
   moderator: ({ player }) => [
     '/staff/verifications',

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { setStatus } from '../../backend/test/applications';
 import { expect, PASSWORD, test } from '../fixtures';
 import { tap } from '../steps';
 import { setCrowdedScene } from './crowded-scene';
@@ -94,6 +95,30 @@ for (const { name, options, country } of devices('mx-360')) {
     await open(page, 'area filter', /^(Zona|Area)/);
     await page.goto(`/offer-editor?offerId=${offer.id}`);
     await open(page, 'offer deletion', /^(Eliminar|Delete) /);
+  });
+
+  test(`${name}: the sheets of a signing`, async ({ server, openApp }) => {
+    const { club, player, offer, application } = await setCrowdedScene(server, country);
+    await club.put(`/me/watchlist/${player.id}`, { note: 'Zurda, sale bien por alto.' }).expect(200);
+    const page = await openApp(club, `/offers/${offer.id}/applications`, options);
+    await page.getByRole('checkbox').last().click();
+    await inspect(page, 'selection');
+    await open(page, 'trial', /^(Citar a prueba|Call to a trial)$/);
+    await close(page);
+    await open(page, 'signing', /^(Fichar|Sign)$/);
+    await page.goto(`/u/${player.username}`);
+    await open(page, 'note', /^(Nota sobre|Note on) /);
+    await close(page);
+    await open(page, 'invitation', /^(Invitar a|Invite) /);
+    await page.goto(`/offer-editor?offerId=${offer.id}`);
+    await open(page, 'closing', /^(Cerrar (oferta|vacante)|Close offer)$/);
+
+    await setStatus(club, application.id, 'trial').expect(200);
+    const applicant = await openApp(player, '/my-applications', options);
+    await expect(applicant.getByRole('radiogroup')).toBeVisible();
+    await inspect(applicant, 'called to a trial');
+    await setStatus(club, application.id, 'signed').expect(200);
+    await open(applicant, 'after signing', /a mi trayectoria|to my career/);
   });
 
   test(`${name}: the sheets of a moderator`, async ({ server, openApp }) => {
