@@ -34,11 +34,15 @@ test('the table leaves out no route', async () => {
   );
 });
 
-// The catalog names every region.
-test.each(Object.keys(ROUTES).filter((route) => route !== 'GET /catalog'))(
-  '%s shows an outsider nothing of a minor',
-  async (route) => {
-    const scene = await setSceneWithMinor();
+describe('an outsider learns nothing of a minor from', () => {
+  // The catalog names every region.
+  const routes = Object.keys(ROUTES).filter((route) => route !== 'GET /catalog');
+  let sceneForReads: ReturnType<typeof setSceneWithMinor>;
+
+  test.each(routes)('%s', async (route) => {
+    const scene = await (route.startsWith('GET')
+      ? (sceneForReads ??= setSceneWithMinor())
+      : setSceneWithMinor());
     for (const outsider of scene.outsiders) {
       const call = await callOf(route, scene, outsider);
       const calls = route.includes('{userId}') ? [call, { ...call, id: scene.player.id }] : [call];
@@ -48,8 +52,8 @@ test.each(Object.keys(ROUTES).filter((route) => route !== 'GET /catalog'))(
         expect(scene.secretsIn(text)).toEqual([]);
       }
     }
-  },
-);
+  });
+});
 
 test('the list of blocked accounts shows an outsider nothing of a minor', async () => {
   const { stranger, player, secretsIn } = await setSceneWithMinor();

@@ -12,13 +12,13 @@ font:16px/1.4 Inter,system-ui,sans-serif;overflow-wrap:anywhere}
 body>*{max-width:640px;margin:auto;padding:16px}
 body>header{padding-bottom:0;font-size:20px;font-weight:800;color:var(--accent)}
 main{display:flex;flex-direction:column;gap:16px}
-h1{font-size:24px;line-height:1.2;font-weight:800}
+h1{font-size:22px;line-height:1.2;font-weight:800}
 h2{font-size:18px}
 a{color:var(--accent)}
 .top{display:flex;gap:16px;align-items:center}
-.avatar{flex:none;width:88px;height:88px;border-radius:50%;object-fit:cover;display:grid;place-items:center;
-background:${accentTint};color:var(--accent);font-size:32px;font-weight:800}
-.crest{border-radius:24px}
+.avatar{flex:none;width:76px;height:76px;border-radius:50%;object-fit:cover;display:grid;place-items:center;
+background:${accentTint};color:var(--accent);font-size:28px;font-weight:800}
+.crest{border-radius:22px;object-fit:contain}
 .lead{color:var(--accent);font-weight:600}
 .text{white-space:pre-line}
 small,dt,footer{font-size:14px;color:var(--muted)}

@@ -46,7 +46,7 @@ function NewCode({ code }: { code: string }): ReactElement {
   );
 }
 
-/** The code lives only in this screen's state, so that no cache on the device holds it. */
+/** The code lives only in this screen's state, and never in the query cache, which is stored. */
 export default function RecoveryCodeScreen(): ReactElement {
   const t = useRecoveryTexts();
   const [code, setCode] = useState<string>();
