@@ -5,7 +5,7 @@ import { Injectable } from '@nestjs/common';
 import { isUUID } from 'class-validator';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { keptFromDeletion } from '../common/database/dialect';
-import { countVisible, eachExistsFor, visibleTo } from '../profiles/visibility';
+import { visibleTo } from '../profiles/visibility';
 import { toInstant, toInstantOrNull } from '../common/clock';
 import { Database } from '../common/database/database';
 import type { RawRow } from '../common/database/rows';
@@ -19,12 +19,12 @@ import { Cards } from '../profiles/cards';
 import type { Post as StoredPost } from './entities/post.entity';
 import { feedIds } from './feed-query';
 import { Mentions, type ShownMentions } from './mentions';
-import { WELCOME_COMMENT } from './shown-comments';
+import { countColumns, countsOf, type CountColumns } from './post-counts';
 
 type PostRow = CardRow &
   Omit<RawRow<StoredPost>, 'authorId' | 'nextVideoKey'> &
   Pick<RawRow<Upload>, 'ready' | 'failsAt' | 'seconds' | 'aspectRatio' | 'hasPoster'> &
-  Pick<Post, 'likeCount' | 'commentCount'> & { liked: boolean | 0 | 1; shown: boolean | 0 | 1 | null };
+  CountColumns & { liked: boolean | 0 | 1; shown: boolean | 0 | 1 | null };
 
 function videoStatusOf({ videoKey, ready, failsAt }: PostRow, now: number): VideoStatus {
   if (!videoKey) return 'none';
@@ -32,7 +32,12 @@ function videoStatusOf({ videoKey, ready, failsAt }: PostRow, now: number): Vide
   return now < failsAt ? 'uploading' : 'failed';
 }
 
-function toPost(viewer: Viewer, row: PostRow, mentions: ShownMentions, addresses: VideoAddresses): Post {
+function toPost(
+  viewer: Viewer,
+  row: PostRow,
+  mentions: ShownMentions,
+  addresses: VideoAddresses,
+): Omit<Post, keyof CountColumns> {
   const videoKey = row.ready ? row.videoKey : null;
   const urls = videoKey ? addresses.of(videoKey, viewer.now) : undefined;
   return {
@@ -51,8 +56,6 @@ function toPost(viewer: Viewer, row: PostRow, mentions: ShownMentions, addresses
     videoSeconds: row.seconds,
     videoAspectRatio: row.aspectRatio,
     liked: Boolean(row.liked),
-    likeCount: row.likeCount,
-    commentCount: row.commentCount,
   };
 }
 
@@ -107,16 +110,19 @@ export class PostReader {
         video.ready, video."failsAt", video.seconds, video."aspectRatio", video."hasPoster",
         (${visibleTo(viewer, 'p')} AND (post.text <> '' OR video.ready OR p."userId" = ${viewer.id})) AS shown,
         EXISTS (SELECT 1 FROM likes l WHERE l."postId" = post.id AND l."userId" = ${viewer.id}) AS liked,
-        ${countVisible(this.db, viewer, sql`FROM likes l WHERE l."postId" = post.id`, 'l."userId"')} AS "likeCount",
-        (SELECT COUNT(*) FROM comments c
-          WHERE c."postId" = post.id AND ${eachExistsFor(this.db, viewer.id, 'c."authorId"')}
-            AND ${WELCOME_COMMENT}) AS "commentCount"
+        ${countColumns(this.db, viewer)}
       FROM (${ids}) picked CROSS JOIN posts post CROSS JOIN profiles p LEFT JOIN uploads video ON video.id = post."videoKey"
       WHERE post.id = picked.id AND p."userId" = post."authorId"
       ORDER BY post.id DESC`);
     const { items, nextCursor } = toPage(rows, (row) => row.id);
     const shown = items.filter((row) => row.shown);
     const mentionsOf = await this.mentions.shownTo(viewer, shown);
-    return { items: shown.map((row) => toPost(viewer, row, mentionsOf(row), this.addresses)), nextCursor };
+    const posts: Post[] = [];
+    for (const row of shown)
+      posts.push({
+        ...toPost(viewer, row, mentionsOf(row), this.addresses),
+        ...(await countsOf(this.db, viewer, row)),
+      });
+    return { items: posts, nextCursor };
   }
 }

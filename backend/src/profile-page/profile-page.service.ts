@@ -18,6 +18,7 @@ import {
   type DetailsRow,
   type Restriction,
 } from '../profiles/card-rows';
+import { crowdCount, readCount } from '../profiles/crowds';
 import { watchNoteFor, watchOf, type WatchNote } from '../profiles/watch-notes';
 import { ProfileViews } from './profile-views';
 
@@ -50,7 +51,8 @@ export class ProfilePageService {
       ...toDetails(row, viewer.today),
       ...watchOf(row),
       following: Boolean(row.following),
-      followerCount: row.followerCount,
+      followerCount:
+        row.followerCount ?? (await readCount(this.db, crowdCount(viewer, 'follows', row.userId))),
       followingCount: row.followingCount,
       history,
       stats,

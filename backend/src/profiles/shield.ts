@@ -49,6 +49,14 @@ function hasNoTie(minorId: Sql, otherId: Sql | string, now: number, mayBeClub: b
     ${mayBeClub ? sql`AND ${noApplication}` : empty}`;
 }
 
+/** A SELECT of account ids that includes every minor with a tie to the onlooker, and may include others. */
+export function mayHaveInCircle({ id, accountType, now }: Onlooker): Sql {
+  const applicants = sql`UNION SELECT sent."applicantId" FROM offers sought JOIN applications sent ON sent."offerId" = sought.id
+    WHERE sought."clubId" = ${id} AND sent."createdAt" > ${now - APPLICATION_COUNTS_FOR}`;
+  return sql`SELECT ${id} UNION SELECT "followerId" FROM follows WHERE "followeeId" = ${id}
+    ${accountType === 'club' ? applicants : empty}`;
+}
+
 /** The account is shielded, and the onlooker is outside its circle. For an adult it costs two comparisons. */
 export function shieldedFrom(onlooker: Onlooker, alias: string): Sql {
   if (seesEveryMinor(onlooker)) return sql`FALSE`;

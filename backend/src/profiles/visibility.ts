@@ -22,9 +22,10 @@ export function notBlocked(viewerId: string | Sql, accountColumn: string): Sql {
     AND ${isAbsent(sql`blocks b WHERE b."blockedId" = ${viewerId} AND b."blockerId" = ${account}`)}`;
 }
 
-const blockedEitherWay = (viewerId: string): Sql => sql`(
-  SELECT "blockedId" FROM blocks WHERE "blockerId" = ${viewerId}
-  UNION ALL SELECT "blockerId" FROM blocks WHERE "blockedId" = ${viewerId})`;
+/** A SELECT of account ids, as `id`. */
+export const blockedEitherWay = (accountId: string): Sql => sql`
+  SELECT "blockedId" AS id FROM blocks WHERE "blockerId" = ${accountId}
+  UNION SELECT "blockerId" FROM blocks WHERE "blockedId" = ${accountId}`;
 
 // The rest are for thousands of rows. They read the viewer's blocks once, and small indexes in place of profiles,
 // which SQLite must be told to take.
@@ -36,7 +37,7 @@ export function eachVisibleTo(db: Database, viewer: Onlooker, accountColumn: str
 export function eachExistsFor(db: Database, viewerId: string, accountColumn: string): Sql {
   const account = raw(accountColumn);
   const index = usingIndex(db, 'profiles_hidden');
-  return sql`${account} NOT IN ${blockedEitherWay(viewerId)}
+  return sql`${account} NOT IN (${blockedEitherWay(viewerId)})
     AND ${isAbsent(sql`profiles gone ${index} WHERE gone."userId" = ${account} AND gone.hidden = TRUE`)}`;
 }
 
@@ -46,12 +47,8 @@ export function eachUnshielded(db: Database, viewer: Onlooker, accountColumn: st
     WHERE young."userId" = ${raw(accountColumn)} AND ${shieldedFrom(viewer, 'young')}`);
 }
 
-/**
- * How many of `rows` (a FROM and a WHERE clause, with no hidden account) name an account that the viewer can see.
- * Taking away the viewer's few blocks is far quicker than testing each row for one.
- */
+/** How many of `rows` (a FROM and a WHERE clause, with no hidden account) name an account that the viewer can see. */
 export function countVisible(db: Database, viewer: Onlooker, rows: Sql, accountColumn: string): Sql {
-  const unshielded = sql`${rows} AND ${eachUnshielded(db, viewer, accountColumn)}`;
-  return sql`((SELECT COUNT(*) ${unshielded})
-    - (SELECT COUNT(*) ${unshielded} AND ${raw(accountColumn)} IN ${blockedEitherWay(viewer.id)}))`;
+  return sql`(SELECT COUNT(*) ${rows} AND ${raw(accountColumn)} NOT IN (${blockedEitherWay(viewer.id)})
+    AND ${eachUnshielded(db, viewer, accountColumn)})`;
 }

@@ -4,7 +4,7 @@ import { Post } from './post.entity';
 
 @Entity('comments')
 @Index('comments_post', ['postId', 'id', 'authorId'])
-@Index('comments_author', ['authorId'])
+@Index('comments_author', ['authorId', 'postId'])
 export class Comment {
   @PrimaryColumn('uuid') id!: string;
   @Column('uuid') @ForeignKey(() => Post, { onDelete: 'CASCADE' }) postId!: string;

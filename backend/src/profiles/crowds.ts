@@ -1,0 +1,47 @@
+import { ADULT_AGE, bornBy } from '@cantera/domain/profiles/age';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import type { Database } from '../common/database/database';
+import type { TieCount } from './entities/tie-count.entity';
+import { isShielded, mayHaveInCircle, seesEveryMinor, type Onlooker } from './shield';
+import { blockedEitherWay, visibleTo } from './visibility';
+
+// A count leaves out whoever the viewer cannot see. A few ties are tested one by one. A crowd starts from its stored
+// count, and only the accounts that have to do with the viewer are tested.
+
+export const FEW = 50;
+
+type Owner = Sql | string;
+
+/** Every tie, whoever looks. */
+export const storedCount = (kind: TieCount['kind'], ownerId: Owner): Sql => sql`
+  COALESCE((SELECT n.total FROM tie_counts n WHERE n."ownerId" = ${ownerId} AND n.kind = ${raw(`'${kind}'`)} AND n.born = ''), 0)`;
+
+/** `count`, or null for a crowd. A viewer's own followers are tested for a crowd, so it must outnumber them. */
+export function unlessCrowd(viewer: Onlooker, kind: TieCount['kind'], ownerId: Owner, count: Sql): Sql {
+  const circle =
+    kind === 'comments' || seesEveryMinor(viewer) ? empty : sql`+ ${storedCount('follows', viewer.id)}`;
+  return sql`CASE WHEN ${storedCount(kind, ownerId)} <= ${raw(String(FEW))} ${circle} THEN ${count} END`;
+}
+
+const TIE_OF = {
+  follows: (ownerId: string) => sql`follows t WHERE t."followerId" = near.id AND t."followeeId" = ${ownerId}`,
+  likes: (ownerId: string) => sql`likes t WHERE t."userId" = near.id AND t."postId" = ${ownerId}`,
+};
+
+/** The followers or likes that the viewer can see. */
+export function crowdCount(viewer: Onlooker, kind: keyof typeof TIE_OF, ownerId: string): Sql {
+  const seesAll = seesEveryMinor(viewer);
+  const minors = sql`(SELECT COALESCE(SUM(n.total), 0) FROM tie_counts n
+    WHERE n."ownerId" = ${ownerId} AND n.kind = ${raw(`'${kind}'`)} AND n.born > ${bornBy(viewer.today, ADULT_AGE)})`;
+  const isCounted = seesAll ? sql`TRUE` : sql`NOT ${isShielded(viewer.today, 'q')}`;
+  const correction = sql`SELECT CAST(${visibleTo(viewer, 'q')} AS integer) - CAST(${isCounted} AS integer)
+    FROM profiles q WHERE q."userId" = near.id`;
+  return sql`CAST(${storedCount(kind, ownerId)} ${seesAll ? empty : sql`- ${minors}`} + (
+    SELECT COALESCE(SUM((${correction})), 0)
+    FROM (${blockedEitherWay(viewer.id)} ${seesAll ? empty : sql`UNION ${mayHaveInCircle(viewer)}`}) near
+    WHERE (SELECT 1 FROM ${TIE_OF[kind](ownerId)}) = 1) AS integer)`;
+}
+
+export async function readCount(db: Database, count: Sql): Promise<number> {
+  return (await db.one<{ count: number }>(sql`SELECT ${count} AS count`))?.count ?? 0;
+}
