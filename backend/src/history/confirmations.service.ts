@@ -110,8 +110,10 @@ export class ConfirmationsService {
     const after = cursor ? readRankedCursor(cursor) : undefined;
     // What the club has confirmed stays in its list across a block, so that it can be taken back.
     const listed = confirmation === 'confirmed' ? sql`p.hidden = FALSE` : visibleTo(club, 'p');
-    const rows = await this.db.all<EntryReadRow & { ownerName: string }>(sql`
-      ${selectEntries(club.id, sql`, ${nameAsSeenBy(club.id, 'p')} AS "ownerName"`)} JOIN profiles p ON p."userId" = e."userId"
+    const rows = await this.db.all<
+      EntryReadRow & { userId: string; askedAt: number | null; ownerName: string }
+    >(sql`
+      ${selectEntries(club.id, sql`, e."userId", e."askedAt", ${nameAsSeenBy(club.id, 'p')} AS "ownerName"`)} JOIN profiles p ON p."userId" = e."userId"
       WHERE e."clubId" = ${club.id} AND e.confirmation = ${confirmation ?? 'pending'} AND e."deletedAt" IS NULL
         AND ${listed} ${after ? sql`AND (e."askedAt", e.id) < (${after.rank}, ${after.id})` : empty}
       ORDER BY e."askedAt" DESC, e.id DESC ${PAGE_LIMIT}`);

@@ -1,4 +1,4 @@
-import { factsOf, FACT_FIELDS } from '@cantera/domain/history/changes';
+import { FACT_FIELDS } from '@cantera/domain/history/changes';
 import type { HistoryEntry } from '@cantera/domain/history/replies';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { existsFor } from '../profiles/visibility';
@@ -6,16 +6,7 @@ import { columnsOf, type RawRow } from '../common/database/rows';
 import type { StoredEntry } from './entities/stored-entry.entity';
 import { shownName } from './stored-rows';
 
-const FIELDS = [
-  'id',
-  'userId',
-  'confirmation',
-  'confirmedBy',
-  'askedAt',
-  'deletedAt',
-  'version',
-  ...FACT_FIELDS,
-] as const;
+const FIELDS = ['id', 'confirmation', 'confirmedBy', 'version', ...FACT_FIELDS] as const;
 const COLUMNS = columnsOf(
   'e',
   FIELDS.filter((field) => field !== 'spellId'),
@@ -35,18 +26,27 @@ export const selectEntries = (viewerId: string, moreColumns: Sql = empty): Sql =
   LEFT JOIN history_entries spell ON spell.id = e."spellId" AND spell."deletedAt" IS NULL
   LEFT JOIN profiles club ON club."userId" = e."clubId" AND ${existsFor(viewerId, 'club')}`;
 
+/** Field by field, since spreading a row costs ten times as much, and a profile can have 500. */
 export function toEntry(row: EntryReadRow): HistoryEntry {
-  const { id, clubId, clubUsername, confirmation, confirmedBy, version } = row;
+  const { clubId, clubUsername } = row;
   return {
-    id,
-    ...factsOf({
-      ...row,
-      name: shownName(row),
-      current: Boolean(row.current),
-      federated: Boolean(row.federated),
-    }),
-    confirmation,
-    confirmedBy,
+    id: row.id,
+    kind: row.kind,
+    name: shownName(row),
+    season: row.season,
+    endSeason: row.endSeason,
+    current: Boolean(row.current),
+    categoryCode: row.categoryCode,
+    role: row.role,
+    spellType: row.spellType,
+    result: row.result,
+    clubId,
+    sport: row.sport,
+    federated: Boolean(row.federated),
+    note: row.note,
+    spellId: row.spellId,
+    confirmation: row.confirmation,
+    confirmedBy: row.confirmedBy,
     club:
       clubId && clubUsername
         ? {
@@ -56,6 +56,6 @@ export function toEntry(row: EntryReadRow): HistoryEntry {
             verified: Boolean(row.clubVerified),
           }
         : null,
-    version,
+    version: row.version,
   };
 }

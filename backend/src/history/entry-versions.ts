@@ -5,6 +5,7 @@ import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
+import { insertMany } from '../common/database/insert-many';
 import { found } from '../common/problem';
 import { EarlierVersion } from './entities/earlier-version.entity';
 import { StoredEntry } from './entities/stored-entry.entity';
@@ -34,7 +35,8 @@ export class EntryVersions {
 
   /** Keeps what a row says, just before it is edited. */
   async keep({ id: entryId, factsVersion: version, savedAt }: StoredEntry, facts: EntryFacts): Promise<void> {
-    await this.db.orm.insert(EarlierVersion, { entryId, version, facts, savedAt });
+    await insertMany(this.db, EarlierVersion, [{ entryId, version, facts, savedAt }]);
+    if (version <= VERSIONS_KEPT) return;
     await this.db.run(sql`
       DELETE FROM history_versions WHERE "entryId" = ${entryId} AND version NOT IN (
         SELECT version FROM history_versions WHERE "entryId" = ${entryId} ORDER BY version DESC LIMIT ${VERSIONS_KEPT})`);

@@ -97,7 +97,7 @@ export class HistoryImportService {
 
       const { added, stats } = planImport(readings, rows, viewer);
       refuseIfFull(rows, added.length);
-      await this.store.insert(added);
+      await this.store.insert(added, rows);
       if (stats.length > 0) await this.stats.addLines(viewer.id, stats);
       await this.alerts.note(
         viewer,

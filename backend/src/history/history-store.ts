@@ -6,13 +6,13 @@ import { ProfileEvents } from '../profiles/profile-events';
 import { existsFor } from '../profiles/visibility';
 import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
+import { updateRow } from '../common/database/entity-rows';
 import { insertMany } from '../common/database/insert-many';
 import type { RawRow } from '../common/database/rows';
 import { found } from '../common/problem';
-import { Profile } from '../profiles/entities/profile.entity';
 import { StoredEntry } from './entities/stored-entry.entity';
 import { selectEntries, toEntry, type EntryReadRow } from './entry-reads';
-import { careerOf } from './stored-rows';
+import { careerOf, isLive } from './stored-rows';
 
 /** Reads and writes entries, and keeps the career summary in step. */
 @Injectable()
@@ -31,7 +31,7 @@ export class HistoryStore {
 
   async deleted(ownerId: string): Promise<DeletedEntry[]> {
     const rows = await this.db.all<EntryReadRow & { deletedAt: number }>(sql`
-      ${selectEntries(ownerId)} WHERE e."userId" = ${ownerId} AND e."deletedAt" IS NOT NULL
+      ${selectEntries(ownerId, sql`, e."deletedAt"`)} WHERE e."userId" = ${ownerId} AND e."deletedAt" IS NOT NULL
       ORDER BY e."deletedAt" DESC, e.position DESC`);
     return rows.map((row) => ({ ...toEntry(row), deletedAt: toInstant(row.deletedAt) }));
   }
@@ -52,24 +52,40 @@ export class HistoryStore {
     return new Set(clubs.map(({ userId }) => userId));
   }
 
-  /** Every write goes through here. `work` gets all of the owner's rows, deleted ones too, with no rival writer. */
+  /**
+   * Every write goes through here. `work` gets all of the owner's rows, deleted ones too, with no rival writer.
+   * `insert` and `update` keep those rows up to date.
+   */
   write<Result>(ownerId: string, work: (rows: StoredEntry[]) => Promise<Result>): Promise<Result> {
     return this.db.transaction(async () => {
       await this.db.lockAccounts(ownerId);
-      const result = await work(await this.rowsOf(ownerId));
-      await this.db.orm.update(Profile, ownerId, { career: careerOf(await this.rowsOf(ownerId)) });
+      const rows = await this.rowsOf(ownerId);
+      const result = await work(rows);
+      const career = careerOf(rows.sort((a, b) => a.position - b.position));
+      const json = career && JSON.stringify(career);
+      await this.db.run(
+        sql`UPDATE profiles SET career = ${json} WHERE "userId" = ${ownerId} AND career IS DISTINCT FROM ${json}`,
+      );
       await this.profileEvents.announce(ownerId);
       return result;
     });
   }
 
-  async insert(rows: StoredEntry[]): Promise<void> {
-    await insertMany(this.db, StoredEntry, rows);
+  async insert(added: StoredEntry[], rows: StoredEntry[]): Promise<void> {
+    await insertMany(this.db, StoredEntry, added);
+    rows.push(...added);
   }
 
   /** Raises the version. */
-  async update(row: StoredEntry, changes: Partial<StoredEntry>): Promise<void> {
-    await this.db.orm.update(StoredEntry, row.id, { ...changes, version: row.version + 1 });
+  update(row: StoredEntry, changes: Partial<StoredEntry>): Promise<void> {
+    return updateRow(this.db, StoredEntry, row, { ...changes, version: row.version + 1 });
+  }
+
+  /** `entry`, during a write, where most need nothing that `rows` does not hold. */
+  async entryAmong(viewerId: string, row: StoredEntry, rows: StoredEntry[]): Promise<HistoryEntry> {
+    if (row.clubId) return this.entry(viewerId, row.id);
+    const spellId = rows.some((spell) => spell.id === row.spellId && isLive(spell)) ? row.spellId : null;
+    return toEntry({ ...row, spellId, clubUsername: null, clubName: '', clubVerified: false });
   }
 
   async rowsOf(ownerId: string): Promise<StoredEntry[]> {

@@ -8,6 +8,7 @@ import { isSpellAtClubOf } from '@cantera/domain/history/won-with';
 import type { FieldFaults } from '@cantera/domain/input/check';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../common/database/database';
+import { updateRow } from '../common/database/entity-rows';
 import { newId } from '../common/ids';
 import { found, invalid, notFound, refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
@@ -41,12 +42,15 @@ export class OwnHistoryService {
     return this.store.write(viewer.id, async (rows) => {
       refuseIfFull(rows, 1);
       refuseFaults({ ...tieFaults(facts, rows), ...(await this.faultsOfLinks(viewer, facts, rows)) });
-      const id = newId();
-      await this.store.insert([
-        newEntryRow(facts, { id, userId: viewer.id, position: nextPosition(rows), savedAt: viewer.now }),
-      ]);
-      await this.alerts.note(viewer, [{ entryId: id, before: null, after: facts }]);
-      return this.store.entry(viewer.id, id);
+      const row = newEntryRow(facts, {
+        id: newId(),
+        userId: viewer.id,
+        position: nextPosition(rows),
+        savedAt: viewer.now,
+      });
+      await this.store.insert([row], rows);
+      await this.alerts.note(viewer, [{ entryId: row.id, before: null, after: facts }]);
+      return this.store.entryAmong(viewer.id, row, rows);
     });
   }
 
@@ -54,7 +58,7 @@ export class OwnHistoryService {
     return this.store.write(viewer.id, async (rows) => {
       const row = await this.unchangedRow(viewer, rows, id, version);
       if (!isLive(row)) throw notFound();
-      const before = await this.store.entry(viewer.id, id);
+      const before = await this.store.entryAmong(viewer.id, row, rows);
       const { facts, faults } = readChanges(factsOf(before), changes, viewer);
       const links = newLinks(before, facts);
       refuseFaults({
@@ -64,7 +68,7 @@ export class OwnHistoryService {
       });
       if (changedFields(before, facts).length === 0) return before;
       await this.edit(viewer, row, before, facts, rows);
-      return this.store.entry(viewer.id, id);
+      return this.store.entryAmong(viewer.id, row, rows);
     });
   }
 
@@ -72,14 +76,14 @@ export class OwnHistoryService {
     return this.store.write(viewer.id, async (rows) => {
       if (!rows.some((row) => row.id === id && isLive(row))) throw notFound();
       const row = await this.unchangedRow(viewer, rows, id, expectedVersion);
-      const before = factsOf(await this.store.entry(viewer.id, id));
-      await this.store.update(row, { deletedAt: viewer.now });
-      await this.alerts.note(viewer, [{ entryId: id, before, after: null }]);
-
+      const before = factsOf(await this.store.entryAmong(viewer.id, row, rows));
       const deleted = rows
         .filter((other) => !isLive(other))
         .sort((a, b) => (b.deletedAt ?? 0) - (a.deletedAt ?? 0));
       for (const old of deleted.slice(DELETED_KEPT - 1)) await this.db.orm.delete(StoredEntry, old.id);
+
+      await this.store.update(row, { deletedAt: viewer.now });
+      await this.alerts.note(viewer, [{ entryId: id, before, after: null }]);
     });
   }
 
@@ -88,14 +92,14 @@ export class OwnHistoryService {
     return this.store.write(viewer.id, async (rows) => {
       const row = await this.unchangedRow(viewer, rows, id, expectedVersion);
       if (!isLive(row)) refuseIfFull(rows, 1);
-      const before = await this.store.entry(viewer.id, id);
+      const before = await this.store.entryAmong(viewer.id, row, rows);
       const after = version ? await this.factsAt(viewer, row, version, before, rows) : factsOf(before);
       if (changedFields(before, after).length > 0) await this.edit(viewer, row, before, after, rows);
       else if (!isLive(row)) {
         await this.store.update(row, { deletedAt: null });
         await this.alerts.note(viewer, [{ entryId: id, before: null, after }]);
       }
-      return this.store.entry(viewer.id, id);
+      return this.store.entryAmong(viewer.id, row, rows);
     });
   }
 
@@ -106,10 +110,8 @@ export class OwnHistoryService {
       if (new Set(ids).size < ids.length || moved.some((row) => !ties(row, moved[0] ?? row)))
         throw invalid({ entries: NOT_A_TIE });
       const positions = moved.map(({ position }) => position).sort((a, b) => a - b);
-      for (const [index, row] of moved.entries()) {
-        if (row.position !== positions[index])
-          await this.db.orm.update(StoredEntry, row.id, { position: positions[index] });
-      }
+      for (const [index, row] of moved.entries())
+        await updateRow(this.db, StoredEntry, row, { position: positions[index] });
       return this.store.timeline(viewer.id, viewer.id);
     });
   }

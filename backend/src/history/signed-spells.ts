@@ -43,15 +43,18 @@ export class SignedSpells {
     return this.store.write(owner.id, async (rows) => {
       refuseIfFull(rows, 1);
       const id = newId();
-      await this.store.insert([
-        {
-          ...newEntryRow(facts, { id, userId: owner.id, position: nextPosition(rows), savedAt: owner.now }),
-          askedAt: owner.now,
-          ...(club.verified
-            ? { confirmation: 'confirmed', confirmedBy: club.displayName }
-            : { confirmation: 'pending' }),
-        },
-      ]);
+      await this.store.insert(
+        [
+          {
+            ...newEntryRow(facts, { id, userId: owner.id, position: nextPosition(rows), savedAt: owner.now }),
+            askedAt: owner.now,
+            ...(club.verified
+              ? { confirmation: 'confirmed', confirmedBy: club.displayName }
+              : { confirmation: 'pending' }),
+          },
+        ],
+        rows,
+      );
       if (!club.verified) {
         const detail = { confirmation: 'pending' } as const;
         await this.notifier.send(owner, club.id, { type: 'confirmation', targetId: id, detail });

@@ -1,7 +1,7 @@
 import type { Wording } from '@cantera/domain/common/wording';
 import { FREE_MONTHLY_OPENS, type Usage } from '@cantera/domain/plans/limits';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { Database } from '../common/database/database';
 import type { Viewer } from '../common/viewer';
 import type { Open, OpenKind } from './entities/open.entity';
@@ -19,6 +19,10 @@ const SPENT: Record<OpenKind, Wording> = {
 };
 
 const monthOf = (viewer: Viewer): string => viewer.today.slice(0, 7);
+
+/** Whether the viewer has spent an open on the target this month, so that `spend` would do nothing. */
+export const hasOpened = (viewer: Viewer, kind: OpenKind, targetId: Sql): Sql => sql`(SELECT 1 FROM opens o
+  WHERE o."userId" = ${viewer.id} AND o.month = ${monthOf(viewer)} AND o.kind = ${kind} AND o."targetId" = ${targetId}) IS NOT NULL`;
 
 @Injectable()
 export class OpenQuota {

@@ -7,6 +7,7 @@ import type { OwnProfile } from '@cantera/domain/profiles/replies';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../common/database/database';
+import { toEntity, updateRow } from '../common/database/entity-rows';
 import type { RawRow } from '../common/database/rows';
 import { found, refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
@@ -20,6 +21,8 @@ import { IdentityChanges } from '../verification/identity-changes';
 import { toDetails } from '../profiles/card-rows';
 import { Profile } from '../profiles/entities/profile.entity';
 
+type OwnRow = RawRow<Profile> & { email: string };
+
 @Injectable()
 export class OwnProfileService {
   constructor(
@@ -32,10 +35,7 @@ export class OwnProfileService {
   ) {}
 
   async read(viewer: Viewer): Promise<OwnProfile> {
-    const row = found(
-      await this.db.one<RawRow<Profile> & { email: string }>(sql`
-        SELECT p.*, u.email FROM profiles p JOIN users u ON u.id = p."userId" WHERE p."userId" = ${viewer.id}`),
-    );
+    const [row, usage] = await Promise.all([this.rowOf(viewer), this.quota.usageOf(viewer)]);
     return {
       ...toDetails(row, viewer.today),
       email: row.email,
@@ -44,7 +44,7 @@ export class OwnProfileService {
       lng: row.lng,
       onboarded: row.region !== null || row.accountType === 'moderator',
       ...currentPlanOf(row, viewer.now),
-      usage: await this.quota.usageOf(viewer),
+      usage,
       mutedNotifications: JSON.parse(row.mutedNotifications) as NotificationType[],
       pendingIdentity: await this.identityChanges.pendingOf(row, viewer.today),
     };
@@ -53,12 +53,12 @@ export class OwnProfileService {
   async change(viewer: Viewer, changes: ProfileChanges): Promise<OwnProfile> {
     await this.db.transaction(async () => {
       await this.db.lockAccounts(viewer.id);
-      const profile = found(await this.db.orm.findOneBy(Profile, { userId: viewer.id }));
+      const profile = toEntity(this.db, Profile, await this.rowOf(viewer));
       refuseFaults(profileChangeFaults(profile, changes, viewer.today, this.config.minPlayerAge));
       const { photoUrl, ...fields } = changes;
       const photoKey = photoUrl === undefined ? profile.photoKey : await this.swapPhoto(profile, photoUrl);
       const identity = await this.identityChanges.ask(profile, fields, viewer);
-      await this.db.orm.update(Profile, viewer.id, {
+      await updateRow(this.db, Profile, profile, {
         ...storedFields(profile, fields),
         ...identity,
         ...(isNewlyListed(profile, fields) && { listedAt: viewer.now }),
@@ -67,6 +67,14 @@ export class OwnProfileService {
       await this.profileEvents.announce(viewer.id);
     });
     return this.read(viewer);
+  }
+
+  private async rowOf({ id }: Viewer): Promise<OwnRow> {
+    return found(
+      await this.db.one<OwnRow>(
+        sql`SELECT p.*, u.email FROM profiles p JOIN users u ON u.id = p."userId" WHERE p."userId" = ${id}`,
+      ),
+    );
   }
 
   private async swapPhoto({ userId, photoKey }: Profile, photoUrl: string | null): Promise<string | null> {

@@ -8,7 +8,7 @@ import { isDiskFull } from '../common/to-problem';
 import type { Viewer } from '../common/viewer';
 import { followFigures, type FollowFigures } from '../follows/follow-figures';
 import { HistoryStore } from '../history/history-store';
-import { OpenQuota } from '../plans/open-quota';
+import { hasOpened, OpenQuota } from '../plans/open-quota';
 import { StatsService } from '../stats/stats.service';
 import {
   DETAIL_COLUMNS,
@@ -20,7 +20,16 @@ import {
 } from '../profiles/card-rows';
 import { crowdCount, readCount } from '../profiles/crowds';
 import { watchNoteFor, watchOf, type WatchNote } from '../profiles/watch-notes';
-import { ProfileViews } from './profile-views';
+import { hasViewedToday, ProfileViews } from './profile-views';
+
+/** The flags spare most opens a statement, and a repeated one its transaction. */
+type PageRow = DetailsRow &
+  FollowFigures &
+  Restriction &
+  WatchNote &
+  Record<'viewed' | 'opened' | 'hasStats', boolean | 0 | 1>;
+
+const isMetered = ({ accountType, plan }: Viewer): boolean => accountType === 'club' && plan === 'free';
 
 @Injectable()
 export class ProfilePageService {
@@ -34,8 +43,10 @@ export class ProfilePageService {
 
   async open(viewer: Viewer, username: string): Promise<OpenedProfile> {
     const row = found(
-      await this.db.one<DetailsRow & FollowFigures & Restriction & WatchNote>(sql`
-        SELECT ${DETAIL_COLUMNS}, ${followFigures(this.db, viewer)}, ${restrictionFor(viewer)}, ${watchNoteFor(viewer)}
+      await this.db.one<PageRow>(sql`
+        SELECT ${DETAIL_COLUMNS}, ${followFigures(this.db, viewer)}, ${restrictionFor(viewer)}, ${watchNoteFor(viewer)},
+          ${hasViewedToday(viewer)} AS viewed, ${isMetered(viewer) ? hasOpened(viewer, 'profile', sql`p."userId"`) : sql`TRUE`} AS opened,
+          (SELECT 1 FROM stat_values s WHERE s."userId" = p."userId" LIMIT 1) IS NOT NULL AS "hasStats"
         FROM profiles p WHERE p.username = ${username} AND ${existsFor(viewer.id, 'p')}`),
     );
     if (row.restricted) return { ...toRestrictedCard(row), following: Boolean(row.following) };
@@ -45,7 +56,7 @@ export class ProfilePageService {
       isVisit && this.countVisit(viewer, row),
       // An account with no career summary has no entries.
       row.career ? this.history.timeline(viewer.id, row.userId) : [],
-      this.stats.of(row.userId),
+      row.hasStats ? this.stats.of(row.userId) : [],
     ]);
     return {
       ...toDetails(row, viewer.today),
@@ -59,8 +70,9 @@ export class ProfilePageService {
     };
   }
 
-  private async countVisit(viewer: Viewer, { userId, accountType }: DetailsRow): Promise<void> {
-    const spendsOpen = viewer.accountType === 'club' && viewer.plan === 'free' && accountType !== 'club';
+  private async countVisit(viewer: Viewer, { userId, accountType, viewed, opened }: PageRow): Promise<void> {
+    const spendsOpen = !opened && accountType !== 'club';
+    if (viewed && !spendsOpen) return;
     try {
       await this.db.transaction(async () => {
         if (spendsOpen) await this.quota.spend(viewer, 'profile', userId);

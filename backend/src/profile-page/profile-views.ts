@@ -1,9 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { millisecondsInDay } from 'date-fns/constants';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { Database } from '../common/database/database';
 import type { Viewer } from '../common/viewer';
 import { Notifier } from '../notifications/notifier';
+
+/** Whether `record` would do nothing, for the `profiles` row aliased `p`. */
+export const hasViewedToday = (viewer: Viewer): Sql => sql`(SELECT 1 FROM profile_views v
+  WHERE v."viewedId" = p."userId" AND v."viewerId" = ${viewer.id} AND v."viewedAt" > ${viewer.now - millisecondsInDay}) IS NOT NULL`;
 
 @Injectable()
 export class ProfileViews {

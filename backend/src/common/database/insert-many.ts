@@ -1,6 +1,7 @@
 import { Sql, type Value } from 'sql-template-tag';
 import type { EntityTarget, ObjectLiteral } from 'typeorm';
 import type { Database } from './database';
+import { storedValue } from './entity-rows';
 
 const PARAMETERS_PER_STATEMENT = 1000;
 
@@ -17,10 +18,8 @@ export async function insertMany<Entity extends ObjectLiteral>(
     for (let start = 0; start < rows.length; start += batchSize) {
       const values: Value[] = [];
       for (const row of rows.slice(start, start + batchSize)) {
-        for (const { propertyName, type } of columns) {
-          const value = (row[propertyName] ?? null) as Value;
-          values.push(type === 'simple-json' && value !== null ? JSON.stringify(value) : value);
-        }
+        for (const { propertyName, type } of columns)
+          values.push(storedValue(type, row[propertyName] ?? null));
       }
       const separators = values.map((_, index) =>
         index === 0 ? opening : index % columns.length ? ',' : '),(',
