@@ -18,7 +18,7 @@ test('acceptance check 5: football, goalkeeper, 18 to 22 and verified only lists
   await server.player({ ...keeper, displayName: 'Delantera Inventada', positionCode: 'striker' });
   await server.player({ ...keeper, displayName: 'Balonmanista Inventada', sport: 'handball' });
 
-  const page = await openApp(await server.club(), '/search');
+  const page = await openApp(await server.club({ verified: true }), '/search');
   await expect(button(page, 'Quitar «Fútbol»')).toBeVisible();
   await expect(results(page)).toHaveCount(5);
   await button(page, /^Posición/).click();

@@ -1,4 +1,5 @@
 import type { Country } from '@cantera/domain/catalog/enums';
+import { saveSearch } from '../../backend/test/matches';
 import { setScene } from '../../backend/test/routes/scene';
 import type { TestServer } from '../fixtures';
 
@@ -33,6 +34,7 @@ export async function setCrowdedScene(server: TestServer, country: Country) {
   await club
     .patch(`/offers/${offer.id}`, {
       ...{ ...place, ...standing, positionCode, ageMin: 18, ageMax: 23 },
+      place: 'Ciudad Deportiva Inventada de San Sebastián de los Ballesteros',
       title: 'Mediocentro defensiva con experiencia para el primer equipo femenino',
       ...{ description: LONG_TEXT, requirements: LONG_TEXT, terms: LONG_TEXT },
     })
@@ -51,6 +53,9 @@ export async function setCrowdedScene(server: TestServer, country: Country) {
     value: 38,
   }));
   await player.put('/me/stats', { season: '2019/20', values }).expect(200);
+
+  await saveSearch(player, 'offers', { sport: 'football', position: positionCode, ...place, radiusKm: 50 });
+  await saveSearch(player, 'people', { q: CLUB_NAME, role: 'club' }, CLUB_NAME.slice(0, 60));
 
   const physio = await server.professional({
     country,

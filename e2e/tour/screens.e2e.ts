@@ -24,6 +24,9 @@ const TOURS: Record<string, (scene: CrowdedScene) => string[]> = {
       `/offers/${freshOffer.id}`,
       '/my-applications',
       '/find',
+      `/offers/${freshOffer.id}/card`,
+      `/find-offers?clubId=${club.id}`,
+      '/saved-searches',
       `/u/${club.username}`,
     ],
     ...[

@@ -93,6 +93,10 @@ for (const { name, options, country } of devices('mx-360')) {
     await open(page, 'position picker', /^(Posición|Position)/);
     await close(page);
     await open(page, 'area filter', /^(Zona|Area)/);
+    await close(page);
+    await open(page, 'order', /^(Orden|Order):/);
+    await close(page);
+    await open(page, 'saving a search', /^(Guardar búsqueda|Save search)$/);
     await page.goto(`/offer-editor?offerId=${offer.id}`);
     await open(page, 'offer deletion', /^(Eliminar|Delete) /);
   });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
 import type { Option } from '../../utils/option';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Layout';
@@ -25,7 +26,7 @@ export function ChoiceField<Value extends string>({
   return (
     <Field {...field}>
       {(described) => (
-        <Row {...described} wrap role="radiogroup" aria-label={field.label} style={styles.chips}>
+        <Row {...described} wrap gap="none" role="radiogroup" aria-label={field.label} style={styles.chips}>
           {options.map((option) => (
             <Chip
               key={option.value}
@@ -43,4 +44,4 @@ export function ChoiceField<Value extends string>({
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { columnGap: space.sm } });

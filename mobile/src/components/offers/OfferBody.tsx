@@ -6,6 +6,7 @@ import { useCatalog } from '../../hooks/useCatalog';
 import { useOfferWording } from '../../hooks/useOfferWording';
 import { useOfferTexts } from '../../i18n/offers';
 import { useSportTexts } from '../../i18n/sport';
+import { space } from '../../theme';
 import { dotted } from '../../utils/text';
 import { hasMap } from '../map/has-map';
 import { MapFrame } from '../map/MapFrame';
@@ -86,7 +87,7 @@ export function OfferBody({ offer, children }: Props): ReactElement {
           <AccountName account={club} whole />
           <Icon name="chevron-forward" size={16} ink="muted" />
         </Touchable>
-        <Row wrap gap="md">
+        <Row wrap gap="none" style={styles.facts}>
           <Fact icon="location-outline" text={dotted(offer.place, regionName)} />
           <Fact icon="calendar-outline" text={wording.closing(offer)} />
         </Row>
@@ -116,6 +117,7 @@ export function OfferBody({ offer, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   club: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  facts: { columnGap: space.md, rowGap: space.xs },
   name: { width: '32%' },
   value: { flex: 1 },
   map: { height: 200 },

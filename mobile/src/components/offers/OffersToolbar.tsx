@@ -1,16 +1,17 @@
 import { roughPoint, type Point } from '@cantera/domain/geography/distance';
-import { FIRST_RADIUS_KM } from '@cantera/domain/search/editing';
+import { activeFilters, FIRST_RADIUS_KM } from '@cantera/domain/search/editing';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDevicePosition, useLocating } from '../../hooks/useDevicePosition';
 import { useOfferTexts } from '../../i18n/offers';
 import { useSearchTexts } from '../../i18n/search';
-import { space } from '../../theme';
+import { palette, space } from '../../theme';
 import { hasMap } from '../map/has-map';
 import type { FilterProps } from '../search/filter-props';
 import { FilterSheet } from '../search/FilterSheet';
 import { SavedSearchesButton } from '../search/SavedSearchesButton';
 import { Chip } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
 
 interface Props extends FilterProps {
@@ -29,8 +30,7 @@ export function OffersToolbar({ onMap, onSwitchView, ...editing }: Props): React
   const { locate, locating } = useLocating(searchAround);
   return (
     <Row style={styles.bar}>
-      <Row grow wrap style={styles.chips}>
-        <Chip icon="options-outline" label={searchText('filters')} onPress={() => setFiltering(true)} />
+      <Row grow wrap gap="none" style={styles.chips}>
         {hasMap() && (
           <Chip
             icon={onMap ? 'list' : 'map-outline'}
@@ -40,6 +40,7 @@ export function OffersToolbar({ onMap, onSwitchView, ...editing }: Props): React
         )}
         {!editing.filters.radiusKm && (
           <Chip
+            icon="locate"
             label={t('nearMe')}
             disabled={locating}
             onPress={() => (device ? searchAround(device) : locate())}
@@ -47,12 +48,24 @@ export function OffersToolbar({ onMap, onSwitchView, ...editing }: Props): React
         )}
       </Row>
       <SavedSearchesButton />
+      <IconButton
+        icon="options-outline"
+        label={searchText('filters')}
+        count={activeFilters(editing.filters).length}
+        onPress={() => setFiltering(true)}
+      />
       {filtering && <FilterSheet {...editing} section="all" onClose={() => setFiltering(false)} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'flex-start', paddingHorizontal: space.md, paddingTop: space.xs },
-  chips: { rowGap: 0, columnGap: 6 },
+  bar: {
+    alignItems: 'flex-start',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: palette.hairline,
+  },
+  chips: { columnGap: space.sm },
 });

@@ -39,7 +39,7 @@ export function RegionChips({ filters, onChange }: FilterProps): ReactElement[] 
 export function ActiveChips(editing: FilterProps): ReactElement {
   const labelOf = useFilterLabel(editing.filters);
   return (
-    <Row wrap style={styles.chips}>
+    <Row wrap gap="none" style={styles.chips}>
       {activeFilters(editing.filters).map((name) =>
         name === 'region' ? (
           <RegionChips key={name} {...editing} />
@@ -51,4 +51,4 @@ export function ActiveChips(editing: FilterProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ chips: { paddingHorizontal: space.md, rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { paddingHorizontal: space.md, columnGap: space.sm } });

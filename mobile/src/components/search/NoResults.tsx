@@ -21,7 +21,7 @@ export function NoResults({ suggestion, children, ...editing }: Props): ReactEle
   const t = useSearchTexts();
   const { target, onChange } = editing;
   // An empty list of offers has none among the others either, so "For me" is not what is in the way.
-  const { forMe: _forMe, ...filters } = editing.filters;
+  const { forMe, ...filters } = editing.filters;
   const labelOf = useFilterLabel(filters);
   const { data: widening, isLoading } = useWidening(target, filters);
 
@@ -35,13 +35,11 @@ export function NoResults({ suggestion, children, ...editing }: Props): ReactEle
         action: { label: t('remove', { filter }), onPress: () => onChange(removing(name)) },
       };
     }
-    if (activeFilters(filters).length > 1)
-      return {
-        hint: t('tooNarrowHint'),
-        action: { label: t('removeAll'), onPress: () => onChange(replacing({})) },
-      };
-    if (filters.q)
-      return { hint: t('nameHint'), action: { label: t('clearName'), onPress: () => onChange({ q: null }) } };
+    if (filters.q) return { hint: t('nameHint') };
+    if (activeFilters(filters).length > 1) {
+      const removeAll = (): void => onChange(replacing({ forMe }));
+      return { hint: t('tooNarrowHint'), action: { label: t('removeAll'), onPress: removeAll } };
+    }
     return { hint: t('nothingYetHint') };
   }
 

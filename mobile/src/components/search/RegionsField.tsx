@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useCatalogOptions } from '../../hooks/useCatalogOptions';
 import { useMe } from '../../hooks/useMe';
 import { useSearchTexts } from '../../i18n/search';
+import { space } from '../../theme';
 import { Field } from '../form/Field';
 import { OptionSheet } from '../form/OptionSheet';
 import { Chip } from '../ui/Chip';
@@ -24,7 +25,7 @@ export function RegionsField(editing: FilterProps): ReactElement {
   const isFull = chosen.length >= MOST_REGIONS;
   return (
     <Field label={t('regions')} hint={isFull ? t('mostRegions', { count: MOST_REGIONS }) : undefined}>
-      <Row wrap style={styles.chips}>
+      <Row wrap gap="none" style={styles.chips}>
         <RegionChips {...editing} />
         {!isFull && <Chip icon="add" label={t('addRegion')} onPress={() => setAdding(true)} />}
       </Row>
@@ -41,4 +42,4 @@ export function RegionsField(editing: FilterProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { columnGap: space.sm } });

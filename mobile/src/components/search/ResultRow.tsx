@@ -57,7 +57,7 @@ export const ResultRow = memo(function ResultRow({ card, showSport, showBranch }
       }
     >
       {[facts, build].filter(Boolean).map((line) => (
-        <Text key={line} variant="small" ink="muted" numberOfLines={2}>
+        <Text key={line} variant="caption" ink="muted" numberOfLines={2}>
           {line}
         </Text>
       ))}

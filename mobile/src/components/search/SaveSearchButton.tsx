@@ -56,7 +56,7 @@ export function SaveSearchButton(editing: FilterProps): ReactElement {
       <Button
         compact
         variant="ghost"
-        icon={isSaved ? 'checkmark' : 'notifications-outline'}
+        icon={isSaved ? 'checkmark' : 'albums-outline'}
         label={t(isSaved ? 'isSaved' : 'save')}
         onPress={() => (isSaved ? navigation.navigate('SavedSearches') : setSaving(true))}
       />

@@ -51,14 +51,14 @@ export default function OffersScreen(): ReactElement {
   const firstId = offers.data?.pages[0]?.items[0]?.id;
 
   const inForce = (
-    <>
+    <View style={styles.inForce}>
       <ActiveChips {...editing} />
       {filters.radiusKm !== undefined && (
         <View style={styles.padded}>
           <RadiusSlider value={filters.radiusKm} onChange={(radiusKm) => onChange({ radiusKm })} />
         </View>
       )}
-    </>
+    </View>
   );
   const header = (
     <>
@@ -96,4 +96,7 @@ export default function OffersScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ padded: { paddingHorizontal: space.md } });
+const styles = StyleSheet.create({
+  inForce: { paddingTop: space.xs },
+  padded: { paddingHorizontal: space.md },
+});
