@@ -13,6 +13,12 @@ import { Activity, weekOf } from '../profiles/activity';
 import type { Profile } from '../profiles/entities/profile.entity';
 
 const LIFETIME_SECONDS = 15 * 60;
+const TOKENS_REMEMBERED = 20_000;
+
+interface Claims {
+  sid: string;
+  exp: number;
+}
 
 const VIEWER_FIELDS = [
   'userId',
@@ -38,6 +44,8 @@ type ViewerRow = Pick<RawRow<Profile>, (typeof VIEWER_FIELDS)[number]>;
 
 @Injectable()
 export class AccessTokens {
+  private readonly verified = new Map<string, Claims>();
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -70,10 +78,19 @@ export class AccessTokens {
     };
   }
 
+  /** A token comes again and again for its 15 minutes, and its signature need only be checked once. */
   private sessionIdOf(accessToken: string, now: number): string {
+    const { sid, exp } = this.verified.get(accessToken) ?? this.verify(accessToken);
+    if (millisecondsToSeconds(now) >= exp) throw signedOut();
+    return sid;
+  }
+
+  private verify(accessToken: string): Claims {
     try {
-      const options = { algorithms: ['HS256' as const], clockTimestamp: millisecondsToSeconds(now) };
-      return this.jwt.verify<{ sid: string }>(accessToken, options).sid;
+      const claims = this.jwt.verify<Claims>(accessToken, { algorithms: ['HS256'], ignoreExpiration: true });
+      if (this.verified.size >= TOKENS_REMEMBERED) this.verified.clear();
+      this.verified.set(accessToken, claims);
+      return claims;
     } catch {
       throw signedOut();
     }

@@ -14,9 +14,17 @@ export const toInstant = (milliseconds: number): Instant => new Date(millisecond
 export const toInstantOrNull = (milliseconds: number | null): Instant | null =>
   milliseconds === null ? null : toInstant(milliseconds);
 
-export function dateIn(timeZone: string, milliseconds: number): PlainDate {
-  return toInstant(milliseconds + tzOffset(timeZone, new Date(milliseconds)) * millisecondsInMinute).slice(
-    0,
-    10,
-  );
+const lastOffsets = new Map<string, { minute: number; offset: number }>();
+
+/** Every request asks, and looking a zone up is slow. Clocks change only on the minute. */
+function offsetIn(timeZone: string, milliseconds: number): number {
+  const minute = Math.floor(milliseconds / millisecondsInMinute);
+  const last = lastOffsets.get(timeZone);
+  if (last?.minute === minute) return last.offset;
+  const offset = tzOffset(timeZone, new Date(milliseconds)) * millisecondsInMinute;
+  lastOffsets.set(timeZone, { minute, offset });
+  return offset;
 }
+
+export const dateIn = (timeZone: string, milliseconds: number): PlainDate =>
+  toInstant(milliseconds + offsetIn(timeZone, milliseconds)).slice(0, 10);

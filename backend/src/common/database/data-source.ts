@@ -44,7 +44,8 @@ export function createDataSource(config: Config): DataSource {
     type: 'better-sqlite3',
     driver: SqliteConnection,
     database: config.inMemory ? ':memory:' : sqliteFile(config.dataDir),
-    statementCacheSize: 500,
+    // The connection keeps its own.
+    statementCacheSize: 0,
     prepareDatabase: prepareSqlite,
   });
 }

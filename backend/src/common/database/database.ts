@@ -1,11 +1,14 @@
 import { Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { Mutex } from 'async-mutex';
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { escapeLiteral, type PoolClient } from 'pg';
+import { DatabaseError, escapeLiteral, type Pool, type PoolClient } from 'pg';
 import sql, { raw, type Sql } from 'sql-template-tag';
-import type { DataSource, EntityManager, QueryResult, QueryRunner } from 'typeorm';
+import { QueryFailedError, type DataSource, type EntityManager, type QueryRunner } from 'typeorm';
+import type { PostgresDriver } from 'typeorm/driver/postgres/PostgresDriver';
+import type { AbstractSqliteDriver } from 'typeorm/driver/sqlite-abstract/AbstractSqliteDriver';
 import { signedOut } from '../problem';
 import { PreparedStatements } from './prepared-statements';
+import type { Outcome, SqliteConnection } from './sqlite-connection';
 
 const OPEN_ACCOUNT = 'SELECT 1 FROM users WHERE "deletedAt" IS NULL AND "suspendedAt" IS NULL AND id =';
 
@@ -44,7 +47,7 @@ export class Database implements OnApplicationShutdown {
 
   /** Booleans come back as 0 and 1 from SQLite, and JSON columns as text: type rows with `RawRow`. */
   async all<Row>(statement: Sql): Promise<Row[]> {
-    return (await this.execute(statement)).records as Row[];
+    return (await this.execute(statement)).rows as Row[];
   }
 
   async one<Row>(statement: Sql): Promise<Row | undefined> {
@@ -53,7 +56,7 @@ export class Database implements OnApplicationShutdown {
 
   /** Gives the number of rows changed by a statement with no RETURNING. */
   async run(statement: Sql): Promise<number> {
-    return (await this.execute(statement)).affected ?? 0;
+    return (await this.execute(statement)).rowCount ?? 0;
   }
 
   /** Do no file or network I/O in `work`: on SQLite every other request waits for it. */
@@ -142,16 +145,34 @@ export class Database implements OnApplicationShutdown {
     return !accountId || Boolean(await this.one(sql`${raw(OPEN_ACCOUNT)} ${accountId}`));
   }
 
-  private async execute(statement: Sql): Promise<QueryResult> {
-    const joined = this.current?.runner;
-    const runner = joined ?? this.source.createQueryRunner();
+  /** Straight to the driver: TypeORM's query runner costs as much again as a look-up by key. */
+  private async execute(statement: Sql): Promise<Outcome> {
+    const text = this.isPostgres ? statement.text : statement.sql;
     try {
-      // TypeORM hands its first argument to pg as it is, and pg takes a named statement there.
-      const query = this.isPostgres ? (this.statements.queryFor(statement.text) as string) : statement.sql;
-      return await runner.query(query, statement.values, true);
-    } finally {
-      if (!joined) await runner.release();
+      return await (this.isPostgres
+        ? this.onPostgres(text, statement.values)
+        : this.onSqlite(text, statement.values));
+    } catch (error) {
+      if (this.isPostgres && !(error instanceof DatabaseError)) throw error;
+      // The log knows this class, and leaves out the values that its message may quote.
+      throw new QueryFailedError(text, [], error as Error);
     }
+  }
+
+  private async onPostgres(text: string, values: unknown[]): Promise<Outcome> {
+    const joined = this.current?.runner;
+    const client = (joined ? await joined.connect() : (this.source.driver as PostgresDriver).master) as Pick<
+      Pool,
+      'query'
+    >;
+    return client.query({ name: this.statements.nameOf(text), text, values });
+  }
+
+  /** A statement runs in one go, so while no one holds the lock it need not take it. */
+  private onSqlite(text: string, values: unknown[]): Outcome | Promise<Outcome> {
+    const connection = (this.source.driver as AbstractSqliteDriver).databaseConnection as SqliteConnection;
+    const execute = (): Outcome => connection.prepare(text).execute(values);
+    return this.current || !this.sqliteLock.isLocked() ? execute() : this.sqliteLock.runExclusive(execute);
   }
 
   private lockSharedConnection(): void {

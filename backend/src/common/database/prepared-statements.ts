@@ -8,9 +8,8 @@ export class PreparedStatements {
   private readonly names = new Map<string, string>();
   private readonly uses = new Map<string, number>();
 
-  queryFor(text: string): string | { name: string; text: string } {
-    const name = this.names.get(text) ?? this.nameIfFrequent(text);
-    return name ? { name, text } : text;
+  nameOf(text: string): string | undefined {
+    return this.names.get(text) ?? this.nameIfFrequent(text);
   }
 
   private nameIfFrequent(text: string): string | undefined {

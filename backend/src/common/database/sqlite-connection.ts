@@ -2,6 +2,14 @@ import { DatabaseSync, type DatabaseSyncInstance, type StatementSyncInstance } f
 
 type Row = Record<string, unknown>;
 
+export interface Outcome {
+  rows: unknown[];
+  /** The rows changed, for a statement that gives none. */
+  rowCount: number | null;
+}
+
+const STATEMENTS_KEPT = 500;
+
 class SqliteStatement {
   readonly reader: boolean;
   private readonly names: string[];
@@ -13,6 +21,13 @@ class SqliteStatement {
     this.blankRow = Object.fromEntries(this.names.map((name) => [name, null]));
     // Rows made here from arrays cost a third less than those that the library makes.
     statement.setReturnArrays(true);
+  }
+
+  execute(values: unknown[]): Outcome {
+    const bound = values.map((value) => (typeof value === 'boolean' ? Number(value) : value));
+    return this.reader
+      ? { rows: this.all(...bound), rowCount: null }
+      : { rows: [], rowCount: Number(this.run(...bound).changes) };
   }
 
   all(...values: unknown[]): Row[] {
@@ -34,13 +49,21 @@ class SqliteStatement {
  */
 export class SqliteConnection {
   private readonly database: DatabaseSyncInstance;
+  private readonly statements = new Map<string, SqliteStatement>();
 
   constructor(file: string, { timeout }: { timeout: number }) {
     this.database = new DatabaseSync(file, { timeout });
   }
 
   prepare(query: string): SqliteStatement {
-    return new SqliteStatement(this.database.prepare(query));
+    let statement = this.statements.get(query);
+    if (!statement) {
+      statement = new SqliteStatement(this.database.prepare(query));
+      const [oldest] = this.statements.keys();
+      if (oldest && this.statements.size >= STATEMENTS_KEPT) this.statements.delete(oldest);
+      this.statements.set(query, statement);
+    }
+    return statement;
   }
 
   pragma(setting: string): Row[] {
