@@ -119,7 +119,7 @@ function oneLabel(text: string): string | undefined {
   const [, first, second] = /^([1-9]\d{3}|\d\d)[/-](\d{4}|\d\d)$/.exec(text) ?? [];
   if (first && second) {
     const year = fullYear(first);
-    return second.length <= first.length && yearAfter(year, second) === year + 1
+    return (second.length <= first.length || year % 100 > 12) && yearAfter(year, second) === year + 1
       ? splitLabel(year)
       : undefined;
   }

@@ -1,5 +1,4 @@
 import { findSeasons } from './prose/season-finder';
-import { isFigureCell } from './tables/merged-cells';
 import { detailNamed, remarkNamed, totalNamed } from './words/headings';
 
 const isDated = (cells: string[]): boolean => cells.some((cell) => findSeasons(cell).length > 0);
@@ -12,7 +11,7 @@ export function isTotal(cells: string[]): boolean {
 
 /** A whole career's figure beside its label: "Points", "17,182 (20.7 ppg)". */
 export const isLabelledFigure = (cells: string[]): boolean =>
-  cells.length === 2 && isFigureCell(cells[1]?.split(' ')[0] ?? '') && !isDated(cells);
+  cells.length === 2 && /^[\d.,–-]+(?: |$)/.test(cells[1] ?? '') && !isDated(cells);
 
 /** A caption, a footnote, an address, or a personal detail with its label. */
 export function isRemark(cells: string[]): boolean {

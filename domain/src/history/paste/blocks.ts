@@ -16,6 +16,7 @@ interface Part {
 type Block = Part[];
 
 const DESCRIPTION_WORDS = 8;
+const LONGEST_NAME_WORDS = 12;
 
 const has = (block: Block, slot: Slot): boolean => block.some(({ slots }) => slots.includes(slot));
 const isWhole = (block: Block): boolean => has(block, 'name') && has(block, 'season');
@@ -41,6 +42,7 @@ function partOf(line: Line, studies: boolean): Part | undefined {
 /** A sentence about the job, its address, or only how long it lasted. */
 function isAside({ statement: { names, seasons }, slots, line }: Part): boolean {
   if (seasons.length > 0) return false;
+  if (wordCount(names[0] ?? '') > LONGEST_NAME_WORDS) return true;
   if (
     slots.length === 0 ||
     (wordCount(line.text) >= DESCRIPTION_WORDS + 2 * (names.length - 1) && !clueOf(names[0]))

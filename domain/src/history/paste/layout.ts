@@ -136,6 +136,7 @@ export class Layout {
   private tableRow(reader: TableReader, line: Line, cells: string[]): Line['says'] | undefined {
     const { table } = reader;
     const inTable = line.table !== undefined;
+    if (table.lists === 'matches') return inTable ? 'remark' : undefined;
     if (table.lists === 'transfers') {
       const transfer = inTable ? readTransfer(cells) : undefined;
       return transfer && [transfer];
@@ -150,7 +151,7 @@ export class Layout {
     if (table.lists === 'trophies' && reader.hasRows && (isUndated || isSeasonCell(text)))
       return reader.read(cells);
     if (isSeasonCell(text) && reader.hasRows) return reader.read(cells);
-    if (!isUndated || reader.hasRows || !reader.figures.exist || wordCount(text) > 5) return undefined;
+    if (!isUndated || !reader.figures.exist || wordCount(text) > 5) return undefined;
     reader.groupUnder(text);
     return 'joined';
   }

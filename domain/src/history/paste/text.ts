@@ -103,7 +103,7 @@ export const withoutChatStamp = (line: string): string => line.replace(CHAT_STAM
 
 // "1. FC Köln" and "2. Bundesliga" are names, not items of a list.
 const BULLET =
-  /^(?!–\d{4}$)(?:[-–—•·●○◦▪■□►▸➢➤✓>#+]+ ?|\d{1,3}(?:\.-|[.)]) (?!F[CS]|Bundes|Liga:)|[a-z]\) |o (?=[A-Z\d]))/;
+  /^(?![-–]\d{4}$)(?:[-–—•·●○◦▪■□►▸➢➤✓>#+]+ ?|\d{1,3}(?:\.-|[.)]) (?!F[CS]|Bundes|Liga:)|[a-z]\) |o (?=[A-Z\d]))/;
 
 export const withoutBullet = (line: string): string => line.replace(BULLET, '');
 

@@ -44,16 +44,9 @@ class Spells {
 function addStats(spell: Draft, from: Draft, line: PastedStats, today: PlainDate): boolean {
   const { entry } = spell;
   // What the spell's own row gave under another kind of season is its total, and must not count twice.
-  const others = (entry.stats ?? [])
-    .filter(({ season }) => season !== line.season)
-    .map((other) =>
-      other.season &&
-      line.season &&
-      formOf(other.season) !== formOf(line.season) &&
-      other.season === entry.season
-        ? { ...other, season: null }
-        : other,
-    );
+  const [own] = entry.stats ?? [];
+  if (own?.season && line.season && formOf(own.season) !== formOf(line.season) && !entry.endSeason && !entry.current) own.season = null;
+  const others = (entry.stats ?? []).filter(({ season }) => season !== line.season);
   const same = entry.stats?.find(({ season }) => season === line.season);
   let { values } = line;
   if (same && from.line.table === spell.line.table) {
@@ -81,14 +74,14 @@ function addStats(spell: Draft, from: Draft, line: PastedStats, today: PlainDate
 }
 
 /** A season's row of figures belongs to a spell at that club which the paste has already. */
-function holderOf(draft: Draft, spells: Spells): Draft | undefined {
+function holderOf(draft: Draft, spells: Spells, listsSeasons: boolean): Draft | undefined {
   const { entry, line } = draft;
   if (entry.endSeason || entry.current || draft.doubt || !entry.stats || draft.statement.fields.name)
     return undefined;
   const span = spanOfRange(entry);
   const fitting = spells.named(entry.name).filter(({ draft: spell, span: held }) => {
     if (spell.doubt || (entry.spellType === 'loan' && spell.entry.spellType !== 'loan')) return false;
-    if (spell.line.table !== line.table) return overlaps(held, span);
+    if (spell.line.table !== line.table) return listsSeasons && overlaps(held, span);
     return (
       contains(span, held) &&
       contains(held, span) &&
@@ -117,8 +110,10 @@ function refer(entry: PastedEntry, spell: PastedEntry, freeRef: number): void {
 /** Moves figures to the spell that they belong to, and ties each trophy to the spell that it was won in. */
 export function tieDrafts(drafts: Draft[], today: PlainDate): void {
   const spells = new Spells();
+  // In a table of whole spells, a row of one season is a spell too.
+  const tablesOfSpells = new Set(drafts.filter(({ entry }) => entry.endSeason || entry.current).map(({ line }) => line.table));
   for (const draft of drafts.filter(({ entry }) => entry.kind === 'club')) {
-    const holder = holderOf(draft, spells);
+    const holder = holderOf(draft, spells, !tablesOfSpells.has(draft.line.table));
     const [stats] = draft.entry.stats ?? [];
     draft.joined = Boolean(holder && stats && addStats(holder, draft, stats, today));
     if (!draft.joined) spells.add(draft);

@@ -60,8 +60,10 @@ function yearOfMonth(typed: string): string {
 function trophyDatings(seasons: string[], count: number | undefined, today: PlainDate): Dating[] {
   if (!count || count === seasons.length || seasons.length === 0)
     return seasons.map((typed) => ({ season: yearOfMonth(typed) }));
-  for (const splitsPairs of seasons.length < count ? [false, true] : []) {
-    const editions = seasons.flatMap((typed) => editionsIn(typed, today, splitsPairs));
+  // The count settles whether "2002–2003" and "2018/2020" are one season, or several.
+  const years = seasons.flatMap((typed) => typed.split(/(?<=\d{4})\/(?=\d{4})/));
+  for (const [listed, splitsPairs] of [[seasons, false], [years, false], [years, true]] as const) {
+    const editions = listed.flatMap((typed) => editionsIn(typed, today, splitsPairs));
     if (editions.length === count) return editions.map((season) => ({ season }));
   }
   return seasons.map((season) => ({ season: yearOfMonth(season), doubt: DOUBTS.count }));

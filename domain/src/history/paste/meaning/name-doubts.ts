@@ -14,7 +14,7 @@ const proseNamed = lookUp({
 });
 const toldNamed = lookUp({
   sentence:
-    '(?:.* )?(?:que|donde|cuando|hasta|desde|tras|pero|mis?|soy|tengo|fue|who|which|where|when|until|since|his|her|my|is|was|vs|debut|record|retired|lesion)(?: .*)?',
+    '(?:.* )?(?:que|donde|cuando|hasta|desde|tras|pero|mis?|soy|tengo|fue|who|which|where|when|until|since|his|her|my|is|was|vs|debut|record|retired|lesion|are|were|has|had|held|played|scored|first time|primera vez|jugo|marco|disputo)(?: .*)?',
 });
 
 /** Lower-case words that a club's name can have. Any other, among capitals, is a sign of a sentence. */
@@ -32,13 +32,15 @@ function hasStrayWord(name: string): boolean {
     );
 }
 
+const NOTE_WORDS_MAX = 14;
+
 const DAMAGED = /\ufffd|[ÃÂ][\u0080-\u00bf‘‰“š]/;
 
 export const isDamaged = (text: string): boolean => DAMAGED.test(text);
 
 /** Whether a name holds more than a name. A column's header vouches for the words in it, but not for figures. */
 export function doubtAboutName(
-  { kind, name }: Meaning,
+  { kind, name, notes }: Meaning,
   { inColumn }: { inColumn: boolean },
 ): Doubt | undefined {
   if (!name) return undefined;
@@ -48,6 +50,8 @@ export function doubtAboutName(
     if (hasFigure || STRAY_FIGURE.test(folded)) return DOUBTS.figureInName;
   }
   if (inColumn) return undefined;
+  // So much text beside a name means a paragraph, in which the name was only mentioned.
+  if (notes.join(' ').split(' ').length > NOTE_WORDS_MAX) return DOUBTS.notAName;
   if (kind !== 'club') return wordCount(name) > 12 || toldNamed(name) ? DOUBTS.notAName : undefined;
   return wordCount(name) > 7 || proseNamed(name) || hasStrayWord(name) ? DOUBTS.notAName : undefined;
 }

@@ -1,6 +1,7 @@
 import type { TrophyResult } from '../../enums';
 import { foldInPlace, without } from '../text';
 import { RESULT_WORDS } from '../words/marks';
+import { isPlace } from '../words/places';
 
 const RESULT_AFFIXES = (['runner_up', 'third', 'champion'] as const).map((result) => ({
   result,
@@ -8,6 +9,7 @@ const RESULT_AFFIXES = (['runner_up', 'third', 'champion'] as const).map((result
     `^(?:${RESULT_WORDS[result]}) (?!de campeones|de goleo|de bateo)(?:(?:del?|en|of|in|at) )?(?:(?:la|el|los|las|the) )?|(?<! de| of) (?:${RESULT_WORDS[result]})$`,
   ),
 }));
+const WIDE_AREA = /^(?:mundo|world|europa|europe|am[eé]rica)$/i;
 const PROMOTION = new RegExp(`^(?:${RESULT_WORDS.promotion})\\b| promotion$`);
 
 /** "Subcampeón de la Copa" is the Copa, with a result. A promotion keeps its words: "Ascenso a Tercera". */
@@ -16,7 +18,8 @@ export function splitResult(text: string): { name: string; result?: TrophyResult
   if (PROMOTION.test(folded)) return { name: text, result: 'promotion' };
   for (const { result, pattern } of RESULT_AFFIXES) {
     const name = pattern.test(folded) && without(text, pattern);
-    if (name) return { name, result };
+    // "Campeón de España" names no competition, so it stays whole.
+    if (name) return { name: isPlace(name) || WIDE_AREA.test(name) ? text : name, result };
   }
   return { name: text };
 }

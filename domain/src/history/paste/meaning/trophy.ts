@@ -6,8 +6,10 @@ import { isLeague } from '../words/catalog-words';
 import { clueOf, isPrizeClue, isTeamClue } from '../words/clues';
 import { splitClub, splitResult } from './trophy-name';
 
-const FELL_SHORT =
-  /semi-? ?final|cuartos|octavos|quarter|particip|nominad|nominee|nominat|candidat|convocad|clasificad|qualif|descens|relegat|play-?off|\b(?:[4-9]|\d\d)\.? ?(?:o|to|th)\b|\b(?:cuarto|quinto|sexto|fourth|fifth) (?:puesto|lugar|place)|\bfinal\b/;
+/** Words of a placing or a nomination, and words of a round or of only taking part. */
+const ALSO_RAN =
+  /nominad|nominee|nominat|shortlist|candidat|\b(?:[4-9]|\d\d)\.? ?(?:o|to|th)\b|\b(?:cuarto|quinto|sexto|fourth|fifth) (?:puesto|lugar|place)/;
+const FELL_SHORT = /semi-? ?final|cuartos|octavos|quarter|particip|convocad|clasifica|qualif|descens|relegat|play-?off|\bfinal\b/;
 const OF_THE_SEASON = / (?:de la|del|en la|en el|of the) (?:temporada|ano|season|torneo)$/;
 
 /** The text that names what was won. A league is the name if nothing else is, and otherwise the category. */
@@ -25,14 +27,15 @@ function resultOf(
   said: TrophyResult | undefined,
   section: Section,
 ): { result: TrophyResult; isSure: boolean } {
+  const words = foldInPlace([title, ...rest].join(' '));
   if (section.result === 'individual' || [title, ...rest].some((text) => clueOf(text) === 'individual')) {
     const isPlacing = said !== undefined && said !== 'champion' && said !== 'individual';
-    return { result: isPlacing ? said : 'individual', isSure: !isPlacing };
+    return { result: isPlacing ? said : 'individual', isSure: !isPlacing && !ALSO_RAN.test(words) };
   }
   const result = said ?? section.result ?? 'champion';
   if (!said && section.mixed && !isPrizeClue(clueOf(title))) return { result: 'individual', isSure: false };
   const isGainsaid = rest.some((text) => (splitResult(text).result ?? result) !== result);
-  const fellShort = !said && FELL_SHORT.test(foldInPlace([title, ...rest].join(' ')));
+  const fellShort = !said && (FELL_SHORT.test(words) || ALSO_RAN.test(words));
   return { result, isSure: !isGainsaid && !fellShort };
 }
 

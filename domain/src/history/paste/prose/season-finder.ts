@@ -14,7 +14,7 @@ export interface SeasonList {
 const YEAR = '(?:1[89]|2[01])\\d\\d';
 const MORE =
   '(?:[/-]\\d{1,4}| ?[/-] ?\\d{4}| ?/ ?\\d\\d| - \\d\\d(?![ .,/]*[\\p{L}\\d])|\\.\\d\\d(?:\\.\\d{2,4})?)(?!\\d)';
-const NUMBERS = `(?:${YEAR}(?!\\d)|(?<![-/\\d])\\d\\d?(?=[/-]\\d\\d|[/.-]\\d\\d?[/.-]\\d))(?:${MORE}){0,5}`;
+const NUMBERS = `(?:${YEAR}(?!\\d)|(?<![-/\\d])\\d\\d?(?=[/-]\\d\\d|[/.-]\\d\\d?[/.-]\\d))(?:${MORE}){0,15}`;
 const MONTH = `(?:${MONTH_WORDS})\\b\\.?`;
 const UNTIL = `(?: ?[-/→] ?| (?:${UNTIL_WORDS}) )`;
 const ONE = [

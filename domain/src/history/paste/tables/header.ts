@@ -32,6 +32,7 @@ export const columnNamed = lookUp({
   wonWith: 'ganado con|won with',
   clubId: 'id del club|club id|clubid',
   spellNumber: 'n o de etapa|no de etapa|spell no',
+  opponent: 'rival|oponente|contrincante|opponents?|opposition|marcador|score',
   venue: 'sede|venue|ciudad|city|lugar|edad|age',
 });
 
@@ -59,7 +60,7 @@ export interface Table {
   labels: string[];
   groups?: FigureGroups;
   /** `both` has a club in each row, and beside it what was won there. */
-  lists: 'spells' | 'trophies' | 'both' | 'qualifications' | 'transfers' | 'export' | 'anything';
+  lists: 'spells' | 'trophies' | 'both' | 'qualifications' | 'transfers' | 'matches' | 'export' | 'anything';
 }
 
 const columnOf = (label: string): Column | undefined =>
@@ -78,6 +79,7 @@ export function cellsAfterTotal(cells: string[]): number | undefined {
 function whatIsListed(columns: Table['columns'], above: Section): Table['lists'] {
   const has = (...names: Column[]): boolean => names.some((name) => columns.includes(name));
   if (has('kind') && has('sport') && has('name')) return 'export';
+  if (has('opponent') && has('date')) return 'matches';
   if (
     !has('club') &&
     (has('joined') || (has('from') && has('to') && (has('fee') || (has('season') && has('date')))))

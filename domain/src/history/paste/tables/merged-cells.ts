@@ -25,6 +25,8 @@ export interface Surroundings {
   owner: PasteOwner;
   /** The row above, with every column. */
   above: string[];
+  /** The cells are only those before a row's figures. */
+  figuresFollow: boolean;
   isKnownClub: (name: string) => boolean;
 }
 
@@ -64,7 +66,7 @@ export function withMergedCells(
     // A name that says nothing of itself takes the first free column, which is a guess if a later one stays free.
     const rival = column === 'club' ? 'competition' : 'club';
     const next = cells[at + 1];
-    const isAlone = next !== undefined && (isFigureCell(next) || isSeasonCell(next));
+    const isAlone = next === undefined ? around.figuresFollow : isFigureCell(next) || isSeasonCell(next);
     if (!isAlone || !later.includes(rival)) return true;
     doubt = DOUBTS.whichName;
     return column === 'club' || columns[index] !== 'category';
@@ -76,8 +78,7 @@ export function withMergedCells(
     const column = wanted[index];
     seasonFromAbove ||= column === 'season' && columns[index] !== 'to';
     const spans =
-      at < cells.length
-        ? column !== 'figure'
+      at < cells.length || around.figuresFollow ? column !== 'figure'
         : column === 'season' || columns.slice(index).includes('season');
     return spans && column && columns[index] !== 'to' ? (around.above[index] ?? '') : '';
   });

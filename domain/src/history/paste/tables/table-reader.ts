@@ -6,7 +6,7 @@ import { readProse } from '../prose/read-prose';
 import { seasonsFilling } from '../prose/season-finder';
 import { statementOf, type Line, type PasteOwner, type Statement } from '../statement';
 import { hasContent } from '../text';
-import { clueOf, isPrizeClue } from '../words/clues';
+import { clueOf, isPrizeClue, isTeamClue } from '../words/clues';
 import { totalNamed } from '../words/headings';
 import { spellTypeNamed } from '../words/marks';
 import { nationNamed } from '../words/places';
@@ -22,6 +22,9 @@ export class TableReader {
   subject?: string;
   private above: string[] = [];
   private afterTotal = false;
+  private hasRead = false;
+  /** A line of its own that may be a caption and no club. */
+  private doubtfulGroup?: string;
 
   constructor(
     readonly table: Table,
@@ -32,7 +35,7 @@ export class TableReader {
   }
 
   get hasRows(): boolean {
-    return this.above.length > 0;
+    return this.hasRead;
   }
 
   has(...columns: Column[]): boolean {
@@ -48,6 +51,8 @@ export class TableReader {
     const at = this.table.columns.findIndex((column) => column && CLUB_COLUMNS.includes(column));
     if (at >= 0) this.above[at] = name;
     else this.subject = name;
+    const isSure = !this.hasRead || this.afterTotal || this.isKnownClub(name) || isTeamClue(clueOf(name));
+    this.doubtfulGroup = isSure ? undefined : name;
   }
 
   read(cells: string[]): Line['says'] {
@@ -65,6 +70,7 @@ export class TableReader {
         ? withMergedCells(lead, columns, {
             owner: this.owner,
             above: this.above,
+            figuresFollow: Boolean(groups),
             isKnownClub: this.isKnownClub,
           })
         : { row: [...lead], seasonFromAbove: false };
@@ -84,6 +90,7 @@ export class TableReader {
     const { figures, doubt: figureDoubt } = this.figures.in(groups ? cells.slice(lead.length) : row);
     const doubts = [merged.doubt, this.fillBlankClub(row, seasonCell, figures.length > 0), figureDoubt];
     this.above = row;
+    this.hasRead = true;
     const statements = this.statementsIn(cell, row, cells);
     for (const statement of statements) {
       if (statement.seasons.length === 0) this.takeSeasons(statement, seasonCell, cell('to'));
@@ -91,6 +98,7 @@ export class TableReader {
       const isSure =
         statement.fields.kind === 'trophy' ? isPrizeClue(clueOf(statement.names[0])) : figures.length > 0;
       if (merged.seasonFromAbove && !isSure) statement.doubt ??= DOUBTS.seasonFromAbove;
+      if (this.doubtfulGroup && statement.names[0] === this.doubtfulGroup) statement.doubt ??= DOUBTS.nameFromAbove;
       statement.doubt ??= doubts.find(Boolean);
     }
     return statements;

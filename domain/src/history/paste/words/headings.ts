@@ -21,7 +21,7 @@ const titleNamed = lookUp({
   runnersUp: 'subcampeonatos',
   selections: `${MINE}(?:seleccion(?: nacional)?|selecciones(?: nacionales)?|(?:carrera|trayectoria) internacional|(?:international|national team)(?: career)?(?: statistics)?(?<!^international)|national teams|representative)`,
   loans: `${MINE}(?:cesiones|prestamos|loans)`,
-  coaching: `(?:teams|clubs) (?:managed|coached)|(?:managerial|coaching) (?:career|history|experience|statistics|record)(?: \\D*)?|(?:${CAREER})${SCOPE} (?:como|as|de) ${COACH}|(?:equipos|clubes) (?:dirigidos|entrenados)`,
+  coaching: `(?:teams|clubs) (?:managed|coached)|(?:managerial|(?:head )?coaching) (?:career|history|experience|statistics|record)(?: \\D*)?|(?:${CAREER})${SCOPE} (?:como|as|de) ${COACH}|(?:equipos|clubes) (?:dirigidos|entrenados)`,
   clubs: `${MINE}(?:(?:youth|senior|club|college|playing|professional|work|amateur|sports?|transfer|former|previous) )*(?:${CAREER})(?: history| information)?${SCOPE}${OF_SOMEONE}|categorias inferiores|fuerzas basicas|futbol base|cantera|(?:club|equipo) actual|current (?:club|team)|fichajes|traspasos|transfers|(?:club|playing) information`,
   statistics:
     '(?:(?:club|career|\\w+ career|career \\w+) )?(?:statistics|stats)|estadisticas(?: \\D*)?|rendimiento',
@@ -54,16 +54,14 @@ const SECTIONS: Partial<Record<Title, Section>> = {
 };
 
 /** Inside a list of honours these only sort its trophies. */
-const SORTS_HONOURS: Title[] = ['asCoach', 'asPlayer', 'international', 'subheading'];
+const SORTS_HONOURS: (Title | undefined)[] = ['asCoach', 'asPlayer', 'international', 'subheading'];
+const SIDE = /^(?:selecci[oó]n|national team|club|player|manager|coach|jugadora?|entrenadora?):?$/i;
 
 /** The section that a title opens, or undefined for text that is no known title. */
 export function sectionNamed(text: string, current: Section): Section | undefined {
   const title = titleNamed(text);
-  if (!title) return undefined;
-  const sortsHonours =
-    SORTS_HONOURS.includes(title) || /^(?:selecci[oó]n|national team|clubs?|clubes)$/i.test(text);
-  if (current.kind === 'trophy' && sortsHonours && !/^club[e]?s$/i.test(text)) return { kind: 'trophy' };
-  return SECTIONS[title] ?? { kind: current.kind };
+  if (current.kind === 'trophy' && (SORTS_HONOURS.includes(title) || SIDE.test(text))) return { kind: 'trophy' };
+  return title && (SECTIONS[title] ?? { kind: current.kind });
 }
 
 /** `likely` is a total only in a row with no season, since a club may be called "Total Fútbol". */
@@ -76,10 +74,10 @@ export const totalNamed = lookUp({
 /** A caption, a source or a footnote: it may hold a date, but no spell. */
 export const remarkNamed = lookUp({
   caption:
-    '(?:.* )?(?:(?:correct|accurate|statistics|stats) (?:as (?:of|at)|to)|as of|(?:last )?updated|actualizad[oa]s?|ultima actualizacion|datos (?:a|al|hasta)|a fecha de|appearances (?:and )?goals|caps and goals)(?: .*)?',
+    '(?:.* )?(?:(?:correct|accurate|statistics|stats) (?:as (?:of|at)|to)|as of|updated|last update|actualizad[oa]s?|ultima actualizacion|datos (?:a|al|hasta)|a fecha de|appearances (?:and )?goals|caps and goals)(?: .*)?',
   source:
-    '(?:stats at|includes?|incluye|(?:informe |report )?(?:generado|generated)|exportado|exported|impreso|printed|(?:pagina|page) \\d+|https?|www|copyright)(?: .*)?',
-  birth: '(?:nacid[oa]|naci|nacio|born(?= in| on| \\d)|debuted in|last played in|selected by)(?: .*)?',
+    '(?:stats at|\\d?(?:includes?|incluye)|(?:informe |report )?(?:generado|generated)|exportado|exported|impreso|printed|(?:pagina|page) \\d+|https?|www|copyright)(?: .*)?',
+  birth: '(?:(?:\\w+ ){0,4}nacimiento|nacid[oa]|naci|nacio|born(?= in| on| \\d)|debuted in|last played in|selected by)(?: .*)?',
 });
 
 /** The label of a personal detail, as in "Fecha de nacimiento: 3 de mayo de 1998". */
