@@ -65,11 +65,11 @@ for (const { name, options, country } of devices('mx-360')) {
     await open(page, 'conflict', /^(Guardar|Save)$/);
 
     await page.goto('/history/paste');
-    await page.getByRole('textbox').fill('Temporada\tClub\n2009-10\tCD Ribera\n01/12/2011\tUD Páramo');
+    await page.getByRole('textbox').fill('Río Añil, 2001, 2005\nTemporada\tClub\tPJ\n2009-10\tCD Ribera\t28\n01/12/2011\tUD Páramo\t9');
     await tap(page, /^(Revisar|Review)$/);
-    await expect(page.getByRole('button', { name: /(Corregir|Fix) 1/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /(Corregir|Fix) 2/ })).toBeVisible();
     await inspect(page, 'paste review');
-    await open(page, 'mend', /(Corregir|Fix) 1/);
+    await open(page, 'mend', /(Corregir|Fix) 2/);
   });
 
   test(`${name}: the sheets of a player`, async ({ server, openApp }) => {
