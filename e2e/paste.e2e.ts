@@ -11,7 +11,10 @@ async function review(page: Page, text: string) {
   await tap(page, 'Revisar');
 }
 
-test('a review accepts a doubt, gives an end, and turns a skipped line into an entry', async ({ server, openApp }) => {
+test('a review accepts a doubt, gives an end, and turns a skipped line into an entry', async ({
+  server,
+  openApp,
+}) => {
   const player = await server.player();
   const page = await openApp(player, '/history/paste');
   await review(page, 'Total\nRío Añil, 2015, 2021\n2000–?\tCD Ribera\t130\t(9)');
@@ -38,7 +41,10 @@ test('a review accepts a doubt, gives an end, and turns a skipped line into an e
   expect((await player.get('/me/stats')).body.items).toMatchObject([{ value: 130 }, { value: 9 }]);
 });
 
-test('a review links a spell without losing its trophy, splits a row and adds one', async ({ server, openApp }) => {
+test('a review links a spell without losing its trophy, splits a row and adds one', async ({
+  server,
+  openApp,
+}) => {
   const [player, club] = await Promise.all([server.player(), server.club({ displayName: 'Ribera Alta CF' })]);
   const page = await openApp(player, '/history/paste');
   await review(page, 'Ribera 2015-2018\nCopa del Valle 2016 con el Ribera\nPáramo y Olmo 2005-2012');

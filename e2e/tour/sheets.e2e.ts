@@ -65,7 +65,9 @@ for (const { name, options, country } of devices('mx-360')) {
     await open(page, 'conflict', /^(Guardar|Save)$/);
 
     await page.goto('/history/paste');
-    await page.getByRole('textbox').fill('Río Añil, 2001, 2005\nTemporada\tClub\tPJ\n2009-10\tCD Ribera\t28\n01/12/2011\tUD Páramo\t9');
+    await page
+      .getByRole('textbox')
+      .fill('Río Añil, 2001, 2005\nTemporada\tClub\tPJ\n2009-10\tCD Ribera\t28\n01/12/2011\tUD Páramo\t9');
     await tap(page, /^(Revisar|Review)$/);
     await expect(page.getByRole('button', { name: /(Corregir|Fix) 2/ })).toBeVisible();
     await inspect(page, 'paste review');

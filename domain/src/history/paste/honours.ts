@@ -1,114 +1,139 @@
-import { DOUBTS } from './doubts';
+import { DOUBTS, type Doubt } from './doubts';
 import { splitResult } from './meaning/trophy-name';
 import { soundsWon } from './prose/pieces';
 import { soleStatement, statementsOf, type Line, type Statement } from './statement';
 import { termKey, wordCount } from './text';
 import type { ClubNames } from './words/club-names';
 import { clueOf, isPrizeClue, isTeamClue } from './words/clues';
+import { nationNamed } from './words/places';
+
+const nameOf = ({ names, words }: Statement): string => names[0] ?? words.category ?? '';
 
 /** The statement of a line that is only a name. */
 function bareName(line: Line | undefined): Statement | undefined {
   const statement = soleStatement(line);
-  const isNamed = statement && (statement.names.length > 0 || statement.words.category);
-  return isNamed && statement.seasons.length === 0 && !statement.fields.name ? statement : undefined;
+  return statement?.seasons.length === 0 && nameOf(statement) && !statement.fields.name
+    ? statement
+    : undefined;
 }
 
-const nameOf = ({ names, words }: Statement): string => names[0] ?? words.category ?? '';
+const isAward = (heading: Statement): boolean => clueOf(nameOf(heading)) === 'individual';
+
+/** "2x Copa del Valle", "Campeón de Liga": the heading itself says that it was won. */
+const saysWon = (heading: Statement): boolean =>
+  Boolean(heading.count ?? heading.words.result ?? splitResult(nameOf(heading)).result);
 
 const isPrize = (statement: Statement): boolean =>
-  !isTeamClue(clueOf(nameOf(statement))) &&
-  (soundsWon(statement) || Boolean(splitResult(nameOf(statement)).result));
+  !isTeamClue(clueOf(nameOf(statement))) && (soundsWon(statement) || saysWon(statement));
+
+/** A medal is often a picture, which leaves an empty cell: "2008 Beijing" may be gold, silver or bronze. */
+const lostItsMedal = (line: Line): boolean =>
+  line.section.kind === 'trophy' && line.table === undefined && /^ *\t/.test(line.text);
 
 /** Whether a dated statement leaves its trophy's name to the heading: "Winners: 2011", or "18/19 CD Ribera". */
-function needsHeading(statement: Statement, heading: Statement): boolean {
-  const { seasons, names, words, fields } = statement;
+function needsHeading(statement: Statement, line: Line, heading: Statement): boolean {
+  const { seasons, names, words, fields, count } = statement;
   if (seasons.length === 0 || fields.kind === 'club' || fields.name) return false;
   if (names.length === 0) return !words.category || Boolean(heading.count && !words.result);
-  if (statement.count && !words.result) return false;
+  if (count && !words.result) return false;
   // An award is followed by the competition that it was won in.
-  if (heading.count && clueOf(nameOf(heading)) === 'individual')
-    return clueOf(names[0]) !== 'individual' && !words.result;
-  if (names.some((name) => isPrizeClue(clueOf(name)) || splitResult(name).result)) return false;
-  return (
-    Boolean(words.result) ||
-    (isPrize(heading) &&
-      (isTeamClue(clueOf(names[0])) || Boolean(heading.count ?? splitResult(nameOf(heading)).result)))
-  );
-}
-
-function underHeading(statement: Statement, heading: Statement): Statement {
-  const [first] = statement.names;
-  const club = isPrizeClue(clueOf(first)) ? undefined : first;
-  const others = statement.names.filter((name) => name !== club);
-  return {
-    ...statement,
-    names: [nameOf(heading)],
-    notes: [...heading.names.slice(1), ...statement.notes, ...others],
-    fields: { result: heading.fields.result, wonWith: club, ...statement.fields, kind: 'trophy' },
-  };
+  if (heading.count && isAward(heading)) return !isAward(statement) && !words.result;
+  if (isPrizeClue(clueOf(names[0])) || names.some((name) => splitResult(name).result)) return false;
+  if (words.result || lostItsMedal(line)) return true;
+  const isEdition = line.section.kind === 'trophy' && /^\W*\d/.test(line.text);
+  return isPrize(heading) && (isEdition || saysWon(heading) || isTeamClue(clueOf(names[0])));
 }
 
 /** In a list of honours, a club or a competition on a line of its own speaks for the lines below. */
-export function readHonours(lines: Line[], clubs: ClubNames<true>): void {
-  let club: string | undefined;
-  let heading: Statement | undefined;
-  let [rowsLeft, seasonsLead] = [0, false];
+class Honours {
+  private club?: string;
+  private heading?: Statement;
+  /** How many more seasons the heading's count promises. */
+  private promised = 0;
+  /** Seasons stand above their trophies here, so a name heads nothing. */
+  private seasonsLead = false;
 
-  function namesClub(line: Line, statement: Statement, index: number): boolean {
-    const name = nameOf(statement);
-    const next = statementsOf(lines[index + 1])[0];
-    if (line.section.kind !== 'trophy' || isPrize(statement) || !next || needsHeading(next, statement))
-      return false;
-    const isHeadingsPlace = line.afterGap || lines[index - 1]?.says === 'title' || club !== undefined;
-    const looksLikeOne =
-      isHeadingsPlace && !line.section.mixed && !line.section.result && wordCount(name) <= 5;
-    return (
-      clubs.find(name).length > 0 ||
-      isTeamClue(clueOf(name)) ||
-      (looksLikeOne && (next.seasons.length > 0 || isPrize(next)))
-    );
-  }
+  constructor(private readonly clubs: ClubNames<true>) {}
 
-  function namesCompetition(line: Line, statement: Statement, next: Statement | undefined): boolean {
-    if (!next || !needsHeading(next, statement) || seasonsLead) return false;
-    return (
-      isPrize(statement) ||
-      Boolean(next.words.result) ||
-      (line.section.kind === 'trophy' && !isTeamClue(clueOf(nameOf(statement))))
-    );
-  }
-
-  lines.forEach((line, index) => {
+  read(line: Line, above: Line | undefined, below: Line | undefined): void {
     if (line.says === 'title' || line.says === 'header')
-      [club, heading, seasonsLead] = [undefined, undefined, false];
+      [this.club, this.heading, this.seasonsLead] = [undefined, undefined, false];
+    if (typeof line.says === 'string') return;
     const bare = bareName(line);
-    const next = statementsOf(lines[index + 1])[0];
-    if (bare && namesClub(line, bare, index)) {
-      [club, heading, line.says] = [nameOf(bare), undefined, 'title'];
-    } else if (bare && namesCompetition(line, bare, next)) {
-      [heading, rowsLeft, line.says] = [bare, bare.count ?? rowsLeft, 'joined'];
+    const [next] = statementsOf(below);
+    const isFollowed = bare && next && below && needsHeading(next, below, bare);
+    if (bare && isFollowed && this.isCompetition(bare, line, next)) {
+      [this.heading, this.promised, line.says] = [bare, bare.count ?? this.promised, 'joined'];
+    } else if (bare && next && !isFollowed && this.isClub(bare, line, above, next)) {
+      [this.club, this.heading, line.says] = [nameOf(bare), undefined, 'title'];
     } else if (bare?.count && next && termKey(nameOf(next)) === termKey(nameOf(bare))) {
       // "2x Cup winner", above a table whose caption says it again.
-      [rowsLeft, line.says] = [bare.count, 'title'];
-    } else if (typeof line.says !== 'string') {
-      line.says = line.says.map((statement) => {
-        if (heading && !needsHeading(statement, heading)) heading = undefined;
-        if (
-          !heading &&
-          statement.names.length === 0 &&
-          !statement.words.category &&
-          !bareName(lines[index - 1])
-        )
-          seasonsLead ||= line.section.kind === 'trophy';
-        const read = heading ? underHeading(statement, heading) : statement;
-        // Outside a list of honours, a club below a trophy's name may be a spell after all.
-        const mayBeSpell =
-          heading && statement.names.length > 0 && !statement.words.result && line.section.kind !== 'trophy';
-        if (mayBeSpell && rowsLeft <= 0) read.doubt ??= DOUBTS.kind;
-        rowsLeft = heading ? rowsLeft - statement.seasons.length : 0;
-        if (club && line.section.kind === 'trophy') read.fields.wonWith ??= club;
-        return read;
-      });
-    }
-  });
+      [this.promised, line.says] = [bare.count, 'title'];
+    } else line.says = line.says.map((statement) => this.placed(statement, line, above));
+  }
+
+  private isCompetition(bare: Statement, line: Line, next: Statement): boolean {
+    if (this.seasonsLead) return false;
+    const mayBeAnything = line.section.kind === 'trophy' && !isTeamClue(clueOf(nameOf(bare)));
+    return isPrize(bare) || Boolean(next.words.result) || mayBeAnything;
+  }
+
+  private isClub(bare: Statement, line: Line, above: Line | undefined, next: Statement): boolean {
+    const name = nameOf(bare);
+    const { kind, mixed, result } = line.section;
+    if (kind !== 'trophy' || isPrize(bare)) return false;
+    if (this.isTeam(name) || clueOf(name) === 'selection') return true;
+    const standsAsOne = line.afterGap || above?.says === 'title' || this.club !== undefined;
+    return (
+      standsAsOne && !mixed && !result && wordCount(name) <= 5 && (next.seasons.length > 0 || isPrize(next))
+    );
+  }
+
+  private isTeam(name: string): boolean {
+    return clueOf(name) === 'club' || this.clubs.find(name).length > 0;
+  }
+
+  private placed(statement: Statement, line: Line, above: Line | undefined): Statement {
+    const inHonours = line.section.kind === 'trophy';
+    if (this.heading && !needsHeading(statement, line, this.heading)) this.heading = undefined;
+    const { heading } = this;
+    if (!heading && inHonours && !nameOf(statement) && !bareName(above)) this.seasonsLead = true;
+    const read = heading ? this.underHeading(statement, line, heading) : statement;
+    if (lostItsMedal(line) && !read.fields.result) read.doubt ??= DOUBTS.result;
+    if (inHonours && this.club) read.fields.wonWith ??= this.club;
+    this.promised = heading ? this.promised - statement.seasons.length : 0;
+    return read;
+  }
+
+  private underHeading(statement: Statement, line: Line, heading: Statement): Statement {
+    const [first = ''] = statement.names;
+    // Beside a medal stands where it was won, and beside a title with whom.
+    const isHost = lostItsMedal(line) || /\d{4} \p{Lu}/u.test(line.text) || Boolean(nationNamed(first));
+    const isClub =
+      first && !isPrizeClue(clueOf(first)) && (!isHost || (this.isTeam(first) && !nationNamed(first)));
+    const wonWith = isClub ? first : undefined;
+    return {
+      ...statement,
+      names: [nameOf(heading)],
+      notes: [
+        ...heading.names.slice(1),
+        ...statement.notes,
+        ...statement.names.filter((name) => name !== wonWith),
+      ],
+      fields: { result: heading.fields.result, wonWith, ...statement.fields, kind: 'trophy' },
+      doubt: statement.doubt ?? this.doubtAbout(statement, line, heading),
+    };
+  }
+
+  private doubtAbout({ names, words }: Statement, line: Line, heading: Statement): Doubt | undefined {
+    if (names.length === 0 || words.result || this.promised > 0) return undefined;
+    // Outside a list of honours, a club below a trophy's name may be a spell after all.
+    if (line.section.kind !== 'trophy') return DOUBTS.kind;
+    return saysWon(heading) || this.isTeam(names[0] ?? '') ? undefined : DOUBTS.result;
+  }
+}
+
+export function readHonours(lines: Line[], clubs: ClubNames<true>): void {
+  const honours = new Honours(clubs);
+  lines.forEach((line, index) => honours.read(line, lines[index - 1], lines[index + 1]));
 }

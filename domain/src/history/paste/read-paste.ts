@@ -8,6 +8,7 @@ import { PASTE_LINES_MAX, PASTE_MAX, type PasteLimit } from './limits';
 import { recordsOf, type PasteRecord } from './records';
 import type { PreviewRow } from './replies';
 import { soleStatement, statementsOf, type Line, type PasteOwner } from './statement';
+import { pairLists } from './tables/side-by-side';
 import { unstackTables } from './tables/stacked';
 import { closeTransfers } from './tables/transfers';
 import { clip, forgetTexts, hasContent } from './text';
@@ -111,6 +112,7 @@ export function* readPaste(text: string, owner: PasteOwner): Generator<void, Pas
     const { lines, clubs } = layout;
     if (isOverLong(text) && !lines.some((line) => layout.inExport(line))) return 'characters';
     yield closeTransfers(lines, owner.today);
+    yield pairLists(lines);
     yield readHonours(lines, clubs);
     yield joinBlocks(lines);
     const drafts = yield* readDrafts(lines, owner);

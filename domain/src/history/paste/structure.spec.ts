@@ -1,4 +1,10 @@
+import { forms } from './fixtures/forms.json';
 import { brief, rowsOf } from './fixtures/reading';
+import type { PasteOwner } from './statement';
+
+test.each(forms)('$name', ({ lines, owner, rows }) =>
+  expect(rowsOf(lines.join('\n'), owner as Partial<PasteOwner>).map(brief)).toEqual(rows),
+);
 
 test.each([
   [

@@ -45,7 +45,14 @@ function addStats(spell: Draft, from: Draft, line: PastedStats, today: PlainDate
   const { entry } = spell;
   // What the spell's own row gave under another kind of season is its total, and must not count twice.
   const [own] = entry.stats ?? [];
-  if (own?.season && line.season && formOf(own.season) !== formOf(line.season) && !entry.endSeason && !entry.current) own.season = null;
+  if (
+    own?.season &&
+    line.season &&
+    formOf(own.season) !== formOf(line.season) &&
+    !entry.endSeason &&
+    !entry.current
+  )
+    own.season = null;
   const others = (entry.stats ?? []).filter(({ season }) => season !== line.season);
   const same = entry.stats?.find(({ season }) => season === line.season);
   let { values } = line;
@@ -111,7 +118,9 @@ function refer(entry: PastedEntry, spell: PastedEntry, freeRef: number): void {
 export function tieDrafts(drafts: Draft[], today: PlainDate): void {
   const spells = new Spells();
   // In a table of whole spells, a row of one season is a spell too.
-  const tablesOfSpells = new Set(drafts.filter(({ entry }) => entry.endSeason || entry.current).map(({ line }) => line.table));
+  const tablesOfSpells = new Set(
+    drafts.filter(({ entry }) => entry.endSeason || entry.current).map(({ line }) => line.table),
+  );
   for (const draft of drafts.filter(({ entry }) => entry.kind === 'club')) {
     const holder = holderOf(draft, spells, !tablesOfSpells.has(draft.line.table));
     const [stats] = draft.entry.stats ?? [];

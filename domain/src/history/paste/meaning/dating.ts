@@ -62,7 +62,11 @@ function trophyDatings(seasons: string[], count: number | undefined, today: Plai
     return seasons.map((typed) => ({ season: yearOfMonth(typed) }));
   // The count settles whether "2002–2003" and "2018/2020" are one season, or several.
   const years = seasons.flatMap((typed) => typed.split(/(?<=\d{4})\/(?=\d{4})/));
-  for (const [listed, splitsPairs] of [[seasons, false], [years, false], [years, true]] as const) {
+  for (const [listed, splitsPairs] of [
+    [seasons, false],
+    [years, false],
+    [years, true],
+  ] as const) {
     const editions = listed.flatMap((typed) => editionsIn(typed, today, splitsPairs));
     if (editions.length === count) return editions.map((season) => ({ season }));
   }

@@ -8,8 +8,9 @@ import { splitClub, splitResult } from './trophy-name';
 
 /** Words of a placing or a nomination, and words of a round or of only taking part. */
 const ALSO_RAN =
-  /nominad|nominee|nominat|shortlist|candidat|\b(?:[4-9]|\d\d)\.? ?(?:o|to|th)\b|\b(?:cuarto|quinto|sexto|fourth|fifth) (?:puesto|lugar|place)/;
-const FELL_SHORT = /semi-? ?final|cuartos|octavos|quarter|particip|convocad|clasifica|qualif|descens|relegat|play-?off|\bfinal\b/;
+  /nominad|nominee|nominat|shortlist|candidat|\b(?:[4-9]|\d\d)\.? ?(?:o|to|th)\b|\b(?:cuart|quint|sext|septim|octav|noven|decim)[oa] (?:puesto|lugar|posicion|en|clasificad[oa])\b|\b(?:fourth|fifth|sixth|seventh|eighth|ninth|tenth) (?:place|in)\b|^(?:segund[oa]|tercer[oa]) en |^(?:second|third) in /;
+const FELL_SHORT =
+  /semi-? ?final|cuartos|octavos|quarter|particip|convocad|clasifica|qualif|descens|relegat|play-?off|\bfinal\b/;
 const OF_THE_SEASON = / (?:de la|del|en la|en el|of the) (?:temporada|ano|season|torneo)$/;
 
 /** The text that names what was won. A league is the name if nothing else is, and otherwise the category. */
@@ -33,7 +34,8 @@ function resultOf(
     return { result: isPlacing ? said : 'individual', isSure: !isPlacing && !ALSO_RAN.test(words) };
   }
   const result = said ?? section.result ?? 'champion';
-  if (!said && section.mixed && !isPrizeClue(clueOf(title))) return { result: 'individual', isSure: false };
+  const mayBeAward = !isPrizeClue(clueOf(title)) || /\b(?:trophy|medal|trofeo|medalla)\b/i.test(title);
+  if (!said && section.mixed && mayBeAward) return { result: 'individual', isSure: false };
   const isGainsaid = rest.some((text) => (splitResult(text).result ?? result) !== result);
   const fellShort = !said && (FELL_SHORT.test(words) || ALSO_RAN.test(words));
   return { result, isSure: !isGainsaid && !fellShort };

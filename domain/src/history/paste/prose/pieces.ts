@@ -1,7 +1,7 @@
 import { meansPresent } from '../../season-reader';
 import { DOUBTS } from '../doubts';
 import { statementOf, type PasteOwner, type Statement } from '../statement';
-import { foldInPlace, hasContent, without } from '../text';
+import { foldInPlace, hasContent, without, wordCount } from '../text';
 import { categoryNamed } from '../words/catalog-words';
 import { clueOf, isPrizeClue, isTeamClue } from '../words/clues';
 import {
@@ -19,6 +19,12 @@ const PIECES_MAX = 12;
 /** Longer than any name, so that no pattern runs on a whole paragraph. */
 const PIECE_MAX = 200;
 
+/** "Director deportivo" and "Athletic director" are jobs, although they have a club's word. */
+function isJobAlone(piece: string): boolean {
+  if (!jobNamed(piece)) return false;
+  return !clueOf(piece.replace(/^athletic | deportiv[oa]$| de(?:l| la)? (?:club|academia|escuela)$/i, ''));
+}
+
 /** Takes a piece that is a mark and not a name: a category, a role, "cedido", "Subcampeón". */
 export function takeMark(piece: string, statement: Statement, owner: PasteOwner): boolean {
   const { fields, words, notes } = statement;
@@ -30,7 +36,7 @@ export function takeMark(piece: string, statement: Statement, owner: PasteOwner)
     return true;
   }
   const role = roleNamed(piece, owner.sport);
-  if (role || (jobNamed(piece) && !clueOf(piece))) {
+  if (role || isJobAlone(piece)) {
     if (role && !fields.role) fields.role = role;
     else notes.push(piece.replace(/^(?:como|as) /i, ''));
     words.role ??= piece;
@@ -70,7 +76,9 @@ function splitJob(piece: string, owner: PasteOwner): [string, string] | undefine
         rank === 0 ||
         (words === ' del ' && /^\p{Lu}/u.test(place)) ||
         Boolean(categoryNamed(place, owner)) ||
-        (isTeamClue(clueOf(place)) && !/ del? /.test(folded.slice(index + words.length, -place.length / 2)));
+        (isTeamClue(clueOf(place)) &&
+          wordCount(place) > 1 &&
+          !/ del? /.test(folded.slice(index + words.length, -place.length / 2)));
       if (isPlace && isJob(job) && (rank < 2 || roleNamed(job, owner.sport) || index === folded.indexOf(' ')))
         return [job, place];
     }

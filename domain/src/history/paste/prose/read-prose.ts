@@ -8,7 +8,7 @@ import { findSeasons, isBareYear } from './season-finder';
 import { takeFigures } from './told-figures';
 
 const COUNT =
-  /^(\d{1,2})(?: ?[×x](?![a-z]) ?|[ -](?:veces|vez|times?) )|\((\d{1,2})\)(?=:| ?\(|\s*$)|(?<![\p{L}\d])[×x] ?(\d{1,2})(?![\d/-])/iu;
+  /^(\d{1,2})(?: ?× ?| ?x(?![a-z]) ?|[ -](?:veces|vez|times?) )|\((\d{1,2})\)(?=:| ?\(|\s*$)|(?<![\p{L}\d])[×x] ?(\d{1,2})(?![\d/-])/iu;
 const NUMBERS = [
   'una|one',
   'dos|two',

@@ -78,7 +78,8 @@ export function withMergedCells(
     const column = wanted[index];
     seasonFromAbove ||= column === 'season' && columns[index] !== 'to';
     const spans =
-      at < cells.length || around.figuresFollow ? column !== 'figure'
+      at < cells.length || around.figuresFollow
+        ? column !== 'figure'
         : column === 'season' || columns.slice(index).includes('season');
     return spans && column && columns[index] !== 'to' ? (around.above[index] ?? '') : '';
   });

@@ -40,7 +40,8 @@ export class TableFigures {
       const figures = this.under(cells.slice(Math.max(0, end - size), end));
       if (figures.length > 0 || end !== size * groups.count) return { figures };
     }
-    if (cells.length - (groups.afterTotal ?? 0) !== size * groups.count) return { figures: this.under(cells), doubt: DOUBTS.figures };
+    if (cells.length - (groups.afterTotal ?? 0) !== size * groups.count)
+      return { figures: this.under(cells), doubt: DOUBTS.figures };
     const parts = Array.from({ length: groups.count }, (_, index) => this.under(cells.slice(index * size)));
     return { figures: summed(parts.flat()) };
   }

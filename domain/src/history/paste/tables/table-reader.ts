@@ -98,7 +98,8 @@ export class TableReader {
       const isSure =
         statement.fields.kind === 'trophy' ? isPrizeClue(clueOf(statement.names[0])) : figures.length > 0;
       if (merged.seasonFromAbove && !isSure) statement.doubt ??= DOUBTS.seasonFromAbove;
-      if (this.doubtfulGroup && statement.names[0] === this.doubtfulGroup) statement.doubt ??= DOUBTS.nameFromAbove;
+      if (this.doubtfulGroup && statement.names[0] === this.doubtfulGroup)
+        statement.doubt ??= DOUBTS.nameFromAbove;
       statement.doubt ??= doubts.find(Boolean);
     }
     return statements;

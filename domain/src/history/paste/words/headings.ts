@@ -17,7 +17,7 @@ const titleNamed = lookUp({
   qualifications: `${MINE}(?:formacion|educacion|estudios|titulacion(?:es)?|titulos academicos|licencias|certificaciones|certificados|cursos|education|qualifications|licen[cs]es|certifications|courses|coaching (?:licen[cs]es|qualifications|badges))(?: (?:academica|complementaria|deportivas?|federativas?|reglada|y \\w+|and \\w+|certifications))*`,
   individual: `${MINE}(?:(?:${PRIZES}|${TITLES}) (?:individuales|personales)|distinciones|(?:individual|personal) (?:${PRIZES}|${TITLES})(?: and \\w+)?|individual(?:es)?)`,
   mixed: `${MINE}(?:career )?(?:(?:${PRIZES})${SCOPE}${OF_SOMEONE}|(?:${TITLES}) (?:y |e |and )?(?:${PRIZES})|(?:${PRIZES}) (?:${TITLES}))`,
-  trophies: `${MINE}(?:(?:career|team|club|international|national|domestic|playing|managerial) )?(?:${TITLES})${SCOPE}${OF_SOMEONE}|competitor for .*|representing .*`,
+  trophies: `${MINE}(?:(?:career|team|club|international|national|domestic|playing|managerial) )?(?:${TITLES})${SCOPE}${OF_SOMEONE}|competitor for .*|representing.*|representando .*`,
   runnersUp: 'subcampeonatos',
   selections: `${MINE}(?:seleccion(?: nacional)?|selecciones(?: nacionales)?|(?:carrera|trayectoria) internacional|(?:international|national team)(?: career)?(?: statistics)?(?<!^international)|national teams|representative)`,
   loans: `${MINE}(?:cesiones|prestamos|loans)`,
@@ -31,7 +31,8 @@ const titleNamed = lookUp({
   asCoach: `(?:como|as(?: an?)?) ${COACH}`,
   asPlayer: '(?:como|as(?: an?)?) (?:jugadora?|futbolista|player)',
   international: 'internacional(?:es)?|international|country',
-  subheading: 'club|team|equipo|nacional(?:es)?|national|domestic|colectiv[oa]s?|college|regional(?:es)?',
+  subheading:
+    '(?:wo)?men s .+|club|team|equipo|nacional(?:es)?|national|domestic|colectiv[oa]s?|college|regional(?:es)?',
 });
 
 type Title = NonNullable<ReturnType<typeof titleNamed>>;
@@ -60,7 +61,8 @@ const SIDE = /^(?:selecci[oó]n|national team|club|player|manager|coach|jugadora
 /** The section that a title opens, or undefined for text that is no known title. */
 export function sectionNamed(text: string, current: Section): Section | undefined {
   const title = titleNamed(text);
-  if (current.kind === 'trophy' && (SORTS_HONOURS.includes(title) || SIDE.test(text))) return { kind: 'trophy' };
+  if (current.kind === 'trophy' && (SORTS_HONOURS.includes(title) || SIDE.test(text)))
+    return { kind: 'trophy', mixed: current.mixed };
   return title && (SECTIONS[title] ?? { kind: current.kind });
 }
 
@@ -76,8 +78,9 @@ export const remarkNamed = lookUp({
   caption:
     '(?:.* )?(?:(?:correct|accurate|statistics|stats) (?:as (?:of|at)|to)|as of|updated|last update|actualizad[oa]s?|ultima actualizacion|datos (?:a|al|hasta)|a fecha de|appearances (?:and )?goals|caps and goals)(?: .*)?',
   source:
-    '(?:stats at|\\d?(?:includes?|incluye)|(?:informe |report )?(?:generado|generated)|exportado|exported|impreso|printed|(?:pagina|page) \\d+|https?|www|copyright)(?: .*)?',
-  birth: '(?:(?:\\w+ ){0,4}nacimiento|nacid[oa]|naci|nacio|born(?= in| on| \\d)|debuted in|last played in|selected by)(?: .*)?',
+    '(?:(?:\\w+ )?stats at\\w*|inducted in|\\d?(?:includes?|incluye)|(?:informe |report )?(?:generado|generated)|exportado|exported|impreso|printed|(?:pagina|page) \\d+|https?|www|copyright)(?: .*)?',
+  birth:
+    '(?:(?:\\w+ ){0,4}nacimiento|nacid[oa]|naci|nacio|born(?= in| on| \\d)|debuted in|last played in|selected by)(?: .*)?',
 });
 
 /** The label of a personal detail, as in "Fecha de nacimiento: 3 de mayo de 1998". */
