@@ -84,7 +84,8 @@ test('the applicant withdraws and applies again, in the same chat', async () => 
     { id: first.id, status: 'withdrawn' },
   ]);
   const heard = (await itemsOf(club, '/notifications')).map(({ type }) => type);
-  expect(heard).toEqual(['application', 'status', 'application']);
+  // The second application of the day raises no notice.
+  expect(heard).toEqual(['status', 'application']);
 });
 
 test('each side makes only its own changes, and strangers none', async () => {

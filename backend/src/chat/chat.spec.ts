@@ -28,10 +28,14 @@ describe('conversations', () => {
       await times(12, () => server.player()),
     ];
     const chats = await Promise.all([...older, ...newer].map((player) => chatBetween(club, player)));
-    server.clock.advance(1000);
+    for (const chat of chats) {
+      await chat.say(club, 'Buenas');
+      server.clock.advance(1000);
+    }
     await chats[3].say(older[3], 'Hola');
     const listed = await everyPage(club, '/conversations');
-    expect(listed.map(({ id }) => id).sort()).toEqual(chats.map(({ id }) => id).sort());
+    const latestFirst = [chats[3], ...chats.toSpliced(3, 1).reverse()];
+    expect(listed.map(({ id }) => id)).toEqual(latestFirst.map(({ id }) => id));
     expect(listed[0]).toMatchObject({
       id: chats[3].id,
       unreadCount: 1,
