@@ -45,10 +45,12 @@ const dayFormats = new Map<string, Intl.DateTimeFormat>();
 /** A plain date reads the same in every zone; an instant reads in the device's. */
 export function dayLabel(date: PlainDate | Instant, locale: Locale): string {
   const tag = tagOf(locale);
-  const parts = { day: 'numeric', month: 'short', year: 'numeric' } as const;
-  if (date.includes('T')) return new Date(date).toLocaleDateString(tag, parts);
-  // Making a format costs about as much as the rest of a public page.
-  const format = dayFormats.get(tag) ?? new Intl.DateTimeFormat(tag, { ...parts, timeZone: 'UTC' });
-  dayFormats.set(tag, format);
+  const timeZone = date.includes('T') ? undefined : 'UTC';
+  const key = `${tag} ${timeZone}`;
+  // Making a format costs about as much as the rest of a public page, or of a list's row.
+  const format =
+    dayFormats.get(key) ??
+    new Intl.DateTimeFormat(tag, { day: 'numeric', month: 'short', year: 'numeric', timeZone });
+  dayFormats.set(key, format);
   return format.format(new Date(date));
 }

@@ -1,3 +1,3 @@
 export { palette } from '@cantera/domain/look/palette';
 export { centredColumn, COLUMN_WIDTH, PULSE, radius, space, TABLE_WIDTH, TOUCH_TARGET } from './metrics';
-export { FONT_FILES, typeScale, type TextVariant } from './typography';
+export { FONT_FILES, ICON_FONT, typeScale, type TextVariant } from './typography';

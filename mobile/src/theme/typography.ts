@@ -5,8 +5,8 @@ import semiBold from '../../assets/fonts/Inter-SemiBold.ttf';
 import icons from '../../assets/fonts/Ionicons.ttf';
 
 const TEXT_FONTS = { InterRegular: regular, InterSemiBold: semiBold, InterExtraBold: extraBold };
-// An icon whose font has not loaded draws twice.
-export const FONT_FILES = { Ionicons: icons, ...TEXT_FONTS };
+export const ICON_FONT = 'Ionicons';
+export const FONT_FILES = { [ICON_FONT]: icons, ...TEXT_FONTS };
 
 function face(font: keyof typeof TEXT_FONTS, fontSize: number, lineHeight: number): TextStyle {
   // The web draws text before the fonts have arrived.

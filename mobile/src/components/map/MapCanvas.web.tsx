@@ -68,7 +68,7 @@ export default function MapCanvas({ label, area, pins, onPinsPress, onPress, use
       ],
       { padding: [space.md, space.md], animate: false },
     );
-    return areaLayer(area).addTo(on);
+    return areaLayer(on, area).addTo(on);
   });
   const areaKey = keyOf(area);
   useEffect(() => {

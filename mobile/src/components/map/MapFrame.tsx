@@ -1,12 +1,17 @@
-import { Component, lazy, Suspense, type ReactElement, type ReactNode } from 'react';
+import { Component, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCommonTexts } from '../../i18n/common';
 import { useMapTexts } from '../../i18n/map';
 import { palette, radius } from '../../theme';
+import { loadedOnDemand } from '../ui/loaded-on-demand';
 import { Text } from '../ui/Text';
 import type { MapProps } from './map-props';
 
-const MapCanvas = lazy(() => import('./MapCanvas'));
+function Waiting(): ReactElement {
+  return <ActivityIndicator aria-label={useCommonTexts()('loading')} color={palette.accent} />;
+}
+
+const MapCanvas = loadedOnDemand(() => import('./MapCanvas'), Waiting).Component;
 
 /** A map that crashes, or cannot be downloaded, takes nothing else with it. */
 class MapBoundary extends Component<{ fallback: ReactNode; children: ReactNode }, { failed: boolean }> {
@@ -24,7 +29,6 @@ class MapBoundary extends Component<{ fallback: ReactNode; children: ReactNode }
 /** Loads the platform's map on demand. Draw it only where `hasMap()`. */
 export function MapFrame({ style, ...map }: MapProps & { style: ViewStyle }): ReactElement {
   const t = useMapTexts();
-  const common = useCommonTexts();
   const failure = (
     <Text ink="muted" centered>
       {t('unavailable')}
@@ -33,9 +37,7 @@ export function MapFrame({ style, ...map }: MapProps & { style: ViewStyle }): Re
   return (
     <View style={[styles.frame, map.use !== 'screen' && styles.rounded, style]}>
       <MapBoundary fallback={failure}>
-        <Suspense fallback={<ActivityIndicator aria-label={common('loading')} color={palette.accent} />}>
-          <MapCanvas {...map} />
-        </Suspense>
+        <MapCanvas {...map} />
       </MapBoundary>
     </View>
   );

@@ -1,3 +1,4 @@
+import { regionOf } from '@cantera/domain/catalog/regions';
 import { CITIES, REGION_OUTLINES } from '@cantera/domain/geography/outlines';
 import { regionsIn } from '@cantera/domain/search/filters';
 import {
@@ -26,8 +27,17 @@ function element(text: string, style: Partial<CSSStyleDeclaration>): HTMLElement
   return made;
 }
 
-export function areaLayer(area: MapArea): LayerGroup {
+const MID_ATLANTIC_LNG = -40;
+
+/** Only a country on the map's side of the ocean is drawn, which halves the work. */
+const isInCountryShown = (map: LeafletMap, region: string): boolean =>
+  regionOf(region).country === 'MX'
+    ? map.getBounds().getWest() < MID_ATLANTIC_LNG
+    : map.getBounds().getEast() > MID_ATLANTIC_LNG;
+
+export function areaLayer(map: LeafletMap, area: MapArea): LayerGroup {
   const land = geoJSON(REGION_OUTLINES, {
+    filter: ({ properties }) => isInCountryShown(map, properties.code),
     interactive: false,
     style: { color: palette.mapBorder, weight: 1, fillColor: palette.mapLand, fillOpacity: 1 },
   });
@@ -57,6 +67,7 @@ export function areaLayer(area: MapArea): LayerGroup {
 export function cityLayer(map: LeafletMap): LayerGroup {
   const taken: { x: number; y: number }[] = [];
   const names = LARGEST_FIRST.flatMap((city) => {
+    if (!isInCountryShown(map, city.region)) return [];
     const at = map.project(city);
     if (taken.some(({ x, y }) => Math.abs(x - at.x) < NAME_BOX.x && Math.abs(y - at.y) < NAME_BOX.y))
       return [];

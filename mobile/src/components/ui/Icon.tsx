@@ -1,15 +1,11 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 import glyphs from '../../../assets/fonts/icons.json';
-import font from '../../../assets/fonts/Ionicons.ttf';
-import { palette } from '../../theme';
-import type { Ink } from './Text';
+import { ICON_FONT } from '../../theme';
+import { inks, type Ink } from './Text';
 
 /** Only the Ionicons in use are shipped. After naming another, run `npm run assets`. */
 export type IconName = keyof typeof glyphs;
-
-const Ionicons = createIconSet<IconName, 'Ionicons'>(glyphs, 'Ionicons', font);
 
 interface Props {
   name: IconName;
@@ -19,13 +15,29 @@ interface Props {
   label?: string;
 }
 
+const sizes: Record<number, TextStyle> = {};
+
+const styleOf = (size: number): TextStyle =>
+  (sizes[size] ??= StyleSheet.create({
+    icon: {
+      width: size,
+      height: size,
+      flexShrink: 0,
+      fontFamily: ICON_FONT,
+      fontSize: size,
+      lineHeight: size,
+      userSelect: 'none',
+    },
+  }).icon);
+
+/** One character of the icon font. */
 export function Icon({ name, size = 20, ink = 'text', label }: Props): ReactElement {
   const access = label
     ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
-    : { 'aria-hidden': true };
+    : { accessible: false, 'aria-hidden': true };
   return (
-    <View {...access} style={{ width: size, height: size }}>
-      <Ionicons name={name} size={size} color={palette[ink]} style={{ lineHeight: size }} />
-    </View>
+    <Text {...access} allowFontScaling={false} style={[styleOf(size), inks[ink]]}>
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
   );
 }

@@ -10,12 +10,16 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 'md', grow, style, ...props }: Props): ReactElement {
-  return <View {...props} style={[gap !== 'none' && { gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...props} style={[gap !== 'none' && gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: boolean }): ReactElement {
   return <Column {...props} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View, type FlatListProps } from 'react-native';
 import type { Pages } from '../../hooks/usePages';
 import { useCommonTexts } from '../../i18n/common';
 import { palette, space } from '../../theme';
 import { Button } from './Button';
-import { RowContext, useHeldRows } from './held-rows';
+import { RowContext, useHeldRows, type Hold, type RowState } from './held-rows';
 import { NotLoaded, showableData } from './Loaded';
 import { Skeleton } from './Skeleton';
 import { StaleNotice } from './StaleNotice';
@@ -22,6 +22,28 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
   /** Leaves room around each item, for panels. Rows run edge to edge. */
   spaced?: boolean;
 }
+
+interface RowProps<Item> extends Pick<Props<Item>, 'renderItem' | 'spaced'> {
+  item: Item;
+  index: number;
+  state: RowState | undefined;
+  hold: Hold<Item>;
+}
+
+function HeldRow<Item>({ item, index, state, hold, spaced, renderItem }: RowProps<Item>): ReactElement {
+  const row = useMemo(
+    () => ({ ...state, hold: (next: RowState | null) => hold(item, index, next) }),
+    [state, hold, item, index],
+  );
+  return (
+    <RowContext value={row}>
+      {spaced ? <View style={styles.spaced}>{renderItem(item)}</View> : renderItem(item)}
+    </RowContext>
+  );
+}
+
+/** The web's list draws every row again each time that it adds one. */
+const PagedRow = memo(HeldRow) as typeof HeldRow;
 
 /**
  * A virtualised list with its loading, empty, error and stale states, pull to refresh and further pages.
@@ -41,7 +63,7 @@ export function PagedList<Item extends { id: string }>({
   const [pulled, setPulled] = useState(false);
   const data = showableData(query);
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
-  const { rows, holdOf, release } = useHeldRows(items, `${query.listKey} ${useIsFocused()}`);
+  const { rows, stateOf, hold, release } = useHeldRows(items, `${query.listKey} ${useIsFocused()}`);
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query.listKey]);
 
@@ -67,9 +89,7 @@ export function PagedList<Item extends { id: string }>({
         data={rows}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
-          <RowContext value={holdOf(item, index)}>
-            {spaced ? <View style={styles.spaced}>{renderItem(item)}</View> : renderItem(item)}
-          </RowContext>
+          <PagedRow {...{ item, index, hold, spaced, renderItem }} state={stateOf(item)} />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={<>{data ? empty : <NotLoaded query={query} />}</>}
@@ -86,6 +106,9 @@ export function PagedList<Item extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         initialNumToRender={spaced ? SCREENFUL.panels : SCREENFUL.rows}
         windowSize={9}
+        // A row a frame keeps ahead of the scroll, where a batch of them would be felt.
+        maxToRenderPerBatch={1}
+        updateCellsBatchingPeriod={10}
         contentContainerStyle={[styles.content, contentContainerStyle]}
         {...props}
       />

@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState } from 'react';
+import { createContext, useCallback, useMemo, useState } from 'react';
 
 export interface RowResult {
   /** Short, such as "Descartada": it takes the place of the row's buttons. */
@@ -16,6 +16,8 @@ export interface RowHold extends RowState {
   hold: (state: RowState | null) => void;
 }
 
+export type Hold<Item> = (item: Item, index: number, state: RowState | null) => void;
+
 export const RowContext = createContext<RowHold | undefined>(undefined);
 
 interface Held<Item> extends RowState {
@@ -25,7 +27,8 @@ interface Held<Item> extends RowState {
 
 interface HeldRows<Item> {
   rows: Item[];
-  holdOf: (item: Item, index: number) => RowHold;
+  stateOf: (item: Item) => RowState | undefined;
+  hold: Hold<Item>;
   release: () => void;
 }
 
@@ -43,15 +46,16 @@ export function useHeldRows<Item extends { id: string }>(items: Item[], visit: s
   const { held } = kept;
   return {
     rows: useMemo(() => (held.length > 0 ? withHeld(items, held) : items), [items, held]),
-    holdOf: (item, index) => ({
-      ...held.find((row) => row.item.id === item.id),
-      hold: (state) =>
+    stateOf: ({ id }) => held.find(({ item }) => item.id === id),
+    hold: useCallback(
+      (item, index, state) =>
         setKept((now) => {
           if (now.visit !== visit) return now;
           const others = now.held.filter((row) => row.item.id !== item.id);
           return { visit, held: state ? [...others, { ...state, item, index }] : others };
         }),
-    }),
+      [visit],
+    ),
     release: () => setKept({ visit, held: [] }),
   };
 }
