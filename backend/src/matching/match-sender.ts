@@ -5,10 +5,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 import sql, { empty } from 'sql-template-tag';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
-import { isOneOf } from '../common/database/lists';
+import { isOneOf, opaque } from '../common/database/lists';
 import { Tallies } from '../common/tallies';
 import { Notifier } from '../notifications/notifier';
-import { isAbsent, isShielded, seesEveryMinor, type Onlooker } from '../profiles/shield';
+import { isShielded, seesEveryMinor, type Onlooker } from '../profiles/shield';
 import { visibleTo } from '../profiles/visibility';
 
 /** Tells people of an offer: each once, and within the day's caps. */
@@ -24,7 +24,12 @@ export class MatchSender {
   /** Safe to repeat, and to run on several servers: the record and the notice are written together. */
   async tell(club: Onlooker, offerId: string, personIds: string[]): Promise<void> {
     if (personIds.length === 0) return;
-    const inLastDay = sql`sent_matches m WHERE m."userId" = p."userId" AND m."sentAt" > ${club.now - millisecondsInDay}`;
+    // Read once for the batch, and by person: left to choose, a planner walks all of the club's rows for each.
+    const atTheirCap = sql`
+      SELECT m."userId" FROM sent_matches m
+      WHERE ${isOneOf(this.db, 'm."userId"', personIds)} AND ${opaque(sql`m."sentAt" > ${club.now - millisecondsInDay}`)}
+      GROUP BY m."userId"
+      HAVING COUNT(*) >= ${MOST_MATCHES_A_DAY} OR COUNT(CASE WHEN m."clubId" = ${club.id} THEN 1 END) > 0`;
     await this.db.transaction(async () => {
       // Two offers told at once would each find room under a person's cap.
       await this.db.takeTurn('match alerts');
@@ -33,8 +38,7 @@ export class MatchSender {
         SELECT p."userId", ${offerId}, ${club.id}, ${club.now} FROM profiles p
         WHERE ${isOneOf(this.db, 'p."userId"', personIds)} AND ${visibleTo(club, 'p')}
           ${seesEveryMinor(club) ? empty : sql`AND NOT ${isShielded(club.today, 'p')}`}
-          AND ${isAbsent(sql`${inLastDay} AND m."clubId" = ${club.id} LIMIT 1`)}
-          AND (SELECT COUNT(*) FROM ${inLastDay}) < ${MOST_MATCHES_A_DAY}
+          AND p."userId" NOT IN (${atTheirCap})
         ON CONFLICT DO NOTHING RETURNING "userId"`);
       await this.notifier.sendMany(
         club,
