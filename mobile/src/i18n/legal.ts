@@ -23,7 +23,7 @@ export const useLegalTexts = defineTexts('legal', {
     minimumAge: 'La edad mínima de un jugador es de {{ES}} años en España y de {{MX}} en México.',
     stored: 'Qué guardamos',
     storedText:
-      'Tu correo, una huella de tu contraseña y de tu código de recuperación, tu perfil y trayectoria, tus publicaciones, mensajes y candidaturas, a quién sigues o bloqueas, tus denuncias, tu plan y los perfiles y ofertas que abres. Sirven para que la aplicación funcione. Los mensajes no llevan cifrado de extremo a extremo.',
+      'Tu correo, una huella de tu contraseña y de tu código de recuperación, tu perfil y trayectoria, tus publicaciones, mensajes y candidaturas, a quién sigues o bloqueas, tus búsquedas guardadas, tus denuncias, tu plan y los perfiles y ofertas que abres. Sirven para que la aplicación funcione. Los mensajes no llevan cifrado de extremo a extremo.',
     shown: 'Qué ven los demás',
     shownText:
       'Si eres mayor de edad, quien tiene cuenta ve tu perfil, tu trayectoria y tus publicaciones, con tu edad y tu provincia o estado. Ningún otro miembro ve tu correo, tu fecha de nacimiento ni tus coordenadas. Si un club abre tu perfil, te avisamos. Tras un bloqueo, el chat conserva el nombre y la foto de ese momento.',
@@ -86,7 +86,7 @@ export const useLegalTexts = defineTexts('legal', {
     minimumAge: 'A player must be at least {{ES}} in Spain and {{MX}} in Mexico.',
     stored: 'What we store',
     storedText:
-      'Your e-mail, hashes of your password and recovery code, your profile and career, your posts, messages and applications, whom you follow or block, your reports, your plan, and the profiles and offers that you open. They are used to run the app. Messages are not end-to-end encrypted.',
+      'Your e-mail, hashes of your password and recovery code, your profile and career, your posts, messages and applications, whom you follow or block, your saved searches, your reports, your plan, and the profiles and offers that you open. They are used to run the app. Messages are not end-to-end encrypted.',
     shown: 'What others see',
     shownText:
       'If you are an adult, anyone with an account sees your profile, career and posts, with your age and your province or state. No other member sees your e-mail, birth date or coordinates. When a club opens your profile, we tell you. After a block, the chat keeps the name and photo of that moment.',

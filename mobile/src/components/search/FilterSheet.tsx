@@ -1,11 +1,20 @@
-import { changeFilters, hasPosition, replacing, type FilterChanges } from '@cantera/domain/search/editing';
+import {
+  changeFilters,
+  hasPosition,
+  isSameSearch,
+  replacing,
+  type FilterChanges,
+} from '@cantera/domain/search/editing';
 import { searchFaults } from '@cantera/domain/search/rules';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { refreshQueries } from '../../hooks/refresh-queries';
 import { useLocale } from '../../hooks/useLocale';
 import { useMe } from '../../hooks/useMe';
 import { useCommonTexts } from '../../i18n/common';
 import { useSearchTexts } from '../../i18n/search';
 import { useSportTexts } from '../../i18n/sport';
+import { queryKeys } from '../../services/query-keys';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
@@ -44,6 +53,7 @@ export function FilterSheet({ section, target, filters, onChange, onClose }: Pro
   const common = useCommonTexts();
   const sportText = useSportTexts();
   const { language } = useLocale();
+  const queries = useQueryClient();
   const [draft, setDraft] = useState(filters);
   const [tried, setTried] = useState(false);
   const ageFault = searchFaults(draft).ageMax?.[language];
@@ -57,6 +67,8 @@ export function FilterSheet({ section, target, filters, onChange, onClose }: Pro
   const close = (): void => {
     const ages = ageFault && { ageMin: filters.ageMin, ageMax: filters.ageMax };
     onChange({ ...replacing(draft), ...ages });
+    // Other filters are read anyway. The same ones must not show the results of before.
+    if (isSameSearch(draft, filters)) refreshQueries(queries, queryKeys.search, queryKeys.offerLists);
     onClose();
   };
 

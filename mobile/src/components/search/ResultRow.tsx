@@ -41,7 +41,7 @@ export const ResultRow = memo(function ResultRow({ card, showSport, showBranch }
     showBranch && branch && terms(branch),
   );
   const build = dotted(
-    card.heightCm !== null && profileText('centimetres', { count: card.heightCm }),
+    card.heightCm ? profileText('centimetres', { count: card.heightCm }) : null,
     card.dominantSide && t(`side-${card.dominantSide}`),
     secondPosition && t('alsoPlays', { position: secondPosition.toLowerCase() }),
   );

@@ -48,6 +48,7 @@ export default function OffersScreen(): ReactElement {
   const { offers, filters = {}, onChange } = useOfferSearch();
   const [onMap, setOnMap] = useState(false);
   const editing = { target: 'offers', filters, onChange } as const;
+  const isAnywhere = !filters.region && !filters.radiusKm;
   const firstId = offers.data?.pages[0]?.items[0]?.id;
 
   const inForce = (
@@ -74,6 +75,8 @@ export default function OffersScreen(): ReactElement {
         <>
           {inForce}
           <OffersMap
+            // With no area to frame, the map starts again once it has the pins, and frames those.
+            key={isAnywhere && !offers.isPlaceholderData ? 'anywhere' : 'area'}
             area={areaOf(filters) ?? { region: filters.region ?? homeRegion(me).code }}
             query={offers}
           />

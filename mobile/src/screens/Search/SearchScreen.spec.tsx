@@ -28,7 +28,7 @@ test("it starts on the account's sport, branch and region, and two taps ask for 
   await press('Posición');
   await press('Portera');
   await searches({ ...START, position: 'goalkeeper' });
-  await press(/Ana Ruiz/);
+  fireEvent.press(screen.getByText('Ana Ruiz'));
   expect(navigated).toHaveBeenCalledWith(expect.objectContaining({ params: { username: 'ana_gk' } }));
 });
 
@@ -117,6 +117,15 @@ test('only an unverified club is told about minors, and a tap leads to verificat
     await openTab(me);
     expect(screen.queryByText(/Los menores/)).toBeNull();
   }
+});
+
+test('"Show results" reads them again, even with the same filters', async () => {
+  await openTab();
+  serve({ 'GET /search': page([aCard({ id: 'eva', displayName: 'Eva Gil' })]) });
+  await press(/^Filtros/);
+  await press('Ver resultados');
+  await screen.findByText('Eva Gil');
+  expect(lastSearch()).toEqual(START);
 });
 
 test('ages in the wrong order are refused beside the field, and kept', async () => {
