@@ -100,7 +100,7 @@ export class ApplicantsService {
   ): Promise<Listing> {
     const offer = await this.access.ownOffer(club, offerId);
     const rules = fitRulesOf(offer, club.today);
-    await this.scores.bringUpToDate(offerId, rules);
+    await this.scores.bringUpToDate(offerId, rules, club.today);
     return { club, offer, rules, statuses: status ? [status] : APPLICATION_STATUSES };
   }
 

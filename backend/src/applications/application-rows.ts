@@ -9,7 +9,7 @@ import { isShielded } from '../profiles/shield';
 import type { ApplicationRecord } from './entities/application.entity';
 import type { TrialPlan } from './trial-plan';
 
-type Unread = 'id' | 'status' | 'score' | 'scoredBy' | 'toldClosedAt';
+type Unread = 'id' | 'status' | 'score' | 'scoredBy' | 'inPlainSight' | 'toldClosedAt';
 
 export type ApplicationRow = Omit<RawRow<ApplicationRecord>, Unread> & {
   applicationId: string;

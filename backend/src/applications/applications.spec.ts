@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { itemsOf, setStatus } from '../../test/applications';
-import { everyPage, times, useServer } from '../../test/harness';
+import { everyPage, PASSWORD, times, useServer } from '../../test/harness';
 import { applyTo, NEXT_YEAR, publishOffer } from '../../test/offers';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Notifier } from '../notifications/notifier';
@@ -212,6 +212,32 @@ test.each(['club', 'player'] as const)(
     await setStatus(player, id, 'withdrawn').expect(404);
   },
 );
+
+test('counts drop those who are suspended, leave or turn out to be minors after being listed', async () => {
+  const { club, player: staying, offerId, path } = await meeting();
+  const [suspended, deleted, minor] = await times(3, () => server.player());
+  const [, , , { id }] = await Promise.all(
+    [staying, suspended, deleted, minor].map((each) => applyTo(each, offerId)),
+  );
+  await setStatus(minor, id, 'withdrawn').expect(200);
+  expect((await club.get(path)).body.counts).toMatchObject({ submitted: 3, withdrawn: 1 });
+
+  const report = await staying.post('/reports', {
+    targetType: 'user',
+    targetId: suspended.id,
+    reason: 'Spam',
+  });
+  await (
+    await server.moderator()
+  )
+    .patch(`/staff/reports/${report.body.id}`, { outcome: 'suspended', reason: 'Spam' })
+    .expect(200);
+  await deleted.delete('/me', { password: PASSWORD }).expect(204);
+  await minor.patch('/me', { birthDate: `${NEXT_YEAR - 17}-01-01` }).expect(200);
+  const counts = { submitted: 1, withdrawn: 0 };
+  expect(await itemsOf(club, '/me/offers')).toMatchObject([{ counts }]);
+  expect((await club.get(path)).body).toMatchObject({ counts, items: [{ applicantId: staying.id }] });
+});
 
 test('deleting an account withdraws its applications', async () => {
   const { player, offerId } = await meeting();

@@ -24,7 +24,7 @@ export async function countApplications(
   const rows = await db.all<CountRow>(sql`
     SELECT a."offerId", a.status, COUNT(*) AS total, COUNT(a."seenAt") AS seen
     FROM applications a
-    WHERE ${isOneOf(db, 'a."offerId"', offerIds)} AND ${eachVisibleTo(db, club, 'a."applicantId"')}
+    WHERE ${isOneOf(db, 'a."offerId"', offerIds)} AND ${eachVisibleTo(db, club, 'a."applicantId"', sql`a."inPlainSight" = 1`)}
     GROUP BY a."offerId", a.status`);
   return (offerId) => {
     const tally = {

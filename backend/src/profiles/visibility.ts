@@ -30,16 +30,27 @@ export const blockedEitherWay = (accountId: string): Sql => sql`
 // The rest are for thousands of rows. They read the viewer's blocks once, and small indexes in place of profiles,
 // which SQLite must be told to take.
 
-export function eachVisibleTo(db: Database, viewer: Onlooker, accountColumn: string): Sql {
-  return sql`${eachExistsFor(db, viewer.id, accountColumn)} AND ${eachUnshielded(db, viewer, accountColumn)}`;
+/** `isPlain` spares the look at a profile, for rows that record that their account is neither hidden nor shielded. */
+export function eachVisibleTo(
+  db: Database,
+  viewer: Onlooker,
+  accountColumn: string,
+  isPlain = sql`FALSE`,
+): Sql {
+  return sql`${eachUnblocked(viewer.id, accountColumn)}
+    AND (${isPlain} OR (${eachUnhidden(db, accountColumn)} AND ${eachUnshielded(db, viewer, accountColumn)}))`;
 }
 
 export function eachExistsFor(db: Database, viewerId: string, accountColumn: string): Sql {
-  const account = raw(accountColumn);
-  const index = usingIndex(db, 'profiles_hidden');
-  return sql`${account} NOT IN (${blockedEitherWay(viewerId)})
-    AND ${isAbsent(sql`profiles gone ${index} WHERE gone."userId" = ${account} AND gone.hidden = TRUE`)}`;
+  return sql`${eachUnblocked(viewerId, accountColumn)} AND ${eachUnhidden(db, accountColumn)}`;
 }
+
+const eachUnblocked = (viewerId: string, accountColumn: string): Sql =>
+  sql`${raw(accountColumn)} NOT IN (${blockedEitherWay(viewerId)})`;
+
+const eachUnhidden = (db: Database, accountColumn: string): Sql =>
+  isAbsent(sql`profiles gone ${usingIndex(db, 'profiles_hidden')}
+    WHERE gone."userId" = ${raw(accountColumn)} AND gone.hidden = TRUE`);
 
 export function eachUnshielded(db: Database, viewer: Onlooker, accountColumn: string): Sql {
   if (seesEveryMinor(viewer)) return sql`TRUE`;

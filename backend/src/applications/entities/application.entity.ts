@@ -6,7 +6,16 @@ import { OfAccount } from '../../profiles/entities/profile.entity';
 import type { TrialPlan } from '../trial-plan';
 
 @Entity('applications')
-@Index('applications_offer', ['offerId', 'status', 'score', 'id', 'applicantId', 'seenAt', 'scoredBy'])
+@Index('applications_offer', [
+  'offerId',
+  'status',
+  'score',
+  'id',
+  'applicantId',
+  'seenAt',
+  'scoredBy',
+  'inPlainSight',
+])
 @Index('applications_applicant', ['applicantId', 'id'])
 @Index('applications_active', ['applicantId', 'offerId'], { unique: true, where: "status <> 'withdrawn'" })
 export class ApplicationRecord {
@@ -21,6 +30,8 @@ export class ApplicationRecord {
   /** The criteria met, and the fingerprint of the rules that they were counted by: see `ApplicantScores`. */
   @Column('integer', { default: 0 }) score!: number;
   @Column('integer', { default: 0 }) scoredBy!: number;
+  /** 1 if the applicant was neither hidden nor shielded when scored, so that a count need not look at the profile. */
+  @Column('integer', { default: 0 }) inPlainSight!: 0 | 1;
   /** The last trial stays under other statuses, with its answer, so that a decision can be undone. */
   @Column('simple-json', { nullable: true }) trial!: TrialPlan | null;
   @Column('text', { nullable: true }) trialAnswer!: TrialAnswer | null;
@@ -35,6 +46,7 @@ export class ApplicationRecord {
 export const UNTOUCHED = {
   score: 0,
   scoredBy: 0,
+  inPlainSight: 0,
   trial: null,
   trialAnswer: null,
   trialRevision: 0,
