@@ -18,7 +18,7 @@ import { ApplicationAccess } from './application-access';
 import { statusIn } from './application-rows';
 import { OfferClosing } from './entities/offer-closing.entity';
 
-const BATCH = 100;
+const BATCH = 50;
 
 interface Waiting {
   id: string;

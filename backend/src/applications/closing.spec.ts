@@ -81,7 +81,7 @@ test('nothing crosses a block', async () => {
 
 test('a closing that fails between batches is finished later, and leaves newer applicants alone', async () => {
   const { club, offerId, path } = await oneApplicant(server);
-  const others = await moreApplicants(server, offerId, 104);
+  const others = await moreApplicants(server, offerId, 54);
   const circulars = server.app.get(Circulars);
   const send = circulars.send.bind(circulars);
   jest
@@ -89,12 +89,12 @@ test('a closing that fails between batches is finished later, and leaves newer a
     .mockImplementationOnce(send)
     .mockRejectedValueOnce('A fault that this test injects');
   await club.post(`/offers/${offerId}/close`, { rejectRest: true, message: 'Gracias' }).expect(200);
-  expect((await club.get(path)).body.counts).toMatchObject({ submitted: 5, rejected: 100 });
+  expect((await club.get(path)).body.counts).toMatchObject({ submitted: 5, rejected: 50 });
 
   await club.post(`/offers/${offerId}/publish`).expect(200);
   await applyTo(await server.player(), offerId);
   await times(2, () => server.app.get(ClosingAnswers).answerLeftovers());
-  expect((await club.get(path)).body.counts).toMatchObject({ submitted: 1, rejected: 105 });
+  expect((await club.get(path)).body.counts).toMatchObject({ submitted: 1, rejected: 55 });
   for (const { player, conversationId } of others)
     expect(await messagesOf(player, conversationId)).toEqual(['Gracias']);
 }, 60_000);
