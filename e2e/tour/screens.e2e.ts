@@ -7,6 +7,7 @@ const MEMBER_SCREENS = [
   '/chats',
   '/profile',
   '/profile/edit',
+  '/profile/share',
   '/notifications',
   '/history',
   '/verification',
@@ -15,7 +16,7 @@ const MEMBER_SCREENS = [
 ];
 
 const TOURS: Record<string, (scene: CrowdedScene) => string[]> = {
-  visitor: () => ['/welcome', '/sign-in', '/sign-up', '/legal/terms', '/legal/privacy'],
+  visitor: () => ['/welcome', '/sign-in', '/sign-up', '/recover', '/legal/terms', '/legal/privacy'],
   player: ({ club, offer, freshOffer, post, entry, application }) => [
     ...MEMBER_SCREENS,
     ...[
@@ -47,7 +48,9 @@ const TOURS: Record<string, (scene: CrowdedScene) => string[]> = {
       `/chats/${application.conversationId}`,
     ],
     ...[`/network/${club.id}/followers`, `/report/user/${club.id}`, '/accounts'],
-    ...['blocked', 'notifications', 'password', 'delete', 'credits'].map((page) => `/settings/${page}`),
+    ...['blocked', 'notifications', 'password', 'recovery', 'delete', 'credits'].map(
+      (page) => `/settings/${page}`,
+    ),
   ],
   physio: () => ['/profile', '/profile/edit', '/offers', '/history', '/history/new/club'],
   club: ({ player, offer }) => [
