@@ -1,13 +1,14 @@
 import type { Language } from '@cantera/domain/common/wording';
 import { factsOf, sameEntryKey } from '@cantera/domain/history/changes';
-import { ENTRIES_MAX } from '@cantera/domain/history/limits';
+import { ENTRIES_MAX, STAT_LINES_MAX } from '@cantera/domain/history/limits';
 import { exportCsv } from '@cantera/domain/history/paste/export-csv';
 import type { ImportedEntry } from '@cantera/domain/history/paste/inputs';
 import { PASTE_LINES_MAX, PASTE_MAX, type PasteLimit } from '@cantera/domain/history/paste/limits';
 import { readPaste } from '@cantera/domain/history/paste/read-paste';
 import type { PastedEntry, PreviewRow } from '@cantera/domain/history/paste/replies';
 import { statLineKey, statLinesOf } from '@cantera/domain/history/stat-lines';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { setImmediate } from 'node:timers/promises';
 import { eachInSteps, paced } from '../common/in-turns';
 import { invalid, Problem, refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
@@ -16,6 +17,13 @@ import { HistoryAlerts } from './history-alerts';
 import { HistoryStore } from './history-store';
 import { byKey, planImport, readImported } from './import-plan';
 import { historyFull, linkFaults, refuseIfFull } from './refusals';
+
+const FAULTS_TOLD = 500;
+
+const TOO_MANY_STATS = {
+  es: `Importa como máximo ${STAT_LINES_MAX} líneas de estadísticas.`,
+  en: `Import at most ${STAT_LINES_MAX} lines of stats.`,
+};
 
 const PAST_LIMIT: Record<PasteLimit, () => Problem> = {
   entries: historyFull,
@@ -36,12 +44,18 @@ const PAST_LIMIT: Record<PasteLimit, () => Problem> = {
 };
 
 @Injectable()
-export class HistoryImportService {
+export class HistoryImportService implements OnModuleInit {
   constructor(
     private readonly store: HistoryStore,
     private readonly alerts: HistoryAlerts,
     private readonly stats: StatsService,
   ) {}
+
+  /** The reader's patterns are compiled on first use, which would hold up every request behind the first paste. */
+  async onModuleInit(): Promise<void> {
+    const owner = { accountType: 'player', sport: 'football', country: 'ES', today: '2020-01-01' } as const;
+    await paced(readPaste('Ribera 2010\nCopa 2011\nRío Añil (2012–2014)\nLiga 2013–14', owner));
+  }
 
   async preview(viewer: Viewer, text: string, language: Language): Promise<PreviewRow[]> {
     const rows = await paced(readPaste(text, viewer));
@@ -82,6 +96,8 @@ export class HistoryImportService {
   /** All or nothing. Gives the number of entries that were not there yet. */
   async addAll(viewer: Viewer, inputs: ImportedEntry[]): Promise<number> {
     if (inputs.filter(({ kind }) => kind !== 'stats').length > ENTRIES_MAX) throw historyFull();
+    if (inputs.flatMap(({ stats }) => stats ?? []).length > STAT_LINES_MAX)
+      throw invalid({ entries: TOO_MANY_STATS });
     const readings = await paced(eachInSteps(inputs, (input) => readImported(input, viewer)));
     return this.store.write(viewer.id, async (rows) => {
       const clubs = await this.store.linkableClubs(
@@ -93,7 +109,7 @@ export class HistoryImportService {
           ([field, fault]) => [`entries.${index}.${field}`, fault] as const,
         ),
       );
-      refuseFaults(Object.fromEntries(faults));
+      refuseFaults(Object.fromEntries(faults.slice(0, FAULTS_TOLD)));
 
       const { added, stats } = planImport(readings, rows, viewer);
       refuseIfFull(rows, added.length);
@@ -107,7 +123,12 @@ export class HistoryImportService {
     });
   }
 
+  /** Other requests run between its three parts. */
   async export({ id }: Viewer, language: Language): Promise<string> {
-    return exportCsv(await this.store.timeline(id, id), statLinesOf(await this.stats.of(id)), language);
+    const entries = await this.store.timeline(id, id);
+    await setImmediate();
+    const stats = await this.stats.of(id);
+    await setImmediate();
+    return exportCsv(entries, statLinesOf(stats), language);
   }
 }

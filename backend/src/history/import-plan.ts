@@ -38,7 +38,8 @@ export function readImported(input: ImportedEntry, viewer: Viewer): ImportReadin
   const stats = lines.map((line, index) => {
     // The owner may have moved the spell's seasons in the review, as they may later in the editor.
     const reading = readStatLine(line, { sport, spell: facts, today: viewer.today, isStored: () => true });
-    for (const [path, fault] of Object.entries(reading.faults)) faults[`stats.${index}.${path}`] = fault;
+    for (const [path, fault] of Object.entries(reading.faults).slice(0, 1))
+      faults[`stats.${index}.${path}`] = fault;
     return reading.line;
   });
   return { facts, sport, key: facts ? sameEntryKey(facts) : '', stats, faults, wonWith, ref, spellRef };

@@ -72,8 +72,16 @@ export class StatsService {
     await insertMany(
       this.db,
       Stat,
-      fresh.flatMap(({ values, ...line }) =>
-        values.map((value) => ({ ...line, ...value, userId, id: newId() })),
+      fresh.flatMap(({ sport, season, spellId, values }) =>
+        values.map(({ metricCode, value }) => ({
+          id: newId(),
+          userId,
+          sport,
+          season,
+          spellId,
+          metricCode,
+          value,
+        })),
       ),
     );
     return fresh.length;

@@ -15,6 +15,7 @@ export function* checkInSteps<Input extends object>(
       ? { name, itemClass, items, max: schema?.maxItems ?? Infinity }
       : [];
   });
+  if (lists.length === 0) return checkInput(inputClass, raw, 'refuse');
   // In place of each list goes one that passes or fails its own rules alike, with nothing inside to check.
   const standIns = lists.map(({ name, items, max }) => {
     const faulty = items.length > max ? Array<null>(max + 1).fill(null) : [null];

@@ -36,7 +36,10 @@ export function remembering<Answer>(work: (text: string) => Answer): (text: stri
 }
 
 /** Folds without moving any character, so that a match in the result can be cut out of the original. */
-export const foldInPlace = remembering((text) =>
+export const foldInPlace = (text: string): string =>
+  /[^\0-\x7f]/.test(text) ? foldAccented(text) : text.toLowerCase();
+
+const foldAccented = remembering((text) =>
   text.replace(DASHES, '-').replace(FOLDABLE, foldLetter).toLowerCase(),
 );
 
@@ -112,5 +115,10 @@ export const hasContent = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
 export const wordCount = (text: string): number => termKey(text).split(' ').length;
 
 /** At most `max` characters, and never half of one. */
-export const clip = (text: string, max: number): string =>
-  text.length <= max ? text : [...text.slice(0, 2 * max)].slice(0, max).join('');
+export function clip(text: string, max: number): string {
+  if (text.length <= max) return text;
+  let end = 0;
+  for (let count = 0; count < max && end < text.length; count++)
+    end += (text.codePointAt(end) ?? 0) > 0xffff ? 2 : 1;
+  return text.slice(0, end);
+}

@@ -16,6 +16,8 @@ import {
 import { withoutNarration } from './narration';
 
 const PIECES_MAX = 12;
+/** After this many texts with no known meaning, the rest go to the note unread. */
+const NAMES_MAX = 3;
 /** Longer than any name, so that no pattern runs on a whole paragraph. */
 const PIECE_MAX = 200;
 
@@ -129,7 +131,10 @@ function markBracketed(statement: Statement, text: string): void {
 export function readPieces(text: string, owner: PasteOwner): Statement {
   const pieces = piecesOf(text);
   const statement = statementOf();
-  for (const piece of pieces.slice(0, PIECES_MAX)) takePiece(piece, statement, owner);
+  for (const piece of pieces.slice(0, PIECES_MAX)) {
+    if (statement.names.length < NAMES_MAX) takePiece(piece, statement, owner);
+    else statement.notes.push(piece);
+  }
   markBracketed(statement, text);
   if (pieces.length > PIECES_MAX || text.length > 3 * PIECE_MAX) statement.doubt = DOUBTS.tooLong;
   return statement;
@@ -143,12 +148,12 @@ export function readCells(cells: string[], owner: PasteOwner, { startsWithName =
     .flatMap((cell) => cell.split(/[()→]/, PIECES_MAX))
     .map((piece) => piece.trim().slice(0, PIECE_MAX))
     .filter(hasContent);
-  pieces.slice(0, 4 * PIECES_MAX).forEach((piece, index) => {
+  if (pieces.length > PIECES_MAX) statement.doubt = DOUBTS.tooLong;
+  pieces.slice(0, PIECES_MAX).forEach((piece, index) => {
     const isName = startsWithName && index === 0;
-    if (isName || !takeMark(piece, statement, owner)) statement.names.push(piece);
+    if (statement.names.length >= NAMES_MAX) statement.notes.push(piece);
+    else if (isName || !takeMark(piece, statement, owner)) statement.names.push(piece);
   });
-  if (statement.names.length > PIECES_MAX) statement.doubt = DOUBTS.tooLong;
-  statement.names = statement.names.slice(0, PIECES_MAX);
   markBracketed(statement, cells.join('|'));
   return statement;
 }

@@ -120,7 +120,7 @@ export function readHeader(
   cells: string[],
   { line, delimiter, section, afterTotal }: Place,
 ): Table | undefined {
-  if (!mayBeHeader(cells)) return undefined;
+  if (!mayBeHeader(cells) || !cells.filter(Boolean).slice(0, 4).some(columnOf)) return undefined;
   let columns = cells.map(columnOf);
   const known = new Set(columns.filter(Boolean));
   const placesRows = [...SEASON_COLUMNS, ...CLUB_COLUMNS, 'joined' as const].some((column) =>
