@@ -60,6 +60,7 @@ describe('the sample career, saved another way', () => {
       'every cell quoted': unparse(table, { quotes: true }),
       'old Mac line ends': unparse(table, { newline: '\r' }),
       'columns reversed': unparse(table.map((row) => row.toReversed())),
+      'full-width digits': sample.replace(/\d/g, (digit) => String.fromCharCode(0xff10 + Number(digit))),
       'upper case': sample.toUpperCase(),
       'decomposed accents': sample.normalize('NFD'),
       'no-break spaces and a byte-order mark': `\ufeff${sample.replaceAll(' ', '\u00a0')}`,

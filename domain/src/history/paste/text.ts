@@ -91,6 +91,7 @@ export function plain(text: string): string {
   if (text.length <= TERM_MAX && ALREADY_PLAIN.test(text)) return text;
   return text
     .normalize('NFC')
+    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')
     .replace(FOOTNOTE, '')
     .replace(DECORATION, ' ')

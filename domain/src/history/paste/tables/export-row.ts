@@ -35,7 +35,7 @@ export function readExportRow({ columns, labels }: Table, cells: string[], owner
   cells.forEach((text, index) => {
     const isFigure = columns[index] === undefined || columns[index] === 'figure';
     const column = isFigure && hasContent(text) && metricNamed(labels[index] ?? '', sport);
-    if (column) statement.figures.push({ text: unguarded(text), ...column });
+    if (column) statement.figures.push({ text: plain(unguarded(text)), ...column });
   });
   return statement;
 }
