@@ -99,7 +99,10 @@ test('a minor who gives an older birth date sends an ID photo, and a moderator a
   openApp,
 }) => {
   const ana = await server.player({ birthDate: `${new Date().getFullYear() - 16}-01-01` });
+  await ana.patch('/me', { birthDate: '1999-01-01' }).expect(200);
   const page = await openApp(ana, '/profile/edit');
+  await button(page, 'Dejar la fecha anterior').click();
+  await expect(button(page, 'Enviar documento')).toBeHidden();
   await page.getByLabel('Fecha de nacimiento').fill('2001-02-03');
   await button(page, 'Guardar').click();
   const [chooser] = await Promise.all([

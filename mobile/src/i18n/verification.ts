@@ -23,6 +23,7 @@ export const useVerificationTexts = defineTexts('verification', {
     proveAgeHint:
       'Como eres menor, un moderador debe comprobar una fecha que te haga mayor. Hasta entonces sigue valiendo la anterior.',
     sendDocument: 'Enviar documento',
+    keepDate: 'Dejar la fecha anterior',
     verified: 'Tu cuenta está verificada',
     verifiedHint:
       'La insignia aparece junto a tu nombre. Si cambias de nombre o de fecha de nacimiento, un moderador lo revisará antes.',
@@ -59,6 +60,7 @@ export const useVerificationTexts = defineTexts('verification', {
     proveAgeHint:
       'Since you are a minor, a moderator must check a date that makes you older. The earlier one holds until then.',
     sendDocument: 'Send document',
+    keepDate: 'Keep the earlier date',
     verified: 'Your account is verified',
     verifiedHint:
       'The badge shows beside your name. If you change your name or birth date, a moderator reviews it first.',
