@@ -32,6 +32,17 @@ test.each(['photo', 'id_document'])(
   },
 );
 
+test('a large photo, which another process decodes, is turned upright, loses its EXIF data and must be whole', async () => {
+  const [ana, moderator] = [await server.player(), await server.moderator()];
+  const bytes = await picture(3000, 1000).withMetadata({ orientation: 6 }).toBuffer();
+  const { url } = (await upload(ana, 'id_document', bytes)).body;
+  const { width, height, exif } = await sharp((await moderator.get(url)).body).metadata();
+  expect([width, height, exif]).toEqual([800, 2400, undefined]);
+  expect((await upload(ana, 'photo', bytes.subarray(0, bytes.length / 2))).body.code).toBe(
+    'unreadable_image',
+  );
+});
+
 /** The opacity of the stored picture at the middle of its top edge, of its bottom edge and of its left edge. */
 async function edgesOf(actor: Actor, bytes: Buffer, variant: string) {
   const { url } = (await upload(actor, 'photo', bytes, 'image/png')).body;

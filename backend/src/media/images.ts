@@ -1,12 +1,15 @@
 import { MAX_PHOTO_MEGAPIXELS, MEGABYTE } from '@cantera/domain/media/limits';
 import sharp, { type Metadata, type ResizeOptions } from 'sharp';
 import { Problem } from '../common/problem';
+import { encode, encodeApart, READING } from './image-encoder';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 /** Room for a 50-megapixel progressive JPEG with its colour at full resolution. */
 const MAX_DECODING_BYTES = 300 * MEGABYTE;
 /** The most that WebP allows. Resizing keeps hundreds of whole rows in memory. */
 const MAX_SIDE = 16_383;
+/** Up to here a picture is not worth starting a process for. */
+const SMALL_PIXELS = 2e6;
 
 export const CLEAN_IMAGE_TYPE = 'image/webp';
 
@@ -17,11 +20,6 @@ export const IMAGE_SIZES = {
   poster: { width: 640, height: 640, fit: 'inside', withoutEnlargement: true },
   document: { width: 2400, height: 2400, fit: 'inside', withoutEnlargement: true },
 } satisfies Record<string, ResizeOptions>;
-
-// Each file is read once, and a cached handle would keep an erased one on disk.
-sharp.cache(false);
-// Each thread keeps rows of its own.
-sharp.concurrency(1);
 
 function unreadable(): never {
   throw new Problem(400, 'unreadable_image', {
@@ -57,13 +55,15 @@ function checkSize(image: Metadata): void {
   }
 }
 
-/** Encodes the picture afresh, upright, which leaves its EXIF data behind. */
-export async function cleanImage(source: string | Buffer, size: ResizeOptions): Promise<Buffer> {
-  if (source.length === 0) unreadable();
-  // Some Samsung phones write a scan header that only earns a warning. A truncated file still fails.
-  const image = sharp(source, { limitInputPixels: false, failOn: 'error' });
-  const metadata = await image.metadata().catch(unreadable);
+export async function cleanImage(picture: Buffer, size: ResizeOptions): Promise<Buffer> {
+  if (picture.length === 0) unreadable();
+  const metadata = await sharp(picture, READING).metadata().catch(unreadable);
   if (!FORMATS.includes(metadata.format)) unreadable();
   checkSize(metadata);
-  return image.autoOrient().resize(size).webp().toBuffer().catch(unreadable);
+  const isSmall = metadata.width * metadata.height <= SMALL_PIXELS;
+  return (isSmall ? encode : encodeApart)(picture, size).catch((error: NodeJS.ErrnoException) => {
+    // A process that cannot start is the server's fault.
+    if (error.syscall) throw error;
+    unreadable();
+  });
 }

@@ -1,7 +1,7 @@
 import type { AccountType } from '@cantera/domain/catalog/enums';
 import { Injectable } from '@nestjs/common';
 import { Mutex } from 'async-mutex';
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import type { ResizeOptions } from 'sharp';
 import type { Upload } from './entities/upload.entity';
 import { CLEAN_IMAGE_TYPE, cleanImage, IMAGE_SIZES } from './images';
@@ -49,7 +49,9 @@ export class MediaCleaner {
     source: string | Buffer,
     size: ResizeOptions,
   ): Promise<Buffer> {
-    const image = await this.turns.image.runExclusive(() => cleanImage(source, size));
+    const image = await this.turns.image.runExclusive(async () =>
+      cleanImage(typeof source === 'string' ? await readFile(source) : source, size),
+    );
     await this.files.write(id, variant, (path) => writeFile(path, image));
     return image;
   }
