@@ -2,8 +2,7 @@ import type { ApplicationStatus, TrialAnswer } from '../applications/statuses';
 import type { SearchFilters } from '../search/filters';
 import type { ModerationDetail } from '../moderation/notices';
 
-/** Those that can be muted. */
-export const NOTIFICATION_TYPES = [
+export const MUTABLE_NOTIFICATION_TYPES = [
   'view',
   'follow',
   'mention',
@@ -15,7 +14,7 @@ export const NOTIFICATION_TYPES = [
   'match',
   'invitation',
 ] as const;
-export type NotificationType = (typeof NOTIFICATION_TYPES)[number] | 'moderation';
+export type NotificationType = (typeof MUTABLE_NOTIFICATION_TYPES)[number] | 'moderation';
 
 /** What happened to an application, where its status does not say it. */
 export type StatusNews = TrialAnswer | 'trialChanged' | 'offerClosed';

@@ -26,7 +26,7 @@ import {
   Text,
   Whole,
 } from '../input/fields';
-import { NOTIFICATION_TYPES, type NotificationType } from '../notifications/types';
+import { MUTABLE_NOTIFICATION_TYPES, type NotificationType } from '../notifications/types';
 import { BIO_MAX, HEIGHT_CM, NAME_MAX } from './limits';
 
 /** A position, category or metric code. Whether it belongs to the sport is checked against the catalog. */
@@ -55,5 +55,5 @@ export class ProfileChanges {
   @Omittable() @OneOf(REGION_CODES) region?: string;
   @Optional() @Latitude() lat?: number | null;
   @Optional() @Longitude() lng?: number | null;
-  @Omittable() @ManyOf(NOTIFICATION_TYPES) mutedNotifications?: NotificationType[];
+  @Omittable() @ManyOf(MUTABLE_NOTIFICATION_TYPES) mutedNotifications?: NotificationType[];
 }

@@ -18,8 +18,19 @@ function DocumentAwaited(): ReactElement {
   const withdrawal = useMutation({ mutationFn: useChangeProfile(), onError: useErrorToast() });
   return (
     <Notice tone="warning" icon="id-card-outline" message={t('proveAgeHint')}>
-      <Button compact variant="secondary" label={t('sendDocument')} onPress={() => navigation.navigate('Verification')} />
-      <Button compact variant="ghost" label={t('keepDate')} busy={withdrawal.isPending} onPress={() => withdrawal.mutate({ birthDate })} />
+      <Button
+        compact
+        variant="secondary"
+        label={t('sendDocument')}
+        onPress={() => navigation.navigate('Verification')}
+      />
+      <Button
+        compact
+        variant="ghost"
+        label={t('keepDate')}
+        busy={withdrawal.isPending}
+        onPress={() => withdrawal.mutate({ birthDate })}
+      />
     </Notice>
   );
 }

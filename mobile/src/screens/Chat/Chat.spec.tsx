@@ -181,6 +181,6 @@ test('a closed thread can be read and reported, and names its deleted offer', as
   fireEvent.press(screen.getByLabelText('Más opciones'));
   fireEvent.press(screen.getByText('Denunciar'));
   expect(navigated).toHaveBeenCalledWith(
-    expect.objectContaining({ params: { targetType: 'user', targetId: CLUB.id } }),
+    expect.objectContaining({ params: { targetType: 'user', targetId: CLUB.id, conversationId: 'chat' } }),
   );
 });

@@ -30,12 +30,13 @@ export default function ProfileEditScreen({ navigation }: ScreenProps<'ProfileEd
   const t = useProfileTexts();
   const career = useCareerTexts();
   const common = useCommonTexts();
-  const { accountType, verified } = useMe();
+  const { accountType, verified, pendingIdentity: waiting } = useMe();
   const about = accountType === 'club' ? ABOUT_CLUB : ABOUT_PERSON;
   const form = useProfileForm([...about, ...SPORT_DATA[accountType], ...AREA], ({ pendingIdentity }) => {
     flashMessage({ message: t(pendingIdentity ? 'savedPending' : 'saved') });
     if (!navigation.isFocused()) return;
-    if (pendingIdentity?.needsDocument) navigation.replace('Verification');
+    if (pendingIdentity?.needsDocument && pendingIdentity.birthDate !== waiting?.birthDate)
+      navigation.replace('Verification');
     else navigation.goBack();
   });
   const uploading = form.photo.progress !== undefined;

@@ -1,4 +1,4 @@
-import { NOTIFICATION_TYPES } from '@cantera/domain/notifications/types';
+import { MUTABLE_NOTIFICATION_TYPES } from '@cantera/domain/notifications/types';
 import type { ReactElement } from 'react';
 import { SwitchField } from '../../components/form/SwitchField';
 import { Screen } from '../../components/layout/Screen';
@@ -18,14 +18,16 @@ export default function NotificationSettingsScreen(): ReactElement {
         {t('notificationsHint')}
       </Text>
       <Panel gap="sm">
-        {NOTIFICATION_TYPES.filter((type) => type !== (isClub ? 'invitation' : 'application')).map((type) => (
-          <SwitchField
-            key={type}
-            label={t(type)}
-            value={!muted.includes(type)}
-            onChange={(on) => toggle(type, on)}
-          />
-        ))}
+        {MUTABLE_NOTIFICATION_TYPES.filter((type) => type !== (isClub ? 'invitation' : 'application')).map(
+          (type) => (
+            <SwitchField
+              key={type}
+              label={t(type)}
+              value={!muted.includes(type)}
+              onChange={(on) => toggle(type, on)}
+            />
+          ),
+        )}
       </Panel>
     </Screen>
   );
