@@ -3,11 +3,12 @@ import { isShieldedPlayer } from '@cantera/domain/profiles/age';
 import { Injectable, Logger, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Clock, dateIn } from '../common/clock';
 import { Database } from '../common/database/database';
 import { forgetErasedPages } from '../common/database/dialect';
+import { eraseInTurns } from '../common/database/erase-in-turns';
 import { Tallies } from '../common/tallies';
 
 // Short of the promised 30 days and one day, so that the hourly job always gets there in time.
@@ -16,6 +17,20 @@ const MINOR_WAIT = 22 * millisecondsInHour;
 
 /** Behind every region, so that no one counts as an adult before their birthday has come where they live. */
 const LAST_TIME_ZONE = 'America/Tijuana';
+
+/** What an account can have thousands of, by table. It would all cascade from the profile, but in one long statement. */
+const BULK: Record<string, string[]> = {
+  notifications: ['userId', 'actorId'],
+  messages: ['senderId'],
+  comments: ['authorId'],
+  posts: ['authorId'],
+  shelved_follows: ['followerId', 'followeeId'],
+  shelved_likes: ['userId'],
+  profile_views: ['viewedId', 'viewerId'],
+  applications: ['applicantId'],
+  offers: ['clubId'],
+  watches: ['clubId'],
+};
 
 interface DeletedAccount {
   id: string;
@@ -30,7 +45,7 @@ type Leftovers = (now: number) => Promise<number>;
 const waitOf = (account: DeletedAccount): number =>
   isShieldedPlayer(dateIn(LAST_TIME_ZONE, account.deletedAt), account) ? MINOR_WAIT : ADULT_WAIT;
 
-/** Erases deleted accounts for good. Each has a transaction of its own, so several servers can run it at once. */
+/** Erases deleted accounts for good. Every step can be repeated, so several servers can run it at once. */
 @Injectable()
 export class AccountEraser implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly logger = new Logger(AccountEraser.name);
@@ -86,8 +101,10 @@ export class AccountEraser implements OnApplicationBootstrap, OnModuleDestroy {
     if (erased > 0) await forgetErasedPages(this.db);
   }
 
-  private erase(id: string): Promise<void> {
-    return this.db.transaction(async () => {
+  private async erase(id: string): Promise<void> {
+    for (const [table, columns] of Object.entries(BULK))
+      for (const column of columns) await eraseInTurns(this.db, table, sql`${raw(`"${column}"`)} = ${id}`);
+    await this.db.transaction(async () => {
       await this.db.lockAccounts(id);
       if (!(await this.db.one(sql`SELECT 1 FROM users WHERE id = ${id}`))) return;
       await this.lifecycle.enter('erasing', id);

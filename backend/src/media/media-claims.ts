@@ -6,6 +6,7 @@ import { copyFile } from 'node:fs/promises';
 import sql, { type Sql } from 'sql-template-tag';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
+import { isOneOf } from '../common/database/lists';
 import { invalid } from '../common/problem';
 import { Upload } from './entities/upload.entity';
 import { MediaFiles } from './media-files';
@@ -63,9 +64,13 @@ export class MediaClaims {
     );
   }
 
-  async release(key: string): Promise<void> {
-    await this.db.run(sql`UPDATE uploads SET holds = holds - 1 WHERE id = ${key}`);
-    await this.eraseIfUnused(key);
+  /** Undoes one `hold` for each time that a key is given. */
+  async release(keys: string[]): Promise<void> {
+    const holds = new Map<string, number>();
+    for (const key of keys) holds.set(key, (holds.get(key) ?? 0) + 1);
+    for (const [key, count] of holds)
+      await this.db.run(sql`UPDATE uploads SET holds = holds - ${count} WHERE id = ${key}`);
+    await this.eraseUnused([...holds.keys()]);
   }
 
   /** Gives the key of a second photo like it, which stays when the first is discarded and goes with its owner. */
@@ -85,11 +90,14 @@ export class MediaClaims {
     const discarded = await this.db.all<{ id: string }>(
       sql`UPDATE uploads SET "ownerId" = NULL WHERE ${condition} RETURNING id`,
     );
-    for (const { id } of discarded) await this.eraseIfUnused(id);
+    await this.eraseUnused(discarded.map(({ id }) => id));
   }
 
-  private async eraseIfUnused(key: string): Promise<void> {
-    if (await this.db.run(sql`DELETE FROM uploads WHERE id = ${key} AND "ownerId" IS NULL AND holds = 0`))
-      this.db.afterCommit(() => this.files.remove(key));
+  private async eraseUnused(keys: string[]): Promise<void> {
+    if (keys.length === 0) return;
+    const erased = await this.db.all<{ id: string }>(
+      sql`DELETE FROM uploads WHERE ${isOneOf(this.db, 'id', keys)} AND "ownerId" IS NULL AND holds = 0 RETURNING id`,
+    );
+    for (const { id } of erased) this.db.afterCommit(() => this.files.remove(id));
   }
 }

@@ -6,6 +6,7 @@ import { AccountEraser } from '../account/account-eraser';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
+import { isOneOf } from '../common/database/lists';
 import { MediaClaims } from '../media/media-claims';
 import { Report } from './entities/report.entity';
 
@@ -34,8 +35,13 @@ export class ReportCopies {
 
   /** Joins the transaction that has just closed these reports. */
   async erase(closed: Pick<Report, 'id' | 'mediaKey'>[]): Promise<void> {
-    for (const { id } of closed)
-      await this.db.orm.update(Report, id, { profile: null, text: null, mediaKey: null, messages: null });
+    await this.db.run(sql`
+      UPDATE reports SET profile = NULL, text = NULL, "mediaKey" = NULL, messages = NULL
+      WHERE ${isOneOf(
+        this.db,
+        'id',
+        closed.map(({ id }) => id),
+      )}`);
     await this.release(closed);
   }
 
@@ -50,7 +56,7 @@ export class ReportCopies {
   }
 
   private async release(reports: Pick<Report, 'mediaKey'>[]): Promise<void> {
-    for (const { mediaKey } of reports) if (mediaKey) await this.media.release(mediaKey);
+    await this.media.release(reports.flatMap(({ mediaKey }) => mediaKey ?? []));
   }
 
   private async forgetReporter(reporterId: string): Promise<void> {

@@ -36,10 +36,17 @@ export class ReportQueueService {
   }
 
   /** Removing or suspending settles every open report of the same target. Dismissing settles only this one. */
-  decide(viewer: Viewer, id: string, { outcome, reason = null }: ReportDecision): Promise<QueuedReport> {
+  async decide(
+    viewer: Viewer,
+    id: string,
+    { outcome, reason = null }: ReportDecision,
+  ): Promise<QueuedReport> {
+    const report = found(await this.db.orm.findOneBy(Report, { id }));
+    const { accountId, targetId } = report;
+    const removes = outcome === 'removed' || outcome === 'removed_and_suspended';
+    if (removes && report.status === 'open' && report.targetType === 'post')
+      await this.content.thinOut(targetId);
     return this.db.transaction(async () => {
-      const report = found(await this.db.orm.findOneBy(Report, { id }));
-      const { accountId, targetId } = report;
       if (accountId) await this.db.lockAccounts(accountId);
       const closed = await this.db.all<Pick<Report, 'id' | 'mediaKey'>>(sql`
         UPDATE reports SET status = 'closed', outcome = ${outcome}, "decisionReason" = ${reason},
@@ -48,8 +55,7 @@ export class ReportQueueService {
         RETURNING id, "mediaKey"`);
       if (!closed.some((each) => each.id === id)) throw alreadyDecided();
       await this.copies.erase(closed);
-      if (outcome === 'removed' || outcome === 'removed_and_suspended')
-        await this.remove(viewer, report, reason);
+      if (removes) await this.remove(viewer, report, reason);
       if (accountId && (outcome === 'suspended' || outcome === 'removed_and_suspended'))
         await this.suspensions.suspend(viewer, accountId, reason);
       return found((await this.select(viewer, sql`r.id = ${id}`))[0]);

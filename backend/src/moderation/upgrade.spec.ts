@@ -19,7 +19,9 @@ function storeReportedVideo(): string {
   const { id, authorId, videoKey } = sqlite.prepare('SELECT * FROM posts WHERE videoKey IS NOT NULL').get();
   sqlite.prepare(`UPDATE reports SET targetId = ?, accountId = ? WHERE status = 'open'`).run(id, authorId);
   sqlite.exec(`UPDATE reports SET text = 'Un insulto'`);
-  sqlite.prepare('UPDATE users SET deletedAt = ? WHERE id = ?').run(Date.now() - 20 * millisecondsInDay, authorId);
+  sqlite
+    .prepare('UPDATE users SET deletedAt = ? WHERE id = ?')
+    .run(Date.now() - 20 * millisecondsInDay, authorId);
   sqlite.close();
   return videoKey;
 }

@@ -1,17 +1,38 @@
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { Database } from '../common/database/database';
+import { ERASED_AT_ONCE, eraseInTurns } from '../common/database/erase-in-turns';
+import { inTurns } from '../common/in-turns';
 import { MediaClaims } from '../media/media-claims';
 import type { Comment } from './entities/comment.entity';
 import type { Post } from './entities/post.entity';
 
-/** For authors and moderators alike. Both calls join the caller's transaction, and do nothing if the row is gone. */
+/** For authors and moderators alike. Removing joins the caller's transaction, and does nothing if the row is gone. */
 @Injectable()
 export class ContentRemoval {
   constructor(
     private readonly db: Database,
     private readonly media: MediaClaims,
   ) {}
+
+  /** Call it before the transaction that removes a post, which thousands of comments and likes would make too long. */
+  async thinOut(postId: string): Promise<void> {
+    const ofPost = sql`"postId" = ${postId}`;
+    const isCrowded = async (table: string): Promise<boolean> =>
+      Boolean(
+        await this.db.one(sql`SELECT 1 FROM ${raw(table)} WHERE ${ofPost} LIMIT 1 OFFSET ${ERASED_AT_ONCE}`),
+      );
+    if (await isCrowded('likes')) await eraseInTurns(this.db, 'likes', ofPost);
+    const some = sql`FROM comments WHERE ${ofPost} ORDER BY id LIMIT ${raw(String(ERASED_AT_ONCE))}`;
+    await inTurns(async () => {
+      if (!(await isCrowded('comments'))) return false;
+      await this.db.run(
+        sql`DELETE FROM notifications WHERE "targetId" = ${postId} AND "actorId" IN (SELECT "authorId" ${some})`,
+      );
+      await this.db.run(sql`DELETE FROM comments WHERE id IN (SELECT id ${some})`);
+      return true;
+    });
+  }
 
   removePost(id: string): Promise<void> {
     return this.db.transaction(async () => {

@@ -82,8 +82,9 @@ export class PostsService {
     });
   }
 
-  remove(viewer: Viewer, id: string): Promise<void> {
-    return this.db.transaction(async () => {
+  async remove(viewer: Viewer, id: string): Promise<void> {
+    if (await this.db.orm.existsBy(Post, { id, authorId: viewer.id })) await this.removal.thinOut(id);
+    await this.db.transaction(async () => {
       await this.lockOwn(viewer, id);
       await this.removal.removePost(id);
     });

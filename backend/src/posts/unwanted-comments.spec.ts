@@ -1,3 +1,7 @@
+import sql from 'sql-template-tag';
+import { insertMany } from '../common/database/insert-many';
+import { newId } from '../common/ids';
+import { Comment } from './entities/comment.entity';
 import { times, useServer, type Actor } from '../../test/harness';
 
 const server = useServer();
@@ -47,4 +51,19 @@ test('after a block the comment can still be reported and deleted', async () => 
   await cris.post('/reports', report).expect(404);
   await ana.post('/reports', report).expect(201);
   await ana.delete(`/comments/${id}`).expect(204);
+});
+
+test('a post with more comments than one step erases goes whole, and only for its author', async () => {
+  const { ana, bully, cris, id, seenBy } = await insulted();
+  const comment = await server.db.orm.findOneByOrFail(Comment, { id });
+  await insertMany(
+    server.db,
+    Comment,
+    Array.from({ length: 1200 }, () => ({ ...comment, id: newId() })),
+  );
+  await bully.delete(`/posts/${comment.postId}`).expect(403);
+  expect((await seenBy(cris))[0]).toBe(1201);
+  await ana.delete(`/posts/${comment.postId}`).expect(204);
+  expect(await server.db.all(sql`SELECT 1 FROM comments WHERE "postId" = ${comment.postId}`)).toEqual([]);
+  expect((await ana.get('/notifications')).body.items).toEqual([]);
 });
