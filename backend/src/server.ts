@@ -3,12 +3,13 @@ import { PASTE_BODY_MB } from '@cantera/domain/history/paste/limits';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
-import { json, type NextFunction, type Request, type Response } from 'express';
+import type { NextFunction, Request, Response } from 'express';
 import helmet from 'helmet';
 import { AppModule } from './app.module';
 import { Clock } from './common/clock';
 import { Database } from './common/database/database';
 import { InputPipe } from './common/http/input.pipe';
+import { jsonBody } from './common/http/json-body';
 import { serveOpenApi } from './common/http/open-api';
 import { webApp } from './common/http/web-app';
 import { JsonLogger } from './common/json-logger';
@@ -47,8 +48,8 @@ export async function startServer(config: Config, clock = new Clock()): Promise<
   app.useLogger(new JsonLogger());
   app.set('trust proxy', config.trustedProxies).set('etag', false);
   app.use(securityHeaders, webApp(), noStore);
-  app.use('/api/me/history/import', json({ limit: `${PASTE_BODY_MB}mb` }));
-  app.useBodyParser('json', { limit: `${JSON_BODY_MB}mb` });
+  app.use('/api/me/history/import', jsonBody(PASTE_BODY_MB));
+  app.use(jsonBody(JSON_BODY_MB));
   const db = app.get(Database);
   app.use((request: Request, _response: Response, next: NextFunction) =>
     request.method === 'GET' ? next() : db.asRequest(next),

@@ -20,8 +20,11 @@ type Handlers = {
 const refusalFor = (socket: Socket, error: unknown): ErrorReply =>
   toProblem(error).toReply(socketLanguage(socket));
 
+/** Twice the longest message. A larger frame closes the socket before it is parsed, which cannot pause. */
+const MAX_FRAME_BYTES = 48 * 1024;
+
 /** Events are bound by hand: `@SubscribeMessage` would run the global guards, which expect an HTTP request. */
-@WebSocketGateway({ transports: ['websocket'], serveClient: false })
+@WebSocketGateway({ transports: ['websocket'], serveClient: false, maxHttpBufferSize: MAX_FRAME_BYTES })
 export class ChatGateway implements OnGatewayInit<Server> {
   private readonly handlers: Handlers = {
     'message.send': (viewer, payload) => {
