@@ -74,15 +74,15 @@ describe('sizes, ages and distances', () => {
     ['id_document', 'image/jpeg', 20],
   ])('the server counts the bytes of a %s (%s) up to %d MB', async (kind, contentType, limit) => {
     const player = await server.player();
-    const { body: target } = await player.post('/media/uploads', { kind, contentType, size: 1 });
     const send = async (bytes: number) => {
+      const { body: target } = await player.post('/media/uploads', { kind, contentType, size: limit * MB });
       const headers = { Authorization: `Bearer ${player.token()}`, 'Transfer-Encoding': 'chunked' };
       const sending = request(server.url + target.uploadUrl, { method: 'PUT', headers });
       const [reply] = await once(sending.end(Buffer.alloc(bytes)), 'response');
       return [reply.statusCode, (await reply.toArray()).join('')];
     };
     expect(await send(limit * MB)).toEqual([204, '']);
-    expect(await send(limit * MB + 1)).toEqual([413, expect.stringContaining(`${limit} MB`)]);
+    expect(await send(limit * MB + 1)).toEqual([413, expect.stringContaining(`${limit * MB} bytes`)]);
   });
 });
 

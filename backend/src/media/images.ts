@@ -34,7 +34,8 @@ function bytesToDecode(image: Metadata): number {
   const samples = width * height * channels;
   if (format === 'webp') return width * height * 4;
   if (!isProgressive) return 0;
-  if (format === 'png') return samples * (depth === 'ushort' ? 2 : 1);
+  // Resizing a PNG takes as much again, since it cannot be shrunk while it is decoded.
+  if (format === 'png') return 2 * samples * (depth === 'ushort' ? 2 : 1);
   // libvips reports every kind of subsampling as 4:2:0, so the mildest kind is assumed.
   return samples * 2 * (chromaSubsampling === '4:2:0' ? 5 / 6 : 1);
 }
@@ -61,9 +62,5 @@ export async function cleanImage(picture: Buffer, size: ResizeOptions): Promise<
   if (!FORMATS.includes(metadata.format)) unreadable();
   checkSize(metadata);
   const isSmall = metadata.width * metadata.height <= SMALL_PIXELS;
-  return (isSmall ? encode : encodeApart)(picture, size).catch((error: NodeJS.ErrnoException) => {
-    // A process that cannot start is the server's fault.
-    if (error.syscall) throw error;
-    unreadable();
-  });
+  return (await (isSmall ? encode : encodeApart)(picture, size)) ?? unreadable();
 }

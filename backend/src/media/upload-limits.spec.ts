@@ -40,6 +40,16 @@ test('a byte past the declared size is refused without waiting for the rest, and
   await put(ana, target, Buffer.alloc(10)).expect(404);
 });
 
+test('a sender that writes everything before it reads still gets the refusal', async () => {
+  const ana = await server.player();
+  const sending = openPut(ana, (await begin(ana, 1024)).body);
+  const [[reply]] = await Promise.all([
+    once(sending, 'response'),
+    once(sending.end(Buffer.alloc(30 * MB)), 'finish'),
+  ]);
+  expect(reply.statusCode).toBe(413);
+});
+
 test('junk is erased as soon as it is refused', async () => {
   const ana = await server.player();
   const { body: target } = await begin(ana, MB);

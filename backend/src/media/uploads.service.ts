@@ -25,7 +25,7 @@ import { VideoAddresses } from './video-addresses';
 /** An upload that makes no progress for this long has failed, though it can still be taken up again. */
 const PATIENCE_MS = 5 * millisecondsInMinute;
 
-/** Leaves the request open when it stops, so that the refusal still reaches the sender. */
+/** Throws away what follows a refusal, since many senders read no reply until they have sent everything. */
 async function* upTo(maxBytes: number, body: Readable, refusal: Problem): AsyncGenerator<Buffer> {
   let bytes = 0;
   try {
@@ -35,6 +35,8 @@ async function* upTo(maxBytes: number, body: Readable, refusal: Problem): AsyncG
     }
   } catch (error) {
     throw body.errored ? connectionCut() : error;
+  } finally {
+    body.resume();
   }
 }
 
