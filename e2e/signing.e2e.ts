@@ -56,7 +56,7 @@ test('the whole job: invite, apply, trial, sign, add to the career, close, and b
 
   await player.goto('/notifications');
   await tap(player, /Te cita a una prueba/);
-  await expect(shown(player, /10 feb, 18:30/)).toBeVisible();
+  await expect(shown(player, `10 feb ${NEXT_YEAR}, 18:30`)).toBeVisible();
   await player.getByRole('radio', { name: 'Asistiré' }).click();
   expect(await download(player, 'Añadir al calendario')).toContain(`DTSTART:${NEXT_YEAR}0210T173000Z`);
 

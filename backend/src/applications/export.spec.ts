@@ -34,6 +34,7 @@ test("the CSV has cards, fit, status and the club's note as text, and nothing th
       'Criterios que cumple': '3',
       'No cumple': 'Nivel',
       'Altura (cm)': '181',
+      Posición: 'Portero',
       Lado: 'Izquierdo',
       'Nota del club': '\'@ver, "ya"\nmañana',
     },

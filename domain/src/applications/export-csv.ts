@@ -1,10 +1,19 @@
 import { nameOf, type NamedValue } from '../catalog/enum-names';
 import type { Country } from '../catalog/enums';
 import { regionOf } from '../catalog/regions';
-import { catalogOf, findSpecialty, findTerm, labelOf, type CatalogTerm } from '../catalog/sports';
+import {
+  branchOf,
+  catalogOf,
+  findSpecialty,
+  findTerm,
+  labelOf,
+  positionLabel,
+  type CatalogTerm,
+} from '../catalog/sports';
 import { BYTE_ORDER_MARK, csvLines, type Cell } from '../common/csv';
 import type { Language, Wording } from '../common/wording';
 import type { FitCriterion } from '../offers/replies';
+import type { Card } from '../profiles/replies';
 import type { ReceivedApplication } from './replies';
 import type { ApplicationStatus, TrialAnswer } from './statuses';
 
@@ -34,6 +43,10 @@ function columnsIn(language: Language, country: Country): [Wording, (row: Receiv
   const flag = (value?: boolean): Cell => word(value ? 'yes' : 'no');
   const named = (value: NamedValue | null): Cell => value && nameOf(value, language, country);
   const label = (term?: CatalogTerm): Cell => term && labelOf(term, language, country);
+  const position = (card: Card, code: string | null): Cell => {
+    const term = findTerm(catalogOf(card.sport).positions, code);
+    return term && positionLabel(term, language, country, branchOf(card));
+  };
   const criteria = ({ fit }: ReceivedApplication, met: boolean): FitCriterion[] =>
     (Object.keys(fit) as FitCriterion[]).filter((criterion) => fit[criterion] === met);
   return [
@@ -47,11 +60,14 @@ function columnsIn(language: Language, country: Country): [Wording, (row: Receiv
     [{ es: 'Lado', en: 'Side' }, ({ applicant }) => named(applicant.dominantSide)],
     [WORDS.sport, ({ applicant }) => label(catalogOf(applicant.sport))],
     [WORDS.role, ({ applicant }) => named(applicant.accountType === 'player' ? 'player' : applicant.proRole)],
+    [WORDS.position, ({ applicant }) => position(applicant, applicant.positionCode)],
     [
-      { es: 'Posición o especialidad', en: 'Position or specialty' },
-      ({ applicant: { sport, positionCode, specialty } }) =>
-        label(specialty ? findSpecialty(specialty) : findTerm(catalogOf(sport).positions, positionCode)) ??
-        specialty,
+      { es: 'Segunda posición', en: 'Second position' },
+      ({ applicant }) => position(applicant, applicant.secondPositionCode),
+    ],
+    [
+      { es: 'Especialidad', en: 'Specialty' },
+      ({ applicant: { specialty } }) => specialty && (label(findSpecialty(specialty)) ?? specialty),
     ],
     [
       WORDS.category,

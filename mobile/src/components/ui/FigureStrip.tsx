@@ -17,7 +17,11 @@ export function FigureStrip({ figures }: { figures: Figure[] }): ReactElement {
       {figures.map(({ label, value, onPress }, index) => {
         const Cell = onPress ? Touchable : View;
         return (
-          <Cell key={label} {...(onPress && { onPress })} style={[styles.cell, index > 0 && styles.divided]}>
+          <Cell
+            key={label}
+            {...(onPress && { onPress })}
+            style={[styles.cell, index > 0 && styles.divided, figures.length > 3 && styles.crowded]}
+          >
             <Text variant="heading">{value}</Text>
             <Text variant="caption" ink="muted" centered>
               {label}
@@ -31,6 +35,15 @@ export function FigureStrip({ figures }: { figures: Figure[] }): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 12 },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+  },
+  // A long label takes room from its neighbours.
+  crowded: { flexBasis: 'auto' },
   divided: { borderLeftWidth: 1, borderLeftColor: palette.hairline },
 });

@@ -120,7 +120,7 @@ test('a minor reads the trial in the time of its place, and answers the revision
   const called = { ...application, status: 'trial', trial };
   serve({ 'GET /me/applications': page([{ ...called, offer }]), 'POST /applications/sent/trial': called });
   await renderScreen(MyApplicationsScreen);
-  expect(await screen.findByText(/14 mar, 18:30/)).toBeTruthy();
+  expect(await screen.findByText(/14 mar 2099, 18:30/)).toBeTruthy();
   expect(screen.getByText(/tutor legal/)).toBeTruthy();
   await press('Asistiré', 'radio');
   await waitFor(() =>

@@ -34,7 +34,7 @@ import { useSelection } from '../../hooks/useSelection';
 import { useApplicationTexts } from '../../i18n/applications';
 import { useCommonTexts } from '../../i18n/common';
 import type { ScreenProps } from '../../navigation/types';
-import { space } from '../../theme';
+import { space, TOUCH_TARGET } from '../../theme';
 
 interface Props {
   query: Pages<ReceivedApplication, ReceivedApplicationsPage>;
@@ -164,6 +164,7 @@ export default function OfferApplicationsScreen({
 
 const styles = StyleSheet.create({
   above: { paddingHorizontal: space.md, paddingTop: space.sm },
-  all: { alignItems: 'flex-end', marginBottom: -space.sm },
+  // It keeps its room when the last one is decided, so that the rows do not move.
+  all: { minHeight: TOUCH_TARGET, alignItems: 'flex-end', marginBottom: -space.sm },
   more: { padding: space.md },
 });
