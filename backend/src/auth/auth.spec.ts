@@ -63,6 +63,7 @@ test('a wrong password and an unknown e-mail get the same answer, and every byte
 
 test('an access token lasts 15 minutes, and an unused session 90 days', async () => {
   const { body } = await signUp('short_lived');
+  await me(body.accessToken).expect(200);
   server.clock.advance(16 * millisecondsInMinute);
   await me(body.accessToken).expect(401);
   const renewed = await refresh(body.refreshToken).expect(200);

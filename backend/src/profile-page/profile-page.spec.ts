@@ -113,6 +113,19 @@ describe('the limit on opens', () => {
     await club.get(`/profiles/${players[refused].username}`).expect(200);
   });
 
+  test('opening again within a day spends an open if the month has turned', async () => {
+    server.clock.set('2031-01-31T20:00:00Z');
+    const [club, player] = [await server.club(), await server.player()];
+    const opensAfterOpening = async () => {
+      await club.get(`/profiles/${player.username}`).expect(200);
+      return (await club.get('/me')).body.usage;
+    };
+    await opensAfterOpening();
+    expect(await opensAfterOpening()).toMatchObject({ month: '2031-01', profileOpens: 1 });
+    server.clock.set('2031-02-01T08:00:00Z');
+    expect(await opensAfterOpening()).toMatchObject({ month: '2031-02', profileOpens: 1 });
+  });
+
   test("the month turns in the account's own region", async () => {
     const [club, player] = [await server.club({ country: 'MX' }), await server.player()];
     server.clock.set('2027-04-01T03:00:00Z');
