@@ -21,9 +21,10 @@ const OFFLINE_SCREENS = [
 
 async function loadInTurn(routes: (Route | undefined)[]): Promise<void> {
   for (const route of routes) await route?.load?.();
+  await import('./form-code');
 }
 
-/** Downloads the tabs and the screens that work offline, so that they open after the connection is lost. */
+/** Downloads the tabs and the screens that work offline, so that they open at once, and after the connection is lost. */
 export function ScreenPreloader(): null {
   const { accountType } = useMe();
   const online = useOnline();

@@ -10,4 +10,7 @@ export function loadSharedCodeOnDemand(): void {
   if (!sharedPath) return;
   const load = metro.__loadBundleAsync;
   metro.__loadBundleAsync = (path) => Promise.all([load(sharedPath), load(path)]);
+  // Only the feed does without it. A failure shows when a screen asks for it again.
+  if (navigator.serviceWorker?.controller && location.pathname !== '/')
+    load(sharedPath).catch(() => undefined);
 }

@@ -11,6 +11,7 @@ import { space } from '../../theme';
 import { ClubMatches } from '../sharing/ClubMatches';
 import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/Layout';
+import { useListWindow } from '../ui/list-window';
 import { Text } from '../ui/Text';
 import { CareerFigures } from './CareerFigures';
 import { ConflictSheet } from './ConflictSheet';
@@ -18,6 +19,8 @@ import { EditableRow } from './EditableRow';
 import { EntryMenu } from './EntryMenu';
 import { MarksLegend } from './Marks';
 import { isQualification, timelineLines, type TimelineLine } from '@cantera/domain/history/timeline-lines';
+
+const SCREENFUL = 8;
 
 interface Props {
   entries: HistoryEntry[];
@@ -101,14 +104,12 @@ export function EditorTimeline({ entries, stats, empty }: Props): ReactElement {
   const [menuId, setMenuId] = useState<string>();
   const menuLine = rows.find(({ id }) => id === menuId)?.line;
   const menuEntry = menuLine?.entry;
+  const drawn = useListWindow(rows, SCREENFUL);
   const writes = useEntryWrites();
   return (
     <>
       <FlatList
-        data={rows}
-        // The default window holds a long career whole. It fills a row at a time, before the scroll gets there.
-        maxToRenderPerBatch={1}
-        updateCellsBatchingPeriod={10}
+        {...drawn}
         contentContainerStyle={styles.list}
         renderItem={({ item: { line, last, heading } }) => (
           <>

@@ -10,6 +10,7 @@ import { Qualifications } from '../history/Qualifications';
 import { ClubOpenOffers } from '../offers/ClubOpenOffers';
 import { OpensLeft } from '../plans/OpensLeft';
 import { ProfilePosts } from '../posts/ProfilePosts';
+import { BelowTheFold } from '../ui/BelowTheFold';
 import { Column } from '../ui/Layout';
 import { PrivateNote } from '../watchlist/PrivateNote';
 import { LinkedText } from '../ui/LinkedText';
@@ -36,10 +37,13 @@ export function ProfileView({ profile }: { profile: ProfilePage }): ReactElement
       {isPerson && me.accountType === 'club' && <OpensLeft />}
       {bio && <LinkedText selectable text={bio} />}
       {!isPerson && me.accountType !== 'moderator' && <ClubOpenOffers clubId={profile.id} />}
-      <CareerSection profile={profile} />
-      {accountType === 'player' && <Qualifications entries={history} />}
-      <SportFacts profile={profile} />
-      <FollowCounts profile={profile} />
+      <BelowTheFold>
+        {' '}
+        <CareerSection profile={profile} />
+        {accountType === 'player' && <Qualifications entries={history} />}
+        <SportFacts profile={profile} />
+        <FollowCounts profile={profile} />
+      </BelowTheFold>
     </Column>
   );
   return <ProfilePosts profile={profile} header={<CareerOwner value={profile}>{header}</CareerOwner>} />;

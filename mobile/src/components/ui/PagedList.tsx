@@ -6,11 +6,12 @@ import { useCommonTexts } from '../../i18n/common';
 import { palette, space } from '../../theme';
 import { Button } from './Button';
 import { RowContext, useHeldRows, type Hold, type RowState } from './held-rows';
+import { useListWindow } from './list-window';
 import { NotLoaded, showableData } from './Loaded';
 import { Skeleton } from './Skeleton';
 import { StaleNotice } from './StaleNotice';
 
-const SCREENFUL = { panels: 5, rows: 10 };
+const SCREENFUL = { costly: 3, panels: 5, rows: 10 };
 
 interface Props<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
   query: Pages<Item>;
@@ -21,6 +22,8 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
   footer?: ReactNode;
   /** Leaves room around each item, for panels. Rows run edge to edge. */
   spaced?: boolean;
+  /** Each row downloads something large, so few are drawn ahead. */
+  costly?: boolean;
 }
 
 interface RowProps<Item> extends Pick<Props<Item>, 'renderItem' | 'spaced'> {
@@ -56,6 +59,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   footer,
   spaced,
+  costly,
   contentContainerStyle,
   ...props
 }: Props<Item>): ReactElement {
@@ -64,6 +68,9 @@ export function PagedList<Item extends { id: string }>({
   const data = showableData(query);
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
   const { rows, stateOf, hold, release } = useHeldRows(items, `${query.listKey} ${useIsFocused()}`);
+  const drawnAhead = useListWindow(rows, spaced ? SCREENFUL.panels : SCREENFUL.rows);
+  const drawn = costly ? { data: rows, initialNumToRender: SCREENFUL.costly, windowSize: 5 } : drawnAhead;
+  const isAtEnd = rows.length > 0 && drawn.data.length === rows.length;
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query.listKey]);
 
@@ -86,16 +93,16 @@ export function PagedList<Item extends { id: string }>({
       <StaleNotice query={query} />
       <FlatList
         ref={list}
-        data={rows}
+        {...drawn}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
           <PagedRow {...{ item, index, hold, spaced, renderItem }} state={stateOf(item)} />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={<>{data ? empty : <NotLoaded query={query} />}</>}
-        ListFooterComponent={<>{rows.length > 0 && (query.hasNextPage ? more : footer)}</>}
+        ListFooterComponent={<>{isAtEnd && (query.hasNextPage ? more : footer)}</>}
         // Asking for a page would cancel a refetch.
-        onEndReached={query.isFetching || query.isFetchNextPageError ? undefined : fetchMore}
+        onEndReached={!isAtEnd || query.isFetching || query.isFetchNextPageError ? undefined : fetchMore}
         refreshControl={
           <RefreshControl
             refreshing={pulled && !query.isPaused}
@@ -104,11 +111,6 @@ export function PagedList<Item extends { id: string }>({
           />
         }
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={spaced ? SCREENFUL.panels : SCREENFUL.rows}
-        windowSize={9}
-        // A row a frame keeps ahead of the scroll, where a batch of them would be felt.
-        maxToRenderPerBatch={1}
-        updateCellsBatchingPeriod={10}
         contentContainerStyle={[styles.content, contentContainerStyle]}
         {...props}
       />

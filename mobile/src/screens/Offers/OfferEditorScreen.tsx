@@ -6,6 +6,7 @@ import { FindCandidatesButton } from '../../components/offers/FindCandidatesButt
 import { OfferEditorBar } from '../../components/offers/OfferEditorBar';
 import { OfferCriteriaFields, OfferPlaceFields, OfferTextFields } from '../../components/offers/OfferFields';
 import { OfferStatusTag } from '../../components/offers/OfferStatusTag';
+import { BelowTheFold } from '../../components/ui/BelowTheFold';
 import { Button } from '../../components/ui/Button';
 import { NothingHere } from '../../components/ui/NothingHere';
 import { Loaded } from '../../components/ui/Loaded';
@@ -25,8 +26,11 @@ function Editor({ opened }: { opened?: Offer }): ReactElement {
     <Screen scroll title={t(opened ? 'editOffer' : 'newOffer')} footer={<OfferEditorBar editor={editor} />}>
       {offer && <OfferStatusTag offer={offer} />}
       <OfferTextFields form={form} />
-      <OfferCriteriaFields form={form} />
-      <OfferPlaceFields form={form} />
+      <BelowTheFold>
+        {' '}
+        <OfferCriteriaFields form={form} />
+        <OfferPlaceFields form={form} />
+      </BelowTheFold>
       {offer && <FindCandidatesButton offer={offer} />}
       {offer?.status === 'open' && (
         <Button

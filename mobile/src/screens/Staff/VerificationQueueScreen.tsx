@@ -15,8 +15,7 @@ export default function VerificationQueueScreen(): ReactElement {
     <Screen title={common('verificationsTab')} actions={<SettingsButton />}>
       <PagedList
         spaced
-        // Each case in view downloads its document.
-        initialNumToRender={3}
+        costly
         query={useVerificationQueue()}
         renderItem={(request) => <VerificationCase request={request} />}
         empty={

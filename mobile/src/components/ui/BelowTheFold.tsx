@@ -1,0 +1,6 @@
+import { useDeferredValue, type ReactNode } from 'react';
+
+/** Draws its children just after the rest of the screen has shown. */
+export function BelowTheFold({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
