@@ -40,43 +40,35 @@ class Spells {
   }
 }
 
+/** Undefined where they hold an average, or would pass a limit. */
+function sumOf(lines: PastedStats[], spell: PastedEntry, today: PlainDate): PastedStats | undefined {
+  const sums = new Map<string, number>();
+  for (const { metricCode, value } of lines.flatMap(({ values }) => values))
+    sums.set(metricCode, (sums.get(metricCode) ?? 0) + value);
+  if (catalogOf(spell.sport).metrics.some((metric) => sums.has(metric.code) && !addsUp(metric)))
+    return undefined;
+  const values = [...sums].map(([metricCode, value]) => ({ metricCode, value }));
+  const { line, faults } = readStatLine(
+    { season: lines[0]?.season, values },
+    { sport: spell.sport, spell, today },
+  );
+  return Object.keys(faults).length === 0 ? line : undefined;
+}
+
 /** Two rows of one season in one table are two competitions. From two tables, the later is the fuller count. */
 function addStats(spell: Draft, from: Draft, line: PastedStats, today: PlainDate): boolean {
   const { entry } = spell;
-  // What the spell's own row gave under another kind of season is its total, and must not count twice.
-  const [own] = entry.stats ?? [];
-  if (
-    own?.season &&
-    line.season &&
-    formOf(own.season) !== formOf(line.season) &&
-    !entry.endSeason &&
-    !entry.current
-  )
-    own.season = null;
-  const others = (entry.stats ?? []).filter(({ season }) => season !== line.season);
-  const same = entry.stats?.find(({ season }) => season === line.season);
-  let { values } = line;
-  if (same && from.line.table === spell.line.table) {
-    if (from.line.text === spell.line.text) return false;
-    const { metrics } = catalogOf(entry.sport);
-    const codes = new Set([...same.values, ...values].map(({ metricCode }) => metricCode));
-    const sumOf = (code: string): number =>
-      [...same.values, ...line.values].reduce(
-        (sum, each) => sum + (each.metricCode === code ? each.value : 0),
-        0,
-      );
-    if (metrics.some((metric) => codes.has(metric.code) && !addsUp(metric))) spell.doubt ??= DOUBTS.figures;
-    values =
-      spell.doubt === DOUBTS.figures
-        ? same.values
-        : [...codes].map((metricCode) => ({ metricCode, value: sumOf(metricCode) }));
-    if (
-      Object.keys(readStatLine({ ...line, values }, { sport: entry.sport, spell: entry, today }).faults)
-        .length > 0
-    )
-      return false;
-  }
-  entry.stats = [...others, { season: line.season, values }];
+  const stats = entry.stats ?? [];
+  const same = stats.find(({ season }) => season === line.season);
+  const isSameTable = same && from.line.table === spell.line.table;
+  if (isSameTable && from.line.text === spell.line.text) return false;
+  const sum = isSameTable ? sumOf([same, line], entry, today) : line;
+  if (!sum) spell.doubt ??= DOUBTS.figures;
+
+  // What a one-season spell gave under another kind of season is its total, and must not count twice.
+  const [own] = entry.endSeason || entry.current ? [] : stats;
+  if (own?.season && line.season && formOf(own.season) !== formOf(line.season)) own.season = null;
+  if (sum) entry.stats = [...stats.filter((other) => other !== same), sum];
   return true;
 }
 

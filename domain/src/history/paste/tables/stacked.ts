@@ -39,8 +39,8 @@ function rowLength(records: PasteRecord[], start: number, { columns, lists }: Ta
   const texts = (end < 0 ? cells : cells.slice(0, end)).map(({ text }) => text);
   const seasonAt = columns.findIndex((column) => column && SEASON_COLUMNS.includes(column));
   if (!isSeasonCell(plain(texts[seasonAt] ?? ''))) return 0;
-  if (seasonAt > 0 || columns.includes('to') !== (lists === 'transfers' && columns.includes('to')))
-    return Math.min(columns.length, texts.length);
+  const onlyFirstIsSeason = seasonAt === 0 && (lists === 'transfers' || !columns.includes('to'));
+  if (!onlyFirstIsSeason) return Math.min(columns.length, texts.length);
   // A figure may look like a year, so a row is cut short only by a surer season.
   const next = texts.findIndex(
     (text, index) => index > 0 && startsRow(text) && (index >= columns.length || !/^\d+$/.test(text.trim())),

@@ -1,0 +1,77 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../test/render';
+import { calls, serve } from '../../../test/scripted-server';
+import HistoryPasteScreen from './HistoryPasteScreen';
+
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+const SPELL = {
+  kind: 'club',
+  name: 'CD Ribera',
+  season: '2018/19',
+  endSeason: null,
+  current: false,
+  categoryCode: null,
+  federated: false,
+  sport: 'football',
+  note: null,
+  spellType: 'team',
+  role: null,
+  clubId: null,
+  result: null,
+  spellId: null,
+};
+const goalsIn = (season: string | null) => [{ season, values: [{ metricCode: 'goals', value: 7 }] }];
+
+async function review(rows: object[]) {
+  serve({ 'POST /me/history/import/preview': { rows }, 'POST /me/history/import': { added: rows.length } });
+  await renderScreen(HistoryPasteScreen);
+  await type('Tu lista', 'Una lista');
+  await press('Revisar');
+  await screen.findByText('Revisa tu lista');
+}
+
+async function saved(label: string) {
+  await press(label);
+  await screen.findByText(/guardadas?$/);
+  return calls.filter(({ route }) => route === 'POST /me/history/import').map(({ body }) => body);
+}
+
+const problem = { line: 1, text: 'CD Ribera', problem: 'No queda claro.', field: 'season' };
+
+test('a doubt is not saved until it is accepted, which takes one tap', async () => {
+  await review([{ ...problem, draft: SPELL, acceptable: true }]);
+  expect(screen.queryByText(/^Guardar/)).toBeNull();
+  await press('Es correcto: línea 1');
+  expect(await saved('Guardar 1 entrada')).toEqual([{ entries: [SPELL] }]);
+});
+
+test('figures follow the season that their spell is mended to', async () => {
+  await review([{ ...problem, draft: { ...SPELL, season: 'dic-11', stats: goalsIn(null) } }]);
+  await press('Corregir 1 línea');
+  await type('Desde', '2011-12');
+  await press('Listo');
+  expect(await saved('Guardar 1 entrada')).toEqual([
+    { entries: [{ ...SPELL, season: '2011/12', stats: goalsIn('2011/12') }] },
+  ]);
+});
+
+test("an export's figures have their season mended, and keep their spell", async () => {
+  const draft = { ...SPELL, kind: 'stats', season: 'dic-11', spellRef: 2, stats: goalsIn(null) };
+  await review([{ ...problem, draft }]);
+  await press('Corregir 1 línea');
+  await type('Temporada', '2011-12');
+  await press('Listo');
+  expect(await saved('Guardar 1 entrada')).toMatchObject([
+    { entries: [{ kind: 'stats', spellRef: 2, stats: goalsIn('2011/12') }] },
+  ]);
+});
+
+test('a skipped line becomes an entry, starting from its own words', async () => {
+  await review([{ line: 1, text: 'Total (2018-19)', skipped: 'total' }]);
+  await press('Convertir la línea 1 en entrada');
+  await press('Listo');
+  expect(await saved('Guardar 1 entrada')).toEqual([{ entries: [{ ...SPELL, name: 'Total' }] }]);
+});
