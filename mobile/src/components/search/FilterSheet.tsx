@@ -7,7 +7,7 @@ import {
 } from '@cantera/domain/search/editing';
 import { searchFaults } from '@cantera/domain/search/rules';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { refreshQueries } from '../../hooks/refresh-queries';
 import { useLocale } from '../../hooks/useLocale';
 import { useMe } from '../../hooks/useMe';
@@ -15,6 +15,7 @@ import { useCommonTexts } from '../../i18n/common';
 import { useSearchTexts } from '../../i18n/search';
 import { useSportTexts } from '../../i18n/sport';
 import { queryKeys } from '../../services/query-keys';
+import { revealFirstFault } from '../../store/field-faults';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
@@ -55,9 +56,12 @@ export function FilterSheet({ section, target, filters, onChange, onClose }: Pro
   const { language } = useLocale();
   const queries = useQueryClient();
   const [draft, setDraft] = useState(filters);
-  const [tried, setTried] = useState(false);
+  const [tries, setTries] = useState(0);
+  useEffect(() => {
+    if (tries > 0) void revealFirstFault();
+  }, [tries]);
   const ageFault = searchFaults(draft).ageMax?.[language];
-  const error = tried ? ageFault : undefined;
+  const error = tries > 0 ? ageFault : undefined;
   const isWhole = section === 'all';
   const fields = {
     target,
@@ -77,7 +81,7 @@ export function FilterSheet({ section, target, filters, onChange, onClose }: Pro
       <Notice tone="error" message={isWhole && error ? common('checkFields') : undefined} />
       <Row>
         {isWhole && <Button variant="secondary" label={t('clear')} onPress={() => setDraft({})} />}
-        <Button grow label={t('showResults')} onPress={() => (ageFault ? setTried(true) : close())} />
+        <Button grow label={t('showResults')} onPress={() => (ageFault ? setTries(tries + 1) : close())} />
       </Row>
     </>
   );

@@ -15,6 +15,7 @@ import { useDates } from '../../hooks/useDates';
 import { useEntryWrites } from '../../hooks/useEntryWrites';
 import { useErrorToast } from '../../hooks/useErrorMessage';
 import { historyQuery, useHistoryCache } from '../../hooks/useHistory';
+import { useShownQuery } from '../../hooks/useShownQuery';
 import { useEditorTexts } from '../../i18n/history-editor';
 import type { ScreenProps } from '../../navigation/types';
 import { fetchVersions, restoreVersion } from '../../services/history';
@@ -30,10 +31,9 @@ export default function EntryVersionsScreen({
   const dates = useDates();
   const cache = useHistoryCache();
   const history = useQuery(historyQuery);
-  const versions = useQuery({
+  const versions = useShownQuery({
     queryKey: queryKeys.entryVersions(params.id),
     queryFn: () => fetchVersions(params.id),
-    staleTime: 0,
   });
   const writes = useEntryWrites(() => navigation.goBack());
   const restore = useMutation({

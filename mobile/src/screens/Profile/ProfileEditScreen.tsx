@@ -4,6 +4,7 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
 import { IdentityNotice } from '../../components/profile/IdentityNotice';
 import { ProfileFields } from '../../components/profile/ProfileFields';
+import { BelowTheFold } from '../../components/ui/BelowTheFold';
 import { Button } from '../../components/ui/Button';
 import { Panel } from '../../components/ui/Panel';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -64,12 +65,15 @@ export default function ProfileEditScreen({ navigation }: ScreenProps<'ProfileEd
           onPress={() => navigation.navigate('Verification')}
         />
       )}
-      <Panel title={t('sportData')}>
-        <ProfileFields form={form} names={SPORT_DATA[accountType]} />
-      </Panel>
-      <Panel title={t('area')}>
-        <ProfileFields form={form} names={AREA} />
-      </Panel>
+      <BelowTheFold>
+        {' '}
+        <Panel title={t('sportData')}>
+          <ProfileFields form={form} names={SPORT_DATA[accountType]} />
+        </Panel>
+        <Panel title={t('area')}>
+          <ProfileFields form={form} names={AREA} />
+        </Panel>
+      </BelowTheFold>
     </Screen>
   );
 }
