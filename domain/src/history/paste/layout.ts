@@ -99,7 +99,7 @@ export class Layout {
       readHeader(labels, { line: line.line, delimiter: delimiter ?? ' ', section, afterTotal }) ??
       (follows ? readSubheader(labels, reader.table) : undefined);
     if (table) this.open(table);
-    else this.afterTotal = cellsAfterTotal(labels);
+    this.afterTotal = cellsAfterTotal(labels);
     return Boolean(table) || this.afterTotal !== undefined;
   }
 

@@ -46,7 +46,8 @@ export const PRIZE_COLUMNS: Column[] = ['trophy', 'award', 'competition'];
 export interface FigureGroups {
   /** The labels of the last group. */
   labels: string[];
-  count: number;
+  /** Where each group starts, counted back from the end of the last. */
+  starts: number[];
   /** How many cells follow the total, if the last group is one. */
   afterTotal?: number;
 }
@@ -102,9 +103,11 @@ function withGroups(table: Table, afterTotal: number | undefined): Table {
   const { columns, labels } = table;
   const first = columns.indexOf('figure');
   const keys = labels.map(termKey);
-  const count = keys.filter((key, index) => key === keys[first] && index >= first).length;
-  if (first < 0 || count < 2) return table;
-  const groups = { labels: labels.slice(keys.lastIndexOf(keys[first] ?? '')), count, afterTotal };
+  const starts = keys.flatMap((key, index) =>
+    key === keys[first] && index >= first ? keys.length - index : [],
+  );
+  if (first < 0 || starts.length < 2) return table;
+  const groups = { labels: labels.slice(keys.lastIndexOf(keys[first] ?? '')), starts, afterTotal };
   return { ...table, columns: columns.slice(0, first), labels: labels.slice(0, first), groups };
 }
 
@@ -147,7 +150,7 @@ export function readSubheader(cells: string[], top: Table): Table | undefined {
   const sub = withGroups({ ...top, columns, labels }, afterTotal);
   const lastKnown = top.columns.findLastIndex(Boolean) + 1;
   const lead = sub.groups
-    ? top.labels.filter(Boolean).length - sub.groups.count - (afterTotal ?? 0)
+    ? top.labels.filter(Boolean).length - sub.groups.starts.length - (afterTotal ?? 0)
     : lastKnown;
   const kept = Math.max(
     lead,

@@ -33,17 +33,20 @@ export class TableFigures {
     const { groups } = this.table;
     if (!this.exist) return { figures: [] };
     if (!groups) return { figures: this.under(cells) };
-    const size = groups.labels.length;
-    if (groups.afterTotal !== undefined) {
-      // Groups with nothing to show are often merged, so the total is counted from the right.
-      const end = cells.length - groups.afterTotal;
-      const figures = this.under(cells.slice(Math.max(0, end - size), end));
-      if (figures.length > 0 || end !== size * groups.count) return { figures };
-    }
-    if (cells.length - (groups.afterTotal ?? 0) !== size * groups.count)
-      return { figures: this.under(cells), doubt: DOUBTS.figures };
-    const parts = Array.from({ length: groups.count }, (_, index) => this.under(cells.slice(index * size)));
-    return { figures: summed(parts.flat()) };
+    const { starts, afterTotal } = groups;
+    const end = cells.length - (afterTotal ?? 0);
+    const group = (index: number): Figure[] =>
+      this.under(cells.slice(Math.max(0, end - (starts[index] ?? 0)), end - (starts[index + 1] ?? 0)));
+    // Groups with nothing to show are often merged, so the total is counted from the right.
+    const last = group(starts.length - 1);
+    const isWhole = end >= (starts[0] ?? 0);
+    if (afterTotal !== undefined && (last.length > 0 || !isWhole)) return { figures: last };
+    if (!isWhole) return { figures: this.under(cells), doubt: DOUBTS.figures };
+
+    const others = summed(starts.slice(0, -1).flatMap((_start, index) => group(index)));
+    const isTotal =
+      starts.length > 2 && last.length > 0 && last.every(({ text }, index) => text === others[index]?.text);
+    return { figures: isTotal ? last : summed([...others, ...last]) };
   }
 
   private under(cells: string[]): Figure[] {
