@@ -39,6 +39,7 @@ test('a new club publishes an offer, a new player applies, and the club finds an
   );
   await type(club, 'Condiciones', 'Ficha, equipación y ayuda para transporte');
   await choose(club, 'Posición', 'Portero');
+  await tap(club, 'La capital');
   await tap(club, 'Publicar');
   await expect(shown(club, '1 de 2 ofertas abiertas')).toBeVisible();
 

@@ -75,6 +75,7 @@ test('the radius widens by keyboard, and a pin of the map leads to applying', as
 
   await button(page, 'Mapa').click();
   await expect(page.locator('.map-radius')).toBeVisible();
+  await button(page, '2 ofertas aquí').click();
   await button(page, TOLEDO.title).click();
   await button(page, 'Inscribirme').click();
   await expect(shown(page, 'Candidatura enviada')).toBeVisible();
