@@ -1,30 +1,40 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
+import type { ProfilePage } from '@cantera/domain/profiles/replies';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Database } from '../common/database/database';
+import { found } from '../common/problem';
 import type { Viewer } from '../common/viewer';
-import { storedCount, unlessCrowd } from '../profiles/crowds';
+import { crowdCount, storedCount, unlessCrowd } from '../profiles/crowds';
 import { countVisible } from '../profiles/visibility';
 
-export interface FollowFigures {
-  following: boolean | 0 | 1;
-  /** Null for a crowd, which `crowdCount` counts. */
-  followerCount: number | null;
-  followingCount: number;
-}
+/** Whether the viewer follows the `profiles` row aliased `p`. */
+export const isFollowedBy = (viewer: Viewer): Sql =>
+  sql`(SELECT 1 FROM follows f WHERE f."followerId" = ${viewer.id} AND f."followeeId" = p."userId") IS NOT NULL`;
 
-const ACCOUNT = raw('p."userId"');
-
-/** Select-list columns for the `profiles` row aliased `p`. The counts leave out whoever the viewer cannot see. */
-export function followFigures(db: Database, viewer: Viewer): Sql {
-  const followers = countVisible(
-    db,
-    viewer,
-    sql`FROM follows f WHERE f."followeeId" = ${ACCOUNT}`,
-    'f."followerId"',
-  );
+/** They leave out whoever the viewer cannot see. */
+export async function followCounts(
+  db: Database,
+  viewer: Viewer,
+  accountId: string,
+): Promise<Pick<ProfilePage, 'followerCount' | 'followingCount'>> {
+  const count = (rows: Sql, column: string): Sql =>
+    countVisible(db, viewer, sql`FROM follows f WHERE ${rows}`, column);
   // Everyone sees all their own followers: a block ends a follow, and a minor's follow lifts the shield.
-  return sql`
-    (SELECT 1 FROM follows f WHERE f."followerId" = ${viewer.id} AND f."followeeId" = ${ACCOUNT}) IS NOT NULL AS following,
-    CASE WHEN ${ACCOUNT} = ${viewer.id} THEN ${storedCount('follows', ACCOUNT)}
-      ELSE ${unlessCrowd(viewer, 'follows', ACCOUNT, followers)} END AS "followerCount",
-    ${countVisible(db, viewer, sql`FROM follows f WHERE f."followerId" = ${ACCOUNT}`, 'f."followeeId"')} AS "followingCount"`;
+  const followers =
+    accountId === viewer.id
+      ? storedCount('follows', accountId)
+      : unlessCrowd(
+          viewer,
+          'follows',
+          accountId,
+          count(sql`f."followeeId" = ${accountId}`, 'f."followerId"'),
+        );
+  const { few, followingCount } = found(
+    await db.one<{ few: number | null; followingCount: number }>(sql`
+      SELECT ${followers} AS few, ${count(sql`f."followerId" = ${accountId}`, 'f."followeeId"')} AS "followingCount"`),
+  );
+  const followerCount =
+    few ??
+    found(await db.one<{ many: number }>(sql`SELECT ${crowdCount(viewer, 'follows', accountId)} AS many`))
+      .many;
+  return { followerCount, followingCount };
 }

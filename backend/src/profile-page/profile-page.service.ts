@@ -6,7 +6,7 @@ import { Database } from '../common/database/database';
 import { found } from '../common/problem';
 import { isDiskFull } from '../common/to-problem';
 import type { Viewer } from '../common/viewer';
-import { followFigures, type FollowFigures } from '../follows/follow-figures';
+import { followCounts, isFollowedBy } from '../follows/follow-figures';
 import { HistoryStore } from '../history/history-store';
 import { hasOpened, OpenQuota } from '../plans/open-quota';
 import { StatsService } from '../stats/stats.service';
@@ -18,16 +18,14 @@ import {
   type DetailsRow,
   type Restriction,
 } from '../profiles/card-rows';
-import { crowdCount, readCount } from '../profiles/crowds';
 import { watchNoteFor, watchOf, type WatchNote } from '../profiles/watch-notes';
 import { hasViewedToday, ProfileViews } from './profile-views';
 
 /** The flags spare most opens a statement, and a repeated one its transaction. */
 type PageRow = DetailsRow &
-  FollowFigures &
   Restriction &
   WatchNote &
-  Record<'viewed' | 'opened' | 'hasStats', boolean | 0 | 1>;
+  Record<'following' | 'viewed' | 'opened' | 'hasStats', boolean | 0 | 1>;
 
 const isMetered = ({ accountType, plan }: Viewer): boolean => accountType === 'club' && plan === 'free';
 
@@ -44,27 +42,26 @@ export class ProfilePageService {
   async open(viewer: Viewer, username: string): Promise<OpenedProfile> {
     const row = found(
       await this.db.one<PageRow>(sql`
-        SELECT ${DETAIL_COLUMNS}, ${followFigures(this.db, viewer)}, ${restrictionFor(viewer)}, ${watchNoteFor(viewer)},
+        SELECT ${DETAIL_COLUMNS}, ${isFollowedBy(viewer)} AS following, ${restrictionFor(viewer)}, ${watchNoteFor(viewer)},
           ${hasViewedToday(viewer)} AS viewed, ${isMetered(viewer) ? hasOpened(viewer, 'profile', sql`p."userId"`) : sql`TRUE`} AS opened,
           (SELECT 1 FROM stat_values s WHERE s."userId" = p."userId" LIMIT 1) IS NOT NULL AS "hasStats"
         FROM profiles p WHERE p.username = ${username} AND ${existsFor(viewer.id, 'p')}`),
     );
     if (row.restricted) return { ...toRestrictedCard(row), following: Boolean(row.following) };
     const isVisit = row.userId !== viewer.id && viewer.accountType !== 'moderator';
-    const [, history, stats] = await Promise.all([
+    const [, history, stats, counts] = await Promise.all([
       // Beside the reads, since it waits for the disk. If the plan refuses the visit, nothing is sent.
       isVisit && this.countVisit(viewer, row),
       // An account with no career summary has no entries.
       row.career ? this.history.timeline(viewer.id, row.userId) : [],
       row.hasStats ? this.stats.of(row.userId) : [],
+      followCounts(this.db, viewer, row.userId),
     ]);
     return {
       ...toDetails(row, viewer.today),
       ...watchOf(row),
       following: Boolean(row.following),
-      followerCount:
-        row.followerCount ?? (await readCount(this.db, crowdCount(viewer, 'follows', row.userId))),
-      followingCount: row.followingCount,
+      ...counts,
       history,
       stats,
     };

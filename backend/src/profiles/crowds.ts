@@ -1,6 +1,5 @@
 import { ADULT_AGE, bornBy } from '@cantera/domain/profiles/age';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
-import type { Database } from '../common/database/database';
 import type { TieCount } from './entities/tie-count.entity';
 import { isShielded, mayHaveInCircle, seesEveryMinor, type Onlooker } from './shield';
 import { blockedEitherWay, visibleTo } from './visibility';
@@ -40,8 +39,4 @@ export function crowdCount(viewer: Onlooker, kind: keyof typeof TIE_OF, ownerId:
     SELECT COALESCE(SUM((${correction})), 0)
     FROM (${blockedEitherWay(viewer.id)} ${seesAll ? empty : sql`UNION ${mayHaveInCircle(viewer)}`}) near
     WHERE (SELECT 1 FROM ${TIE_OF[kind](ownerId)}) = 1) AS integer)`;
-}
-
-export async function readCount(db: Database, count: Sql): Promise<number> {
-  return (await db.one<{ count: number }>(sql`SELECT ${count} AS count`))?.count ?? 0;
 }
