@@ -22,7 +22,7 @@ export function placeColumnsOf(point: Point): PlaceColumns {
   return { cell: cellOf(point), x, y, z };
 }
 
-interface Neighbour extends Candidate {
+export interface Neighbour extends Candidate {
   /** The squared chord between two unit vectors, which orders points as haversine does. */
   gap: number;
 }
@@ -51,6 +51,7 @@ const FIRST_RING_KM = 1.5;
 const THINNEST_RING_KM = 0.01;
 const ROUNDING_KM = 0.001;
 const MOST_GROWTH = 4;
+const GROWTH_WHEN_EMPTY = 6;
 
 const gapAt = (km: number): number => (2 * Math.sin(km / EARTH_RADIUS_KM / 2)) ** 2;
 const kmAt = (gap: number): number => 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(gap) / 2);
@@ -133,7 +134,7 @@ function neighbours(
       } else {
         after = { gap: gapAt(outerKm), id: MAX };
         isDone = outerKm === radiusKm;
-        const growth = Math.min(MOST_GROWTH, count / found.length);
+        const growth = found.length === 0 ? GROWTH_WHEN_EMPTY : Math.min(MOST_GROWTH, count / found.length);
         ringKm = Math.max(ringKm * growth, Math.min(FIRST_RING_KM, FIRST_RING_KM ** 2 / outerKm));
       }
     }

@@ -8,15 +8,15 @@ import { Database } from '../common/database/database';
 import { opaque } from '../common/database/lists';
 import type { Match, Ranked } from '../common/database/term-index/term-index';
 import { instantOfId } from '../common/ids';
-import { cellsAround, gapSql, nearestOf, type ReadRing } from '../common/nearby';
+import { cellsAround, gapSql, nearestOf, type Neighbour, type ReadRing } from '../common/nearby';
 import { both, having } from './matches';
 import { within } from './ranges';
 import { SearchIndex } from './search-index';
 import { inTiles } from './tiles';
 
-/** A ring wider than this is first checked for a crowd, such as a city, that would be slow to sort. */
+/** A ring wider than this is read only as far as a crowd, such as a city, which would be slow to sort. */
 const WIDE_RING_KM = 10;
-const CROWD = 2000;
+const CROWD = 600;
 const WINDOW_GROWTH = 6;
 
 export interface TieredPlace extends Ranked {
@@ -75,13 +75,16 @@ export class Orders {
       const cells = cellsAround(centre, ring.innerKm, ring.outerKm, 'on the grid');
       if (cells.length === 0) return [];
       const inRing = both(match, having(inTiles(cells)));
-      if (ring.outerKm - ring.innerKm > WIDE_RING_KM) {
-        const { length } = await this.index.terms.some(inRing, CROWD);
-        if (length === 0) return [];
-        if (length === CROWD) return 'crowded';
-      }
-      const rows = sql`SELECT id, ${gapSql('e', centre)} AS gap FROM ${this.index.terms.rows(inRing)} e`;
-      return this.db.all(nearestOf(rows, ring, limit));
+      const { terms } = this.index;
+      const select = sql`id, ${gapSql('e', centre)} AS gap`;
+      if (ring.outerKm - ring.innerKm <= WIDE_RING_KM)
+        return this.db.all(nearestOf(sql`SELECT ${select} FROM ${terms.rows(inRing)} e`, ring, limit));
+      // A row with no id tells of a crowd.
+      const rows = await this.db.all<Neighbour>(sql`
+        WITH near AS MATERIALIZED (${terms.some(inRing, select, CROWD)})
+        SELECT * FROM (${nearestOf(sql`SELECT * FROM near`, ring, limit)}) nearest
+        UNION ALL SELECT NULL, 0 WHERE (SELECT COUNT(*) FROM near) = ${CROWD} ORDER BY gap, id`);
+      return rows.some(({ id }) => !id) ? 'crowded' : rows;
     };
   }
 

@@ -4,7 +4,7 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 import { Database } from '../common/database/database';
 import { isOneOf } from '../common/database/lists';
 import type { Match } from '../common/database/term-index/term-index';
-import { any } from '../common/database/term-index/term-query';
+import { any, type TermQuery } from '../common/database/term-index/term-query';
 import { seesEveryMinor, type Onlooker } from '../profiles/shield';
 import { visibleTo } from '../profiles/visibility';
 import { careersOf } from './careers';
@@ -18,6 +18,9 @@ const RETRY_GROWTH = 8;
 /** Whom a searcher can see. The index only proposes accounts: `visibleTo`, on each profile as it is now, decides. */
 @Injectable()
 export class Sight {
+  /** A viewer lasts one request, which can hold many searches. */
+  private readonly strangers = new WeakMap<Onlooker, TermQuery>();
+
   constructor(
     private readonly db: Database,
     private readonly index: SearchIndex,
@@ -27,6 +30,12 @@ export class Sight {
   async of(viewer: Onlooker): Promise<(match: Match) => Match> {
     await this.index.releaseNewAdults(viewer.now);
     if (seesEveryMinor(viewer)) return (match) => match;
+    const strangers = this.strangers.get(viewer) ?? (await this.minorsStrangeTo(viewer));
+    this.strangers.set(viewer, strangers);
+    return (match) => except(match, strangers);
+  }
+
+  private async minorsStrangeTo(viewer: Onlooker): Promise<TermQuery> {
     const applicants = sql`UNION ALL SELECT a."applicantId" FROM offers o CROSS JOIN applications a
       WHERE o."clubId" = ${viewer.id} AND a."offerId" = o.id`;
     const tied = await this.db.all<{ id: string }>(sql`
@@ -34,9 +43,7 @@ export class Sight {
         SELECT "followerId" AS id FROM follows WHERE "followeeId" = ${viewer.id}
         ${viewer.accountType === 'club' ? applicants : empty}
       ) tie WHERE (SELECT "adultAt" FROM search_entries e WHERE e.id = tie.id) IS NOT NULL`);
-    const strangers =
-      tied.length > 0 ? { keep: MINOR, without: any(...tied.map(({ id }) => minorTerm(id))) } : MINOR;
-    return (match) => except(match, strangers);
+    return tied.length > 0 ? { keep: MINOR, without: any(...tied.map(({ id }) => minorTerm(id))) } : MINOR;
   }
 
   /** Reads `columns` of the profiles `p` that the viewer may be shown, of those proposed. */
@@ -64,7 +71,7 @@ export class Sight {
     { columns, limit }: { columns: Sql; limit: number },
   ): Promise<Row[]> {
     for (let asked = limit + SPARE; ; asked *= RETRY_GROWTH) {
-      const proposed = await this.index.terms.some(match, asked);
+      const proposed = await this.db.all<{ id: string }>(this.index.terms.some(match, sql`id`, asked));
       const rows = await this.load<Row>(
         viewer,
         filters,

@@ -5,7 +5,9 @@ import { packRow, RANKS, TermIndex, type IndexRow, type Match, type Ranked } fro
 import { all, writeQuery, type TermQuery } from './term-query';
 
 const OPERATORS = { and: '&', or: '|', andNot: '& !' };
-const ROWS_PROBED = 300;
+/** A search that matches `hits` of the next `rows` is broad enough to walk `ROWS_WALKED` for. */
+const SNIFF = { rows: 48, hits: 2 };
+const ROWS_WALKED = 1000;
 const START: Ranked = { rank: -1, id: NIL, serial: 0 };
 
 const hasTerms = (terms: TermQuery): Sql => sql`e.terms @@ CAST(${writeQuery(terms, OPERATORS)} AS tsquery)`;
@@ -51,9 +53,8 @@ export class PostgresTermIndex extends TermIndex {
   }
 
   /** Seeing the limit, the planner could choose to read the table from its start. */
-  some(match: Match, limit: number): Promise<{ id: string }[]> {
-    return this.db.all(sql`
-      WITH found AS MATERIALIZED (SELECT id FROM ${this.rows(match)} e) SELECT id FROM found LIMIT ${limit}`);
+  some(match: Match, select: Sql, limit: number): Sql {
+    return sql`WITH found AS MATERIALIZED (SELECT ${select} FROM ${this.rows(match)} e) SELECT * FROM found LIMIT ${limit}`;
   }
 
   async ranked(match: Match, after: Ranked = START, limit: number): Promise<Ranked[]> {
@@ -85,12 +86,15 @@ export class PostgresTermIndex extends TermIndex {
   ): Promise<Ranked[]> {
     const isEnough = sql`(SELECT COUNT(*) FROM probe) = ${limit}`;
     const inStage = { ...match, terms: all(match.terms, stageTerm(stage)) };
+    const amongNext = (rows: number): Sql => sql`(
+        SELECT * FROM search_entries WHERE (rank, id) > (${after.rank}, ${after.id}) AND rank < ${end}
+        ORDER BY rank, id LIMIT ${raw(String(rows))}
+      ) e WHERE ${hasTerms(match.terms)} AND ${match.checks}`;
     return this.db.all(sql`
       WITH probe AS MATERIALIZED (
-        SELECT id, rank, 0 AS serial FROM (
-          SELECT * FROM search_entries WHERE (rank, id) > (${after.rank}, ${after.id}) AND rank < ${end}
-          ORDER BY rank, id LIMIT ${raw(String(ROWS_PROBED))}
-        ) e WHERE ${hasTerms(match.terms)} AND ${match.checks} ORDER BY rank, id LIMIT ${limit})
+        SELECT id, rank, 0 AS serial FROM ${amongNext(ROWS_WALKED)}
+          AND EXISTS (SELECT 1 FROM ${amongNext(SNIFF.rows)} OFFSET ${raw(String(SNIFF.hits - 1))})
+        ORDER BY rank, id LIMIT ${limit})
       SELECT * FROM probe WHERE ${isEnough}
       UNION ALL SELECT * FROM (${this.sorted(inStage, after, limit)}) sorted WHERE NOT ${isEnough}
       ORDER BY rank, id`);

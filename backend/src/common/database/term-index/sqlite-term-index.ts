@@ -8,7 +8,9 @@ const OPERATORS = { and: 'AND', or: 'OR', andNot: 'NOT' };
 /** Room for 134 million accounts. */
 const SERIAL_BITS = 27;
 const SERIALS = 2 ** SERIAL_BITS;
-const PAGES_MERGED_AT_ONCE = 64;
+const PAGES_MERGED_AT_ONCE = 1000;
+/** FTS5 skips whole pages, and reads through the one that it lands on. A tenth of its default was quickest. */
+const PAGE_BYTES = 400;
 
 const KEY = raw(`(e.rank * ${SERIALS} + e.serial)`);
 const JOINED = raw(`search_terms t CROSS JOIN search_entries e
@@ -30,6 +32,7 @@ export class SqliteTermIndex extends TermIndex {
         rank integer, digest integer NOT NULL, ${this.numberColumns})`,
       `CREATE VIRTUAL TABLE search_terms
         USING fts5(terms, content = '', contentless_delete = 1, detail = none, tokenize = ascii)`,
+      `INSERT INTO search_terms (search_terms, rank) VALUES ('pgsz', ${PAGE_BYTES})`,
     );
     await fill();
     await this.indexNumbers();
@@ -69,8 +72,8 @@ export class SqliteTermIndex extends TermIndex {
     return sql`(SELECT e.* FROM ${JOINED} WHERE ${hasTerms(terms)} AND ${checks})`;
   }
 
-  some(match: Match, limit: number): Promise<Ranked[]> {
-    return this.ranked(match, undefined, limit);
+  some(match: Match, select: Sql, limit: number): Sql {
+    return sql`SELECT ${select} FROM ${this.rows(match)} e LIMIT CAST(${limit} AS integer)`;
   }
 
   ranked({ terms, checks }: Match, after: Ranked | undefined, limit: number): Promise<Ranked[]> {

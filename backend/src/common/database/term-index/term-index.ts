@@ -61,8 +61,8 @@ export abstract class TermIndex {
   /** Drops what is left of old rows, a little at a time. Call it outside any transaction. */
   abstract compact(): Promise<void>;
 
-  /** Any `limit` of the rows that match. */
-  abstract some(match: Match, limit: number): Promise<{ id: string }[]>;
+  /** A SELECT of any `limit` of the rows that match, aliased `e`. */
+  abstract some(match: Match, select: Sql, limit: number): Sql;
 
   protected async run(...statements: string[]): Promise<void> {
     for (const statement of statements) await this.db.run(raw(statement));

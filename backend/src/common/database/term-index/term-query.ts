@@ -19,11 +19,19 @@ export function writeQuery(query: TermQuery, operators: Operators): string {
   if (typeof query === 'string') return query;
   const write = (parts: TermQuery[], operator: string): string =>
     `(${parts.map((part) => writeQuery(part, operators)).join(` ${operator} `)})`;
-  if ('keep' in query) return write([query.keep, query.without], operators.andNot);
   if ('any' in query) return query.any.length > 0 ? write(query.any, operators.or) : NO_ROW;
-  const parts = flattened(query);
-  return parts.length > 0 ? write(parts, operators.and) : EVERY_ROW;
+  const [kept, dropped] = sidesOf(query);
+  const keep = kept.length > 0 ? write(kept, operators.and) : EVERY_ROW;
+  return dropped.length > 0 ? `(${keep} ${operators.andNot} ${write(dropped, operators.or)})` : keep;
 }
 
-const flattened = (query: TermQuery): TermQuery[] =>
-  typeof query === 'object' && 'all' in query ? query.all.flatMap(flattened) : [query];
+/** Exclusions go last, so that they are tested on few rows, and `EVERY_ROW` is read only if nothing else is asked. */
+function sidesOf(query: TermQuery, kept: TermQuery[] = [], dropped: TermQuery[] = []): [TermQuery[], TermQuery[]] {
+  if (typeof query === 'string' || 'any' in query) kept.push(query);
+  else if ('all' in query) for (const part of query.all) sidesOf(part, kept, dropped);
+  else {
+    dropped.push(query.without);
+    sidesOf(query.keep, kept, dropped);
+  }
+  return [kept, dropped];
+}
