@@ -121,14 +121,19 @@ export function anyTraits(dice: Dice, { accountType }: Pick<Profile, 'accountTyp
 }
 
 /** Stores accounts behind the server's back: the caller must index them. */
-export async function storeCrowd(server: TestServer, dice: Dice, size: number): Promise<Member[]> {
+export async function storeCrowd(
+  server: TestServer,
+  dice: Dice,
+  size: number,
+  fixed: (serial: number) => Partial<Profile> = () => ({}),
+): Promise<Member[]> {
   const [batch, now] = [new Batch(), server.clock.now()];
   const crowd = Array.from({ length: size }, (_, serial): Member => {
     // Some sign up in the same millisecond, and some years apart.
     const userId = dice.idAt(LAST_SIGN_UP - dice.pick([0, 1, Math.floor(dice.next() ** 4 * 1500 * DAY)]));
     const accountType = dice.pick(['player', 'player', 'player', 'player', 'professional', 'club'] as const);
     const basics = { userId, accountType, username: `u${serial}`, country: 'ES', sport: 'football' } as const;
-    const profile = { ...blankProfile(basics), ...anyTraits(dice, basics, now) };
+    const profile = { ...blankProfile(basics), ...anyTraits(dice, basics, now), ...fixed(serial) };
     const length = accountType === 'club' ? 0 : dice.pick([0, 1, 2, 8]);
     const entries = Array.from({ length }, (_, position) => anyEntry(dice, userId, position));
     const email = `${userId}@example.com`;

@@ -1,15 +1,12 @@
-import { differenceInYears } from 'date-fns/differenceInYears';
 import type { AccountType } from '../catalog/enums';
 import type { PlainDate } from '../common/replies';
 
 export const ADULT_AGE = 18;
 
-// Noon keeps a daylight-saving change from moving the date.
-const atNoon = (date: PlainDate): Date => new Date(`${date}T12:00:00`);
-
 /** Someone born on 29 February has their birthday on 1 March in other years. */
 export function ageOn(today: PlainDate, birthDate: PlainDate): number {
-  return differenceInYears(atNoon(today), atNoon(birthDate));
+  const years = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  return birthDate <= bornBy(today, years) ? years : years - 1;
 }
 
 /** The latest birth date of someone who is `age` or older today. It is for comparing, and may be a 29 February that never was. */

@@ -26,7 +26,11 @@ export function writeQuery(query: TermQuery, operators: Operators): string {
 }
 
 /** Exclusions go last, so that they are tested on few rows, and `EVERY_ROW` is read only if nothing else is asked. */
-function sidesOf(query: TermQuery, kept: TermQuery[] = [], dropped: TermQuery[] = []): [TermQuery[], TermQuery[]] {
+function sidesOf(
+  query: TermQuery,
+  kept: TermQuery[] = [],
+  dropped: TermQuery[] = [],
+): [TermQuery[], TermQuery[]] {
   if (typeof query === 'string' || 'any' in query) kept.push(query);
   else if ('all' in query) for (const part of query.all) sidesOf(part, kept, dropped);
   else {
