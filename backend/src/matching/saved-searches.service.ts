@@ -2,8 +2,8 @@ import { checkInput } from '@cantera/domain/input/check';
 import type { SavedSearchInput } from '@cantera/domain/matching/inputs';
 import { MOST_SAVED_SEARCHES } from '@cantera/domain/matching/limits';
 import type { SavedSearch } from '@cantera/domain/matching/replies';
-import { withoutBlanks, type Filters } from '@cantera/domain/search/editing';
-import type { OfferFilters } from '@cantera/domain/search/filters';
+import type { Filters } from '@cantera/domain/search/editing';
+import { statedFilters, type OfferFilters } from '@cantera/domain/search/filters';
 import { OfferFiltersInput, SearchFiltersInput } from '@cantera/domain/search/inputs';
 import { searchFaults } from '@cantera/domain/search/rules';
 import { Injectable } from '@nestjs/common';
@@ -28,7 +28,7 @@ const tooManySearches = (): Problem =>
 function checkedQuery({ target, query }: SavedSearchInput): Filters {
   const inputClass = target === 'people' ? SearchFiltersInput : OfferFiltersInput;
   const { input, faults } = checkInput<object>(inputClass, query, 'refuse');
-  const filters = withoutBlanks(input);
+  const filters = statedFilters<Filters>(input);
   const all = Object.entries({ ...searchFaults(filters), ...faults });
   refuseFaults(Object.fromEntries(all.map(([name, fault]) => [`query.${name}`, fault])));
   return filters;

@@ -4,7 +4,7 @@ import type { SearchTarget } from '../matching/inputs';
 import { OFFER_FILTERS } from '../offers/filters';
 import type { Card } from '../profiles/replies';
 import { filtersInUse } from './definitions';
-import { sortOf, type OfferFilters, type SearchFilters, type Sort } from './filters';
+import { sortOf, statedFilters, type OfferFilters, type SearchFilters, type Sort } from './filters';
 import { PEOPLE_FILTERS } from './people-filters';
 
 // How the app edits a search, of people or of offers.
@@ -26,7 +26,7 @@ type Account = Pick<Card, 'sport' | 'branch' | 'categoryCode' | 'region'>;
 export function startingSearch(account: Account): Filters {
   const branch = branchOf(account);
   // A mixed side takes anyone.
-  return withoutBlanks({
+  return statedFilters<Filters>({
     sport: account.sport,
     region: account.region,
     branch: branch === 'mixed' ? null : branch,
@@ -48,13 +48,10 @@ export const proRoleOf = (role: Role | undefined): ProRole | undefined =>
 
 export const hasPosition = (role: Role | undefined): boolean => role === undefined || role === 'player';
 
-export const withoutBlanks = (fields: FilterChanges): Filters =>
-  Object.fromEntries(Object.entries(fields).filter(([, value]) => Boolean(value) || value === 0));
-
 /** A change takes with it the filters that no longer make sense, such as another sport's position. */
 export function changeFilters(filters: Filters, changes: FilterChanges): Filters {
-  const { sport, role, lat, sort } = withoutBlanks({ ...filters, ...changes });
-  return withoutBlanks({
+  const { sport, role, lat, sort } = statedFilters<Filters>({ ...filters, ...changes });
+  return statedFilters<Filters>({
     ...filters,
     ...(sport !== filters.sport && { position: null, category: null }),
     ...(role !== filters.role && { specialty: null }),

@@ -1,6 +1,7 @@
 import { checkInput } from '@cantera/domain/input/check';
 import type { SearchTarget } from '@cantera/domain/matching/inputs';
-import { changeFilters, removing, withoutBlanks, type Filters } from '@cantera/domain/search/editing';
+import { changeFilters, removing, type Filters } from '@cantera/domain/search/editing';
+import { statedFilters } from '@cantera/domain/search/filters';
 import { OfferFiltersInput, SearchFiltersInput } from '@cantera/domain/search/inputs';
 import { searchFaults } from '@cantera/domain/search/rules';
 import { useRoute } from '@react-navigation/native';
@@ -14,7 +15,7 @@ function validFilters(target: SearchTarget, raw: object): Filters {
     target === 'people' ? SearchFiltersInput : OfferFiltersInput,
     raw,
   );
-  const filters = withoutBlanks({
+  const filters = statedFilters<Filters>({
     ...input,
     ...Object.fromEntries(Object.keys(faults).map((name) => [name, null])),
   });
