@@ -135,7 +135,7 @@ export function ProfileFields({
       <ChoiceField
         optional
         label={t('dominantSide')}
-        options={DOMINANT_SIDES.map((value) => ({ value, label: t(value) }))}
+        options={DOMINANT_SIDES.map((value) => ({ value, label: terms(value) }))}
         {...field('dominantSide')}
       />
     ),

@@ -13,7 +13,7 @@ export function Vitals({ profile }: { profile: ProfileDetails }): ReactElement |
   const figures = [
     { label: terms('age'), value: age },
     { label: t('height'), value: heightCm && t('centimetres', { count: heightCm }) },
-    { label: t('dominantSide'), value: dominantSide && t(dominantSide) },
+    { label: t('dominantSide'), value: dominantSide && terms(dominantSide) },
   ];
   return <FigureStrip figures={figures.flatMap(({ label, value }) => (value ? { label, value } : []))} />;
 }
