@@ -38,7 +38,6 @@ export function ProfileView({ profile }: { profile: ProfilePage }): ReactElement
       {bio && <LinkedText selectable text={bio} />}
       {!isPerson && me.accountType !== 'moderator' && <ClubOpenOffers clubId={profile.id} />}
       <BelowTheFold>
-        {' '}
         <CareerSection profile={profile} />
         {accountType === 'player' && <Qualifications entries={history} />}
         <SportFacts profile={profile} />

@@ -36,7 +36,6 @@ function DeletedRow({ entry }: { entry: DeletedEntry }): ReactElement {
         <EntrySummary entry={entry} profileSport={useMe().sport} />
       </Row>
       <RowActions>
-        {' '}
         <Row>
           <Column grow>
             <Text variant="caption" ink="muted">

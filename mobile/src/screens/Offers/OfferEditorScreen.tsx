@@ -26,24 +26,25 @@ function Editor({ opened }: { opened?: Offer }): ReactElement {
     <Screen scroll title={t(opened ? 'editOffer' : 'newOffer')} footer={<OfferEditorBar editor={editor} />}>
       {offer && <OfferStatusTag offer={offer} />}
       <OfferTextFields form={form} />
-      <BelowTheFold>
-        {' '}
+      <BelowTheFold needed={Boolean(form.failure)}>
         <OfferCriteriaFields form={form} />
         <OfferPlaceFields form={form} />
+        {offer && <FindCandidatesButton offer={offer} />}
+        {offer?.status === 'open' && (
+          <Button
+            variant="secondary"
+            icon="lock-closed-outline"
+            label={t('close')}
+            onPress={() => setClosing(true)}
+          />
+        )}
+        {offer && isClosing && (
+          <CloseOfferSheet offer={offer} onClosed={editor.onClosed} onClose={() => setClosing(false)} />
+        )}
+        {offer && (
+          <Button variant="danger" icon="trash-outline" label={t('delete')} onPress={editor.remove} />
+        )}
       </BelowTheFold>
-      {offer && <FindCandidatesButton offer={offer} />}
-      {offer?.status === 'open' && (
-        <Button
-          variant="secondary"
-          icon="lock-closed-outline"
-          label={t('close')}
-          onPress={() => setClosing(true)}
-        />
-      )}
-      {offer && isClosing && (
-        <CloseOfferSheet offer={offer} onClosed={editor.onClosed} onClose={() => setClosing(false)} />
-      )}
-      {offer && <Button variant="danger" icon="trash-outline" label={t('delete')} onPress={editor.remove} />}
     </Screen>
   );
 }

@@ -65,8 +65,7 @@ export default function ProfileEditScreen({ navigation }: ScreenProps<'ProfileEd
           onPress={() => navigation.navigate('Verification')}
         />
       )}
-      <BelowTheFold>
-        {' '}
+      <BelowTheFold needed={Boolean(form.failure)}>
         <Panel title={t('sportData')}>
           <ProfileFields form={form} names={SPORT_DATA[accountType]} />
         </Panel>
