@@ -142,16 +142,16 @@ test('applying from a card past the limit shows the upgrade prompt, and the offe
   await expect(shown(page, 'Ficha en vigor.')).toBeVisible();
 });
 
-test("a professional's offers start with their own role, and one tap shows the rest", async ({
+test("a professional's offers start with their own role, and the rest follow", async ({
   server,
   openApp,
 }) => {
   const club = await server.club();
+  await publishOffer(club, { title: 'Fisio para los partidos', targetRole: 'physio', lat: 40.6 });
   await publishOffer(club);
-  await publishOffer(club, { title: 'Fisio para los partidos', targetRole: 'physio' });
   const page = await openApp(await server.professional({ proRole: 'physio' }), '/offers', IN_MADRID);
-  await expect(shown(page, 'Fisio para los partidos')).toBeVisible();
-  await expect(shown(page, KEEPER)).toHaveCount(0);
-  await button(page, /^Quitar.*Fisioterapeuta/).click();
-  await expect(shown(page, KEEPER)).toBeVisible();
+  const titles = shown(page, /^(Fisio|Portera) para/);
+  await expect(titles).toHaveText(['Fisio para los partidos', KEEPER]);
+  await button(page, 'Quitar «Para mí»').click();
+  await expect(titles).toHaveText([KEEPER, 'Fisio para los partidos']);
 });
