@@ -155,7 +155,8 @@ test('from the profile, a pasted career of 12 lines and one more spell each take
   );
   await expect(box(page, 'Tu lista')).not.toBeEmpty();
   const saveTaps = await tapInTurn(['Revisar', 'Guardar 12 entradas'].map((name) => button(page, name)));
-  await expect(shown(page, /^CD Pueblo [A-L]$/)).toHaveCount(12);
+  // The last club is in the summary too.
+  await expect(shown(page, /^CD Pueblo [A-L]$/)).toHaveCount(12 + 1);
   await expect(page).toHaveURL(/\/profile$/);
   expect(pasteTaps + saveTaps).toBeLessThanOrEqual(5);
 
@@ -165,7 +166,7 @@ test('from the profile, a pasted career of 12 lines and one more spell each take
   await page.keyboard.type('UD Páramo');
   await button(page, 'Guardar').click();
   await expect(page).toHaveURL(/\/profile$/);
-  await expect(shown(page, /^UD Páramo$/)).toBeVisible();
+  await expect(shown(page, /^UD Páramo$/).first()).toBeVisible();
 });
 
 test("a season's stats show on the profile", async ({ server, openApp }) => {

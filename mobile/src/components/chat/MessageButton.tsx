@@ -4,10 +4,13 @@ import { useStartConversation } from '../../hooks/useConversations';
 import { useChatTexts } from '../../i18n/chat';
 import { Button } from '../ui/Button';
 
-type Props = { userId: string } & Pick<ComponentProps<typeof Button>, 'variant' | 'compact' | 'grow'>;
+type Props = { userId: string; wordsOnly?: boolean } & Pick<
+  ComponentProps<typeof Button>,
+  'variant' | 'compact' | 'grow'
+>;
 
 /** Opens the conversation with an account, starting it if need be. */
-export function MessageButton({ userId, ...look }: Props): ReactElement {
+export function MessageButton({ userId, wordsOnly, ...look }: Props): ReactElement {
   const t = useChatTexts();
   const navigation = useNavigation();
   const start = useStartConversation();
@@ -18,7 +21,7 @@ export function MessageButton({ userId, ...look }: Props): ReactElement {
       grow
       compact
       {...look}
-      icon="chatbubble-outline"
+      icon={wordsOnly ? undefined : 'chatbubble-outline'}
       label={t('message')}
       busy={start.isPending}
       onPress={open}
