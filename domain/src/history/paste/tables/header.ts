@@ -86,7 +86,8 @@ function whatIsListed(columns: Table['columns'], above: Section): Table['lists']
     (has('joined') || (has('from') && has('to') && (has('fee') || (has('season') && has('date')))))
   )
     return 'transfers';
-  if (has('qualification') || (above.kind === 'qualification' && !has('club'))) return 'qualifications';
+  if (has('qualification') || (above.kind === 'qualification' && has('name', 'trophy')))
+    return 'qualifications';
   const prizeAt = columns.findIndex((column) => column === 'trophy' || column === 'award');
   const clubAt = columns.findIndex((column) => column === 'club' || column === 'selection');
   if (prizeAt >= 0) return clubAt >= 0 && clubAt < prizeAt && above.kind !== 'trophy' ? 'both' : 'trophies';

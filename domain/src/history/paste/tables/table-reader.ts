@@ -138,8 +138,7 @@ export class TableReader {
   private statementsIn(cell: CellOf, row: string[], cells: string[]): Statement[] {
     const { lists, columns } = this.table;
     const prize = cell(...PRIZE_COLUMNS, 'qualification');
-    if (lists === 'qualifications')
-      return [this.entry('qualification', prize || cell('name', 'season'), cell)];
+    if (lists === 'qualifications') return [this.entry('qualification', prize || cell('name'), cell)];
     if (lists === 'trophies' && (prize || cell('name') || !cell('club'))) {
       const trophy = this.entry('trophy', prize || cell('name'), cell);
       trophy.fields.wonWith = cell('wonWith', 'club', 'selection') || undefined;
