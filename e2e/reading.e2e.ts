@@ -12,7 +12,7 @@ test('a link opens from a message, a bio and an offer, and a tall text is folded
   const ana = await server.player();
   const offerId = await publishOffer(club, { description: `Así entrenamos: ${VIDEO}.` });
   const { id } = (await club.post('/conversations', { userId: ana.id })).body;
-  await club.post(`/conversations/${id}/messages`, { body: `Mira ${VIDEO}` });
+  await ana.post(`/conversations/${id}/messages`, { body: `Mira ${VIDEO}` });
   await ana.post('/posts', { text: `Arriba${'\n'.repeat(1980)}Abajo` });
 
   const page = await openApp(ana);

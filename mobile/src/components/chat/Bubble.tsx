@@ -58,7 +58,7 @@ export function MessageBubble({ message, onHold }: { message: Message; onHold?: 
   return (
     <View style={[styles.line, own && styles.ownLine]}>
       {onHold ? (
-        <Holdable hint={t('editing')} onHold={onHold}>
+        <Holdable label={message.body} hint={t('editing')} onHold={onHold}>
           {bubble}
         </Holdable>
       ) : (

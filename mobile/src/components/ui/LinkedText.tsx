@@ -82,6 +82,7 @@ export function LinkedText({ text, mentionedUsernames = [], ...look }: Props): R
 }
 
 const styles = StyleSheet.create({
-  link: { textDecorationLine: 'underline' },
-  fold: { alignSelf: 'flex-start', justifyContent: 'center' },
+  // Both take taps where the text around them lets taps through.
+  link: { textDecorationLine: 'underline', pointerEvents: 'auto' },
+  fold: { alignSelf: 'flex-start', justifyContent: 'center', pointerEvents: 'auto' },
 });
