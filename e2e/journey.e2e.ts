@@ -87,5 +87,5 @@ test('a new club publishes an offer, a new player applies, and the club finds an
   await tap(club, 'Preseleccionar');
 
   await player.goto('/my-applications');
-  await expect(shown(player, /^Preselecci/)).toBeVisible();
+  await expect(shown(player, 'Preseleccionada')).toBeVisible();
 });
