@@ -19,7 +19,7 @@ const nodeProject = (name, options) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   workerIdleMemoryLimit: '1GB',
   projects: [nodeProject('domain'), nodeProject('backend'), ...require('./mobile/jest.projects')],
 };

@@ -26,7 +26,7 @@ beforeAll(async () => {
     const [first] = await times(10, () => scene.player(ALERTED));
     await saveSearch(first, 'offers', { sport: 'football' });
   }
-}, 180_000);
+});
 afterEach(async () => {
   await Promise.all(running.splice(0).map((server) => server.stop('SIGKILL')));
   await scene.db.run(sql`DELETE FROM notifications`);
@@ -74,7 +74,7 @@ test('killed after the publish, and again as the notices go out, the server tell
   await start();
   await until(async () => !(await isPending()));
   expect(await tallies()).toEqual(Array(AUDIENCE).fill({ notices: 1, offers: 1 }));
-}, 180_000);
+});
 
 (POSTGRES_URL ? test.each : test.skip.each)([
   [1, 1],
@@ -89,5 +89,4 @@ test('killed after the publish, and again as the notices go out, the server tell
     await until(async () => !(await isPending()));
     expect(await tallies()).toEqual(Array(AUDIENCE).fill({ notices, offers: notices }));
   },
-  180_000,
 );

@@ -146,7 +146,7 @@ test("30 days on, none of a deleted account's text or files is left, and other p
   expect(titles).toEqual([herClub.username, 'Deleted user', 'Deleted user']);
   const anonymous = { reporter: null, reason: null, text: 'Mi partido' };
   expect((await ok(moderator.get('/staff/reports'))).items).toMatchObject([anonymous, anonymous]);
-}, 120_000);
+});
 
 test('a minor is erased within a day, and an adult is not yet', async () => {
   const minor = await server.player({ birthDate: `${new Date().getFullYear() - 16}-01-01` });

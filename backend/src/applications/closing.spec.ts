@@ -97,7 +97,7 @@ test('a closing that fails between batches is finished later, and leaves newer a
   expect((await club.get(path)).body.counts).toMatchObject({ submitted: 1, rejected: 55 });
   for (const { player, conversationId } of others)
     expect(await messagesOf(player, conversationId)).toEqual(['Gracias']);
-}, 60_000);
+});
 
 test('whoever applies as the offer closes is refused or answered', async () => {
   const { club, offerId } = await oneApplicant(server);

@@ -51,4 +51,4 @@ test('a long export has every applicant once, in the order of the list', async (
   const exported = rowsOf((await club.get(`${path}/export`)).text).map(({ Username }) => Username);
   expect(exported).toHaveLength(206);
   expect(exported).toEqual((await everyPage(club, path)).map(({ applicant }) => applicant.username));
-}, 90_000);
+});

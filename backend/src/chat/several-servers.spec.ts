@@ -49,5 +49,5 @@ import * as backend from '../testing';
     const again = await connect(second.url, club.token());
     const [heard] = await Promise.all([next(again, 'message.new'), chat.say(ana, 'Sigo aquí')]);
     expect(heard.body).toBe('Sigo aquí');
-  }, 30_000);
+  });
 });

@@ -5,8 +5,6 @@ import supertest from 'supertest';
 import { createTestDatabase } from '../../test/postgres';
 import { runCantera, spawnServer, type ServerProcess } from '../../test/server-process';
 
-jest.setTimeout(120_000);
-
 const email = 'staff@example.com';
 let postgres: Awaited<ReturnType<typeof createTestDatabase>>;
 let env: NodeJS.ProcessEnv;

@@ -4,12 +4,7 @@ import { placeAt } from './places';
 
 test.each([
   ['Cancún, nearer to the capital of Yucatán', 21.16, -86.84, { region: 'MX-ROO', city: 'Cancún' }],
-  [
-    'Jerez',
-    36.68,
-    -6.14,
-    { region: 'ES-CA', city: 'Jerez de la Frontera' },
-  ],
+  ['Jerez', 36.68, -6.14, { region: 'ES-CA', city: 'Jerez de la Frontera' }],
   ['a village far from any city', 41.08, -3.62, { region: 'ES-M', city: null }],
   ['the sea off Barcelona', 41.34, 2.26, { region: 'ES-B', city: 'Barcelona' }],
 ])('%s', (_name, lat, lng, place) => {

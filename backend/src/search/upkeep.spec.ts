@@ -96,7 +96,7 @@ test('the longest career of the longest names is indexed whole', async () => {
   await player.post('/me/history/import', { entries }).expect(201);
   for (const { name } of [entries[0], entries[499]])
     expect(await idsOf(scout, { playedAt: name })).toEqual([player.id]);
-}, 30_000);
+});
 
 test('cantera reindex takes up direct edits while the server runs', async () => {
   const [scout, player] = [await server.club(), await server.player({ displayName: 'Antigua' })];
@@ -108,7 +108,7 @@ test('cantera reindex takes up direct edits while the server runs', async () => 
     [player.id],
     [],
   ]);
-}, 60_000);
+});
 
 test('a start rebuilds an index of another layout, with progress, and the next start does not', async () => {
   const [scout, player] = [await server.club(), await server.player({ displayName: 'Perdida' })];
@@ -120,7 +120,7 @@ test('a start rebuilds an index of another layout, with progress, and the next s
     expect(/search index: (\d+) of \1 accounts/.test(started.log.text)).toBe(rebuilds);
   }
   expect(await idsOf(scout, { q: 'perdida' })).toEqual([player.id]);
-}, 60_000);
+});
 
 test('no two values of any fields share a term', () => {
   const fields =

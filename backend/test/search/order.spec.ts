@@ -21,7 +21,6 @@ import { anyOfferFilters, anyPeopleFilters } from './random-filters';
 const server = useServer();
 const dice = new Dice(Number(process.env.SEARCH_SEED ?? 20_270_110));
 const [NOW, TODAY] = ['2031-03-01T19:00:00Z', '2031-03-01'];
-jest.setTimeout(120_000);
 
 interface Searcher extends Actor {
   seesMinors: boolean;
@@ -76,7 +75,7 @@ beforeAll(async () => {
     Object.assign(person, traits);
   }
   for (const actor of actors) crowd.push(await stored(actor));
-}, 120_000);
+});
 
 const peopleFound = (searcher: Searcher, filters: SearchFilters): Member[] =>
   crowd.filter(

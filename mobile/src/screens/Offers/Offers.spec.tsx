@@ -8,7 +8,6 @@ import OfferDetailScreen from './OfferDetailScreen';
 import OfferEditorScreen from './OfferEditorScreen';
 
 jest.mock('../../services/location', () => ({ findDevice: jest.fn(async () => null) }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'MapView',

@@ -3,7 +3,6 @@ import { anAccount, renderScreen } from '../../../test/render';
 import { calls, serve } from '../../../test/scripted-server';
 import OnboardingScreen from './OnboardingScreen';
 
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: async () => ({ granted: false }) }));
 jest.mock('../../components/map/PlacePicker', () => ({ PlacePicker: () => null }));
 
