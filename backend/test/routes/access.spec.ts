@@ -1,6 +1,7 @@
 import { useServer } from '../harness';
-import { callOf, openApiOf, OUTSIDERS, routeCases, ROUTES, send } from './route-table';
+import { callOf, openApiOf, routeCases, ROUTES, send } from './route-table';
 import { BIRTH_DATE, HOME, LICENCE, setScene } from './scene';
+import { OUTSIDERS } from './table/entry';
 
 const server = useServer();
 
