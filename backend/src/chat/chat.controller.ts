@@ -10,12 +10,14 @@ import { IdParam } from '../common/http/params';
 import type { Viewer } from '../common/viewer';
 import { ConversationsService } from './conversations.service';
 import { MessagesService } from './messages.service';
+import { ReadReceiptsService } from './read-receipts.service';
 
 @Controller()
 export class ChatController {
   constructor(
     private readonly conversations: ConversationsService,
     private readonly messages: MessagesService,
+    private readonly receipts: ReadReceiptsService,
   ) {}
 
   @Get('conversations')
@@ -75,7 +77,7 @@ export class ChatController {
     @IdParam() id: string,
     @Body() { upToSequence }: ReadInput,
   ): Promise<ReadReceipt> {
-    return this.messages.markRead(viewer, id, upToSequence);
+    return this.receipts.markRead(viewer, id, upToSequence);
   }
 
   @Patch('messages/:id')

@@ -10,6 +10,7 @@ import { notAllowed, notFound } from '../common/problem';
 import { toProblem } from '../common/to-problem';
 import type { Viewer } from '../common/viewer';
 import { MessagesService } from './messages.service';
+import { ReadReceiptsService } from './read-receipts.service';
 import { SocketAccess, socketLanguage } from './socket-access';
 import { SocketRooms } from './socket-rooms';
 
@@ -37,13 +38,14 @@ export class ChatGateway implements OnGatewayInit<Server> {
     },
     'message.read': (viewer, payload) => {
       const { conversationId, upToSequence } = parseInput(ReadEvent, payload);
-      return this.messages.markRead(viewer, conversationId, upToSequence);
+      return this.receipts.markRead(viewer, conversationId, upToSequence);
     },
   };
 
   constructor(
     private readonly access: SocketAccess,
     private readonly messages: MessagesService,
+    private readonly receipts: ReadReceiptsService,
     private readonly rooms: SocketRooms,
   ) {}
 

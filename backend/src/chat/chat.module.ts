@@ -9,6 +9,7 @@ import { Circulars } from './circulars';
 import { ConversationOpener } from './conversation-opener';
 import { ConversationsService } from './conversations.service';
 import { MessagesService } from './messages.service';
+import { ReadReceiptsService } from './read-receipts.service';
 import { SocketAccess } from './socket-access';
 import { SocketRooms } from './socket-rooms';
 import { UnreadController } from './unread.controller';
@@ -22,6 +23,7 @@ import { UnreadController } from './unread.controller';
     ConversationOpener,
     ConversationsService,
     MessagesService,
+    ReadReceiptsService,
     SocketAccess,
     SocketRooms,
   ],

@@ -1,8 +1,9 @@
 import sql from 'sql-template-tag';
 import { everyPage, PASSWORD, times, useServer, type Actor } from '../../test/harness';
 import { applyTo, publishOffer } from '../../test/offers';
-import { chatBetween } from '../../test/sockets';
+import { chatBetween, connect, next } from '../../test/sockets';
 import { AccountLifecycle } from '../common/account-lifecycle';
+import { READ_AT_ONCE } from './read-receipts.service';
 
 const server = useServer();
 
@@ -103,6 +104,22 @@ describe('messages', () => {
     await ana.patch(`/messages/${id}`, { body: 'A las 7' }).expect(409);
     expect(await chat.seenBy(club)).toMatchObject([
       { body: 'A las 6', editedAt: expect.any(String), readAt: expect.any(String) },
+    ]);
+  });
+
+  test('a long backlog is read in batches, and the sender hears how far each got', async () => {
+    const { ana, club, chat } = await pair();
+    const bodies = Array.from({ length: READ_AT_ONCE + 3 }, (_, index) => `Mensaje ${index}`);
+    for (const body of bodies) await chat.say(ana, body);
+    const socket = await connect(server.url, ana.token());
+    const upToSequence = bodies.length - 1;
+    const { body } = await club.post(`${chat.path}/read`, { upToSequence }).expect(200);
+    expect(body.upToSequence).toBe(upToSequence);
+    expect((await unreadOf(club)).messages).toBe(1);
+    while (socket.heard.length < 2) await next(socket, 'message.read');
+    expect(socket.heard).toEqual([
+      ['message.read', { ...body, upToSequence: READ_AT_ONCE }],
+      ['message.read', body],
     ]);
   });
 

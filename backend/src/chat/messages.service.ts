@@ -1,11 +1,9 @@
 import type { MessageInput } from '@cantera/domain/chat/inputs';
-import type { Message, ReadReceipt } from '@cantera/domain/chat/replies';
+import type { Message } from '@cantera/domain/chat/replies';
 import type { Page } from '@cantera/domain/common/replies';
 import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
-import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
-import { forUpdate } from '../common/database/dialect';
 import { withoutKey } from '../common/http/once';
 import { newId } from '../common/ids';
 import { LiveEvents } from '../common/live-events';
@@ -103,32 +101,6 @@ export class MessagesService {
     const message = toMessage(row);
     for (const id of [otherId, viewer.id]) this.live.send(id, 'message.edited', message);
     return message;
-  }
-
-  markRead(viewer: Viewer, conversationId: string, upTo?: number | null): Promise<ReadReceipt> {
-    return this.db.transaction(async () => {
-      // The conversation is locked before its messages, as in a send, so that the two never wait for each other.
-      const { otherId, lastSequence, isOpen } = found(
-        await this.db.one<{ otherId: string; lastSequence: number; isOpen: boolean | 0 | 1 }>(sql`
-          SELECT ${otherThan(viewer.id)} AS "otherId", c."lastSequence", ${isOpenTo(viewer.id)} AS "isOpen"
-          FROM conversations c WHERE c.id = ${conversationId} AND ${hasMember(viewer.id)}
-          ${forUpdate(this.db)}`),
-      );
-      const upToSequence = Math.min(upTo ?? lastSequence, lastSequence);
-      const receipt = { conversationId, readerId: viewer.id, upToSequence, readAt: toInstant(viewer.now) };
-      const count = await this.db.run(sql`
-        UPDATE messages SET "readAt" = ${viewer.now}
-        WHERE "conversationId" = ${conversationId} AND "senderId" = ${otherId} AND "readAt" IS NULL AND sequence <= ${upToSequence}`);
-      if (count === 0) return receipt;
-      const unread = viewer.id < otherId ? sql`"firstUnread"` : sql`"secondUnread"`;
-      const conversation = await this.db.one<{ unread: number }>(
-        sql`UPDATE conversations SET ${unread} = ${unread} - ${count} WHERE id = ${conversationId} RETURNING ${unread} AS unread`,
-      );
-      if (conversation?.unread === 0) await this.notifier.markConversationRead(viewer.id, conversationId);
-      for (const id of isOpen ? [otherId, viewer.id] : [viewer.id])
-        this.live.send(id, 'message.read', receipt);
-      return receipt;
-    });
   }
 
   /** Throws for a repeated `clientId` too, so that the sequence and the count roll back. */

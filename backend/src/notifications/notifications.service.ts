@@ -12,6 +12,7 @@ import { existsFor, visibleTo } from '../profiles/visibility';
 import { toInstant } from '../common/clock';
 import { Database } from '../common/database/database';
 import type { RawRow } from '../common/database/rows';
+import { inTurns } from '../common/in-turns';
 import { OFFER_NAME_COLUMNS, toOfferName, type OfferNameRow } from '../common/offer-names';
 import { newestFirst, toPage } from '../common/paging';
 import { found } from '../common/problem';
@@ -24,6 +25,8 @@ import {
   type Restriction,
 } from '../profiles/card-rows';
 import type { Notification as StoredNotification } from './entities/notification.entity';
+
+export const READ_AT_ONCE = 500;
 
 type Row = Omit<RawRow<StoredNotification>, 'userId' | 'actorId'> &
   CardRow &
@@ -72,10 +75,12 @@ export class NotificationsService {
     );
   }
 
-  async markRead(viewer: Viewer, upToId?: string | null): Promise<void> {
-    await this.db.run(sql`
-      UPDATE notifications SET read = TRUE
-      WHERE "userId" = ${viewer.id} AND read = FALSE ${upToId ? sql`AND id <= ${upToId}` : empty}`);
+  markRead(viewer: Viewer, upToId?: string | null): Promise<void> {
+    const markOldest = sql`
+      UPDATE notifications SET read = TRUE WHERE id IN (
+        SELECT id FROM notifications WHERE "userId" = ${viewer.id} AND read = FALSE ${upToId ? sql`AND id <= ${upToId}` : empty}
+        ORDER BY id LIMIT ${raw(String(READ_AT_ONCE))})`;
+    return inTurns(async () => (await this.db.run(markOldest)) === READ_AT_ONCE);
   }
 
   countProfileViewers(viewer: Viewer): Promise<number> {

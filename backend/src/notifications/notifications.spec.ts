@@ -1,6 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { everyPage, times, useServer, type Actor } from '../../test/harness';
 import { chatBetween, connect, next } from '../../test/sockets';
+import { insertMany } from '../common/database/insert-many';
+import { newId } from '../common/ids';
+import { Notification } from './entities/notification.entity';
+import { READ_AT_ONCE } from './notifications.service';
 
 const server = useServer();
 
@@ -28,6 +32,16 @@ test('they page newest first, and are read up to the one that was shown', async 
   expect(await unreadOf(ana)).toBe(2);
   await ana.post('/notifications/read').expect(204);
   expect(await unreadOf(ana)).toBe(0);
+});
+
+test('more than a batch of them are all read at once', async () => {
+  const [ana, club] = [await server.player(), await server.club()];
+  const ids = Array.from({ length: READ_AT_ONCE + 2 }, () => newId());
+  const notice = { userId: ana.id, actorId: club.id, type: 'view', targetId: club.id, detail: null } as const;
+  const rows = ids.map((id) => ({ ...notice, id, read: false, createdAt: server.clock.now() }));
+  await insertMany(server.db, Notification, rows);
+  await ana.post('/notifications/read', { upToId: ids.at(-2) }).expect(204);
+  expect(await unreadOf(ana)).toBe(1);
 });
 
 test('those from blocked and hidden accounts are neither listed nor counted', async () => {
