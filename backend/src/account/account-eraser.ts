@@ -24,6 +24,8 @@ const BULK: Record<string, string[]> = {
   messages: ['senderId'],
   comments: ['authorId'],
   posts: ['authorId'],
+  follows: ['followerId', 'followeeId'],
+  likes: ['userId'],
   shelved_follows: ['followerId', 'followeeId'],
   shelved_likes: ['userId'],
   profile_views: ['viewedId', 'viewerId'],
@@ -104,6 +106,7 @@ export class AccountEraser implements OnApplicationBootstrap, OnModuleDestroy {
   private async erase(id: string): Promise<void> {
     for (const [table, columns] of Object.entries(BULK))
       for (const column of columns) await eraseInTurns(this.db, table, sql`${raw(`"${column}"`)} = ${id}`);
+    await this.lifecycle.enter('thinning', id);
     await this.db.transaction(async () => {
       await this.db.lockAccounts(id);
       if (!(await this.db.one(sql`SELECT 1 FROM users WHERE id = ${id}`))) return;

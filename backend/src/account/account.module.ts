@@ -8,13 +8,14 @@ import { AccountController } from './account.controller';
 import { OwnAccountService } from './own-account.service';
 import { RecoveryController } from './recovery.controller';
 import { RecoveryService } from './recovery.service';
+import { RedatedTies } from './redated-ties';
 import { ShelvedTies } from './shelved-ties';
 import { SuspendedAccountController } from './suspended-account.controller';
 
 @Module({
   imports: [AuthModule, CommonModule, ProfilesModule],
   controllers: [AccountController, RecoveryController, SuspendedAccountController],
-  providers: [AccountEraser, AccountStanding, OwnAccountService, RecoveryService, ShelvedTies],
+  providers: [AccountEraser, AccountStanding, OwnAccountService, RecoveryService, RedatedTies, ShelvedTies],
   exports: [AccountEraser, AccountStanding],
 })
 export class AccountModule {}

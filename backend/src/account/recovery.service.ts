@@ -2,17 +2,16 @@ import type { PasswordInput, RecoveryInput } from '@cantera/domain/accounts/inpu
 import type { RecoveryCodeReply, SessionReply } from '@cantera/domain/accounts/replies';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { AccountsService, suspended } from '../auth/accounts.service';
+import { AccountsService, BARRED, suspended, type Credentials } from '../auth/accounts.service';
 import { Passwords } from '../auth/passwords';
 import { SessionsService } from '../auth/sessions.service';
 import { Database } from '../common/database/database';
 import { Problem } from '../common/problem';
 import type { Viewer } from '../common/viewer';
-import type { User } from '../profiles/entities/user.entity';
 import { OwnAccountService } from './own-account.service';
 import { hashOfRecoveryCode, newRecoveryCode } from './recovery-codes';
 
-type Holder = Pick<User, 'id' | 'suspendedAt' | 'suspensionReason'> & { username: string };
+type Holder = Pick<Credentials, 'id' | 'suspensionReason' | 'username' | 'barred'>;
 
 const wrongCode = (): Problem =>
   new Problem(401, 'wrong_credentials', {
@@ -48,8 +47,8 @@ export class RecoveryService {
     return this.db.transaction(async () => {
       // Read again under the lock: the code may have been used during the hashing.
       await this.db.lockAccounts(id);
-      const { username, suspendedAt, suspensionReason } = await this.holderOf(email, code);
-      if (suspendedAt !== null) throw suspended(suspensionReason ?? null);
+      const { username, barred, suspensionReason } = await this.holderOf(email, code);
+      if (barred) throw suspended(suspensionReason ?? null);
       await this.accounts.replacePassword(id, passwordHash);
       return this.sessions.start({ id, username });
     });
@@ -57,7 +56,7 @@ export class RecoveryService {
 
   private async holderOf(email: string, code: string): Promise<Holder> {
     const holder = await this.db.one<Holder>(sql`
-      SELECT u.id, u."suspendedAt", u."suspensionReason", p.username
+      SELECT u.id, u."suspensionReason", p.username, ${BARRED}
       FROM users u JOIN profiles p ON p."userId" = u.id JOIN recovery_codes r ON r."userId" = u.id
       WHERE u.email = ${email} AND u."deletedAt" IS NULL AND r."codeHash" = ${hashOfRecoveryCode(code)}`);
     if (!holder) throw wrongCode();

@@ -11,6 +11,7 @@ import { weekOf } from '../profiles/activity';
 import { blankProfile, type ProfileBasics } from '../profiles/blank-profile';
 import { Profile } from '../profiles/entities/profile.entity';
 import { ProfileEvents } from '../profiles/profile-events';
+import { UNSETTLED } from '../profiles/visibility';
 import type { User } from '../profiles/entities/user.entity';
 import { Passwords } from './passwords';
 import { SessionsService } from './sessions.service';
@@ -39,6 +40,11 @@ export const suspended = (reason: string | null): Problem =>
     },
     { extra: { reason } },
   );
+
+/** A column for the `users` row `u`: it is suspended, or was until a moment ago and is not yet shown again. */
+export const BARRED = sql`(u."suspendedAt" IS NOT NULL OR u.id IN (${UNSETTLED})) AS barred`;
+
+export type Credentials = User & { username: string; barred: boolean | 0 | 1 };
 
 @Injectable()
 export class AccountsService {
@@ -74,7 +80,7 @@ export class AccountsService {
 
   signIn(credentials: SignInInput): Promise<SessionReply> {
     return this.withCredentials(credentials, async (user) => {
-      if (user.suspendedAt !== null) throw suspended(user.suspensionReason ?? null);
+      if (user.barred) throw suspended(user.suspensionReason ?? null);
       return this.sessions.start({ id: user.id, username: user.username });
     });
   }
@@ -82,7 +88,7 @@ export class AccountsService {
   /** Checks an e-mail and a password, and runs `work` in a transaction that has locked their account. */
   async withCredentials<Result>(
     { email, password }: SignInInput,
-    work: (user: User & { username: string }) => Promise<Result>,
+    work: (user: Credentials) => Promise<Result>,
   ): Promise<Result> {
     const checked = await this.credentialsOf(email);
     const matches = await this.passwords.matches(password, checked?.passwordHash);
@@ -111,8 +117,9 @@ export class AccountsService {
     });
   }
 
-  private credentialsOf(email: string): Promise<(User & { username: string }) | undefined> {
+  private credentialsOf(email: string): Promise<Credentials | undefined> {
     return this.db.one(sql`
-      SELECT u.*, p.username FROM users u JOIN profiles p ON p."userId" = u.id WHERE u.email = ${email} AND u."deletedAt" IS NULL`);
+      SELECT u.*, p.username, ${BARRED}
+      FROM users u JOIN profiles p ON p."userId" = u.id WHERE u.email = ${email} AND u."deletedAt" IS NULL`);
   }
 }

@@ -4,11 +4,16 @@ import type { Database } from '../common/database/database';
 import { found } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { crowdCount, storedCount, unlessCrowd } from '../profiles/crowds';
-import { countVisible } from '../profiles/visibility';
+import { countVisible, UNSETTLED } from '../profiles/visibility';
 
 /** Whether the viewer follows the `profiles` row aliased `p`. */
 export const isFollowedBy = (viewer: Viewer): Sql =>
   sql`(SELECT 1 FROM follows f WHERE f."followerId" = ${viewer.id} AND f."followeeId" = p."userId") IS NOT NULL`;
+
+/** Everyone sees all their own followers: a block ends a follow, and a minor's follow lifts the shield. */
+const ownFollowers = (accountId: string): Sql => sql`
+  ${storedCount('follows', accountId)} - (SELECT COUNT(*) FROM (${UNSETTLED}) gone
+    WHERE (SELECT 1 FROM follows t WHERE t."followerId" = gone.id AND t."followeeId" = ${accountId}) = 1)`;
 
 /** They leave out whoever the viewer cannot see. */
 export async function followCounts(
@@ -18,10 +23,9 @@ export async function followCounts(
 ): Promise<Pick<ProfilePage, 'followerCount' | 'followingCount'>> {
   const count = (rows: Sql, column: string): Sql =>
     countVisible(db, viewer, sql`FROM follows f WHERE ${rows}`, column);
-  // Everyone sees all their own followers: a block ends a follow, and a minor's follow lifts the shield.
   const followers =
     accountId === viewer.id
-      ? storedCount('follows', accountId)
+      ? ownFollowers(accountId)
       : unlessCrowd(
           viewer,
           'follows',

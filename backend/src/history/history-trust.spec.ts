@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { everyPage, times, useServer, type Actor } from '../../test/harness';
 import { addEntry as add, answer, asked, confirmed, heardBy } from '../../test/history';
 import { AccountLifecycle } from '../common/account-lifecycle';
-import { ConfirmedNames } from './confirmed-names';
+import { ConfirmedEntries } from './confirmed-entries';
 import { StoredAlert } from './entities/stored-alert.entity';
 
 const server = useServer();
@@ -128,7 +128,7 @@ test("a confirmed spell follows its club's name, and outlives the club", async (
   await asked(owner, club);
   await server.db.transaction(async () => {
     await server.setProfile(club.id, { displayName: 'Unión Villabajo' });
-    await server.app.get(ConfirmedNames).follow(club.id);
+    await server.app.get(ConfirmedEntries).followName(club.id);
   });
   await server.db.transaction(async () => {
     await server.app.get(AccountLifecycle).enter('erasing', club.id);

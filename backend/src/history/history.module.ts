@@ -4,9 +4,8 @@ import { NotificationsModule } from '../notifications/notifications.module';
 import { ProfilesModule } from '../profiles/profiles.module';
 import { StatsModule } from '../stats/stats.module';
 import { ClubMembers } from './club-members';
-import { ConfirmationRecall } from './confirmation-recall';
 import { ConfirmationsService } from './confirmations.service';
-import { ConfirmedNames } from './confirmed-names';
+import { ConfirmedEntries } from './confirmed-entries';
 import { EntryVersions } from './entry-versions';
 import { HistoryAlerts } from './history-alerts';
 import { HistoryImportController } from './history-import.controller';
@@ -22,9 +21,8 @@ import { SignedSpells } from './signed-spells';
   controllers: [HistoryController, HistoryImportController, HistoryTrustController],
   providers: [
     ClubMembers,
-    ConfirmationRecall,
     ConfirmationsService,
-    ConfirmedNames,
+    ConfirmedEntries,
     EntryVersions,
     HistoryAlerts,
     HistoryImportService,
@@ -32,6 +30,6 @@ import { SignedSpells } from './signed-spells';
     OwnHistoryService,
     SignedSpells,
   ],
-  exports: [ConfirmationRecall, ConfirmedNames, HistoryStore, SignedSpells],
+  exports: [ConfirmedEntries, HistoryStore, SignedSpells],
 })
 export class HistoryModule {}

@@ -6,6 +6,8 @@ import { copyFile } from 'node:fs/promises';
 import sql, { type Sql } from 'sql-template-tag';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Database } from '../common/database/database';
+import { ERASED_AT_ONCE } from '../common/database/erase-in-turns';
+import { inBatches } from '../common/database/in-batches';
 import { isOneOf } from '../common/database/lists';
 import { invalid } from '../common/problem';
 import { Upload } from './entities/upload.entity';
@@ -23,7 +25,14 @@ export class MediaClaims {
     private readonly files: MediaFiles,
     lifecycle: AccountLifecycle,
   ) {
-    lifecycle.on(['erasing'], (accountId) => this.discardWhere(sql`"ownerId" = ${accountId}`));
+    lifecycle.on(['thinning'], (accountId) => {
+      const some = sql`id IN (SELECT id FROM uploads WHERE "ownerId" = ${accountId} LIMIT ${ERASED_AT_ONCE})`;
+      return inBatches(db, async () => (await this.discardWhere(some)) > 0);
+    });
+    lifecycle.on(
+      ['erasing'],
+      async (accountId) => void (await this.discardWhere(sql`"ownerId" = ${accountId}`)),
+    );
   }
 
   /**
@@ -53,8 +62,8 @@ export class MediaClaims {
   }
 
   /** It stops being served at once, and is erased as soon as nothing holds it. */
-  discard(key: string): Promise<void> {
-    return this.discardWhere(sql`id = ${key}`);
+  async discard(key: string): Promise<void> {
+    await this.discardWhere(sql`id = ${key}`);
   }
 
   /** Keeps a ready upload for moderators, whatever becomes of it or of its owner. Gives false if there is none. */
@@ -86,11 +95,12 @@ export class MediaClaims {
     return id;
   }
 
-  private async discardWhere(condition: Sql): Promise<void> {
+  private async discardWhere(condition: Sql): Promise<number> {
     const discarded = await this.db.all<{ id: string }>(
       sql`UPDATE uploads SET "ownerId" = NULL WHERE ${condition} RETURNING id`,
     );
     await this.eraseUnused(discarded.map(({ id }) => id));
+    return discarded.length;
   }
 
   private async eraseUnused(keys: string[]): Promise<void> {

@@ -6,6 +6,7 @@ import { AccountEraser } from '../account/account-eraser';
 import { AccountLifecycle } from '../common/account-lifecycle';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
+import { eraseInTurns } from '../common/database/erase-in-turns';
 import { isOneOf } from '../common/database/lists';
 import { MediaClaims } from '../media/media-claims';
 import { Report } from './entities/report.entity';
@@ -26,6 +27,9 @@ export class ReportCopies {
     lifecycle.on(['deleted'], async (accountId) => {
       await db.orm.update(Report, { accountId }, { keptUntil: clock.now() + KEPT_AFTER_DELETION });
     });
+    lifecycle.on(['thinning'], (accountId) =>
+      eraseInTurns(db, 'reports', sql`"accountId" = ${accountId} AND status = 'closed'`),
+    );
     lifecycle.on(['erasing'], async (accountId) => {
       await db.orm.delete(Report, { accountId, status: 'closed' });
       await this.forgetReporter(accountId);

@@ -47,7 +47,11 @@ export class ReportQueueService {
     if (removes && report.status === 'open' && report.targetType === 'post')
       await this.content.thinOut(targetId);
     return this.db.transaction(async () => {
-      if (accountId) await this.db.lockAccounts(accountId);
+      if (accountId) {
+        // In the order of the account's own writes, which take their turn before any lock.
+        await this.db.awaitWritesOf(accountId);
+        await this.db.lockAccounts(accountId);
+      }
       const closed = await this.db.all<Pick<Report, 'id' | 'mediaKey'>>(sql`
         UPDATE reports SET status = 'closed', outcome = ${outcome}, "decisionReason" = ${reason},
           "decidedAt" = ${viewer.now}, "decidedBy" = ${viewer.id}

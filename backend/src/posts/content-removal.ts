@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import sql, { raw } from 'sql-template-tag';
 import { Database } from '../common/database/database';
 import { ERASED_AT_ONCE, eraseInTurns } from '../common/database/erase-in-turns';
-import { inTurns } from '../common/in-turns';
+import { inBatches } from '../common/database/in-batches';
 import { MediaClaims } from '../media/media-claims';
 import type { Comment } from './entities/comment.entity';
 import type { Post } from './entities/post.entity';
@@ -24,13 +24,13 @@ export class ContentRemoval {
       );
     if (await isCrowded('likes')) await eraseInTurns(this.db, 'likes', ofPost);
     const some = sql`FROM comments WHERE ${ofPost} ORDER BY id LIMIT ${raw(String(ERASED_AT_ONCE))}`;
-    await inTurns(async () => {
-      if (!(await isCrowded('comments'))) return false;
+    if (!(await isCrowded('comments'))) return;
+    await inBatches(this.db, async () => {
       await this.db.run(
         sql`DELETE FROM notifications WHERE "targetId" = ${postId} AND "actorId" IN (SELECT "authorId" ${some})`,
       );
       await this.db.run(sql`DELETE FROM comments WHERE id IN (SELECT id ${some})`);
-      return true;
+      return isCrowded('comments');
     });
   }
 

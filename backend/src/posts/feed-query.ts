@@ -3,7 +3,7 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Database } from '../common/database/database';
 import { newestFirst, PAGE_LIMIT } from '../common/paging';
 import type { Viewer } from '../common/viewer';
-import { eachUnshielded } from '../profiles/visibility';
+import { eachUnshielded, UNSETTLED } from '../profiles/visibility';
 
 const LOWEST_ID = raw(`'00000000-0000-0000-0000-000000000000'`);
 const LAST_OF_PAGE = raw(`LIMIT 1 OFFSET ${PAGE_SIZE}`);
@@ -20,7 +20,8 @@ export function feedIds(db: Database, viewer: Viewer, before: Sql): Sql {
       ) AS newest
       FROM (
         SELECT f."followeeId" AS id FROM follows f
-        WHERE f."followerId" = ${viewer.id} AND ${eachUnshielded(db, viewer, 'f."followeeId"')}
+        WHERE f."followerId" = ${viewer.id} AND f."followeeId" NOT IN (${UNSETTLED})
+          AND ${eachUnshielded(db, viewer, 'f."followeeId"')}
         UNION ALL SELECT "userId" FROM profiles WHERE "userId" = ${viewer.id}
       ) author
       ORDER BY newest DESC NULLS LAST ${PAGE_LIMIT}

@@ -4,7 +4,7 @@ import type { Database } from '../common/database/database';
 import { found } from '../common/problem';
 import type { Viewer } from '../common/viewer';
 import { crowdCount, storedCount, unlessCrowd } from '../profiles/crowds';
-import { blockedEitherWay, countVisible, eachExistsFor } from '../profiles/visibility';
+import { blockedEitherWay, countVisible, discountedFor, eachExistsFor } from '../profiles/visibility';
 import { WELCOME_COMMENT } from './shown-comments';
 
 type Counts = Pick<Post, 'likeCount' | 'commentCount'>;
@@ -23,12 +23,12 @@ export function countColumns(db: Database, viewer: Viewer): Sql {
     ${unlessCrowd(viewer, 'comments', POST, comments)} AS "commentCount"`;
 }
 
-/** The stored count has no hidden account's comments. Those across a block with the viewer or the author come off it. */
+/** Comments across a block with the viewer or the author come off the stored count, as do those not yet shelved. */
 const commentsOfCrowd = (viewer: Viewer, postId: string, authorId: string): Sql => sql`
   CAST(${storedCount('comments', postId)} - (
-    SELECT COALESCE(SUM((SELECT COUNT(*) FROM comments c WHERE c."authorId" = near.id AND c."postId" = ${postId}
-      AND (SELECT q.hidden FROM profiles q WHERE q."userId" = c."authorId") = FALSE)), 0)
-    FROM (${blockedEitherWay(viewer.id)} UNION ${blockedEitherWay(authorId)}) near) AS integer)`;
+    SELECT COALESCE(SUM((SELECT COUNT(*) FROM comments c WHERE c."authorId" = near.id
+      AND c.shelved = 0 AND c."postId" = ${postId})), 0)
+    FROM (${discountedFor(viewer.id)} UNION ${blockedEitherWay(authorId)}) near) AS integer)`;
 
 export async function countsOf(
   db: Database,

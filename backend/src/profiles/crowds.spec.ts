@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { everyPage, PASSWORD, times, useServer, type Actor } from '../../test/harness';
 import { publishOffer } from '../../test/offers';
+import { RedatedTies } from '../account/redated-ties';
 import { dateIn } from '../common/clock';
 import { FEW } from './crowds';
 import { visibleTo } from './visibility';
@@ -83,6 +84,8 @@ test('the counts of a crowd are those of the people whom each viewer can see, wh
   for (const [turn, [fan, viewer]] of draws.entries()) {
     await events[turn % events.length](fans[fan], viewers[viewer]);
     if ((turn + 1) % (2 * events.length)) continue;
+    await compare();
+    await server.app.get(RedatedTies).moveAll();
     await compare();
     // Some turn 18.
     server.clock.advance(millisecondsInDay);

@@ -1,8 +1,8 @@
 import { ADULT_AGE, bornBy } from '@cantera/domain/profiles/age';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import type { TieCount } from './entities/tie-count.entity';
-import { isShielded, mayHaveInCircle, seesEveryMinor, type Onlooker } from './shield';
-import { blockedEitherWay, visibleTo } from './visibility';
+import { mayHaveInCircle, seesEveryMinor, type Onlooker } from './shield';
+import { discountedFor, visibleTo } from './visibility';
 
 // A count leaves out whoever the viewer cannot see. A few ties are tested one by one. A crowd starts from its stored
 // count, and only the accounts that have to do with the viewer are tested.
@@ -30,13 +30,14 @@ const TIE_OF = {
 /** The followers or likes that the viewer can see. */
 export function crowdCount(viewer: Onlooker, kind: keyof typeof TIE_OF, ownerId: string): Sql {
   const seesAll = seesEveryMinor(viewer);
+  const lastAdultBirth = bornBy(viewer.today, ADULT_AGE);
   const minors = sql`(SELECT COALESCE(SUM(n.total), 0) FROM tie_counts n
-    WHERE n."ownerId" = ${ownerId} AND n.kind = ${raw(`'${kind}'`)} AND n.born > ${bornBy(viewer.today, ADULT_AGE)})`;
-  const isCounted = seesAll ? sql`TRUE` : sql`NOT ${isShielded(viewer.today, 'q')}`;
-  const correction = sql`SELECT CAST(${visibleTo(viewer, 'q')} AS integer) - CAST(${isCounted} AS integer)
-    FROM profiles q WHERE q."userId" = near.id`;
+    WHERE n."ownerId" = ${ownerId} AND n.kind = ${raw(`'${kind}'`)} AND n.born > ${lastAdultBirth})`;
+  const isCounted = seesAll ? sql`TRUE` : sql`(t.born IS NULL OR t.born <= ${lastAdultBirth})`;
+  const isSeen = sql`SELECT CAST(${visibleTo(viewer, 'q')} AS integer) FROM profiles q WHERE q."userId" = near.id`;
+  const correction = sql`SELECT (${isSeen}) - CAST(${isCounted} AS integer) FROM ${TIE_OF[kind](ownerId)}`;
+  const ofMinors = sql`UNION ${mayHaveInCircle(viewer)} UNION SELECT "accountId" FROM redated_accounts`;
   return sql`CAST(${storedCount(kind, ownerId)} ${seesAll ? empty : sql`- ${minors}`} + (
-    SELECT COALESCE(SUM((${correction})), 0)
-    FROM (${blockedEitherWay(viewer.id)} ${seesAll ? empty : sql`UNION ${mayHaveInCircle(viewer)}`}) near
-    WHERE (SELECT 1 FROM ${TIE_OF[kind](ownerId)}) = 1) AS integer)`;
+    SELECT COALESCE(SUM((${correction})), 0) FROM (${discountedFor(viewer.id)} ${seesAll ? empty : ofMinors}) near
+  ) AS integer)`;
 }

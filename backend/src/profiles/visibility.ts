@@ -27,6 +27,13 @@ export const blockedEitherWay = (accountId: string): Sql => sql`
   SELECT "blockedId" AS id FROM blocks WHERE "blockerId" = ${accountId}
   UNION SELECT "blockerId" FROM blocks WHERE "blockedId" = ${accountId}`;
 
+/** A SELECT, as `id`, of the hidden accounts that may still have follows, likes or counted comments. It is seldom any. */
+export const UNSETTLED = sql`SELECT "accountId" AS id FROM unsettled_accounts`;
+
+/** A SELECT, as `id`, of the accounts whose ties are stored but do not count for this one, the shield aside. */
+export const discountedFor = (accountId: string): Sql =>
+  sql`${blockedEitherWay(accountId)} UNION ${UNSETTLED}`;
+
 // The rest are for thousands of rows. They read the viewer's blocks once, and small indexes in place of profiles,
 // which SQLite must be told to take.
 
@@ -58,8 +65,8 @@ export function eachUnshielded(db: Database, viewer: Onlooker, accountColumn: st
     WHERE young."userId" = ${raw(accountColumn)} AND ${shieldedFrom(viewer, 'young')}`);
 }
 
-/** How many of `rows` (a FROM and a WHERE clause, with no hidden account) name an account that the viewer can see. */
+/** How many of `rows` (a FROM and a WHERE clause, of follows or likes) name an account that the viewer can see. */
 export function countVisible(db: Database, viewer: Onlooker, rows: Sql, accountColumn: string): Sql {
-  return sql`(SELECT COUNT(*) ${rows} AND ${raw(accountColumn)} NOT IN (${blockedEitherWay(viewer.id)})
+  return sql`(SELECT COUNT(*) ${rows} AND ${raw(accountColumn)} NOT IN (${discountedFor(viewer.id)})
     AND ${eachUnshielded(db, viewer, accountColumn)})`;
 }

@@ -199,6 +199,7 @@ export class Population {
         authorId: fans[0],
         text: dice.pick(COMMENTS),
         mentions: [],
+        shelved: 0,
         createdAt,
       });
   }

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../common/database/database';
 import { found, Problem } from '../common/problem';
 import type { Viewer } from '../common/viewer';
-import { ConfirmationRecall } from '../history/confirmation-recall';
+import { ConfirmedEntries } from '../history/confirmed-entries';
 import { ModerationNotices } from '../notifications/moderation-notices';
 import { Profile } from '../profiles/entities/profile.entity';
 import { ProfileEvents } from '../profiles/profile-events';
@@ -15,7 +15,7 @@ import { pendingRow } from './verification-rows';
 export class BadgeRevocationService {
   constructor(
     private readonly db: Database,
-    private readonly confirmations: ConfirmationRecall,
+    private readonly confirmations: ConfirmedEntries,
     private readonly identityChanges: IdentityChanges,
     private readonly notices: ModerationNotices,
     private readonly profileEvents: ProfileEvents,
@@ -24,6 +24,8 @@ export class BadgeRevocationService {
   /** It is recorded among the account's requests, where its owner reads the reason and can ask again. */
   revoke(viewer: Viewer, userId: string, { reason }: ReasonInput): Promise<void> {
     return this.db.transaction(async () => {
+      // A confirmation in flight would otherwise land after the recall.
+      await this.db.awaitWritesOf(userId);
       await this.db.lockAccounts(userId);
       const profile = found(await this.db.orm.findOneBy(Profile, { userId }));
       if (!profile.verified) {

@@ -1,4 +1,6 @@
 import { everyPage, useServer, type Actor } from '../../test/harness';
+import { ConfirmedEntries } from '../history/confirmed-entries';
+import { HistoryStore } from '../history/history-store';
 
 const server = useServer();
 let moderator: Actor;
@@ -48,4 +50,19 @@ test("revoking a club's returns what it confirmed to pending, and its new name r
   expect((await ana.get('/me')).body.career.confirmed).toBe(false);
   expect((await club.get('/me/confirmations')).body.items).toMatchObject([{ id }]);
   await club.patch(`/confirmations/${id}`, { confirmation: 'confirmed' }).expect(403);
+});
+
+test('a revocation that a crash cuts short is finished by the job', async () => {
+  const [ana, club] = [await server.player(), await server.club({ verified: true })];
+  const spell = { kind: 'club', name: 'Mi club', season: '2021/22', clubId: club.id };
+  const { id } = (await ana.post('/me/history', spell)).body;
+  await ana.post(`/me/history/${id}/confirmation`);
+  await club.patch(`/confirmations/${id}`, { confirmation: 'confirmed' }).expect(200);
+
+  server.app.useLogger(false);
+  jest.spyOn(server.app.get(HistoryStore), 'write').mockRejectedValueOnce(new Error('Cut short'));
+  await revoke(club).expect(204);
+  expect((await ana.get('/me/history')).body.items).toMatchObject([{ confirmation: 'pending' }]);
+  await server.app.get(ConfirmedEntries).refreshLeftovers();
+  expect((await ana.get('/me')).body.career.confirmed).toBe(false);
 });

@@ -12,7 +12,7 @@ import { Database } from '../common/database/database';
 import { newestFirst, toPage } from '../common/paging';
 import { found, Problem, refuseFaults } from '../common/problem';
 import type { Viewer } from '../common/viewer';
-import { ConfirmedNames } from '../history/confirmed-names';
+import { ConfirmedEntries } from '../history/confirmed-entries';
 import { MediaClaims } from '../media/media-claims';
 import { mediaUrl } from '../common/media-urls';
 import { alreadyDecided, usernameOf } from '../common/staff-decisions';
@@ -43,7 +43,7 @@ export class VerificationQueueService {
     private readonly media: MediaClaims,
     private readonly identityChanges: IdentityChanges,
     private readonly profileEvents: ProfileEvents,
-    private readonly confirmedNames: ConfirmedNames,
+    private readonly confirmedEntries: ConfirmedEntries,
     private readonly notices: ModerationNotices,
   ) {}
 
@@ -92,7 +92,7 @@ export class VerificationQueueService {
     }
     await this.db.orm.update(Profile, userId, approved);
     await this.profileEvents.announce(userId);
-    await this.confirmedNames.follow(userId);
+    await this.confirmedEntries.followName(userId);
   }
 
   private async select(viewer: Viewer, condition: Sql): Promise<QueuedVerification[]> {

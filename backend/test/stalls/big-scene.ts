@@ -83,7 +83,9 @@ export async function setBigScene(server: TestServer) {
     sequence: index + 2,
     clientId: `c${index}`,
   }));
-  await db.run(sql`UPDATE conversations SET "lastSequence" = 30001 WHERE id = ${application.conversationId}`);
+  await db.run(sql`
+    UPDATE conversations SET "lastSequence" = 30001, ${raw(club.id < player.id ? '"firstUnread"' : '"secondUnread"')} = 30001
+    WHERE id = ${application.conversationId}`);
   const notice = sql`"userId" = ${stranger.id} AND type = 'comment'`;
   await copy('notifications', notice, 10_000, (actorId) => ({
     userId: player.id,

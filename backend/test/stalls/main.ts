@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { AccountEraser } from '../../dist/account/account-eraser';
+import { RedatedTies } from '../../dist/account/redated-ties';
 import * as backend from '../../dist/testing';
 import { callOf, ROUTES, send } from '../routes/route-table';
 import { runCantera } from '../server-process';
@@ -78,6 +79,15 @@ async function callEverything(server: TestServer) {
   await watch('Decide 200, with a message', () => club.post(`/offers/${offer.id}/decisions`, decisions));
   await watch('Close on 2,000', () => club.post(`/offers/${offer.id}/close`, { rejectRest: true, message }));
   await watch("A famous club's profile", () => player.get(`/profiles/${club.username}`));
+  await server.setProfile(player.id, { verified: false });
+  for (const birthDate of ['2010-05-10', '2011-05-10'])
+    await watch(`The player is born on ${birthDate}`, () => player.patch('/me', { birthDate }));
+  await watch('Follow up the birth date', () => server.app.get(RedatedTies).moveAll());
+  await club.patch('/me', { displayName: 'Club Famoso' }).expect(200);
+  const renaming = (await club.get('/me/verification')).body.latest;
+  await watch("Approve a club's new name", () =>
+    moderator.patch(`/staff/verifications/${renaming.id}`, { status: 'approved' }).expect(200),
+  );
   await call('POST /staff/badges/{userId}/revoke');
   await call('PUT /blocks/{userId}');
   await call('DELETE /blocks/{userId}');

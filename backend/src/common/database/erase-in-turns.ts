@@ -1,8 +1,8 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { inTurns } from '../in-turns';
 import type { Database } from './database';
+import { inBatches } from './in-batches';
 
-export const ERASED_AT_ONCE = 500;
+export const ERASED_AT_ONCE = 250;
 
 const listOf = (columns: string[]): Sql => raw(columns.map((name) => `"${name}"`).join(', '));
 
@@ -20,5 +20,5 @@ export async function eraseInTurns(db: Database, table: string, where: Sql): Pro
   }
   const id = listOf(entity.primaryColumns.map(({ databaseName }) => databaseName));
   const batch = sql`DELETE FROM ${raw(table)} WHERE (${id}) IN (SELECT ${id} ${rows} LIMIT ${raw(String(ERASED_AT_ONCE))})`;
-  await inTurns(async () => (await db.run(batch)) > 0);
+  await inBatches(db, async () => (await db.run(batch)) > 0);
 }

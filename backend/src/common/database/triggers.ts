@@ -10,7 +10,7 @@ interface RowsTrigger {
   /** `changed` is the rows that came or went, for a FROM clause: all of a statement's on PostgreSQL, and one on SQLite. */
   statements: (changed: string) => string[];
   /** A SELECT of rows that must not change meanwhile. On SQLite, transactions take turns anyway. */
-  holding: (changed: string) => string;
+  holding?: (changed: string) => string;
   /** Spares SQLite, which runs the statements once a row, those for which they would do nothing. */
   onlyIf: (row: 'NEW' | 'OLD') => string;
 }
@@ -38,7 +38,7 @@ export function afterRows(runner: QueryRunner, name: string, trigger: RowsTrigge
   const head = `AFTER ${event} ON ${table}`;
   if (isPostgres(runner)) {
     return createTrigger(runner, name, `${head} REFERENCING ${row} TABLE AS changed FOR EACH STATEMENT`, [
-      `${holding('changed').replace('SELECT', 'PERFORM')} FOR SHARE`,
+      ...(holding ? [`${holding('changed').replace('SELECT', 'PERFORM')} FOR SHARE`] : []),
       ...statements('changed'),
     ]);
   }
@@ -68,3 +68,7 @@ export const afterDeleteOf = (
   table: string,
   statements: string[],
 ): Promise<void> => createTrigger(runner, name, `AFTER DELETE ON ${table} FOR EACH ROW`, statements);
+
+export async function dropTrigger(runner: QueryRunner, name: string): Promise<void> {
+  await runner.query(isPostgres(runner) ? `DROP FUNCTION ${name}() CASCADE` : `DROP TRIGGER ${name}`);
+}

@@ -8,4 +8,6 @@ export class Follow {
   @PrimaryColumn('uuid') @OfAccount() followerId!: string;
   @PrimaryColumn('uuid') @OfAccount() followeeId!: string;
   @Column('bigint') createdAt!: number;
+  /** The `born` of the count that it is in, besides the total. Triggers set it. */
+  @Column('text', { nullable: true }) born?: string | null;
 }
