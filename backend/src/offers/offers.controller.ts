@@ -7,6 +7,7 @@ import type { OfferFilters } from '@cantera/domain/search/filters';
 import { OfferFiltersInput } from '@cantera/domain/search/inputs';
 import type { Widening } from '@cantera/domain/search/replies';
 import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from '@nestjs/common';
+import { ApiBody } from '@nestjs/swagger';
 import { checkedFilters } from '../common/checked-filters';
 import { Allow, SignedIn } from '../common/http/access';
 import { Keyed, type Once } from '../common/http/once';
@@ -77,6 +78,7 @@ export class OffersController {
   }
 
   @Post('offers/:id/close')
+  @ApiBody({ type: ClosingInput, required: false })
   @Allow('club')
   @HttpCode(200)
   async close(
