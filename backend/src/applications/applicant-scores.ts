@@ -42,7 +42,7 @@ export class ApplicantScores {
   ) {
     // Unscored rows too: the update then waits for a scoring that read the old profile, and undoes it.
     profileEvents.on(async (accountId) => {
-      await db.run(
+      await db.send(
         sql`UPDATE applications SET "scoredBy" = 0, "inPlainSight" = 0 WHERE "applicantId" = ${accountId}`,
       );
     });

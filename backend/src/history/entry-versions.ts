@@ -37,7 +37,7 @@ export class EntryVersions {
   async keep({ id: entryId, factsVersion: version, savedAt }: StoredEntry, facts: EntryFacts): Promise<void> {
     await insertMany(this.db, EarlierVersion, [{ entryId, version, facts, savedAt }]);
     if (version <= VERSIONS_KEPT) return;
-    await this.db.run(sql`
+    await this.db.send(sql`
       DELETE FROM history_versions WHERE "entryId" = ${entryId} AND version NOT IN (
         SELECT version FROM history_versions WHERE "entryId" = ${entryId} ORDER BY version DESC LIMIT ${VERSIONS_KEPT})`);
   }

@@ -65,12 +65,12 @@ export class HistoryAlerts {
     );
     if (changes === (open?.changes ?? '[]')) return;
     if (!open) {
-      await this.db.run(sql`
+      await this.db.send(sql`
         INSERT INTO history_alerts (id, "userId", version, "openedAt", changes)
         VALUES (${newId()}, ${owner.id}, 1, ${owner.now}, ${changes})`);
-    } else if (changes === '[]') await this.db.run(sql`DELETE FROM history_alerts WHERE id = ${open.id}`);
+    } else if (changes === '[]') await this.db.send(sql`DELETE FROM history_alerts WHERE id = ${open.id}`);
     else
-      await this.db.run(
+      await this.db.send(
         sql`UPDATE history_alerts SET changes = ${changes}, version = version + 1 WHERE id = ${open.id}`,
       );
   }

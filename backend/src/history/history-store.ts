@@ -63,7 +63,7 @@ export class HistoryStore {
       const result = await work(rows);
       const career = careerOf(rows.sort((a, b) => a.position - b.position));
       const json = career && JSON.stringify(career);
-      await this.db.run(
+      await this.db.send(
         sql`UPDATE profiles SET career = ${json} WHERE "userId" = ${ownerId} AND career IS DISTINCT FROM ${json}`,
       );
       await this.profileEvents.announce(ownerId);

@@ -60,14 +60,14 @@ export class Notifier {
     const incoming = jsonRows(this.db, 'n', types, rows);
     const repeats = ruleForRepeats(first);
     if (repeats === 'replaces') {
-      await this.db.run(sql`DELETE FROM notifications WHERE id IN (
+      await this.db.send(sql`DELETE FROM notifications WHERE id IN (
         SELECT twin.id FROM ${incoming} CROSS JOIN notifications twin WHERE ${isTwin(actor, type)})`);
     }
     const isNews =
       repeats === 'dropped'
         ? sql`NOT EXISTS (SELECT 1 FROM notifications twin WHERE ${isTwin(actor, type)})`
         : sql`TRUE`;
-    const stored = await this.db.all<{ id: string }>(sql`
+    const store = sql`
       INSERT INTO notifications (id, "userId", "actorId", type, "targetId", detail, read, "createdAt")
       SELECT n.id, p."userId", ${actor.id}, ${type}, n."targetId", n.detail, FALSE, ${actor.now}
       FROM ${incoming} CROSS JOIN profiles p
@@ -75,13 +75,15 @@ export class Notifier {
         AND p."mutedNotifications" NOT LIKE ${`%"${type}"%`}
       ON CONFLICT ("userId", "targetId") WHERE type = 'message'
         DO UPDATE SET id = excluded.id, read = FALSE, "createdAt" = excluded."createdAt"
-      RETURNING id`);
+      RETURNING id`;
     const createdAt = toInstant(actor.now);
-    for (const { id } of stored) {
-      const { recipientId, ...subject } = found(byId.get(id));
-      const notification: NewNotification = { ...subject, id, read: false, createdAt };
-      this.live.send(recipientId, 'notification.new', notification);
-    }
+    await this.db.send<{ id: string }>(store, (stored) => {
+      for (const { id } of stored) {
+        const { recipientId, ...subject } = found(byId.get(id));
+        const notification: NewNotification = { ...subject, id, read: false, createdAt };
+        this.live.send(recipientId, 'notification.new', notification);
+      }
+    });
   }
 
   async markConversationRead(readerId: string, conversationId: string): Promise<void> {

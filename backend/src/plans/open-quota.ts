@@ -34,12 +34,13 @@ export class OpenQuota {
     await this.db.transaction(async () => {
       await this.db.lockAccounts(viewer.id);
       const opens = sql`FROM opens WHERE "userId" = ${viewer.id} AND month = ${monthOf(viewer)} AND kind = ${kind}`;
-      const spent = await this.db.run(sql`
+      await this.db.send(sql`
         INSERT INTO opens ("userId", month, kind, "targetId")
         SELECT ${viewer.id}, ${monthOf(viewer)}, ${kind}, ${targetId} WHERE (SELECT COUNT(*) ${opens}) < ${FREE_MONTHLY_OPENS}
         ON CONFLICT DO NOTHING`);
-      const allowed = spent || (await this.db.one(sql`SELECT 1 ${opens} AND "targetId" = ${targetId}`));
-      if (!allowed) throw planLimit(`${kind}_opens`, SPENT[kind]);
+      await this.db.require(sql`SELECT 1 ${opens} AND "targetId" = ${targetId}`, () =>
+        planLimit(`${kind}_opens`, SPENT[kind]),
+      );
     });
   }
 

@@ -47,6 +47,42 @@ test('a nested transaction is undone with the outer one, and its effects never r
   expect(effect).not.toHaveBeenCalled();
 });
 
+describe('a transaction that does not wait for an answer', () => {
+  const setBio = (id: string) => server.db.send(sql`UPDATE profiles SET bio = 'sent' WHERE "userId" = ${id}`);
+
+  test.each([
+    ['last', async () => undefined],
+    ['followed by a read', () => server.db.one(sql`SELECT 1`)],
+  ])('fails whole, with the first error, if the statement that fails is %s', async (_name, rest) => {
+    const { db } = server;
+    const { id } = await server.player();
+    const effect = jest.fn();
+    const failing = db.transaction(async () => {
+      await setBio(id);
+      await db.send(sql`UPDATE profiles SET username = NULL WHERE "userId" = ${id}`, effect);
+      await rest();
+    });
+    await expect(failing).rejects.toThrow(/not.null/i);
+    expect([await bioOf(id), effect.mock.calls]).toEqual([null, []]);
+  });
+
+  test('commits only if what it requires is there', async () => {
+    const { db } = server;
+    const { id } = await server.player();
+    const attempt = (bio: string) =>
+      db.transaction(async () => {
+        await setBio(id);
+        await db.require(sql`SELECT 1 FROM profiles WHERE "userId" = ${id} AND bio = ${bio}`, () =>
+          Error('no'),
+        );
+      });
+    await expect(attempt('other')).rejects.toThrow('no');
+    expect(await bioOf(id)).toBeNull();
+    await attempt('sent');
+    expect(await bioOf(id)).toBe('sent');
+  });
+});
+
 (POSTGRES_URL ? test.skip : test)(
   'a full disk gives a clear error, saves nothing, and passes once there is room',
   async () => {

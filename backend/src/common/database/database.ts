@@ -1,48 +1,38 @@
 import { Logger, type OnApplicationShutdown } from '@nestjs/common';
-import { Mutex } from 'async-mutex';
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { DatabaseError, escapeLiteral, type Pool, type PoolClient } from 'pg';
-import sql, { raw, type Sql } from 'sql-template-tag';
-import { QueryFailedError, type DataSource, type EntityManager, type QueryRunner } from 'typeorm';
-import type { PostgresDriver } from 'typeorm/driver/postgres/PostgresDriver';
-import type { AbstractSqliteDriver } from 'typeorm/driver/sqlite-abstract/AbstractSqliteDriver';
-import { signedOut } from '../problem';
-import { PreparedStatements } from './prepared-statements';
-import type { Outcome, SqliteConnection } from './sqlite-connection';
+import sql, { type Sql } from 'sql-template-tag';
+import type { DataSource, EntityManager } from 'typeorm';
+import { found, signedOut } from '../problem';
+import type { Engine, Outcome } from './engine';
+import { PostgresEngine } from './postgres-engine';
+import { SqliteEngine } from './sqlite-engine';
+import { Transaction } from './transaction';
 
-const OPEN_ACCOUNT = 'SELECT 1 FROM users WHERE "deletedAt" IS NULL AND "suspendedAt" IS NULL AND id =';
+/** An account's turn is not its row, which transactions lock in an order of their own. */
+const turnOf = (name: string): Sql => sql`SELECT pg_advisory_xact_lock(hashtextextended(${name}, 0))`;
 
-/** Not the account's row, which transactions lock in an order of their own. */
-const turnOf = (accountId: string): string =>
-  `SELECT pg_advisory_xact_lock(hashtextextended(${escapeLiteral(accountId)}, 0))`;
-
-interface Transaction {
-  runner: QueryRunner;
-  open: boolean;
-  effects: (() => unknown)[];
+/** What the code that is running acts within. */
+interface Scope {
+  accountId?: string;
+  transaction?: Transaction;
 }
 
-/**
- * The only door to the database. A transaction is ambient: whatever its work calls, in any service, joins it.
- *
- * TypeORM gives SQLite one shared connection, on which one request's rollback would swallow another's write.
- * So there, one lock covers every transaction and every statement outside one.
- */
+/** The only door to the database. A transaction is ambient: whatever its work calls, in any service, joins it. */
 export class Database implements OnApplicationShutdown {
   readonly isPostgres: boolean;
-  private readonly ambient = new AsyncLocalStorage<Transaction>();
-  private readonly request = new AsyncLocalStorage<{ accountId?: string }>();
-  private readonly sqliteLock = new Mutex();
-  private readonly statements = new PreparedStatements();
+  private readonly engine: Engine;
+  private readonly scope = new AsyncLocalStorage<Scope>();
 
   constructor(readonly source: DataSource) {
     this.isPostgres = source.options.type === 'postgres';
-    if (!this.isPostgres) this.lockSharedConnection();
+    this.engine = this.isPostgres
+      ? new PostgresEngine(source)
+      : new SqliteEngine(source, () => this.current !== undefined);
   }
 
   /** For `insert`, `update`, `delete` and `find` on entities. Hot reads use `all` and `one`, which cost far less. */
   get orm(): EntityManager {
-    return this.current?.runner.manager ?? this.source.manager;
+    return this.current?.connection.runner.manager ?? this.source.manager;
   }
 
   /** Booleans come back as 0 and 1 from SQLite, and JSON columns as text: type rows with `RawRow`. */
@@ -51,7 +41,7 @@ export class Database implements OnApplicationShutdown {
   }
 
   async one<Row>(statement: Sql): Promise<Row | undefined> {
-    return (await this.all<Row>(statement))[0];
+    return (await this.execute(statement)).rows[0] as Row | undefined;
   }
 
   /** Gives the number of rows changed by a statement with no RETURNING. */
@@ -59,35 +49,46 @@ export class Database implements OnApplicationShutdown {
     return (await this.execute(statement)).rowCount ?? 0;
   }
 
+  /**
+   * `run`, for a statement whose answer the transaction does not need, which spares PostgreSQL a round trip.
+   * Later statements still run after it, and its failure fails the transaction. `afterCommit` is given its rows.
+   */
+  send<Row>(statement: Sql, afterCommit?: (rows: Row[]) => void): Promise<void> {
+    const { current } = this;
+    if (!current) return this.all<Row>(statement).then(afterCommit);
+    let rows: Row[] = [];
+    if (afterCommit) current.effects.push(() => afterCommit(rows));
+    return current.send(statement, (outcome) => (rows = outcome.rows as Row[]));
+  }
+
+  /** Fails the transaction with `refusal` unless `query` finds a row. As with `send`, the work may go on meanwhile. */
+  require(query: Sql, refusal: () => Error): Promise<void> {
+    return this.transaction(() => found(this.current).require(query, refusal));
+  }
+
   /** Do no file or network I/O in `work`: on SQLite every other request waits for it. */
-  async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
-    if (this.current) return work();
-    const transaction: Transaction = { runner: this.source.createQueryRunner(), open: true, effects: [] };
-    const attempt = (): Promise<Result> =>
-      this.ambient.run(transaction, () => this.commit(transaction, work));
-    const result = await (this.isPostgres ? attempt() : this.sqliteLock.runExclusive(attempt));
-    for (const effect of transaction.effects) await this.request.run({}, runEffect, effect);
-    return result;
+  transaction<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.current ? work() : this.newTransaction(work);
   }
 
   /** Handles a request that writes. Once it has called `actFor`, its transactions refuse an account that has closed. */
   asRequest(handle: () => void): void {
-    this.request.run({}, handle);
+    this.scope.run({}, handle);
   }
 
   actFor(accountId: string): void {
-    const request = this.request.getStore();
+    const request = this.scope.getStore();
     if (request) request.accountId = accountId;
   }
 
   /** Before closing an account: waits for its own writes in flight, and holds later ones until the transaction ends. */
-  async awaitWritesOf(accountId: string): Promise<void> {
-    await this.takeTurn(accountId);
+  awaitWritesOf(accountId: string): Promise<void> {
+    return this.takeTurn(accountId);
   }
 
   /** Makes the transactions that give the same name run one at a time, on every server. */
   async takeTurn(name: string): Promise<void> {
-    if (this.isPostgres) await this.run(raw(turnOf(name)));
+    if (this.isPostgres) await this.run(turnOf(name));
   }
 
   /** Runs `effect` once the current transaction has committed, or now if there is none. */
@@ -96,90 +97,49 @@ export class Database implements OnApplicationShutdown {
     else void runEffect(effect);
   }
 
-  /** Makes transactions on the same accounts take turns. Call it before counting against a limit. */
+  /** Makes transactions on the same accounts take turns, from their next statement. Call it before counting against a limit. */
   async lockAccounts(...accountIds: string[]): Promise<void> {
     if (!this.isPostgres) return;
     // One order everywhere, so that two transactions never wait for each other.
     for (const id of accountIds.toSorted())
-      await this.run(sql`SELECT 1 FROM users WHERE id = ${id} FOR NO KEY UPDATE`);
+      await this.send(sql`SELECT 1 FROM users WHERE id = ${id} FOR NO KEY UPDATE`);
   }
 
-  async onApplicationShutdown(): Promise<void> {
-    await this.sqliteLock.runExclusive(() => this.source.destroy());
+  onApplicationShutdown(): Promise<void> {
+    return this.engine.close();
   }
 
   private get current(): Transaction | undefined {
-    const transaction = this.ambient.getStore();
-    return transaction?.open ? transaction : undefined;
+    const transaction = this.scope.getStore()?.transaction;
+    return transaction?.isOpen ? transaction : undefined;
   }
 
-  private async commit<Result>(transaction: Transaction, work: () => Promise<Result>): Promise<Result> {
-    const { runner } = transaction;
-    try {
-      if (!(await this.begin(runner, this.request.getStore()?.accountId))) throw signedOut();
-      const result = await work();
-      await runner.query('COMMIT');
-      return result;
-    } catch (error) {
-      // A lost connection or a full disk has rolled back already, and the first error is the one to report.
-      await runner.query('ROLLBACK').catch(() => undefined);
-      throw error;
-    } finally {
-      transaction.open = false;
-      await runner.release();
-    }
+  private execute(statement: Sql): Promise<Outcome> {
+    return (this.current?.connection ?? this.engine).execute(statement);
   }
 
-  /** Gives false if the acting account was suspended or deleted since its request arrived. */
-  private async begin(runner: QueryRunner, accountId?: string): Promise<boolean> {
-    if (this.isPostgres && accountId) {
-      // One round trip, which takes no parameters.
-      const statements = `BEGIN; ${turnOf(accountId)}; ${OPEN_ACCOUNT} ${escapeLiteral(accountId)}`;
-      const results = (await ((await runner.connect()) as PoolClient).query(statements)) as unknown as {
-        rowCount: number;
-      }[];
-      return results.at(-1)?.rowCount === 1;
-    }
-    // IMMEDIATE waits for an operator's command in another process, instead of failing on the first write.
-    await runner.query(this.isPostgres ? 'BEGIN' : 'BEGIN IMMEDIATE');
-    return !accountId || Boolean(await this.one(sql`${raw(OPEN_ACCOUNT)} ${accountId}`));
+  private async newTransaction<Result>(work: () => Promise<Result>): Promise<Result> {
+    const accountId = this.scope.getStore()?.accountId;
+    const { result, effects } = await this.engine.withConnection(async (connection) => {
+      const transaction = new Transaction(connection, this.isPostgres);
+      const attempt = async (): Promise<Result> => {
+        await transaction.send(this.engine.begin);
+        if (accountId) await this.requireOpen(transaction, accountId);
+        return this.scope.run({ accountId, transaction }, work);
+      };
+      return { result: await transaction.complete(attempt), effects: transaction.effects };
+    });
+    for (const effect of effects) await this.scope.run({}, runEffect, effect);
+    return result;
   }
 
-  /** Straight to the driver: TypeORM's query runner costs as much again as a look-up by key. */
-  private async execute(statement: Sql): Promise<Outcome> {
-    const text = this.isPostgres ? statement.text : statement.sql;
-    try {
-      return await (this.isPostgres
-        ? this.onPostgres(text, statement.values)
-        : this.onSqlite(text, statement.values));
-    } catch (error) {
-      if (this.isPostgres && !(error instanceof DatabaseError)) throw error;
-      // The log knows this class, and leaves out the values that its message may quote.
-      throw new QueryFailedError(text, [], error as Error);
-    }
-  }
-
-  private async onPostgres(text: string, values: unknown[]): Promise<Outcome> {
-    const joined = this.current?.runner;
-    const client = (joined ? await joined.connect() : (this.source.driver as PostgresDriver).master) as Pick<
-      Pool,
-      'query'
-    >;
-    return client.query({ name: this.statements.nameOf(text), text, values });
-  }
-
-  /** A statement runs in one go, so while no one holds the lock it need not take it. */
-  private onSqlite(text: string, values: unknown[]): Outcome | Promise<Outcome> {
-    const connection = (this.source.driver as AbstractSqliteDriver).databaseConnection as SqliteConnection;
-    const execute = (): Outcome => connection.prepare(text).execute(values);
-    return this.current || !this.sqliteLock.isLocked() ? execute() : this.sqliteLock.runExclusive(execute);
-  }
-
-  private lockSharedConnection(): void {
-    const runner = this.source.createQueryRunner();
-    const query = runner.query.bind(runner) as (...args: unknown[]) => Promise<never>;
-    runner.query = (...args: unknown[]) =>
-      this.current ? query(...args) : this.sqliteLock.runExclusive(() => query(...args));
+  /** The acting account may have been suspended or deleted since its request arrived. */
+  private async requireOpen(transaction: Transaction, accountId: string): Promise<void> {
+    if (this.isPostgres) await transaction.send(turnOf(accountId));
+    await transaction.require(
+      sql`SELECT 1 FROM users WHERE id = ${accountId} AND "deletedAt" IS NULL AND "suspendedAt" IS NULL`,
+      signedOut,
+    );
   }
 }
 

@@ -43,7 +43,7 @@ export async function updateRow<Entity extends ObjectLiteral>(
       ),
       separator,
     );
-  await db.run(
+  await db.send(
     sql`UPDATE ${raw(`"${tableName}"`)} SET ${pairs(changed, changes, ', ')} WHERE ${pairs(primaryColumns, row, ' AND ')}`,
   );
   for (const { propertyName: name } of changed) Object.assign(row, { [name]: changes[name] });

@@ -24,7 +24,7 @@ export async function insertMany<Entity extends ObjectLiteral>(
       const separators = values.map((_, index) =>
         index === 0 ? opening : index % columns.length ? ',' : '),(',
       );
-      await db.run(new Sql([...separators, ')'], values));
+      await db.send(new Sql([...separators, ')'], values));
     }
   });
 }

@@ -37,6 +37,14 @@ export class WatchedClient extends Client {
     );
   }
 
+  /** Statements given before the process next waits leave in one packet. */
+  gatherWrites(): void {
+    const { socket } = this;
+    if (socket.writableCorked) return;
+    socket.cork();
+    process.nextTick(() => socket.uncork());
+  }
+
   private get socket(): Socket {
     return this.connection.stream as Socket;
   }

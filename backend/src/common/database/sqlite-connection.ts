@@ -1,12 +1,7 @@
 import { DatabaseSync, type DatabaseSyncInstance, type StatementSyncInstance } from '@photostructure/sqlite';
+import type { Outcome } from './engine';
 
 type Row = Record<string, unknown>;
-
-export interface Outcome {
-  rows: unknown[];
-  /** The rows changed, for a statement that gives none. */
-  rowCount: number | null;
-}
 
 const STATEMENTS_KEPT = 500;
 

@@ -58,7 +58,9 @@ class OncePipe implements PipeTransform<ViewerRequest, Once> {
           WHERE idempotency_keys."endsAt" <= ${now}`);
         if (isFirst) {
           const reply = await create();
-          await this.db.run(sql`UPDATE idempotency_keys SET "createdId" = ${idOf(reply)} WHERE ${isThisKey}`);
+          await this.db.send(
+            sql`UPDATE idempotency_keys SET "createdId" = ${idOf(reply)} WHERE ${isThisKey}`,
+          );
           return reply;
         }
         const first = found(
