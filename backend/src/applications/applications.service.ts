@@ -18,6 +18,7 @@ import type { OfferRecord } from '../offers/entities/offer.entity';
 import { OfferAccess } from '../offers/offer-access';
 import { offerCardColumns, statusAt, toOfferCard, type OfferCardRow } from '../offers/offer-rows';
 import { OpenQuota } from '../plans/open-quota';
+import { ProfileEvents } from '../profiles/profile-events';
 import { visibleTo } from '../profiles/visibility';
 import { applicationColumns, statusIn, toApplication, type ApplicationRow } from './application-rows';
 import { offerClosed } from './refusals';
@@ -34,6 +35,7 @@ export class ApplicationsService {
     private readonly quota: OpenQuota,
     private readonly conversations: ConversationOpener,
     private readonly notifier: Notifier,
+    private readonly profileEvents: ProfileEvents,
     lifecycle: AccountLifecycle,
   ) {
     lifecycle.on(['deleted'], async (accountId) => {
@@ -66,6 +68,7 @@ export class ApplicationsService {
         ON CONFLICT DO NOTHING`);
       // A parallel request has just applied or closed the offer, which a second look finds.
       if (!inserted) return this.apply(applicant, offerId, note);
+      await this.profileEvents.announceTie(applicant);
       await this.notifier.send(applicant, row.clubId, {
         type: 'application',
         targetId: id,

@@ -9,7 +9,6 @@ import { Database } from '../common/database/database';
 import { columnsOf, type RawRow } from '../common/database/rows';
 import { signedOut } from '../common/problem';
 import type { Viewer } from '../common/viewer';
-import { Activity, weekOf } from '../profiles/activity';
 import type { Profile } from '../profiles/entities/profile.entity';
 
 const LIFETIME_SECONDS = 15 * 60;
@@ -37,7 +36,6 @@ const VIEWER_FIELDS = [
   'verified',
   'plan',
   'planRenewsAt',
-  'activeWeek',
 ] as const;
 const VIEWER_COLUMNS = columnsOf('p', VIEWER_FIELDS);
 type ViewerRow = Pick<RawRow<Profile>, (typeof VIEWER_FIELDS)[number]>;
@@ -50,7 +48,6 @@ export class AccessTokens {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly jwt: JwtService,
-    private readonly activity: Activity,
   ) {}
 
   issue(sessionId: string): string {
@@ -65,8 +62,7 @@ export class AccessTokens {
     const row = await this.db.one<ViewerRow>(sql`
       SELECT ${VIEWER_COLUMNS} FROM sessions s JOIN profiles p ON p."userId" = s."userId" WHERE s.id = ${sessionId}`);
     if (!row) throw signedOut();
-    const { userId, planRenewsAt, activeWeek, ...fields } = row;
-    if (activeWeek < weekOf(now)) await this.activity.note(userId, weekOf(now));
+    const { userId, planRenewsAt, ...fields } = row;
     return {
       ...fields,
       id: userId,

@@ -12,8 +12,8 @@ import { LiveEvents } from '../common/live-events';
 import { signedOut } from '../common/problem';
 import { Tallies } from '../common/tallies';
 import { SIGNING_KEY } from '../config/signing-key';
+import { Activity } from '../profiles/activity';
 import { AccessTokens } from './access-tokens';
-import { Session } from './entities/session.entity';
 
 const IDLE_LIFETIME = 90 * millisecondsInDay;
 
@@ -33,19 +33,17 @@ export class SessionsService {
     private readonly accessTokens: AccessTokens,
     private readonly live: LiveEvents,
     private readonly tallies: Tallies,
+    private readonly activity: Activity,
     @Inject(SIGNING_KEY) private readonly key: KeyObject,
   ) {}
 
   async start(user: SessionReply['user']): Promise<SessionReply> {
     const id = newId();
     const refreshToken = `${id}.${randomBytes(32).toString('base64url')}`;
-    await this.db.orm.insert(Session, {
-      id,
-      userId: user.id,
-      tokenHash: hashOf(refreshToken),
-      expiresAt: this.clock.now() + IDLE_LIFETIME,
-    });
-    return { accessToken: this.accessTokens.issue(id), refreshToken, user };
+    await this.db.send(sql`
+      INSERT INTO sessions (id, "userId", "tokenHash", "expiresAt")
+      VALUES (${id}, ${user.id}, ${hashOf(refreshToken)}, ${this.clock.now() + IDLE_LIFETIME})`);
+    return this.replyFor(id, refreshToken, user);
   }
 
   /**
@@ -57,13 +55,15 @@ export class SessionsService {
     if (!id) throw signedOut();
     const now = this.clock.now();
     const refreshToken = `${id}.${createHmac('sha256', this.key).update(`refresh ${presented}`).digest('base64url')}`;
-    const user = await this.db.one<SessionReply['user']>(sql`
+    return this.db.transaction(async () => {
+      const user = await this.db.one<SessionReply['user']>(sql`
       UPDATE sessions
       SET "tokenHash" = ${hashOf(refreshToken)}, "previousTokenHash" = ${hashOf(presented)}, "expiresAt" = ${now + IDLE_LIFETIME}
       WHERE ${heldBy(id, presented)} AND "expiresAt" > ${now}
       RETURNING "userId" AS id, (SELECT username FROM profiles p WHERE p."userId" = sessions."userId") AS username`);
-    if (!user) throw signedOut();
-    return { accessToken: this.accessTokens.issue(id), refreshToken, user };
+      if (!user) throw signedOut();
+      return this.replyFor(id, refreshToken, user);
+    });
   }
 
   async end(refreshToken: string): Promise<void> {
@@ -80,6 +80,16 @@ export class SessionsService {
   @Cron(CronExpression.EVERY_DAY_AT_4AM)
   endExpired(): Promise<void> {
     return this.tallies.onOneServer('sessions', () => this.endWhere(sql`"expiresAt" <= ${this.clock.now()}`));
+  }
+
+  /** Whoever is active needs a new access token every few minutes, so no other request need note it. */
+  private async replyFor(
+    id: string,
+    refreshToken: string,
+    user: SessionReply['user'],
+  ): Promise<SessionReply> {
+    await this.activity.note(user.id);
+    return { accessToken: this.accessTokens.issue(id), refreshToken, user };
   }
 
   private async endWhere(condition: Sql): Promise<void> {

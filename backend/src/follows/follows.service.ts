@@ -5,6 +5,7 @@ import { Injectable } from '@nestjs/common';
 import { daysInYear, millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 import sql, { empty, raw } from 'sql-template-tag';
 import { DailyLimits } from '../common/daily-limits';
+import { ProfileEvents } from '../profiles/profile-events';
 import { visibleTo } from '../profiles/visibility';
 import { Database } from '../common/database/database';
 import { PAGE_LIMIT, readRankedCursor, toPage, writeRankedCursor } from '../common/paging';
@@ -29,6 +30,7 @@ export class FollowsService {
     private readonly limits: DailyLimits,
     private readonly cards: Cards,
     private readonly notifier: Notifier,
+    private readonly profileEvents: ProfileEvents,
     private readonly tallies: Tallies,
   ) {}
 
@@ -48,6 +50,7 @@ export class FollowsService {
         VALUES (${viewer.id}, ${accountId}, ${viewer.now}) ON CONFLICT DO NOTHING`);
       if (!added) return;
       await this.limits.spend(viewer.id, 'follows');
+      await this.profileEvents.announceTie(viewer);
       await this.announce(viewer, card);
     });
   }

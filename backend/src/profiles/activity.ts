@@ -1,6 +1,7 @@
-import { Injectable, Logger } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 import sql from 'sql-template-tag';
+import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { ProfileEvents } from './profile-events';
 
@@ -14,19 +15,21 @@ export const weekOf = (instant: number): number => Math.floor((instant - FIRST_M
 export class Activity {
   constructor(
     private readonly db: Database,
+    private readonly clock: Clock,
     private readonly profileEvents: ProfileEvents,
   ) {}
 
-  /** A failure is only logged: a full disk must not stop anyone reading. */
-  async note(accountId: string, week: number): Promise<void> {
-    await this.db
-      .transaction(async () => {
+  /** It has a transaction of its own, after the caller's, whose failure is only logged: a full disk must sign no one out. */
+  async note(accountId: string): Promise<void> {
+    const week = weekOf(this.clock.now());
+    const isBehind = sql`"userId" = ${accountId} AND "activeWeek" < ${week}`;
+    if (!(await this.db.one(sql`SELECT 1 FROM profiles WHERE ${isBehind}`))) return;
+    this.db.afterCommit(() =>
+      this.db.transaction(async () => {
         await this.db.lockAccounts(accountId);
-        const changed = await this.db.run(
-          sql`UPDATE profiles SET "activeWeek" = ${week} WHERE "userId" = ${accountId} AND "activeWeek" < ${week}`,
-        );
-        if (changed) await this.profileEvents.announce(accountId);
-      })
-      .catch((error: unknown) => new Logger(Activity.name).error(error));
+        await this.db.send(sql`UPDATE profiles SET "activeWeek" = ${week} WHERE ${isBehind}`);
+        await this.profileEvents.announce(accountId);
+      }),
+    );
   }
 }

@@ -1,4 +1,6 @@
+import { isMinor } from '@cantera/domain/profiles/age';
 import { Injectable } from '@nestjs/common';
+import type { Viewer } from '../common/viewer';
 
 type Listener = (accountId: string) => Promise<void>;
 
@@ -13,5 +15,10 @@ export class ProfileEvents {
 
   async announce(accountId: string): Promise<void> {
     for (const listener of this.listeners) await listener(accountId);
+  }
+
+  /** The viewer has followed an account or applied to a club, which matters if that widens a minor's circle. */
+  async announceTie({ id, birthDate, today }: Viewer): Promise<void> {
+    if (isMinor(today, birthDate)) await this.announce(id);
   }
 }

@@ -1,8 +1,8 @@
 import { LEAGUES, SPECIALTIES } from '@cantera/domain/catalog/sports';
 import { SHORT_FORMS } from '@cantera/domain/search/names';
 import { PEOPLE_FILTERS } from '@cantera/domain/search/people-filters';
-import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
-import { Cron, CronExpression } from '@nestjs/schedule';
+import { Injectable, Logger, type BeforeApplicationShutdown, type OnModuleInit } from '@nestjs/common';
+import { Cron, CronExpression, Interval } from '@nestjs/schedule';
 import { createHash } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import sql, { empty, type Sql } from 'sql-template-tag';
@@ -12,12 +12,13 @@ import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { forUpdate } from '../common/database/dialect';
 import type { IndexRow } from '../common/database/term-index/term-index';
+import { Rounds } from '../common/rounds';
 import { Tallies } from '../common/tallies';
 import { INDEX_SHAPE } from './index-rows';
 import { SearchIndex } from './search-index';
 
 /** Raise it when `indexRowOf` or the tables change in a way that the rest of `LAYOUT` does not show. */
-const LAYOUT_VERSION = 1;
+const LAYOUT_VERSION = 2;
 const leagues = [...LEAGUES.values()].map(({ code, band, branch }) => [code, band, branch]);
 const LAYOUT = createHash('sha256')
   .update(
@@ -34,13 +35,15 @@ const LAYOUT = createHash('sha256')
 
 const ROWS_BUILT_AT_ONCE = 5000;
 const ROWS_RENEWED_AT_ONCE = 50;
+const TIDY_EVERY_MS = 1000;
 const REPORT_EVERY = 20_000;
 
 export type Progress = (done: number, total: number) => void;
 
 /** Makes the whole index again, from the profiles and histories. */
 @Injectable()
-export class IndexBuilder implements OnModuleInit {
+export class IndexBuilder implements OnModuleInit, BeforeApplicationShutdown {
+  private readonly tidying = new Rounds(() => this.index.terms.tidy());
   private compactedAt = -Infinity;
 
   constructor(
@@ -98,6 +101,15 @@ export class IndexBuilder implements OnModuleInit {
     await this.compact();
   }
 
+  @Interval(TIDY_EVERY_MS)
+  tidy(): Promise<void> {
+    return this.tidying.run();
+  }
+
+  beforeApplicationShutdown(): Promise<void> {
+    return this.tidying.stop();
+  }
+
   @Cron(CronExpression.EVERY_DAY_AT_3AM)
   compactNightly(): Promise<void> {
     return this.tallies.onOneServer('search index', () => this.compact());
@@ -111,8 +123,12 @@ export class IndexBuilder implements OnModuleInit {
   }
 
   private async writeBatch(after: string, size: number, lock: Sql): Promise<IndexRow[]> {
+    const batch = await this.db.all<{ id: string }>(
+      sql`SELECT "userId" AS id FROM profiles WHERE "userId" > ${after} ORDER BY "userId" LIMIT ${size}`,
+    );
     const rows = await this.index.rowsOf(
-      sql`WHERE "userId" > ${after} ORDER BY "userId" LIMIT ${size} ${lock}`,
+      batch.map(({ id }) => id),
+      lock,
     );
     await this.index.terms.write(rows, true);
     return rows;

@@ -29,12 +29,15 @@ type Numbers = Partial<Record<(typeof COLUMNS)[number], number>>;
 
 export const INDEX_SHAPE: IndexShape = { columns: [...COLUMNS], indexed: ['adultAt'], stageEnds: STAGE_ENDS };
 
+/** A minor with more ties is proposed to everyone, and dropped on loading. */
+const LARGEST_CIRCLE = 500;
+
 /** Not hidden, through onboarding, and with a birth date if a player. */
 const isListed = ({ hidden, region, accountType, birthDate }: IndexedProfile): boolean =>
   !hidden && region !== null && (accountType !== 'player' || birthDate !== null);
 
 /** The start of a minor's 18th birthday, where they live. */
-function adultAtOf(profile: IndexedProfile, now: number): number | undefined {
+export function adultAtOf(profile: IndexedProfile, now: number): number | undefined {
   if (profile.accountType !== 'player' || !profile.birthDate) return undefined;
   const [year, month, day] = profile.birthDate.split('-').map(Number) as [number, number, number];
   // Time zones are slow to work out, and most people are years past it.
@@ -44,7 +47,12 @@ function adultAtOf(profile: IndexedProfile, now: number): number | undefined {
 }
 
 /** All that search keeps about an account. A change to what it gives needs a new `LAYOUT_VERSION`. */
-export function indexRowOf(profile: IndexedProfile, career: CareerFact[], now: number): IndexRow {
+export function indexRowOf(
+  profile: IndexedProfile,
+  career: CareerFact[],
+  circle: string[],
+  now: number,
+): IndexRow {
   const id = profile.userId;
   if (!isListed(profile)) return { id, rank: null, terms: [], numbers: COLUMNS.map(() => null) };
   const terms = new Set([EVERY_ROW]);
@@ -63,7 +71,7 @@ export function indexRowOf(profile: IndexedProfile, career: CareerFact[], now: n
     }
   }
 
-  if (numbers.adultAt) add(term.MINOR, term.minorTerm(id));
+  if (numbers.adultAt && circle.length <= LARGEST_CIRCLE) add(term.MINOR, ...circle.map(term.tieTerm));
   const point = numbers.adultAt
     ? shownPlace(profile, dateIn(homeRegion(profile).timeZone, now))
     : pointOf(profile);

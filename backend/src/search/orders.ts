@@ -31,18 +31,17 @@ export class Orders {
     private readonly index: SearchIndex,
   ) {}
 
-  /** Tier after tier, each by rank. */
+  /** Tier after tier, each by rank. They are read side by side, since all but the last are mostly empty. */
   best(tiers: Match[], start?: TieredPlace): NextCandidates<TieredPlace> {
-    let after: Ranked | undefined = start;
-    let tier = start?.tier ?? 0;
+    let after = start;
     return async (count) => {
-      const found: TieredPlace[] = [];
-      for (let match = tiers[tier]; match; match = tiers[++tier]) {
-        const rows = await this.index.terms.ranked(match, after, count - found.length);
-        for (const { id, rank, serial } of rows) found.push({ id, rank, serial, tier });
-        after = found.length === count ? rows.at(-1) : undefined;
-        if (after) break;
-      }
+      const read = async (match: Match, tier: number): Promise<TieredPlace[]> => {
+        if (after && tier < after.tier) return [];
+        const rows = await this.index.terms.ranked(match, tier === after?.tier ? after : undefined, count);
+        return rows.map(({ id, rank, serial }) => ({ id, rank, serial, tier }));
+      };
+      const found = (await Promise.all(tiers.map(read))).flat().slice(0, count);
+      after = found.at(-1) ?? after;
       return found;
     };
   }

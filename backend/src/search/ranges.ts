@@ -12,7 +12,7 @@ const days = (...counts: number[]): number[] => counts.map((count) => count * DA
  * value. A size divides the next.
  */
 const SPANS = {
-  birthDate: days(64, 256, 1024, 8192),
+  birthDate: days(256, 1024, 8192),
   heightCm: [4, 16, 64],
   listedAt: days(1, 4, 32, 256),
   signedUpAt: days(1, 4, 32, 256),

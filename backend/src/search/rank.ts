@@ -18,5 +18,5 @@ export function rankOf(
   return rankAt(available, trust) + Math.max(0, Math.min(WEEKS - 1, LAST_WEEK - activeWeek));
 }
 
-/** The available with a confirmed history; the rest down to where clubs start; and all others. */
-export const STAGE_ENDS = [rankAt(true, 1), rankAt(false, 1)];
+/** The available with a confirmed history; those with a badge or a federated one; the rest until clubs start; all others. */
+export const STAGE_ENDS = [rankAt(true, 1), rankAt(true, 3), rankAt(false, 1)];

@@ -1,16 +1,15 @@
 import type { SearchFilters } from '@cantera/domain/search/filters';
 import { Injectable } from '@nestjs/common';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { Database } from '../common/database/database';
 import { isOneOf } from '../common/database/lists';
 import type { Match } from '../common/database/term-index/term-index';
-import { any, type TermQuery } from '../common/database/term-index/term-query';
 import { seesEveryMinor, type Onlooker } from '../profiles/shield';
 import { visibleTo } from '../profiles/visibility';
 import { careersOf } from './careers';
 import { except, spellTestOf } from './matches';
 import { SearchIndex } from './search-index';
-import { MINOR, minorTerm } from './terms';
+import { MINOR, tieTerm } from './terms';
 
 const SPARE = 20;
 const RETRY_GROWTH = 8;
@@ -18,9 +17,6 @@ const RETRY_GROWTH = 8;
 /** Whom a searcher can see. The index only proposes accounts: `visibleTo`, on each profile as it is now, decides. */
 @Injectable()
 export class Sight {
-  /** A viewer lasts one request, which can hold many searches. */
-  private readonly strangers = new WeakMap<Onlooker, TermQuery>();
-
   constructor(
     private readonly db: Database,
     private readonly index: SearchIndex,
@@ -28,22 +24,9 @@ export class Sight {
 
   /** Gives a function that leaves out the minors with no tie to the viewer, so that no search wades through them. */
   async of(viewer: Onlooker): Promise<(match: Match) => Match> {
-    await this.index.releaseNewAdults(viewer.now);
+    await this.index.catchUp(viewer.now);
     if (seesEveryMinor(viewer)) return (match) => match;
-    const strangers = this.strangers.get(viewer) ?? (await this.minorsStrangeTo(viewer));
-    this.strangers.set(viewer, strangers);
-    return (match) => except(match, strangers);
-  }
-
-  private async minorsStrangeTo(viewer: Onlooker): Promise<TermQuery> {
-    const applicants = sql`UNION ALL SELECT a."applicantId" FROM offers o CROSS JOIN applications a
-      WHERE o."clubId" = ${viewer.id} AND a."offerId" = o.id`;
-    const tied = await this.db.all<{ id: string }>(sql`
-      SELECT id FROM (
-        SELECT "followerId" AS id FROM follows WHERE "followeeId" = ${viewer.id}
-        ${viewer.accountType === 'club' ? applicants : empty}
-      ) tie WHERE (SELECT "adultAt" FROM search_entries e WHERE e.id = tie.id) IS NOT NULL`);
-    return tied.length > 0 ? { keep: MINOR, without: any(...tied.map(({ id }) => minorTerm(id))) } : MINOR;
+    return (match) => except(match, { keep: MINOR, without: tieTerm(viewer.id) });
   }
 
   /** Reads `columns` of the profiles `p` that the viewer may be shown, of those proposed. */

@@ -23,8 +23,8 @@ export const usernameTerm = (username: string): string => `u${short(username)}`;
 export const soundTerm = (sound: string): string => `z${short(sound)}`;
 
 export const MINOR = 'm';
-/** A minor's own term, by which their circle finds them. */
-export const minorTerm = (accountId: string): string => `m${hashOf(accountId)}`;
+/** A minor has one for each account that they follow or have applied to. */
+export const tieTerm = (accountId: string): string => `m${hashOf(accountId)}`;
 export const UNLOCATED = 't';
 export const OWN_SPECIALTY = 's';
 

@@ -7,9 +7,17 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sql from 'sql-template-tag';
 import { everyPage, useServer, type Actor } from '../../test/harness';
+import { applyTo, publishOffer } from '../../test/offers';
+import { storeCrowd } from '../../test/search/crowd';
 import { runCantera, spawnServer } from '../../test/server-process';
+import { AccountStanding } from '../account/account-standing';
 import { AccessTokens } from '../auth/access-tokens';
+import { insertMany } from '../common/database/insert-many';
+import { Follow } from '../follows/entities/follow.entity';
+import { Dice } from '../seed/dice';
+import { IndexBuilder } from './index-builder';
 import { PeopleSearch } from './people-search';
+import { SearchIndex } from './search-index';
 import { valueTerm } from './terms';
 
 const dataDir = mkdtempSync(join(tmpdir(), 'cantera-index-'));
@@ -23,7 +31,7 @@ const settings = () => {
   return { DATA_DIR: dataDir, ...(databaseUrl && { DATABASE_URL: databaseUrl, JWT_SECRET: 'x'.repeat(40) }) };
 };
 
-test('any request in a new week moves an account ahead of its equals', async () => {
+test('a sign-in or a new token in a new week moves an account ahead of its equals', async () => {
   const region = 'ES-SO';
   const [first, second, scout] = [
     await server.player({ region }),
@@ -32,9 +40,9 @@ test('any request in a new week moves an account ahead of its equals', async () 
   ];
   expect(await idsOf(scout, { region })).toEqual([first.id, second.id]);
   server.clock.advance(7 * DAY);
-  await second.get('/me/unread').expect(200);
+  await server.signIn(second.email);
   expect(await idsOf(scout, { region })).toEqual([second.id, first.id]);
-  await first.get('/me/unread').expect(200);
+  await server.visitor.post('/auth/refresh', { refreshToken: first.refreshToken }).expect(200);
   expect(await idsOf(scout, { region })).toEqual([first.id, second.id]);
 });
 
@@ -68,6 +76,62 @@ test('on the 18th birthday the shield ends, and distances leave the coarse grid'
   expect([await distances(scout), await distances(verified)]).toEqual([[], [6]]);
   server.clock.set(new Date(birthday).toISOString());
   expect([await distances(scout), await distances(verified)]).toEqual([[0], [0]]);
+});
+
+test('an account that leaves a rank and comes back is found once, as it is now, before and after a compaction', async () => {
+  const [scout, player] = [await server.club(), await server.player({ displayName: 'Primera' })];
+  await player.patch('/me', { available: true, displayName: 'Segunda' }).expect(200);
+  await player.patch('/me', { available: false, displayName: 'Tercera' }).expect(200);
+  const found = () => Promise.all(['primera', 'segunda', 'tercera'].map((q) => idsOf(scout, { q })));
+  expect(await found()).toEqual([[], [], [player.id]]);
+  await server.app.get(IndexBuilder).tidy();
+  await server.app.get(SearchIndex).terms.compact();
+  expect(await found()).toEqual([[], [], [player.id]]);
+});
+
+describe('a minor is found by their circle', () => {
+  const minorIn = async (region: string) => {
+    const minor = await server.player({ region });
+    const birthDate = new Date(server.clock.now() - 15.5 * 365 * DAY).toISOString().slice(0, 10);
+    await server.setProfile(minor.id, { birthDate });
+    return minor;
+  };
+
+  test('from the moment of a follow or an application, and until it is taken back', async () => {
+    const region = 'ES-CU';
+    const [minor, followed, sought] = [await minorIn(region), await server.club(), await server.club()];
+    const seen = () => Promise.all([followed, sought].map((club) => idsOf(club, { region })));
+    expect(await seen()).toEqual([[], []]);
+    await minor.put(`/follows/${followed.id}`).expect(204);
+    expect(await seen()).toEqual([[minor.id], []]);
+    await applyTo(minor, await publishOffer(sought));
+    await minor.delete(`/follows/${followed.id}`).expect(204);
+    expect(await seen()).toEqual([[], [minor.id]]);
+  });
+
+  test('even if they edit their profile while the one they follow is suspended', async () => {
+    const region = 'ES-ZA';
+    const [minor, club, standing] = [
+      await minorIn(region),
+      await server.club(),
+      server.app.get(AccountStanding),
+    ];
+    await minor.put(`/follows/${club.id}`).expect(204);
+    await standing.close(club.id, 'suspended', server.clock.now());
+    await minor.patch('/me', { heightCm: 170 }).expect(200);
+    await standing.reinstate(club.id);
+    expect(await idsOf(await server.signIn(club.email), { region })).toEqual([minor.id]);
+  });
+
+  test('and by no one else, however many they follow', async () => {
+    const region = 'ES-P';
+    const [minor, followed, stranger] = [await minorIn(region), await server.club(), await server.club()];
+    const crowd = await storeCrowd(server, new Dice(1), 501, () => ({ hidden: false }));
+    const follows = crowd.map(({ userId }) => ({ followerId: minor.id, followeeId: userId, createdAt: 0 }));
+    await insertMany(server.db, Follow, follows);
+    await minor.put(`/follows/${followed.id}`).expect(204);
+    expect([await idsOf(followed, { region }), await idsOf(stranger, { region })]).toEqual([[minor.id], []]);
+  });
 });
 
 test('a second position follows the sport, and is found', async () => {

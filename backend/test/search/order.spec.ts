@@ -41,8 +41,10 @@ const viewerOf = (actor: Actor) => server.app.get(AccessTokens).viewerOf(actor.t
 async function tieToCrowd(actor: Actor, seesMinors: boolean): Promise<Searcher> {
   const some = (share: number) => new Set(crowd.filter(() => dice.chance(share)).map(({ userId }) => userId));
   const [followers, blocked] = [some(0.1), some(0.05)];
-  for (const followerId of followers)
+  for (const followerId of followers) {
     await server.db.orm.insert(Follow, { followerId, followeeId: actor.id, createdAt: 0 });
+    await server.setProfile(followerId, {});
+  }
   for (const id of blocked) {
     const [blockerId, blockedId] = dice.chance(0.5) ? [id, actor.id] : [actor.id, id];
     await server.db.orm.insert(Block, { blockerId, blockedId, createdAt: 0 });

@@ -9,13 +9,15 @@ interface Removable {
 const SQLITE_INDEXES = sql`
   SELECT 'DROP INDEX "' || name || '"' AS remove, sql AS restore FROM sqlite_master WHERE type = 'index' AND sql IS NOT NULL`;
 
+/** The search index's tables are left out: they are partitioned, and made again after a load. */
 const POSTGRES_INDEXES_AND_KEYS = sql`
   SELECT format('DROP INDEX %I', indexname) AS remove, indexdef AS restore FROM pg_indexes
-  WHERE schemaname = current_schema() AND indexname NOT IN (SELECT conname FROM pg_constraint)
+  WHERE schemaname = current_schema() AND indexname NOT IN (SELECT conname FROM pg_constraint) AND tablename NOT LIKE 'search_entries%'
   UNION ALL
   SELECT format('ALTER TABLE %s DROP CONSTRAINT %I', conrelid::regclass, conname),
     format('ALTER TABLE %s ADD CONSTRAINT %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid))
-  FROM pg_constraint WHERE contype = 'f' AND connamespace = current_schema()::regnamespace`;
+  FROM pg_constraint WHERE contype = 'f' AND connamespace = current_schema()::regnamespace
+    AND conrelid::regclass::text NOT LIKE 'search_entries%'`;
 
 async function setPragmas(db: Database, pragmas: string[]): Promise<void> {
   for (const pragma of pragmas) await db.run(raw(`PRAGMA ${pragma}`));

@@ -1,28 +1,35 @@
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { NIL } from 'uuid';
-import { opaque } from '../lists';
+import { isOneOf, opaque } from '../lists';
+import { TermCensus, type Sample } from './term-census';
 import { packRow, RANKS, TermIndex, type IndexRow, type Match, type Ranked } from './term-index';
-import { all, writeQuery, type TermQuery } from './term-query';
+import { writeQuery, type TermQuery } from './term-query';
 
 const OPERATORS = { and: '&', or: '|', andNot: '& !' };
-/** A search that matches `hits` of the next `rows` is broad enough to walk `ROWS_WALKED` for. */
-const SNIFF = { rows: 48, hits: 2 };
-const ROWS_WALKED = 1000;
 const START: Ranked = { rank: -1, id: NIL, serial: 0 };
+/** PostgreSQL keeps the shares of ten times this many terms. */
+const STATISTICS = 300;
+/** A plan should expect this many times the matches that it needs. */
+const MARGIN = 1.5;
 
 const hasTerms = (terms: TermQuery): Sql => sql`e.terms @@ CAST(${writeQuery(terms, OPERATORS)} AS tsquery)`;
-const stageTerm = (stage: number): string => `${stage}stage`;
 
 /**
- * GIN finds matches in no order, and sorting many is slow. So a ranked page goes stage by stage: it tries the next
- * few rows in order, which is enough for a broad search, and otherwise sorts the matches of that stage alone.
+ * GIN finds matches in no order, and sorting many is slow. So the table has a partition for each stage of the order,
+ * and a page sorts the matches of as few stages as should fill it. A broad search just walks the rows in order.
  */
 export class PostgresTermIndex extends TermIndex {
+  private samples: Sample[] = [];
+
   async rebuild(fill: () => Promise<void>): Promise<void> {
     await this.run(
       'DROP TABLE IF EXISTS search_entries',
-      `CREATE TABLE search_entries (id uuid PRIMARY KEY, rank integer, digest bigint NOT NULL, ${this.numberColumns},
-        terms tsvector NOT NULL)`,
+      `CREATE TABLE search_entries (id uuid, digest bigint NOT NULL, rank integer, stage integer, ${this.numberColumns},
+        terms tsvector NOT NULL, PRIMARY KEY (id, stage)) PARTITION BY LIST (stage)`,
+      ...this.partitions.map(
+        (name, stage) => `CREATE TABLE ${name} PARTITION OF search_entries FOR VALUES IN (${stage})`,
+      ),
+      `ALTER TABLE search_entries ALTER terms SET STATISTICS ${STATISTICS}`,
     );
     await fill();
     await this.indexNumbers();
@@ -32,24 +39,42 @@ export class PostgresTermIndex extends TermIndex {
       'CREATE INDEX search_ranks ON search_entries (rank, id)',
       // Every search reads all of the pending list.
       'CREATE INDEX search_terms ON search_entries USING gin (terms) WITH (gin_pending_list_limit = 64)',
-      'ANALYZE search_entries',
+      `ANALYZE ${this.partitions.join()}`,
     );
+    await this.survey();
   }
 
-  async write(rows: IndexRow[], force: boolean): Promise<void> {
-    const staged = rows.map((row) =>
-      packRow(row.rank === null ? row : { ...row, terms: [...row.terms, stageTerm(this.stageOf(row.rank))] }),
-    );
-    const numbers = this.shape.columns.map((_, at) => `CAST(numbers ->> ${at} AS double precision)`);
-    const select = sql`SELECT id, rank, digest, terms, ${raw(numbers.join())}
-      FROM json_to_recordset(${JSON.stringify(staged)}) AS sent(id uuid, rank integer, digest bigint, terms tsvector, numbers jsonb)`;
-    await this.db.run(
-      sql`${this.upsert(['terms'], select)} ${force ? empty : sql`WHERE search_entries.digest <> excluded.digest`}`,
-    );
+  override async survey(): Promise<void> {
+    const tables = await this.db.all<{ rows: number; terms: string[] | null; shares: number[] | null }>(sql`
+      SELECT GREATEST(c.reltuples, 0) AS rows, array_to_json(CAST(CAST(s.most_common_elems AS text) AS text[])) AS terms,
+        array_to_json(s.most_common_elem_freqs) AS shares
+      FROM pg_class c LEFT JOIN pg_stats s ON s.schemaname = current_schema() AND s.tablename = c.relname AND s.attname = 'terms'
+      WHERE c.oid IN (SELECT inhrelid FROM pg_inherits WHERE inhparent = CAST('search_entries' AS regclass))
+      ORDER BY c.relname`);
+    this.samples = tables.map(({ rows, terms, shares }) => ({
+      rows,
+      shares: new Map(terms?.map((term, at) => [term, shares?.[at] ?? 0])),
+      // The least of the shares follows them.
+      rareShare: (shares?.[terms?.length ?? 0] ?? 0) / 4,
+    }));
   }
 
-  rows({ terms, checks }: Match): Sql {
-    return sql`(SELECT * FROM search_entries e WHERE ${hasTerms(terms)} AND ${opaque(checks)})`;
+  protected async store(rows: IndexRow[], force: boolean): Promise<void> {
+    const { db, shape } = this;
+    const staged = rows.map((row) => ({ ...packRow(row), stage: this.stageOf(row.rank ?? RANKS) }));
+    const stages = Object.fromEntries(staged.map(({ id, stage }) => [id, stage]));
+    await db.send(sql`
+      DELETE FROM search_entries WHERE ${isOneOf(db, 'id', Object.keys(stages))}
+        AND stage <> CAST(CAST(${JSON.stringify(stages)} AS jsonb) ->> CAST(id AS text) AS integer)`);
+    const numbers = shape.columns.map((_, at) => `CAST(numbers ->> ${at} AS double precision)`);
+    const select = sql`SELECT id, rank, digest, stage, terms, ${raw(numbers.join())} FROM json_to_recordset(${JSON.stringify(staged)})
+      AS sent(id uuid, rank integer, digest bigint, stage integer, terms tsvector, numbers jsonb)`;
+    await db.send(sql`${this.upsert('id, stage', ['stage', 'terms'], select)}
+      ${force ? empty : sql`WHERE search_entries.digest <> excluded.digest`}`);
+  }
+
+  rows(match: Match): Sql {
+    return this.rowsIn(match, 0, this.partitions.length);
   }
 
   /** Seeing the limit, the planner could choose to read the table from its start. */
@@ -58,51 +83,77 @@ export class PostgresTermIndex extends TermIndex {
   }
 
   async ranked(match: Match, after: Ranked = START, limit: number): Promise<Ranked[]> {
-    if (match.few) return this.db.all(this.sorted(match, after, limit));
     const found: Ranked[] = [];
-    const ends = [...this.shape.stageEnds, RANKS];
-    for (let stage = this.stageOf(after.rank); stage < ends.length && found.length < limit; stage++) {
-      const start = ends[stage - 1] ?? 0;
-      const from = after.rank >= start ? after : { ...START, rank: start };
-      found.push(...(await this.readStage(match, stage, from, ends[stage] ?? RANKS, limit - found.length)));
+    for (let first = this.stageOf(after.rank); first < this.partitions.length && found.length < limit;) {
+      const wanted = limit - found.length;
+      const end = this.endOfStagesFor(match, first, wanted);
+      const census = this.censusOf(first, end);
+      const { cost } = census.lookupOf(match.terms);
+      if (!match.few && cost * census.shareOf(match.terms) > MARGIN * wanted) {
+        // It gives up once it has cost as much as sorting would.
+        const walked = await this.walk(match, first, after, Math.ceil(cost), wanted);
+        if (walked.length === wanted) return [...found, ...walked];
+      }
+      found.push(...(await this.sorted(this.rowsIn(match, first, end), after, wanted)));
+      first = end;
     }
     return found;
   }
 
-  compact(): Promise<void> {
-    return this.run('VACUUM search_entries');
+  async compact(): Promise<void> {
+    await this.run(`VACUUM ANALYZE ${this.partitions.join()}`);
+    await this.survey();
+  }
+
+  protected async absorbWrites(): Promise<boolean> {
+    await this.db.transaction(() =>
+      this.run(
+        // Or a rebuild could drop the indexes after they are listed.
+        'LOCK TABLE search_entries IN ACCESS SHARE MODE',
+        `SELECT gin_clean_pending_list(inhrelid) FROM pg_inherits WHERE inhparent = CAST('search_terms' AS regclass)`,
+      ),
+    );
+    return false;
+  }
+
+  private get partitions(): string[] {
+    return [0, ...this.shape.stageEnds].map((_, stage) => `search_entries_${stage}`);
   }
 
   private stageOf(rank: number): number {
     return this.shape.stageEnds.filter((end) => end <= rank).length;
   }
 
-  private readStage(
-    match: Match,
-    stage: number,
-    after: Ranked,
-    end: number,
-    limit: number,
-  ): Promise<Ranked[]> {
-    const isEnough = sql`(SELECT COUNT(*) FROM probe) = ${limit}`;
-    const inStage = { ...match, terms: all(match.terms, stageTerm(stage)) };
-    const amongNext = (rows: number): Sql => sql`(
-        SELECT * FROM search_entries WHERE (rank, id) > (${after.rank}, ${after.id}) AND rank < ${end}
-        ORDER BY rank, id LIMIT ${raw(String(rows))}
-      ) e WHERE ${hasTerms(match.terms)} AND ${match.checks}`;
+  private censusOf(first: number, end: number): TermCensus {
+    return new TermCensus(this.samples.slice(first, end));
+  }
+
+  private endOfStagesFor({ terms, few }: Match, first: number, wanted: number): number {
+    let [end, expected] = [first, 0];
+    while (end < this.partitions.length && (few || expected < MARGIN * wanted)) {
+      const census = this.censusOf(end, ++end);
+      expected += census.rows * census.shareOf(terms);
+    }
+    return end;
+  }
+
+  private rowsIn({ terms, checks }: Match, first: number, end: number): Sql {
+    const { indexed, rest } = this.censusOf(first, end).lookupOf(terms);
+    return sql`(SELECT * FROM search_entries e WHERE stage >= ${first} AND stage < ${end}
+      AND ${hasTerms(indexed)} AND ${opaque(sql`${checks} AND ${hasTerms(rest)}`)})`;
+  }
+
+  private walk(match: Match, stage: number, after: Ranked, rows: number, limit: number): Promise<Ranked[]> {
     return this.db.all(sql`
-      WITH probe AS MATERIALIZED (
-        SELECT id, rank, 0 AS serial FROM ${amongNext(ROWS_WALKED)}
-          AND EXISTS (SELECT 1 FROM ${amongNext(SNIFF.rows)} OFFSET ${raw(String(SNIFF.hits - 1))})
-        ORDER BY rank, id LIMIT ${limit})
-      SELECT * FROM probe WHERE ${isEnough}
-      UNION ALL SELECT * FROM (${this.sorted(inStage, after, limit)}) sorted WHERE NOT ${isEnough}
-      ORDER BY rank, id`);
+      SELECT id, rank, 0 AS serial FROM (
+        SELECT * FROM search_entries WHERE stage >= ${stage} AND (rank, id) > (${after.rank}, ${after.id})
+        ORDER BY rank, id LIMIT ${rows}
+      ) e WHERE ${match.checks} AND ${hasTerms(match.terms)} ORDER BY rank, id LIMIT ${limit}`);
   }
 
   /** Adding 0 keeps the planner off the index of ranks, along which a rare search would read every row. */
-  private sorted(match: Match, after: Ranked, limit: number): Sql {
-    return sql`SELECT id, rank, 0 AS serial FROM ${this.rows(match)} e
-      WHERE (rank + 0, id) > (${after.rank}, ${after.id}) ORDER BY rank + 0, id LIMIT ${limit}`;
+  private sorted(rows: Sql, after: Ranked, limit: number): Promise<Ranked[]> {
+    return this.db.all(sql`SELECT id, rank, 0 AS serial FROM ${rows} e
+      WHERE (rank + 0, id) > (${after.rank}, ${after.id}) ORDER BY rank + 0, id LIMIT ${limit}`);
   }
 }

@@ -9,6 +9,7 @@ const OPERATORS = { and: 'AND', or: 'OR', andNot: 'NOT' };
 const SERIAL_BITS = 27;
 const SERIALS = 2 ** SERIAL_BITS;
 const PAGES_MERGED_AT_ONCE = 1000;
+const KEYS_DROPPED_AT_ONCE = 500;
 /** FTS5 skips whole pages, and reads through the one that it lands on. A tenth of its default was quickest. */
 const PAGE_BYTES = 400;
 
@@ -27,22 +28,25 @@ export class SqliteTermIndex extends TermIndex {
     await this.run(
       'DROP TABLE IF EXISTS search_terms',
       'DROP TABLE IF EXISTS search_entries',
+      'DROP TABLE IF EXISTS search_former_keys',
+      'CREATE TABLE search_former_keys (key integer PRIMARY KEY)',
       `CREATE TABLE search_entries (serial integer PRIMARY KEY,
         id text NOT NULL UNIQUE REFERENCES profiles ("userId") ON DELETE CASCADE,
         rank integer, digest integer NOT NULL, ${this.numberColumns})`,
       `CREATE VIRTUAL TABLE search_terms
         USING fts5(terms, content = '', contentless_delete = 1, detail = none, tokenize = ascii)`,
       `INSERT INTO search_terms (search_terms, rank) VALUES ('pgsz', ${PAGE_BYTES})`,
+      `INSERT INTO search_terms (search_terms, rank) VALUES ('usermerge', 2)`,
     );
     await fill();
     await this.indexNumbers();
     await this.run(`INSERT INTO search_terms (search_terms) VALUES ('optimize')`);
   }
 
-  async write(rows: IndexRow[], force: boolean): Promise<void> {
+  protected async store(rows: IndexRow[], force: boolean): Promise<void> {
     const { db, shape } = this;
-    const stored = await db.all<{ id: string; digest: number; key: number | null }>(sql`
-      SELECT id, digest, ${KEY} AS key FROM search_entries e WHERE ${isOneOf(
+    const stored = await db.all<{ id: string; digest: number; rank: number | null; key: number }>(sql`
+      SELECT id, digest, rank, ${KEY} AS key FROM search_entries e WHERE ${isOneOf(
         db,
         'id',
         rows.map(({ id }) => id),
@@ -53,13 +57,19 @@ export class SqliteTermIndex extends TermIndex {
       .filter(({ id, digest }) => force || storedById.get(id)?.digest !== digest);
     if (changed.length === 0) return;
 
-    const oldKeys = changed.flatMap(({ id }) => storedById.get(id)?.key ?? []).sort((a, b) => a - b);
-    for (const key of oldKeys) await db.run(sql`DELETE FROM search_terms WHERE rowid = ${key}`);
+    // Each deletion slows FTS5's searches until the next compaction, so it waits for that. A former key joins no row.
+    for (const { id, rank } of changed) {
+      const former = storedById.get(id);
+      if (former && former.rank !== null && former.rank !== rank)
+        await db.run(sql`INSERT OR IGNORE INTO search_former_keys VALUES (${former.key})`);
+    }
     const entries = JSON.stringify(
       changed.map(({ id, rank, digest, numbers }) => [id, rank, digest, ...numbers]),
     );
     const values = Array.from({ length: 3 + shape.columns.length }, (_, at) => `value ->> ${at}`);
-    await db.run(this.upsert([], sql`SELECT ${raw(values.join())} FROM json_each(${entries}) WHERE TRUE`));
+    await db.run(
+      this.upsert('id', [], sql`SELECT ${raw(values.join())} FROM json_each(${entries}) WHERE TRUE`),
+    );
     // FTS5 writes a new segment whenever a rowid is lower than the one before.
     const terms = JSON.stringify(Object.fromEntries(changed.map((row) => [row.id, row.terms])));
     await db.run(sql`
@@ -84,16 +94,38 @@ export class SqliteTermIndex extends TermIndex {
       ORDER BY t.rowid LIMIT CAST(${limit} AS integer)`);
   }
 
-  /** A negative count starts a merge of every segment into one. FTS5 has finished when a step changes under 2 rows. */
   async compact(): Promise<void> {
+    await inTurns(() => this.dropFormerKeys());
+    // A negative count starts a merge of every segment into one.
+    if (await this.merge(-PAGES_MERGED_AT_ONCE)) await inTurns(() => this.merge(PAGES_MERGED_AT_ONCE));
+  }
+
+  /** Each write adds a segment, and a search looks every term up in each. */
+  protected absorbWrites(): Promise<boolean> {
+    return this.merge(PAGES_MERGED_AT_ONCE);
+  }
+
+  /** Gives whether there may be more. A key that is in use again has had its terms replaced. */
+  private dropFormerKeys(): Promise<boolean> {
+    return this.db.transaction(async () => {
+      const keys = await this.db.all<{ key: number }>(sql`
+        DELETE FROM search_former_keys WHERE key IN (SELECT key FROM search_former_keys LIMIT ${KEYS_DROPPED_AT_ONCE}) RETURNING key`);
+      for (const { key } of keys) {
+        await this.db.run(sql`DELETE FROM search_terms WHERE rowid = ${key}
+          AND NOT EXISTS (SELECT 1 FROM search_entries e WHERE e.serial = ${key % SERIALS} AND ${KEY} = ${key})`);
+      }
+      return keys.length === KEYS_DROPPED_AT_ONCE;
+    });
+  }
+
+  /** Gives whether there may be more: FTS5 has finished when a step changes under 2 rows. */
+  private merge(pages: number): Promise<boolean> {
     const changes = async (): Promise<number> =>
       (await this.db.one<{ total: number }>(sql`SELECT total_changes() AS total`))?.total ?? 0;
-    const merge = (pages: number): Promise<boolean> =>
-      this.db.transaction(async () => {
-        const before = await changes();
-        await this.run(`INSERT INTO search_terms (search_terms, rank) VALUES ('merge', ${pages})`);
-        return (await changes()) - before >= 2;
-      });
-    if (await merge(-PAGES_MERGED_AT_ONCE)) await inTurns(() => merge(PAGES_MERGED_AT_ONCE));
+    return this.db.transaction(async () => {
+      const before = await changes();
+      await this.run(`INSERT INTO search_terms (search_terms, rank) VALUES ('merge', ${pages})`);
+      return (await changes()) - before >= 2;
+    });
   }
 }

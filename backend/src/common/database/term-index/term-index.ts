@@ -33,7 +33,7 @@ export interface IndexShape {
   columns: string[];
   /** Those of them that are looked up by value, and mostly null. */
   indexed: string[];
-  /** Ranks that cut the order into stages. The first should be the smallest, since it serves most searches. */
+  /** Ranks that cut the order into stages. The first should be the smallest, since it serves the broadest searches. */
   stageEnds: number[];
 }
 
@@ -42,6 +42,8 @@ export interface IndexShape {
  * Its tables are derived data, which `rebuild` makes, and no migration.
  */
 export abstract class TermIndex {
+  private hasLooseWrites = true;
+
   constructor(
     protected readonly db: Database,
     protected readonly shape: IndexShape,
@@ -51,7 +53,20 @@ export abstract class TermIndex {
   abstract rebuild(fill: () => Promise<void>): Promise<void>;
 
   /** Adds or replaces rows. Unless forced, it leaves alone those that are as stored. */
-  abstract write(rows: IndexRow[], force: boolean): Promise<void>;
+  write(rows: IndexRow[], force: boolean): Promise<void> {
+    this.db.afterCommit(() => (this.hasLooseWrites = true));
+    return this.store(rows, force);
+  }
+
+  /** Both engines keep the latest writes apart, where searches read them slowly. This files a moment's worth. */
+  async tidy(): Promise<void> {
+    if (!this.hasLooseWrites) return;
+    this.hasLooseWrites = false;
+    if (await this.absorbWrites()) this.hasLooseWrites = true;
+  }
+
+  /** Learns what the engine knows of the terms, where that helps to plan a search. */
+  async survey(): Promise<void> {}
 
   /** A subquery of the rows that match, in no order, with their id as `id`. */
   abstract rows(match: Match): Sql;
@@ -63,6 +78,11 @@ export abstract class TermIndex {
 
   /** A SELECT of any `limit` of the rows that match, aliased `e`. */
   abstract some(match: Match, select: Sql, limit: number): Sql;
+
+  protected abstract store(rows: IndexRow[], force: boolean): Promise<void>;
+
+  /** Gives whether there may be more. */
+  protected abstract absorbWrites(): Promise<boolean>;
 
   protected async run(...statements: string[]): Promise<void> {
     for (const statement of statements) await this.db.run(raw(statement));
@@ -82,11 +102,11 @@ export abstract class TermIndex {
   }
 
   /** Stores what `select` gives: id, rank, digest, `others` and the numbers. */
-  protected upsert(others: string[], select: Sql): Sql {
+  protected upsert(key: string, others: string[], select: Sql): Sql {
     const columns = ['rank', 'digest', ...others, ...this.shape.columns].map((column) => `"${column}"`);
     const changes = columns.map((column) => `${column} = excluded.${column}`);
     return sql`INSERT INTO search_entries (id, ${raw(columns.join())}) ${select}
-      ON CONFLICT (id) DO UPDATE SET ${raw(changes.join())}`;
+      ON CONFLICT (${raw(key)}) DO UPDATE SET ${raw(changes.join())}`;
   }
 }
 

@@ -26,7 +26,7 @@ export function writeQuery(query: TermQuery, operators: Operators): string {
 }
 
 /** Exclusions go last, so that they are tested on few rows, and `EVERY_ROW` is read only if nothing else is asked. */
-function sidesOf(
+export function sidesOf(
   query: TermQuery,
   kept: TermQuery[] = [],
   dropped: TermQuery[] = [],
