@@ -1,5 +1,5 @@
 import type { ProfilePage } from '@cantera/domain/profiles/replies';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Database } from '../common/database/database';
 import { found } from '../common/problem';
 import type { Viewer } from '../common/viewer';
@@ -15,30 +15,30 @@ const ownFollowers = (accountId: string): Sql => sql`
   ${storedCount('follows', accountId)} - (SELECT COUNT(*) FROM (${UNSETTLED}) gone
     WHERE (SELECT 1 FROM follows t WHERE t."followerId" = gone.id AND t."followeeId" = ${accountId}) = 1)`;
 
+export interface FollowFigures {
+  /** Null for a crowd, which is counted apart. */
+  fewFollowers: number | null;
+  followingCount: number;
+}
+
+/** The select-list columns that `followCounts` needs, for the `profiles` row aliased `p`. */
+export function followFiguresFor(db: Database, viewer: Viewer, isOwn: boolean): Sql {
+  const count = (own: string, other: string): Sql =>
+    countVisible(db, viewer, sql`FROM follows f WHERE ${raw(own)} = p."userId"`, other);
+  const followers = isOwn
+    ? ownFollowers(viewer.id)
+    : unlessCrowd(viewer, 'follows', sql`p."userId"`, count('f."followeeId"', 'f."followerId"'));
+  return sql`${followers} AS "fewFollowers", ${count('f."followerId"', 'f."followeeId"')} AS "followingCount"`;
+}
+
 /** They leave out whoever the viewer cannot see. */
 export async function followCounts(
   db: Database,
   viewer: Viewer,
-  accountId: string,
+  { userId, fewFollowers, followingCount }: FollowFigures & { userId: string },
 ): Promise<Pick<ProfilePage, 'followerCount' | 'followingCount'>> {
-  const count = (rows: Sql, column: string): Sql =>
-    countVisible(db, viewer, sql`FROM follows f WHERE ${rows}`, column);
-  const followers =
-    accountId === viewer.id
-      ? ownFollowers(accountId)
-      : unlessCrowd(
-          viewer,
-          'follows',
-          accountId,
-          count(sql`f."followeeId" = ${accountId}`, 'f."followerId"'),
-        );
-  const { few, followingCount } = found(
-    await db.one<{ few: number | null; followingCount: number }>(sql`
-      SELECT ${followers} AS few, ${count(sql`f."followerId" = ${accountId}`, 'f."followeeId"')} AS "followingCount"`),
-  );
   const followerCount =
-    few ??
-    found(await db.one<{ many: number }>(sql`SELECT ${crowdCount(viewer, 'follows', accountId)} AS many`))
-      .many;
+    fewFollowers ??
+    found(await db.one<{ many: number }>(sql`SELECT ${crowdCount(viewer, 'follows', userId)} AS many`)).many;
   return { followerCount, followingCount };
 }

@@ -6,7 +6,7 @@ import { Database } from '../common/database/database';
 import { found } from '../common/problem';
 import { isDiskFull } from '../common/to-problem';
 import type { Viewer } from '../common/viewer';
-import { followCounts, isFollowedBy } from '../follows/follow-figures';
+import { followCounts, followFiguresFor, isFollowedBy, type FollowFigures } from '../follows/follow-figures';
 import { HistoryStore } from '../history/history-store';
 import { hasOpened, OpenQuota } from '../plans/open-quota';
 import { StatsService } from '../stats/stats.service';
@@ -23,6 +23,7 @@ import { hasViewedToday, ProfileViews } from './profile-views';
 
 /** The flags spare most opens a statement, and a repeated one its transaction. */
 type PageRow = DetailsRow &
+  FollowFigures &
   Restriction &
   WatchNote &
   Record<'following' | 'viewed' | 'opened' | 'hasStats', boolean | 0 | 1>;
@@ -43,6 +44,7 @@ export class ProfilePageService {
     const row = found(
       await this.db.one<PageRow>(sql`
         SELECT ${DETAIL_COLUMNS}, ${isFollowedBy(viewer)} AS following, ${restrictionFor(viewer)}, ${watchNoteFor(viewer)},
+          ${followFiguresFor(this.db, viewer, username === viewer.username)},
           ${hasViewedToday(viewer)} AS viewed, ${isMetered(viewer) ? hasOpened(viewer, 'profile', sql`p."userId"`) : sql`TRUE`} AS opened,
           (SELECT 1 FROM stat_values s WHERE s."userId" = p."userId" LIMIT 1) IS NOT NULL AS "hasStats"
         FROM profiles p WHERE p.username = ${username} AND ${existsFor(viewer.id, 'p')}`),
@@ -55,7 +57,7 @@ export class ProfilePageService {
       // An account with no career summary has no entries.
       row.career ? this.history.timeline(viewer.id, row.userId) : [],
       row.hasStats ? this.stats.of(row.userId) : [],
-      followCounts(this.db, viewer, row.userId),
+      followCounts(this.db, viewer, row),
     ]);
     return {
       ...toDetails(row, viewer.today),
