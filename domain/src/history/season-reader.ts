@@ -149,8 +149,9 @@ function withMonthsAsSeasons(text: string): string {
 function twoLabels(text: string): [string, string] | undefined {
   for (const { 0: separator, index } of text.matchAll(SEPARATOR)) {
     const [left, right] = [text.slice(0, index), text.slice(index + separator.length)];
-    // "15-18" is a spell, but "05-12" may be a day and a month.
-    const isShortYear = separator === '-' && /^\d\d$/.test(left) && Number(left) > 12 && right.length === 2;
+    // "15-18" and "97-2001" are spells, but "05-12" may be a day and a month.
+    const isShortYear =
+      separator === '-' && /^\d\d$/.test(left) && Number(left) > 12 && /^(?:\d\d){1,2}$/.test(right);
     const first = isShortYear ? String(fullYear(left)) : oneLabel(left);
     if (!first) continue;
     const shortEnd = formOf(first) === 'year' && /^\d\d$/.test(right);

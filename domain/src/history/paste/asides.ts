@@ -1,7 +1,8 @@
 import { findSeasons } from './prose/season-finder';
+import type { Line, Section } from './statement';
 import { detailNamed, remarkNamed, totalNamed } from './words/headings';
 
-const isDated = (cells: string[]): boolean => cells.some((cell) => findSeasons(cell).length > 0);
+export const isDated = (cells: string[]): boolean => cells.some((cell) => findSeasons(cell).length > 0);
 
 /** A sum of other rows. */
 export function isTotal(cells: string[]): boolean {
@@ -9,9 +10,25 @@ export function isTotal(cells: string[]): boolean {
   return totals.includes('sure') || (totals.includes('likely') && !isDated(cells));
 }
 
-/** A whole career's figure beside its label: "Points", "17,182 (20.7 ppg)". */
-export const isLabelledFigure = (cells: string[]): boolean =>
-  cells.length === 2 && /^[\d.,–-]+(?: |$)/.test(cells[1] ?? '') && !isDated(cells);
+/** A whole career's figures beside their label: "Points", "17,182 (20.7 ppg)". */
+export function isLabelledFigure(cells: string[], section: Section): boolean {
+  const [label = '', figure = ''] = cells;
+  // A tally of gold, silver and bronze.
+  if (cells.length > 2)
+    return (
+      section.kind === 'trophy' && cells.slice(1).every((cell) => /^\d\d?$/.test(cell)) && !isDated([label])
+    );
+  if (!/^[\d.,–-]+(?: |$)/.test(figure)) return false;
+  // Wins and losses look like a season: "57–58 (.496)".
+  const isRecord = /^\d\d–\d\d(?: |$)/.test(figure) && /:\t|record|\(\.\d{3}\)/i.test(`${label}\t${figure}`);
+  return isRecord || !isDated(cells);
+}
+
+/** An undated line that explains the asterisk of a line above. */
+export const isFootnote = (text: string, above: Line[]): boolean =>
+  /^\* ?\p{L}[^*]+$/u.test(text) &&
+  above.slice(-20).some((line) => /^[^*]+\)\*$/.test(line.text)) &&
+  !isDated([text]);
 
 /** A caption, a footnote, an address, or a personal detail with its label. */
 export function isRemark(cells: string[]): boolean {

@@ -1,4 +1,3 @@
-import type { PlainDate } from '../../common/replies';
 import { NAME_MAX } from '../../profiles/limits';
 import { readEntry } from '../entry-rules';
 import { ENTRY_NOTE_MAX } from '../limits';
@@ -78,10 +77,10 @@ function takeStats(
   entry: PastedEntry,
   { figures, words }: Statement,
   isDated: boolean,
-  today: PlainDate,
+  { line: { section }, owner: { today } }: Setting,
 ): Doubt | undefined {
   const { kind, sport, season, endSeason, current } = entry;
-  const isStaff = words.role ? jobNamed(words.role) === 'staff' : false;
+  const isStaff = words.role ? jobNamed(words.role) === 'staff' : section.job !== undefined;
   const asPlayer = kind === 'club' && !isStaff && isSpellAsPlayer(entry as EntryFacts, 'player');
   if (!asPlayer && kind !== 'stats') return undefined;
   const isTotal = !isDated || endSeason || current;
@@ -101,7 +100,7 @@ export function draftsOf(statement: Statement, setting: Setting): Draft[] {
   return datings.map((dating) => {
     const { entry, fault } = entryOf(meaning, dating, statement.fields, setting.owner);
     const hasFigures = statement.figures.length > 0 && datings.length === 1;
-    const statsDoubt = hasFigures ? takeStats(entry, statement, !fault, setting.owner.today) : undefined;
+    const statsDoubt = hasFigures ? takeStats(entry, statement, !fault, setting) : undefined;
     const doubt = meaning.doubt?.needsMending
       ? meaning.doubt
       : (fault ?? meaning.doubt ?? dating.doubt ?? statsDoubt);

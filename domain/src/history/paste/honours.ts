@@ -1,8 +1,9 @@
 import { DOUBTS, type Doubt } from './doubts';
-import { splitResult } from './meaning/trophy-name';
+import { lasts } from './meaning/kind';
+import { splitClub, splitResult } from './meaning/trophy-name';
 import { soundsWon } from './prose/pieces';
 import { soleStatement, statementsOf, type Line, type Statement } from './statement';
-import { termKey, wordCount } from './text';
+import { plain, termKey, wordCount } from './text';
 import type { ClubNames } from './words/club-names';
 import { clueOf, isPrizeClue, isTeamClue } from './words/clues';
 import { nationNamed } from './words/places';
@@ -26,6 +27,8 @@ const saysWon = (heading: Statement): boolean =>
 const isPrize = (statement: Statement): boolean =>
   !isTeamClue(clueOf(nameOf(statement))) && (soundsWon(statement) || saysWon(statement));
 
+const MEDAL = /\bmedal|(?:^|\t)\W*(?:gold|silver|bronze|oro|plata|bronce)\b/i;
+
 /** A medal is often a picture, which leaves an empty cell: "2008 Beijing" may be gold, silver or bronze. */
 const lostItsMedal = (line: Line): boolean =>
   line.section.kind === 'trophy' && line.table === undefined && /^ *\t/.test(line.text);
@@ -36,12 +39,40 @@ function needsHeading(statement: Statement, line: Line, heading: Statement): boo
   if (seasons.length === 0 || fields.kind === 'club' || fields.name) return false;
   if (names.length === 0) return !words.category || Boolean(heading.count && !words.result);
   if (count && !words.result) return false;
+  if (line.section.kind !== 'trophy' && lasts(statement)) return false;
   // An award is followed by the competition that it was won in.
   if (heading.count && isAward(heading)) return !isAward(statement) && !words.result;
   if (isPrizeClue(clueOf(names[0])) || names.some((name) => splitResult(name).result)) return false;
   if (words.result || lostItsMedal(line)) return true;
   const isEdition = line.section.kind === 'trophy' && /^\W*\d/.test(line.text);
   return isPrize(heading) && (isEdition || saysWon(heading) || isTeamClue(clueOf(names[0])));
+}
+
+/** "Juegos Olímpicos", above "Medalla de oro en los Juegos Olímpicos de 2008". */
+const isRepeatedBy = (next: Statement, heading: Statement): boolean =>
+  next.seasons.length > 0 &&
+  !saysWon(heading) &&
+  saysWon(next) &&
+  termKey(splitResult(nameOf(next)).name) === termKey(nameOf(heading));
+
+/** The club of a line that says nothing else: "Con el CD Ribera". */
+function clubAlone(line: Line | undefined): string | undefined {
+  const statement = line?.section.kind === 'trophy' ? soleStatement(line) : undefined;
+  return statement?.seasons.length === 0 && !nameOf(statement) ? statement.fields.wonWith : undefined;
+}
+
+/** Such lines stand above their trophies, unless the last of them has none below. */
+function clubsLead(lines: Line[]): boolean {
+  const last = lines.findLastIndex(clubAlone);
+  return (
+    last >= 0 && /^\W*[CW]|:\s*$/.test(lines[last]?.text ?? '') && statementsOf(lines[last + 1]).length > 0
+  );
+}
+
+/** "Títulos con el CD Ribera" */
+function clubOfTitle(line: Line): string | undefined {
+  const { club } = splitClub(plain(line.text).replace(/:$/, ''));
+  return club && /^\p{Lu}/u.test(club) && !/^club(?:es|s)?$/i.test(club) ? club : undefined;
 }
 
 /** In a list of honours, a club or a competition on a line of its own speaks for the lines below. */
@@ -53,11 +84,16 @@ class Honours {
   /** Seasons stand above their trophies here, so a name heads nothing. */
   private seasonsLead = false;
 
-  constructor(private readonly clubs: ClubNames<true>) {}
+  constructor(
+    private readonly clubs: ClubNames<true>,
+    private readonly clubsLead: boolean,
+  ) {}
 
   read(line: Line, above: Line | undefined, below: Line | undefined): void {
+    const club = this.clubsLead ? clubAlone(line) : undefined;
+    if (club) line.says = 'title';
     if (line.says === 'title' || line.says === 'header')
-      [this.club, this.heading, this.seasonsLead] = [undefined, undefined, false];
+      [this.club, this.heading, this.seasonsLead] = [club ?? clubOfTitle(line), undefined, false];
     if (typeof line.says === 'string') return;
     const bare = bareName(line);
     const [next] = statementsOf(below);
@@ -69,6 +105,8 @@ class Honours {
     } else if (bare?.count && next && termKey(nameOf(next)) === termKey(nameOf(bare))) {
       // "2x Cup winner", above a table whose caption says it again.
       [this.promised, line.says] = [bare.count, 'title'];
+    } else if (bare && next && isRepeatedBy(next, bare)) {
+      line.says = 'title';
     } else line.says = line.says.map((statement) => this.placed(statement, line, above));
   }
 
@@ -108,9 +146,9 @@ class Honours {
   private underHeading(statement: Statement, line: Line, heading: Statement): Statement {
     const [first = ''] = statement.names;
     // Beside a medal stands where it was won, and beside a title with whom.
-    const isHost = lostItsMedal(line) || /\d{4} \p{Lu}/u.test(line.text) || Boolean(nationNamed(first));
-    const isClub =
-      first && !isPrizeClue(clueOf(first)) && (!isHost || (this.isTeam(first) && !nationNamed(first)));
+    const isMedal = lostItsMedal(line) || MEDAL.test(line.text);
+    const isHost = isMedal || nationNamed(first) || (/\d{4} \p{Lu}/u.test(line.text) && !this.isTeam(first));
+    const isClub = first && !isHost && !isPrizeClue(clueOf(first));
     const wonWith = isClub ? first : undefined;
     return {
       ...statement,
@@ -134,6 +172,6 @@ class Honours {
 }
 
 export function readHonours(lines: Line[], clubs: ClubNames<true>): void {
-  const honours = new Honours(clubs);
+  const honours = new Honours(clubs, clubsLead(lines));
   lines.forEach((line, index) => honours.read(line, lines[index - 1], lines[index + 1]));
 }

@@ -1,6 +1,7 @@
-import { isLabelledFigure, isRemark, isTotal } from './asides';
+import { isDated, isFootnote, isLabelledFigure, isRemark, isTotal } from './asides';
 import { splitLine } from './cells';
 import { DOUBTS } from './doubts';
+import { withoutFlag } from './flags';
 import { readLooseCells } from './prose/loose-cells';
 import { readProse } from './prose/read-prose';
 import { findSeasons } from './prose/season-finder';
@@ -10,6 +11,7 @@ import { soleStatement, statementOf, statementsOf } from './statement';
 import type { Line, PasteOwner, Section, Statement } from './statement';
 import { readExportRow } from './tables/export-row';
 import {
+  areLabels,
   CLUB_COLUMNS,
   cellsAfterTotal,
   readHeader,
@@ -65,7 +67,7 @@ export class Layout {
     if (table && delimiter === table.delimiter) line.table = table.line;
     if (table && this.inExport(line) && /\d/.test(text)) return [readExportRow(table, raw, this.owner)];
 
-    const cells = raw.map(plain);
+    const cells = raw.map((cell) => withoutFlag(plain(cell)));
     if (this.takeHeader(line, cells, delimiter)) return 'header';
     const filled = (isProse ? [cells.join(', ')] : cells).map(withoutBullet).filter(hasContent);
     const [first = ''] = filled;
@@ -75,7 +77,8 @@ export class Layout {
     if (aside) return aside;
     const row = this.reader && this.tableRow(this.reader, line, line.table ? cells : filled);
     if (row) return row;
-    if (isLabelledFigure(filled)) return 'total';
+    if (isLabelledFigure(filled, this.section)) return 'total';
+    if (this.section.records && !isDated(filled)) return 'remark';
     return withMedal(
       filled.length === 1 ? this.prose(first, line) : readLooseCells(cells.map(withoutBullet), this.owner),
       text,
@@ -83,7 +86,7 @@ export class Layout {
   }
 
   private asideIn(filled: string[], line: Line): SkipReason | undefined {
-    if (filled.length === 0) return 'remark';
+    if (filled.length === 0 || isFootnote(line.text, this.lines)) return 'remark';
     if (isTotal(filled)) return 'total';
     const isFullRow = line.table !== undefined && filled.length > 2;
     return !isFullRow && isRemark(filled) ? 'remark' : undefined;
@@ -100,7 +103,7 @@ export class Layout {
       (follows ? readSubheader(labels, reader.table) : undefined);
     if (table) this.open(table);
     this.afterTotal = cellsAfterTotal(labels);
-    return Boolean(table) || this.afterTotal !== undefined;
+    return Boolean(table) || this.afterTotal !== undefined || (!line.table && areLabels(labels));
   }
 
   private open(table: Table): void {

@@ -2,6 +2,7 @@ import type { Wording } from '../../common/wording';
 import { ENTRIES_MAX } from '../limits';
 import { joinBlocks } from './blocks';
 import { draftsOf, type Draft } from './drafts';
+import { dropListedFlags } from './flags';
 import { readHonours } from './honours';
 import { Layout } from './layout';
 import { PASTE_LINES_MAX, PASTE_MAX, type PasteLimit } from './limits';
@@ -113,6 +114,7 @@ export function* readPaste(text: string, owner: PasteOwner): Generator<void, Pas
     if (isOverLong(text) && !lines.some((line) => layout.inExport(line))) return 'characters';
     yield closeTransfers(lines, owner.today);
     yield pairLists(lines);
+    yield dropListedFlags(lines);
     yield readHonours(lines, clubs);
     yield joinBlocks(lines);
     const drafts = yield* readDrafts(lines, owner);

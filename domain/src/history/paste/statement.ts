@@ -16,6 +16,12 @@ export type Fields = Partial<Omit<PastedEntry, 'season' | 'note' | 'stats'>>;
 export interface Section extends Pick<Fields, 'kind' | 'spellType' | 'result' | 'role'> {
   /** Under "Awards" or "Highlights", what is listed may be a team's title or a person's. */
   mixed?: boolean;
+  /** Under "Participaciones", a competition was played and not necessarily won. */
+  tookPart?: boolean;
+  /** Under "Records", a line with no season is no entry. */
+  records?: boolean;
+  /** A job that is no role of the catalog's: "Como directivo". */
+  job?: string;
 }
 
 export interface Figure {

@@ -15,7 +15,7 @@ const sure = (kind: EntryKind, isSure = true): Verdict => ({ kind, isSure });
 const guess = (kind: EntryKind): Verdict => ({ kind, isSure: false });
 
 /** Whether it lasts several seasons, which no trophy does. Any late date will do for today. */
-function lasts({ seasons }: Statement): boolean {
+export function lasts({ seasons }: Statement): boolean {
   return seasons.some((typed) => {
     const reading = readSeasons(typed, '2999-01-01');
     return !reading.fault && (reading.current || reading.endSeason !== null);

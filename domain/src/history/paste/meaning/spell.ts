@@ -26,7 +26,7 @@ export function spellOf(statement: Statement, section: Section): Meaning {
     spellType: fields.spellType ?? (clueOf(name) === 'selection' ? 'selection' : section.spellType),
     role: fields.role ?? (words.role ? undefined : section.role),
     categoryCode: fields.categoryCode,
-    notes: [...notes, ...leftOver],
+    notes: [words.role ? undefined : section.job, ...notes, ...leftOver],
     doubt: hasRival ? DOUBTS.whichName : undefined,
   };
 }

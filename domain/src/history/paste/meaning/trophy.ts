@@ -10,7 +10,9 @@ import { splitClub, splitResult } from './trophy-name';
 const ALSO_RAN =
   /nominad|nominee|nominat|shortlist|candidat|\b(?:[4-9]|\d\d)\.? ?(?:o|to|th)\b|\b(?:cuart|quint|sext|septim|octav|noven|decim)[oa] (?:puesto|lugar|posicion|en|clasificad[oa])\b|\b(?:fourth|fifth|sixth|seventh|eighth|ninth|tenth) (?:place|in)\b|^(?:segund[oa]|tercer[oa]) en |^(?:second|third) in /;
 const FELL_SHORT =
-  /semi-? ?final|cuartos|octavos|quarter|particip|convocad|clasifica|qualif|descens|relegat|play-?off|\bfinal\b/;
+  /semi-? ?final|cuartos|octavos|quarter|particip|convocad|clasifica|qualif|descens|relegat|play-?off|\b(?:final|fase|ronda|round|stage)\b|eliminad|subcampe|runners?-? ?up|finalist|(?<!leb |de |de la )\b(?:plata|bronce|silver|bronze)\b/;
+/** A team that someone was picked for: "All-Valley League Team". */
+const PICKED_TEAM = /^all-(?!ireland)|(?<!^(?:first|second|third)) (?:team|xi)$/;
 const OF_THE_SEASON = / (?:de la|del|en la|en el|of the) (?:temporada|ano|season|torneo)$/;
 
 /** The text that names what was won. A league is the name if nothing else is, and otherwise the category. */
@@ -21,6 +23,14 @@ function pickText({ names, words, fields }: Statement): string | undefined {
   return prize ?? league ?? names.find((text) => !isTeamClue(clueOf(bare(text)))) ?? names[0];
 }
 
+/** By its head word, which is first in Spanish and last in English. "EuroLeague Rising Star" is no league. */
+function namesCompetition(title: string): boolean {
+  if (/\b(?:trophy|medal|trofeo|medalla)\b/i.test(title)) return false;
+  const [first = '', ...others] = title.split(' ');
+  const isPrize = (words: string): boolean => isPrizeClue(clueOf(words));
+  return (isPrize(first) && !/league$/i.test(first)) || isPrize(`the ${others.at(-1) ?? first}`);
+}
+
 /** `said` is a result in words; `rest` is the text beside the name. */
 function resultOf(
   title: string,
@@ -29,15 +39,19 @@ function resultOf(
   section: Section,
 ): { result: TrophyResult; isSure: boolean } {
   const words = foldInPlace([title, ...rest].join(' '));
-  if (section.result === 'individual' || [title, ...rest].some((text) => clueOf(text) === 'individual')) {
+  const isPicked = !said && PICKED_TEAM.test(foldInPlace(title));
+  if (
+    section.result === 'individual' ||
+    isPicked ||
+    [title, ...rest].some((text) => clueOf(text) === 'individual')
+  ) {
     const isPlacing = said !== undefined && said !== 'champion' && said !== 'individual';
     return { result: isPlacing ? said : 'individual', isSure: !isPlacing && !ALSO_RAN.test(words) };
   }
   const result = said ?? section.result ?? 'champion';
-  const mayBeAward = !isPrizeClue(clueOf(title)) || /\b(?:trophy|medal|trofeo|medalla)\b/i.test(title);
-  if (!said && section.mixed && mayBeAward) return { result: 'individual', isSure: false };
+  if (!said && section.mixed && !namesCompetition(title)) return { result: 'individual', isSure: false };
   const isGainsaid = rest.some((text) => (splitResult(text).result ?? result) !== result);
-  const fellShort = !said && (FELL_SHORT.test(words) || ALSO_RAN.test(words));
+  const fellShort = !said && (section.tookPart || FELL_SHORT.test(words) || ALSO_RAN.test(words));
   return { result, isSure: !isGainsaid && !fellShort };
 }
 
@@ -55,8 +69,9 @@ export function trophyOf(statement: Statement, section: Section): Meaning {
   const { result, isSure } = resultOf(title, rest, said, section);
   const name = result === 'individual' ? title : (without(split.name, OF_THE_SEASON) ?? split.name);
   // "Campeón Apertura 2021" names the tournament by its season, and "Ascenso" is its own name.
+  const tournament = /apertura|clausura/i.exec(seasons[0] ?? '')?.[0];
   const implied =
-    result === 'promotion' ? words.result : said && /apertura|clausura/i.exec(seasons[0] ?? '')?.[0];
+    result === 'promotion' ? words.result : (said ?? section.kind === 'trophy') ? tournament : undefined;
   const isClubsName = isTeamClue(clueOf(title)) && !split.result;
   return {
     kind: 'trophy',

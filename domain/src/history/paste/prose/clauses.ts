@@ -37,6 +37,7 @@ export function withoutYearsOfNames(text: string, lists: SeasonList[]): SeasonLi
 /** From the surest to the weakest. A full stop after a capital is an initial's. */
 const SEPARATORS = [/;|(?<=^|[\d)·]|\p{Ll}{3})\. /gu, /,| (?:y|e|and) /gi, / [-–—/|>] |[|•→]| · |\)/g];
 const TRIES_MAX = 6;
+const AND_MORE = /^\),? (?:y|and) /;
 
 /** Blanks what is inside brackets, in a gap that starts `depth` brackets deep. Also gives the depth at its end. */
 function outsideBrackets(gap: string, depth: number): { outside: string; depth: number; left: boolean } {
@@ -88,5 +89,11 @@ export function clausesOf(text: string, lists: SeasonList[], hasName: (text: str
     clause = { start: end, end: text.length, list: next, continues, tangled };
     depth = scan.depth;
   }
-  return [...clauses, clause];
+  const from = clause.list?.end ?? text.length;
+  const more = clauses.length > 0 && AND_MORE.exec(text.slice(from, from + 12));
+  const end = more ? from + more[0].length : text.length;
+  // A list may end with a name that has no season: "… (2018-2021) y ahora juega en el Olmo".
+  return more && hasName(text.slice(end))
+    ? [...clauses, { ...clause, end }, { start: end, end: text.length }]
+    : [...clauses, clause];
 }

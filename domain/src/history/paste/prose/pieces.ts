@@ -16,7 +16,7 @@ import {
 import { withoutNarration } from './narration';
 
 const PIECES_MAX = 12;
-/** After this many texts with no known meaning, the rest go to the note unread. */
+/** After this many texts with no known meaning, the rest go to the note, but for a result. */
 const NAMES_MAX = 3;
 /** Longer than any name, so that no pattern runs on a whole paragraph. */
 const PIECE_MAX = 200;
@@ -88,6 +88,12 @@ function splitJob(piece: string, owner: PasteOwner): [string, string] | undefine
   return undefined;
 }
 
+/** A full stop after a short word may be an abbreviation's, as in "Dep. Olmo", unless a mark follows it. */
+function splitAtStop(piece: string, owner: PasteOwner): [string, string] | undefined {
+  const [, name, mark] = /^(.*[^ .]{2}(?: [A-D]|[^ .]))\. ([^.]+)\.?$/.exec(piece) ?? [];
+  return name && mark && (resultNamed(mark) ?? categoryNamed(mark, owner)) ? [name, mark] : undefined;
+}
+
 const LOAN_AFFIX = new RegExp(`^${LOAN_WORDS} (?!por |del? |from )| ${LOAN_WORDS}$`);
 const WITH_CLUB = /^(?:con|with) (?:(?:el|la|los|las|the) )?/;
 
@@ -106,7 +112,7 @@ function takePiece(piece: string, statement: Statement, owner: PasteOwner, depth
 
   const lent = without(text, LOAN_AFFIX);
   if (lent) fields.spellType = 'loan';
-  const parts = depth > 1 ? undefined : lent ? [lent] : splitJob(text, owner);
+  const parts = depth > 1 ? undefined : lent ? [lent] : (splitAtStop(text, owner) ?? splitJob(text, owner));
   if (parts) for (const part of parts) takePiece(part, statement, owner, depth + 1);
   else if (!takeMark(text, statement, owner)) statement.names.push(text);
 }
@@ -132,7 +138,7 @@ export function readPieces(text: string, owner: PasteOwner): Statement {
   const pieces = piecesOf(text);
   const statement = statementOf();
   for (const piece of pieces.slice(0, PIECES_MAX)) {
-    if (statement.names.length < NAMES_MAX) takePiece(piece, statement, owner);
+    if (statement.names.length < NAMES_MAX || resultNamed(piece)) takePiece(piece, statement, owner);
     else statement.notes.push(piece);
   }
   markBracketed(statement, text);
@@ -151,7 +157,7 @@ export function readCells(cells: string[], owner: PasteOwner, { startsWithName =
   if (pieces.length > PIECES_MAX) statement.doubt = DOUBTS.tooLong;
   pieces.slice(0, PIECES_MAX).forEach((piece, index) => {
     const isName = startsWithName && index === 0;
-    if (statement.names.length >= NAMES_MAX) statement.notes.push(piece);
+    if (statement.names.length >= NAMES_MAX && !resultNamed(piece)) statement.notes.push(piece);
     else if (isName || !takeMark(piece, statement, owner)) statement.names.push(piece);
   });
   markBracketed(statement, cells.join('|'));

@@ -1,4 +1,5 @@
 import { DOUBTS } from '../doubts';
+import { inSingular } from '../meaning/trophy-name';
 import type { PasteOwner, Statement } from '../statement';
 import { hasContent, wordCount } from '../text';
 import { clueOf, isPrizeClue } from '../words/clues';
@@ -10,7 +11,7 @@ import { takeFigures } from './told-figures';
 const COUNT =
   /^(\d{1,2})(?: ?× ?| ?x(?![a-z]) ?|[ -](?:veces|vez|times?) )|\((\d{1,2})\)(?=:| ?\(|\s*$)|(?<![\p{L}\d])[×x] ?(\d{1,2})(?![\d/-])/iu;
 const NUMBERS = [
-  'una|one',
+  'una?|one',
   'dos|two',
   'tres|three',
   'cuatro|four',
@@ -22,7 +23,7 @@ const NUMBERS = [
   'diez|ten',
 ];
 const SPELLED = new RegExp(
-  `^(?:${NUMBERS.map((words) => `(${words})`).join('|')})(?=[ -](?:veces|vez|times?|ligas|copas|supercopas) )`,
+  `^(?:${NUMBERS.map((words) => `(${words})`).join('|')})(?=[ -](?:veces|vez|times?|(?:(?:super|re|euro)?copa|liga|campeonato|trofeo|torneo|premio|medalla|bota|ascenso|mundial|bal[oó]n)(?:e?s)?)(?![a-z]))`,
   'i',
 );
 const BARE_COUNT = /^(\d{1,2}) (?!de )(?=\p{L})/u;
@@ -34,8 +35,8 @@ function takeCount(typed: string, seasons: number): { lead: string; count?: numb
   if (marked) return { lead: lead.replace(COUNT, ' '), count: Number(marked[1] ?? marked[2] ?? marked[3]) };
   const bare = BARE_COUNT.exec(lead);
   const [count, rest] = [Number(bare?.[1]), lead.slice(bare?.[0].length)];
-  return bare && ((count === seasons && count > 1) || isPrizeClue(clueOf(rest)))
-    ? { lead: rest, count }
+  return bare && ((count === seasons && count > 1) || isPrizeClue(clueOf(inSingular(rest))))
+    ? { lead: inSingular(rest), count }
     : { lead };
 }
 
@@ -54,6 +55,7 @@ function readClause(text: string, { start, end, list, tangled }: Clause, owner: 
   );
   statement.seasons = list?.seasons ?? [];
   statement.count = count;
+  if (start === 0 && text.startsWith('→')) statement.fields.spellType = 'loan';
 
   const isOneYear = /^(?:en|in) |^\d{4}$/i.test(first);
   if (statement.doubt === DOUBTS.onlyStart && !isOneYear) statement.doubt = undefined;

@@ -1,5 +1,6 @@
 import type { Section } from '../statement';
 import { lookUp, termKey } from '../text';
+import { resultNamed } from '../words/marks';
 import { namesFigure } from '../words/metric-words';
 
 export const columnNamed = lookUp({
@@ -70,6 +71,12 @@ const columnOf = (label: string): Column | undefined =>
 /** A label may hold a digit, as "3P%" does, but no cell of a header is a number or a year. */
 const mayBeHeader = (cells: string[]): boolean =>
   cells.length > 1 && !cells.some((cell) => cell.length > 60 || /\d\d\d|^[\d/.()-]*\d[\d/.()-]*$/.test(cell));
+
+/** The header of a table that places no rows, such as "Mundial, Sede, Resultado" or "Event, 1st, 2nd, 3rd". */
+export const areLabels = (cells: string[]): boolean =>
+  cells.length > 2 &&
+  mayBeHeader(cells) &&
+  cells.slice(1).every((cell) => columnOf(cell) ?? resultNamed(cell));
 
 /** How many cells follow "Total" in a row that names groups of figures, such as "League, Cup, Total". */
 export function cellsAfterTotal(cells: string[]): number | undefined {

@@ -25,6 +25,8 @@ export class TableReader {
   private hasRead = false;
   /** A line of its own that may be a caption and no club. */
   private doubtfulGroup?: string;
+  /** The name on the line right above, and the country that its cell may go on with. */
+  private group: { name?: string; country?: string } = {};
 
   constructor(
     readonly table: Table,
@@ -51,6 +53,7 @@ export class TableReader {
     const at = this.table.columns.findIndex((column) => column && CLUB_COLUMNS.includes(column));
     if (at >= 0) this.above[at] = name;
     else this.subject = name;
+    this.group = { name };
     const isSure = !this.hasRead || this.afterTotal || this.isKnownClub(name) || isTeamClue(clueOf(name));
     this.doubtfulGroup = isSure ? undefined : name;
   }
@@ -75,12 +78,13 @@ export class TableReader {
           })
         : { row: [...lead], seasonFromAbove: false };
     const { row } = merged;
+    this.takeGroupCountry(row);
     const cell: CellOf = (...names) => {
       for (const name of names) {
         const text = columns.includes(name) && row[columns.indexOf(name)];
         if (text) return text;
       }
-      return '';
+      return names[0] === 'country' ? (this.group.country ?? '') : '';
     };
     const seasonCell =
       cell(...SEASON_COLUMNS) || (seasonsFilling(cell('competition')) ? cell('competition') : '');
@@ -109,12 +113,13 @@ export class TableReader {
   private isTotal(cells: string[]): boolean {
     const texts = cells.filter((cell) => !isFigureCell(cell));
     if (texts.length === cells.filter(Boolean).length || !this.figures.exist) return false;
+    const listsLeagues = Boolean(this.table.groups) || this.has('category');
     const isShort = cells.length < this.table.columns.length || Boolean(this.table.groups);
     return (
       texts.length === 0 ||
       this.afterTotal ||
       texts.some(totalNamed) ||
-      (isShort && texts.some(nationNamed) && !this.has('country', 'selection'))
+      (listsLeagues && isShort && texts.some(nationNamed) && !this.has('country', 'selection'))
     );
   }
 
@@ -124,6 +129,15 @@ export class TableReader {
       (cell, index) => index > seasonAt && cell !== '' && isFigureCell(cell),
     );
     return Math.min(firstFigure < 0 ? cells.length : firstFigure, this.table.columns.length);
+  }
+
+  /** A cell with a club above its country is copied as two lines, and the second seems to name a national side. */
+  private takeGroupCountry(row: string[]): void {
+    const at = this.table.columns.indexOf('club');
+    const { name } = this.group;
+    const club = row[at] ?? '';
+    if (name && nationNamed(club)) [this.group, row[at]] = [{ country: club }, name];
+    else if (name || club !== this.above[at]) this.group = {};
   }
 
   /** A spreadsheet pastes a merged cell as an empty one. In a table of figures it can mean nothing else. */

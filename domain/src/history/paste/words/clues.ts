@@ -10,7 +10,7 @@ const CLUB_WORDS =
 const CUP_WORDS =
   'copas?|supercopas?|recopa|trofeos?|campeonatos?|torneos?|eurocopa|eurobasket|euroliga|mundial|mundialito|olimpiadas?|juegos|universiada|medallas?|campeon de campeones|coupe|coppa|supercoppa|taca|champions league';
 const INDIVIDUAL_WORDS = [
-  'mvp|mip|pichichi|zamora de .+|trofeo zamora|premios?|galardon|distincion|insignia|awards?|hall of fame|salon de la fama',
+  'mvp|mip|pichichi|zamora de .+|trofeo zamora|premios?|galardon|distincion|insignia|awards?|(?:hall|ring) of (?:fame|honou?r)|salon de la fama|contest|concurso de \\w+|home run derby',
   'maxim[oa] \\w+|mejor(?:es)? \\w+|lider (?:de|en) \\w+|campeona? (?:de )?(?:goleo|bateo|goleador)|menos golead[oa]|mas valios[oa]',
   '(?:bota|botin|balon|guante) de (?:oro|plata|bronce)|(?:golden|gold|silver|bronze) (?:boot|shoe|ball|glove|slugger|boy)|ballon d or',
   '(?:once|quinteto|equipo|siete|sexteto) (?:ideal|de (?:oro|plata))|del (?:ano|mes|partido)|(?:jugadora?|entrenadora?|novat[oa]|gol) (?:revelacion|de la \\w+|del torneo)|revelacion|juego de estrellas',

@@ -1,5 +1,8 @@
 import type { Section } from '../statement';
 import { lookUp } from '../text';
+import { sportNamed } from './catalog-words';
+import { jobNamed, staffNamed } from './marks';
+import { isNationalSide } from './places';
 
 const MINE = '(?:(?:mis?|my|sus?|otros|other|principales|main) )?';
 const SCOPE =
@@ -15,18 +18,20 @@ const COACH = '(?:entrenadora?|director tecnico|tecnico|dt|(?:head )?coach|manag
 
 const titleNamed = lookUp({
   qualifications: `${MINE}(?:formacion|educacion|estudios|titulacion(?:es)?|titulos academicos|licencias|certificaciones|certificados|cursos|education|qualifications|licen[cs]es|certifications|courses|coaching (?:licen[cs]es|qualifications|badges))(?: (?:academica|complementaria|deportivas?|federativas?|reglada|y \\w+|and \\w+|certifications))*`,
-  individual: `${MINE}(?:(?:${PRIZES}|${TITLES}) (?:individuales|personales)|distinciones|(?:individual|personal) (?:${PRIZES}|${TITLES})(?: and \\w+)?|individual(?:es)?)`,
+  individual: `${MINE}(?:(?:${PRIZES}|${TITLES}|consideraciones) (?:individuales|personales)|distinciones|(?:individual|personal) (?:${PRIZES}|${TITLES})(?: and \\w+)?|individual(?:es)?)`,
   mixed: `${MINE}(?:career )?(?:(?:${PRIZES})${SCOPE}${OF_SOMEONE}|(?:${TITLES}) (?:y |e |and )?(?:${PRIZES})|(?:${PRIZES}) (?:${TITLES}))`,
-  trophies: `${MINE}(?:(?:career|team|club|international|national|domestic|playing|managerial) )?(?:${TITLES})${SCOPE}${OF_SOMEONE}|competitor for .*|representing.*|representando .*`,
+  trophies: `${MINE}(?:(?:career|team|club|international|national|domestic|playing|managerial) )?(?:${TITLES})${SCOPE}${OF_SOMEONE}|competitor for .*|competidora? por .*|representing.*|representando .*`,
   runnersUp: 'subcampeonatos',
+  appearances: 'participaciones(?: \\D*)?',
+  records: '(?:[a-z]+ ){0,2}records|records (?:y|and) [a-z]+',
   selections: `${MINE}(?:seleccion(?: nacional)?|selecciones(?: nacionales)?|(?:carrera|trayectoria) internacional|(?:international|national team)(?: career)?(?: statistics)?(?<!^international)|national teams|representative)`,
   loans: `${MINE}(?:cesiones|prestamos|loans)`,
-  coaching: `(?:teams|clubs) (?:managed|coached)|(?:managerial|(?:head )?coaching) (?:career|history|experience|statistics|record)(?: \\D*)?|(?:${CAREER})${SCOPE} (?:como|as|de) ${COACH}|(?:equipos|clubes) (?:dirigidos|entrenados)`,
+  coaching: `(?:teams|clubs) (?:managed|coached)|(?:career )?(?:managerial|(?:head )?coaching) (?:career|history|experience|statistics|record)(?: \\D*)?|(?:${CAREER})${SCOPE} (?:como|as|de) ${COACH}|(?:equipos|clubes) (?:dirigidos|entrenados)`,
   clubs: `${MINE}(?:(?:youth|senior|club|college|playing|professional|work|amateur|sports?|transfer|former|previous) )*(?:${CAREER})(?: history| information)?${SCOPE}${OF_SOMEONE}|categorias inferiores|fuerzas basicas|futbol base|cantera|(?:club|equipo) actual|current (?:club|team)|fichajes|traspasos|transfers|(?:club|playing) information`,
   statistics:
-    '(?:(?:club|career|\\w+ career|career \\w+) )?(?:statistics|stats)|estadisticas(?: \\D*)?|rendimiento',
+    '(?:(?:club|career|\\w+ career|career(?: \\w+){1,3}) )?(?:statistics|stats)|estadisticas(?: \\D*)?|rendimiento',
   aside:
-    'datos personales|informacion personal|personal (?:information|details)|contacto|contact|perfil|profile|sobre mi|about(?: me)?|idiomas|languages|aptitudes|habilidades|skills|referencias|references|records|notas|notes',
+    'datos personales|informacion personal|personal (?:information|details)|contacto|contact|perfil|profile|sobre mi|about(?: me)?|idiomas|languages|aptitudes|habilidades|skills|referencias|references|notas|notes',
   document: `${MINE}(?:cv(?: deportivo| de .*)?|(?:curriculum|curriculo|resume|ficha|informe|report)(?: \\D*)?)|sep|hola|hello|regular season|temporada regular`,
   asCoach: `(?:como|as(?: an?)?) ${COACH}`,
   asPlayer: '(?:como|as(?: an?)?) (?:jugadora?|futbolista|player)',
@@ -43,6 +48,8 @@ const SECTIONS: Partial<Record<Title, Section>> = {
   mixed: { kind: 'trophy', mixed: true },
   trophies: { kind: 'trophy' },
   runnersUp: { kind: 'trophy', result: 'runner_up' },
+  appearances: { kind: 'trophy', tookPart: true },
+  records: { kind: 'trophy', result: 'individual', records: true },
   selections: { kind: 'club', spellType: 'selection' },
   loans: { kind: 'club', spellType: 'loan' },
   coaching: { kind: 'club', role: 'coach' },
@@ -58,12 +65,36 @@ const SECTIONS: Partial<Record<Title, Section>> = {
 const SORTS_HONOURS: (Title | undefined)[] = ['asCoach', 'asPlayer', 'international', 'subheading'];
 const SIDE = /^(?:selecci[oó]n|national team|club|player|manager|coach|jugadora?|entrenadora?):?$/i;
 
+/** "Basketball", "Balonmano femenino", "Head Coach Italy" */
+function sortsMedals(text: string): boolean {
+  const coached = /^(?:head coach|manager|entrenadora?|seleccionadora?) (?:(?:for|of|de) )?(.+)/i.exec(
+    text,
+  )?.[1];
+  return coached
+    ? isNationalSide(coached)
+    : Boolean(sportNamed(text.replace(/ (?:femeni|varonil)\w*$/i, '')));
+}
+
+/** "Como segundo entrenador", "As an executive:" */
+function jobSection(text: string): Section | undefined {
+  const job = /^(?:como|as(?: an?)?) (\D{3,40}?):?$/i.exec(text)?.[1];
+  // With a capital, the line goes on to name a club.
+  if (!job || (/ \p{Lu}/u.test(job) && !text.endsWith(':'))) return undefined;
+  const role = staffNamed(job);
+  if (role) return { kind: 'club', role };
+  return jobNamed(job) === 'staff' ? { kind: 'club', job } : undefined;
+}
+
 /** The section that a title opens, or undefined for text that is no known title. */
 export function sectionNamed(text: string, current: Section): Section | undefined {
   const title = titleNamed(text);
-  if (current.kind === 'trophy' && (SORTS_HONOURS.includes(title) || SIDE.test(text)))
+  const job = title ? undefined : jobSection(text);
+  if (
+    current.kind === 'trophy' &&
+    (job || SORTS_HONOURS.includes(title) || SIDE.test(text) || sortsMedals(text))
+  )
     return { kind: 'trophy', mixed: current.mixed };
-  return title && (SECTIONS[title] ?? { kind: current.kind });
+  return title ? (SECTIONS[title] ?? { kind: current.kind }) : job;
 }
 
 /** `likely` is a total only in a row with no season, since a club may be called "Total Fútbol". */
@@ -78,7 +109,7 @@ export const remarkNamed = lookUp({
   caption:
     '(?:.* )?(?:(?:correct|accurate|statistics|stats) (?:as (?:of|at)|to)|as of|updated|last update|actualizad[oa]s?|ultima actualizacion|datos (?:a|al|hasta)|a fecha de|appearances (?:and )?goals|caps and goals)(?: .*)?',
   source:
-    '(?:(?:\\w+ )?stats at\\w*|inducted in|\\d?(?:includes?|incluye)|(?:informe |report )?(?:generado|generated)|exportado|exported|impreso|printed|(?:pagina|page) \\d+|https?|www|copyright)(?: .*)?',
+    '(?:(?:\\w+ )?stats at\\w*|(?:\\d ?)?(?:includ(?:es?|ing)|(?:no )?incluye(?:n|ndo)?)|(?:[a-z]+ ){0,3}signature$|(?:informe |report )?(?:generado|generated)|exportado|exported|impreso|printed|(?:pagina|page) \\d+|https?|www|copyright)(?: .*)?',
   birth:
     '(?:(?:\\w+ ){0,4}nacimiento|nacid[oa]|naci|nacio|born(?= in| on| \\d)|debuted in|last played in|selected by)(?: .*)?',
 });

@@ -44,7 +44,7 @@ export const answerNamed = lookUp({
 const COACH = '(?:entrenadora?|coach|manager|tecnic[oa])';
 const ASSISTANT = '(?:segund[oa]|2 ?[oa]?|ayudante|asistente|auxiliar|assistant|asst)';
 
-const staffNamed = lookUp<ProRole>({
+export const staffNamed = lookUp<ProRole>({
   coach: `(?:como |as )?(?:(?:primera?|head) )?(?:${COACH}(?: principal| jefe)?|director(?:a)? tecnic[oa]|dt|seleccionadora?)`,
   assistant_coach: `(?:como |as )?(?:${ASSISTANT} (?:de )?${COACH}|${COACH} ${ASSISTANT}|ayudante|asistente|auxiliar|assistant|asst)`,
   analyst: '(?:como |as )?(?:(?:video ?)?analista(?: tactic[oa]| de \\w+)?|(?:\\w+ )?analyst)',
@@ -62,13 +62,13 @@ export const jobNamed = lookUp({
   player:
     '(?:como |as )?(?:jugadora?|futbolista|capitana?|player|captain|defensa|delanter[oa]|medio(?:centro)?|lateral|extrem[oa]|central|interior|volante|arquer[oa]|guardameta|lanzadora?|pitcher|defender|midfielder|forward|winger|guard)(?: (?:profesional|semiprofesional|amateur|titular|de (?:futbol|baloncesto|voleibol|balonmano)))?',
   staff:
-    '(?:como |as )?(?:(?:segund[oa]|primera?) )?(?:entrenadora?|preparadora?|coordinadora?|directora?|delegad[oa]|monitora?|ojeadora?|visora?|readaptadora?|recuperadora?|utiller[oa]|utiler[oa]|responsable|jef[ea]|secretari[oa]|medic[oa]|masajista|profesora?|auxiliar|ayudante|asistente|fisioterapeuta|analista|psicolog[oa]|nutricionista|becari[oa])(?: [a-z0-9]+){0,5}|(?:[a-z]+ ){0,3}(?:coach|scout|manager|director|coordinator|trainer|intern)|head of \\w+(?: \\w+)?',
+    '(?:como |as )?(?:(?:segund[oa]|primera?) )?(?:entrenadora?|preparadora?|coordinadora?|directora?|delegad[oa]|monitora?|ojeadora?|visora?|readaptadora?|recuperadora?|utiller[oa]|utiler[oa]|responsable|jef[ea]|secretari[oa]|medic[oa]|masajista|profesora?|auxiliar|ayudante|asistente|fisioterapeuta|analista|psicolog[oa]|nutricionista|becari[oa]|directiv[oa]|president[ea])(?: [a-z0-9]+){0,5}|(?:[a-z]+ ){0,3}(?:coach|scout|manager|director|coordinator|trainer|intern|owner|president|executive|administrator)|head of \\w+(?: \\w+)?',
 });
 
 /** What a job site prints beside a job, and a table beside a figure. None of it belongs in a career. */
 export const fillerNamed = lookUp({
   terms:
-    '(?:jornada|media jornada|tiempo|medio tiempo)(?: completa| completo| parcial)?|(?:full|part) time|(?:contrato )?(?:de |en )?practicas|contrato \\w+|autonom[oa]|freelance|self employed|internship|contract|presencial|hibrido|(?:en )?remoto|on site|hybrid|remote|college|issued|expedicion|expedid[oa]|obtenid[oa]|logotipo de .*|.* logo',
+    '(?:jornada|media jornada|tiempo|medio tiempo)(?: completa| completo| parcial)?|(?:full|part) time|(?:contrato )?(?:de |en )?practicas|contrato \\w+|autonom[oa]|freelance|self employed|internship|contract|presencial|hibrido|(?:en )?remoto|on site|hybrid|remote|college|issued|inducted|expedicion|expedid[oa]|obtenid[oa]|logotipo de .*|.* logo',
   length: '(?:\\d+ (?:anos?|mes(?:es)?|yrs?|mos?|years?|months?|temporadas?|seasons?)(?: y)? ?)+',
   figure: 'x?\\d[\\d ]*x?(?: ?(?:veces|times|titulos?|titles?))?|n a|n d|',
 });

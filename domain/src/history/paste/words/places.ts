@@ -12,14 +12,8 @@ const NAMES: [Nation, string[]][] = [
   ['MX', ['México', 'MEX']],
 ];
 
-// A flag is copied as its country's name, often right before the name itself.
 const NATIONS = new Map(
-  NAMES.flatMap(([nation, names]) =>
-    names
-      .map(termKey)
-      .flatMap((key) => [key, `${key} ${key}`, `bandera de ${key}`, `bandera de ${key} ${key}`])
-      .map((key) => [key, nation] as const),
-  ),
+  NAMES.flatMap(([nation, names]) => names.map((name) => [termKey(name), nation] as const)),
 );
 
 /** Folded, La Cañada would be Canada. */
@@ -27,6 +21,16 @@ export const nationNamed = (text: string): Nation | undefined =>
   /^cañada$/i.test(text) ? undefined : NATIONS.get(termKey(text));
 
 const AGE_GROUP = / (?:(?:sub|u|under) ?\d\d|absoluta|olimpica|olympic|amateur|b|xi|femenin[oa]|women)$/;
+
+const WIDE_AREA =
+  /^(?:mundo|mundial|world|europa|europe(?:an|[oa])?|america|nacional|national|regional|estatal|state|olimpic[oa]|olympic)$/;
+
+/** "Europa Sub-19", "nacional", "España": how far a title reaches, and no competition's name. */
+export function isReach(text: string): boolean {
+  const area = termKey(text).replace(AGE_GROUP, '');
+  // With a capital, these are a championship's name.
+  return (WIDE_AREA.test(area) && !/^(?:Mundial|Europeo)/.test(text)) || isPlace(area);
+}
 
 /** "España", "México Sub-20". */
 export function isNationalSide(text: string): boolean {
