@@ -173,6 +173,7 @@ export function checkRange({ season, endSeason, current }: SeasonRange, today: P
 /** Reads a season or a whole spell as people type it. */
 export function readSeasons(typed: string, today: PlainDate): SeasonReading {
   if (typed.length > TYPED_SEASON_MAX) return { fault: 'unreadable' };
+  if (typed === '') return { fault: 'missing' };
   if (LABEL.test(typed)) {
     const season = oneLabel(typed);
     if (season) return checkRange({ season, endSeason: null, current: false }, today);

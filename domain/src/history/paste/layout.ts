@@ -177,7 +177,9 @@ function undated(line: Line | undefined): Statement | undefined {
 
 /** In a message, a line that starts with a cup or a medal is a trophy. */
 function withMedal(statements: Statement[], text: string): Statement[] {
-  const start = withoutBullet(text.slice(0, 20).trim());
+  const opening = text.slice(0, 20);
+  if (!/[🏆🥇🥈🥉]/u.test(opening)) return statements;
+  const start = withoutBullet(opening.trim());
   const medal = Object.entries(MEDALS).find(([emoji]) => start.startsWith(emoji));
   if (medal)
     for (const { fields } of statements)

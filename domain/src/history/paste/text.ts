@@ -15,16 +15,16 @@ function foldLetter(letter: string): string {
 
 /** No term of any vocabulary is longer, so longer text costs nothing to look up. */
 const TERM_MAX = 160;
-const REMEMBERED_MAX = 4096;
-const memories: Map<string, unknown>[] = [];
+const REMEMBERED_MAX = 8192;
+const forgetters: (() => void)[] = [];
 
 /** No text outlives its paste: a short piece can hold the whole of it in memory. */
-export const forgetTexts = (): void => memories.forEach((answers) => answers.clear());
+export const forgetTexts = (): void => forgetters.forEach((forget) => forget());
 
-/** Each step asks about the same few texts, so the latest answers are kept. */
+/** For an answer that later steps ask for again. */
 export function remembering<Answer>(work: (text: string) => Answer): (text: string) => Answer {
   const answers = new Map<string, Answer>();
-  memories.push(answers);
+  forgetters.push(() => answers.clear());
   return (text) => {
     const known = answers.get(text);
     if (known !== undefined || answers.has(text)) return known as Answer;
@@ -35,20 +35,33 @@ export function remembering<Answer>(work: (text: string) => Answer): (text: stri
   };
 }
 
-/** Folds without moving any character, so that a match in the result can be cut out of the original. */
-export const foldInPlace = (text: string): string =>
-  /[^\0-\x7f]/.test(text) ? foldAccented(text) : text.toLowerCase();
+/** For a change that leaves '' as it is, and that one vocabulary after another asks for. */
+export function rememberingLast(work: (text: string) => string): (text: string) => string {
+  let [asked, answer] = ['', ''];
+  forgetters.push(() => (asked = answer = ''));
+  return (text) => {
+    if (text !== asked) {
+      answer = work(text);
+      asked = text;
+    }
+    return answer;
+  };
+}
 
-const foldAccented = remembering((text) =>
-  text.replace(DASHES, '-').replace(FOLDABLE, foldLetter).toLowerCase(),
+const BEYOND_ASCII = /[^\0-\x7f]/;
+
+/** Folds without moving any character, so that a match in the result can be cut out of the original. */
+export const foldInPlace = rememberingLast((text) =>
+  (BEYOND_ASCII.test(text) ? text.replace(DASHES, '-').replace(FOLDABLE, foldLetter) : text).toLowerCase(),
 );
+
+const ALREADY_KEY = /^[a-z\d]+(?: [a-z\d]+)*$/;
 
 /** Folded words with single spaces, for looking a text up in a vocabulary. */
-export const termKey = remembering((text) =>
-  foldInPlace(text.slice(0, TERM_MAX))
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim(),
-);
+export const termKey = rememberingLast((text) => {
+  const folded = foldInPlace(text.slice(0, TERM_MAX));
+  return ALREADY_KEY.test(folded) ? folded : folded.replace(/[^\p{L}\p{N}]+/gu, ' ').trim();
+});
 
 /** As `matchAll`, which copies its pattern for every text: too slow for the long ones here. */
 export function* matchesOf(pattern: RegExp, text: string): Generator<RegExpExecArray> {
@@ -113,7 +126,12 @@ export const withoutBullet = (line: string): string => line.replace(BULLET, '');
 
 export const hasContent = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
 
-export const wordCount = (text: string): number => termKey(text).split(' ').length;
+export function wordCount(text: string): number {
+  const key = termKey(text);
+  let count = 1;
+  for (let at = key.indexOf(' '); at >= 0; at = key.indexOf(' ', at + 1)) count++;
+  return count;
+}
 
 /** At most `max` characters, and never half of one. */
 export function clip(text: string, max: number): string {

@@ -1,6 +1,7 @@
-import { meansPresent, readOneSeason } from '../../season-reader';
+import { readOneSeason } from '../../season-reader';
 import type { PasteOwner, Statement } from '../statement';
 import { hasContent } from '../text';
+import { presentNamed } from '../words/marks';
 import { readCells } from './pieces';
 import { readProse } from './read-prose';
 import { findSeasons, isBareYear, seasonsFilling } from './season-finder';
@@ -16,7 +17,7 @@ export function readLooseCells(cells: string[], owner: PasteOwner): Statement[] 
   const at = surest < 0 || surest === first + 1 ? first : surest;
   const seasons = filled[at];
   const next = cells[at + 1] ?? '';
-  const mayEnd = Boolean(filled[at + 1]) || (next.length < 20 && meansPresent(next)) || /^[?¿]+$/.test(next);
+  const mayEnd = Boolean(filled[at + 1]) || presentNamed(next) || /^[?¿]+$/.test(next);
   const hasEnd =
     mayEnd &&
     !/^\d\d[/-]\d\d$/.test(cells[at + 2] ?? '') &&

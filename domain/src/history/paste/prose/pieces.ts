@@ -1,4 +1,3 @@
-import { meansPresent } from '../../season-reader';
 import { DOUBTS } from '../doubts';
 import { statementOf, type PasteOwner, type Statement } from '../statement';
 import { foldInPlace, hasContent, without, wordCount } from '../text';
@@ -9,6 +8,7 @@ import {
   fillerNamed,
   jobNamed,
   LOAN_WORDS,
+  presentNamed,
   resultNamed,
   roleNamed,
   spellTypeNamed,
@@ -50,7 +50,7 @@ export function takeMark(piece: string, statement: Statement, owner: PasteOwner)
   if (result) [fields.result, words.result] = [result, piece];
   else if (spellType) fields.spellType = spellType;
   else if (answer) fields.federated = answer === 'yes';
-  else if (piece.length < 20 && meansPresent(piece)) fields.current = true;
+  else if (presentNamed(piece)) fields.current = true;
   else return false;
   return true;
 }
@@ -63,6 +63,7 @@ const JOB_LINKS = [
 
 /** "Fisioterapeuta en CF Olmo" and "Olmo como portera" are a job and a club. */
 function splitJob(piece: string, owner: PasteOwner): [string, string] | undefined {
+  if (!piece.includes(' ')) return undefined;
   const folded = foldInPlace(piece);
   const isJob = (text: string): boolean => Boolean(roleNamed(text, owner.sport) ?? jobNamed(text));
   const as = / (?:como|as(?: an?)?) /.exec(folded);
@@ -90,6 +91,7 @@ function splitJob(piece: string, owner: PasteOwner): [string, string] | undefine
 
 /** A full stop after a short word may be an abbreviation's, as in "Dep. Olmo", unless a mark follows it. */
 function splitAtStop(piece: string, owner: PasteOwner): [string, string] | undefined {
+  if (!piece.includes('. ')) return undefined;
   const [, name, mark] = /^(.*[^ .]{2}(?: [A-D]|[^ .]))\. ([^.]+)\.?$/.exec(piece) ?? [];
   return name && mark && (resultNamed(mark) ?? categoryNamed(mark, owner)) ? [name, mark] : undefined;
 }
@@ -128,7 +130,7 @@ const piecesOf = (text: string): string[] =>
     .filter(hasContent);
 
 function markBracketed(statement: Statement, text: string): void {
-  if (statement.names.length < 2) return;
+  if (statement.names.length < 2 || !text.includes('(')) return;
   const outside = text.slice(0, 3 * PIECE_MAX).replace(/\([^)]*\)?/g, '');
   statement.bracketed = statement.names.filter((name) => !outside.includes(name));
 }

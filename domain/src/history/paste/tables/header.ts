@@ -80,7 +80,7 @@ export const areLabels = (cells: string[]): boolean =>
 
 /** How many cells follow "Total" in a row that names groups of figures, such as "League, Cup, Total". */
 export function cellsAfterTotal(cells: string[]): number | undefined {
-  const at = cells.findLastIndex((cell) => /^total(?:es)?$/.test(termKey(cell)));
+  const at = cells.findLastIndex((cell) => /^\W*total(?:es)?\W*$/i.test(cell));
   return at > 1 && mayBeHeader(cells) ? cells.length - 1 - at : undefined;
 }
 

@@ -3,13 +3,15 @@ import { historyCategoriesOf } from '../../../catalog/history-categories';
 import type { Country, Sport } from '../../../catalog/enums';
 import { SPORT_CATALOGS, type CatalogTerm, type Category } from '../../../catalog/sports';
 import type { PasteOwner } from '../statement';
-import { remembering, termKey } from '../text';
+import { rememberingLast, termKey } from '../text';
 
 const ORDINALS = ['primera', 'segunda', 'tercera'];
 
 /** "Sub-17", "sub17" and "U17" are one name, and so are "2ª Div. B (grupo 3)" and "Segunda División B". */
-const catalogKey = remembering((text) =>
-  termKey(text)
+const catalogKey = rememberingLast((text) => {
+  const key = termKey(text);
+  if (!/\d|^(?:categoria|como|as) | (?:grupo|gr?) |masculin|femenino|\bdiv\b/.test(key)) return key;
+  return key
     .replace(/^(?:categoria|como|as) | (?:grupo|gr?) (?:\d+|[ivx]+|[a-e]{1,2})$| masculin[oa]$/g, '')
     .replace(/^(?:sub|u|under) ?(\d+)$/, 'sub $1')
     .replace(
@@ -18,8 +20,8 @@ const catalogKey = remembering((text) =>
     )
     .replace(/\bdiv\b/, 'division')
     .replace(/ femenino$/, ' femenina')
-    .trim(),
-);
+    .trim();
+});
 
 function indexOf<Term extends CatalogTerm>(
   terms: Term[],

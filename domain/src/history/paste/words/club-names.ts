@@ -1,3 +1,4 @@
+import { remembering } from '../text';
 import { INITIALS, joinedInitials } from './clues';
 
 const AFFIX = new RegExp(`\\b(?:${INITIALS}|club|\\d+|national (?:\\w+ )?team|seleccion(?: de)?)\\b| `, 'g');
@@ -6,25 +7,30 @@ const AFFIX = new RegExp(`\\b(?:${INITIALS}|club|\\d+|national (?:\\w+ )?team|se
 export class ClubNames<Value> {
   private readonly whole = new Map<string, Value[]>();
   private readonly cores = new Map<string, Value[]>();
+  /** Most pastes never look a name up, so names are filed only when one is. */
+  private readonly unfiled: [string, Value][] = [];
 
   add(name: string, value: Value): void {
-    const { whole, core } = keysOf(name);
-    listIn(this.whole, whole).push(value);
-    listIn(this.cores, core).push(value);
+    this.unfiled.push([name, value]);
   }
 
   /** "CD Ribera" is "Ribera", but not "UD Ribera". */
   find(name: string): Value[] {
+    for (const [added, value] of this.unfiled.splice(0)) {
+      const { whole, core } = keysOf(added);
+      listIn(this.whole, whole).push(value);
+      listIn(this.cores, core).push(value);
+    }
     const { whole, core } = keysOf(name);
     const alike = core ? (whole === core ? this.cores : this.whole).get(core) : undefined;
     return this.whole.get(whole) ?? alike ?? [];
   }
 }
 
-function keysOf(name: string): { whole: string; core: string } {
+const keysOf = remembering((name) => {
   const key = joinedInitials(name);
   return { whole: key.replaceAll(' ', '') || name, core: key.replace(AFFIX, '') };
-}
+});
 
 function listIn<Value>(lists: Map<string, Value[]>, key: string): Value[] {
   const list = lists.get(key) ?? [];

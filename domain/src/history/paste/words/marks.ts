@@ -1,5 +1,6 @@
 import { PRO_ROLES, type ProRole, type Sport } from '../../../catalog/enums';
 import type { SpellType, TrophyResult } from '../../enums';
+import { PRESENT_WORDS } from '../../season-reader';
 import { lookUp } from '../text';
 import { positionNamed } from './catalog-words';
 
@@ -35,6 +36,8 @@ export const resultNamed = lookUp<TrophyResult>({
   promotion: RESULT_WORDS.promotion,
   individual: '(?:premio |distincion )?individual(?: award)?',
 });
+
+export const presentNamed = lookUp({ present: PRESENT_WORDS });
 
 export const answerNamed = lookUp({
   yes: 'si|s|yes|y|x|true|verdadero|1|federad[oa]|federated',
