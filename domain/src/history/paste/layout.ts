@@ -1,3 +1,4 @@
+import type { TrophyResult } from '../enums';
 import { isDated, isFootnote, isLabelledFigure, isRemark, isTotal } from './asides';
 import { splitLine } from './cells';
 import { DOUBTS } from './doubts';
@@ -8,7 +9,7 @@ import { findSeasons } from './prose/season-finder';
 import type { PasteRecord } from './records';
 import type { SkipReason } from './replies';
 import { soleStatement, statementOf, statementsOf } from './statement';
-import type { Line, PasteOwner, Section, Statement } from './statement';
+import type { Line, PasteOwner, Saying, Section, Statement } from './statement';
 import { readExportRow } from './tables/export-row';
 import {
   areLabels,
@@ -45,9 +46,12 @@ export class Layout {
 
   constructor(private readonly owner: PasteOwner) {}
 
-  read({ line: number, text, afterGap }: PasteRecord): Line {
+  *read({ line: number, text, afterGap }: PasteRecord): Generator<void, Line> {
     const line: Line = { line: number, text, afterGap, section: this.section, says: 'title' };
-    line.says = this.sayingOf(line);
+    const saying = this.sayingOf(line);
+    const statements: Statement[] = [];
+    for (const statement of typeof saying === 'string' ? [] : saying) if (statements.push(statement) > 1) yield;
+    line.says = typeof saying === 'string' ? saying : statements;
     const listsClubs = (line.section.kind ?? 'club') === 'club';
     for (const { names, fields } of listsClubs ? statementsOf(line) : [])
       if (names[0] && (fields.kind ?? 'club') === 'club') this.clubs.add(names[0], true);
@@ -59,7 +63,7 @@ export class Layout {
     return line.table !== undefined && this.exports.has(line.table);
   }
 
-  private sayingOf(line: Line): Line['says'] {
+  private sayingOf(line: Line): Saying {
     const text = withoutChatStamp(line.text);
     const table = this.reader?.table;
     const { delimiter, cells: raw, isProse } = splitLine(text, table?.delimiter);
@@ -136,7 +140,7 @@ export class Layout {
   }
 
   /** Undefined for a line that is no row of the open table. */
-  private tableRow(reader: TableReader, line: Line, cells: string[]): Line['says'] | undefined {
+  private tableRow(reader: TableReader, line: Line, cells: string[]): Saying | undefined {
     const { table } = reader;
     const inTable = line.table !== undefined;
     if (table.lists === 'matches') return inTable ? 'remark' : undefined;
@@ -160,7 +164,7 @@ export class Layout {
   }
 
   /** A label, as in "Logros: Copa del Valle 2019", speaks for its own line only. */
-  private prose(text: string, line: Line): Statement[] {
+  private prose(text: string, line: Line): Iterable<Statement> {
     const [, label, opening, rest = ''] = LABELLED.exec(text) ?? [];
     const labelled = (label ?? opening) ? sectionNamed(label ?? opening ?? '', this.section) : undefined;
     if (!labelled?.kind || (opening && /^(?:de|del|y|en) /.test(rest))) return readProse(text, this.owner);
@@ -176,13 +180,16 @@ function undated(line: Line | undefined): Statement | undefined {
 }
 
 /** In a message, a line that starts with a cup or a medal is a trophy. */
-function withMedal(statements: Statement[], text: string): Statement[] {
+function withMedal(statements: Iterable<Statement>, text: string): Iterable<Statement> {
   const opening = text.slice(0, 20);
-  if (!/[🏆🥇🥈🥉]/u.test(opening)) return statements;
-  const start = withoutBullet(opening.trim());
-  const medal = Object.entries(MEDALS).find(([emoji]) => start.startsWith(emoji));
-  if (medal)
-    for (const { fields } of statements)
-      Object.assign(fields, { kind: 'trophy', result: medal[1] ?? fields.result });
-  return statements;
+  const start = /[🏆🥇🥈🥉]/u.test(opening) && withoutBullet(opening.trim());
+  const medal = start && Object.entries(MEDALS).find(([emoji]) => start.startsWith(emoji));
+  return medal ? asTrophies(statements, medal[1]) : statements;
+}
+
+function* asTrophies(statements: Iterable<Statement>, result?: TrophyResult): Generator<Statement> {
+  for (const statement of statements) {
+    Object.assign(statement.fields, { kind: 'trophy', result: result ?? statement.fields.result });
+    yield statement;
+  }
 }

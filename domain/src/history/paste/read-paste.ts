@@ -30,7 +30,7 @@ class PastLimit extends Error {
 
 /** In characters, as every other limit counts them. */
 const lengthOf = (text: string): number => text.replace(/[\ud800-\udbff]/g, '').length;
-const isOverLong = (text: string): boolean => text.length > PASTE_MAX && lengthOf(text) > PASTE_MAX;
+const isOverLong = (text: string): boolean => clip(text, PASTE_MAX).length < text.length;
 
 function* readLines(text: string, layout: Layout): Generator<void, Map<Line, PasteRecord[]>> {
   const records: PasteRecord[] = [];
@@ -42,7 +42,7 @@ function* readLines(text: string, layout: Layout): Generator<void, Map<Line, Pas
   const folded = new Map<Line, PasteRecord[]>();
   let [characters, seasons] = [0, 0];
   for (const record of unstackTables(records)) {
-    const line = layout.read(record);
+    const line = yield* layout.read(record);
     if (record.folded) folded.set(line, record.folded);
     if (!layout.inExport(line)) {
       characters += lengthOf(record.text);

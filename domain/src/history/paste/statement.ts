@@ -56,6 +56,9 @@ export interface Statement {
   spellNumber?: string;
 }
 
+/** What a line says. A long one's statements are read one by one, so that the reader can pause between them. */
+export type Saying = Iterable<Statement> | SkipReason;
+
 export interface Line extends PasteRecord {
   section: Section;
   says: Statement[] | SkipReason;

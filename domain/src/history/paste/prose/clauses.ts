@@ -70,10 +70,10 @@ function cutIn(
 }
 
 /** Parts a line into one clause for each list of seasons. A clause's name may come before its seasons, or after. */
-export function clausesOf(text: string, lists: SeasonList[], hasName: (text: string) => boolean): Clause[] {
-  const clauses: Clause[] = [];
-  let { depth } = outsideBrackets(text.slice(0, lists[0]?.start), 0);
+export function* clausesOf(text: string, lists: SeasonList[], hasName: (text: string) => boolean): Generator<Clause> {
   let clause: Clause = { start: 0, end: text.length, list: lists[0] };
+  if (lists.length < 2) return yield clause;
+  let { depth } = outsideBrackets(text.slice(0, lists[0]?.start), 0);
   for (const [index, next] of lists.slice(1).entries()) {
     const list = lists[index] ?? next;
     const gap = text.slice(list.end, next.start);
@@ -85,15 +85,13 @@ export function clausesOf(text: string, lists: SeasonList[], hasName: (text: str
       : cutIn(gap, scan.outside, isNamed, hasName);
     const end = list.end + (cut ?? (isNamed ? 0 : gap.length));
     const tangled = cut === undefined;
-    clauses.push({ ...clause, end, tangled: tangled || clause.tangled });
+    yield { ...clause, end, tangled: tangled || clause.tangled };
     clause = { start: end, end: text.length, list: next, continues, tangled };
     depth = scan.depth;
   }
   const from = clause.list?.end ?? text.length;
-  const more = clauses.length > 0 && AND_MORE.exec(text.slice(from, from + 12));
+  const more = AND_MORE.exec(text.slice(from, from + 12));
   const end = more ? from + more[0].length : text.length;
   // A list may end with a name that has no season: "… (2018-2021) y ahora juega en el Olmo".
-  return more && hasName(text.slice(end))
-    ? [...clauses, { ...clause, end }, { start: end, end: text.length }]
-    : [...clauses, clause];
+  yield* more && hasName(text.slice(end)) ? [{ ...clause, end }, { start: end, end: text.length }] : [clause];
 }

@@ -10,7 +10,7 @@ import { gamesAndGoals } from './told-figures';
 const isFigure = (cell: string): boolean => /^\(?[-\d.,?]+\)?$/.test(cell);
 
 /** A table's row with no header to go by: each cell is known by what it holds. */
-export function readLooseCells(cells: string[], owner: PasteOwner): Statement[] {
+export function readLooseCells(cells: string[], owner: PasteOwner): Iterable<Statement> {
   const filled = cells.map(seasonsFilling);
   const surest = filled.findIndex((seasons, index) => seasons && !isBareYear(cells[index] ?? ''));
   const first = filled.findIndex(Boolean);

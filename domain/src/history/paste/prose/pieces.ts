@@ -148,6 +148,15 @@ export function readPieces(text: string, owner: PasteOwner): Statement {
   return statement;
 }
 
+export function hasName(text: string, owner: PasteOwner): boolean {
+  const statement = statementOf();
+  for (const piece of piecesOf(text).slice(0, PIECES_MAX)) {
+    takePiece(piece, statement, owner);
+    if (statement.names.length > 0) return true;
+  }
+  return false;
+}
+
 /** Sorts a table's cells. Only what is in brackets, or Wikipedia's arrow for a loan, is taken off a name. */
 export function readCells(cells: string[], owner: PasteOwner, { startsWithName = false } = {}): Statement {
   const statement = statementOf();

@@ -4,7 +4,7 @@ import type { PasteOwner, Statement } from '../statement';
 import { hasContent, wordCount } from '../text';
 import { clueOf, isPrizeClue } from '../words/clues';
 import { clausesOf, withoutYearsOfNames, type Clause } from './clauses';
-import { readPieces, soundsWon } from './pieces';
+import { hasName, readPieces, soundsWon } from './pieces';
 import { findSeasons, isBareYear } from './season-finder';
 import { takeFigures } from './told-figures';
 
@@ -105,21 +105,19 @@ function withSubjectOf(before: Statement, statement: Statement): Statement[] {
 }
 
 /** A line of a CV, an article or a message: one name with its seasons, or several. */
-export function readProse(line: string, owner: PasteOwner): Statement[] {
+export function* readProse(line: string, owner: PasteOwner): Generator<Statement> {
   const { text, figures } = takeFigures(line, owner.sport);
   const lists = withoutYearsOfNames(text, findSeasons(text));
-  const clauses = clausesOf(text, lists, (part) => readPieces(part, owner).names.length > 0);
-  const statements: Statement[] = [];
+  const clauses = clausesOf(text, lists, (part) => hasName(part, owner));
+  let before: Statement | undefined;
   let figure = 0;
   for (const clause of clauses) {
     const own = readClause(text, clause, owner);
     for (let next; (next = figures[figure]) && next.at < clause.end; figure++) own.figures.push(next);
-    if (clauses.length > 1) own.text = line.slice(clause.start, clause.end).replace(/^[,;. ]+/, '');
-    const before = statements.at(-1);
-    const shares = before && sharesSubject(own, before, clause, text);
+    if (lists.length > 1) own.text = line.slice(clause.start, clause.end).replace(/^[,;. ]+/, '');
+    const subject = before && sharesSubject(own, before, clause, text) ? before : undefined;
     // A count stands for all the seasons of its subject.
-    if (shares && !own.words.result) before.count = undefined;
-    statements.push(...(shares ? withSubjectOf(before, own) : [own]));
+    if (subject && !own.words.result) subject.count = undefined;
+    for (before of subject ? withSubjectOf(subject, own) : [own]) yield before;
   }
-  return statements;
 }

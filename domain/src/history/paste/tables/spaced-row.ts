@@ -1,16 +1,21 @@
 import { DOUBTS } from '../doubts';
 import { readProse } from '../prose/read-prose';
-import type { Line, PasteOwner } from '../statement';
+import type { Line, PasteOwner, Saying, Statement } from '../statement';
 import { plain, withoutBullet } from '../text';
 import { isFigureCell, isSeasonCell } from './merged-cells';
 import type { TableReader } from './table-reader';
 
-/** A row whose tabs became spaces. Its figures are counted from the right, and the rest is running text. */
-export function readSpacedRow(reader: TableReader, line: Line, owner: PasteOwner): Line['says'] {
+/** A row whose tabs became spaces. */
+export function readSpacedRow(reader: TableReader, line: Line, owner: PasteOwner): Saying {
   const { columns } = reader.table;
   const aligned = line.text.trim().split(/ {2,}/, columns.length + 1);
-  if (aligned.length === columns.length && aligned.length > 2) return reader.read(aligned.map(plain));
+  const isAligned = aligned.length === columns.length && aligned.length > 2;
+  return isAligned ? reader.read(aligned.map(plain)) : readWords(reader, line, owner);
+}
 
+/** Figures are counted from the right, and the rest is running text. */
+function* readWords(reader: TableReader, line: Line, owner: PasteOwner): Generator<Statement> {
+  const { columns } = reader.table;
   const lead = columns.findLastIndex((column) => column && column !== 'figure') + 1;
   const words = withoutBullet(plain(line.text)).split(' ');
   const wanted = columns.length - lead;
@@ -30,6 +35,7 @@ export function readSpacedRow(reader: TableReader, line: Line, owner: PasteOwner
     .some((column) => !/^(?:season|from|to|club|trophy|award)$/.test(column ?? ''));
   for (const statement of statements) {
     statement.figures.push(...figures);
+    yield statement;
     if (statement.seasons.length === 0) continue;
     if (line.text.includes('→')) statement.fields.spellType = 'loan';
     if (reader.table.lists === 'trophies') statement.fields.kind = 'trophy';
@@ -37,5 +43,4 @@ export function readSpacedRow(reader: TableReader, line: Line, owner: PasteOwner
     if (count > 0 && count < wanted) statement.doubt ??= DOUBTS.figures;
     else if (otherTexts || (reader.has('club') && reader.has('trophy'))) statement.doubt ??= DOUBTS.whichName;
   }
-  return statements;
 }

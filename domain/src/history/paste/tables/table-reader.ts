@@ -4,7 +4,7 @@ import { readLooseCells } from '../prose/loose-cells';
 import { readCells } from '../prose/pieces';
 import { readProse } from '../prose/read-prose';
 import { seasonsFilling } from '../prose/season-finder';
-import { statementOf, type Line, type PasteOwner, type Statement } from '../statement';
+import { statementOf, type PasteOwner, type Saying, type Statement } from '../statement';
 import { hasContent } from '../text';
 import { clueOf, isPrizeClue, isTeamClue } from '../words/clues';
 import { totalNamed } from '../words/headings';
@@ -58,7 +58,7 @@ export class TableReader {
     this.doubtfulGroup = isSure ? undefined : name;
   }
 
-  read(cells: string[]): Line['says'] {
+  read(cells: string[]): Saying {
     const { columns, groups, delimiter } = this.table;
     const hasSeason = cells.some(isSeasonCell);
     if (!hasSeason && this.isTotal(cells)) {
@@ -161,7 +161,7 @@ export class TableReader {
     }
     if (!this.has(...CLUB_COLUMNS) && !this.subject) {
       const named = row.some((text, index) => !columns[index] && !isFigureCell(text));
-      if (named || !this.figures.exist) return readLooseCells(cells, this.owner);
+      if (named || !this.figures.exist) return [...readLooseCells(cells, this.owner)];
       return [statementOf({ fields: { kind: 'stats' }, doubt: DOUBTS.whoseFigures })];
     }
     const competition = cell('competition');
@@ -199,7 +199,7 @@ export class TableReader {
       : listed.split(/[,;]| [/+] | (?:y|and) (?=Copa|Liga|Super|Trofeo)/, 12);
     return parts
       .filter(hasContent)
-      .flatMap((part) => readProse(part.trim(), this.owner))
+      .flatMap((part) => [...readProse(part.trim(), this.owner)])
       .map((trophy) => ({
         ...trophy,
         fields: { ...trophy.fields, kind: 'trophy', wonWith: spell.names[0] },
