@@ -67,6 +67,7 @@ export class HistoryImportService implements OnModuleInit {
     );
     // An old export may link a club that has left since. Its name is enough.
     for (const entry of read) if (entry.clubId && !clubs.has(entry.clubId)) entry.clubId = null;
+    await setImmediate();
     const isNew = await this.noveltyTest(viewer, read);
     return paced(
       eachInSteps(rows, (row): PreviewRow => {
@@ -82,8 +83,8 @@ export class HistoryImportService implements OnModuleInit {
     entries: PastedEntry[],
   ): Promise<(entry: PastedEntry) => boolean> {
     const stored = byKey(await this.store.rowsOf(viewer.id));
-    const stats = entries.some((entry) => entry.stats) ? await this.stats.of(viewer.id) : [];
-    const seen = new Set([...stored.keys(), ...stats.map(statLineKey)]);
+    const stats = entries.some((entry) => entry.stats) ? await this.stats.keysOf(viewer.id) : [];
+    const seen = new Set([...stored.keys(), ...stats]);
     const isUnseen = (key: string): boolean => seen.size < seen.add(key).size;
     return ({ kind, stats: lines = [], ...facts }) => {
       const key = kind === 'stats' ? null : sameEntryKey({ ...facts, kind });

@@ -88,7 +88,7 @@ export class StatsService {
   }
 
   /** A deleted spell's lines count too, since they can come back. */
-  private async keysOf(userId: string): Promise<Set<string>> {
+  async keysOf(userId: string): Promise<Set<string>> {
     const lines = await this.db.all<Omit<StatLine, 'values'>>(
       sql`SELECT DISTINCT sport, season, "spellId" FROM stat_values WHERE "userId" = ${userId}`,
     );

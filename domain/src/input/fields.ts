@@ -15,10 +15,11 @@ import {
   IsUUID,
   Matches,
   Max,
-  MaxLength,
+  maxLength,
   Min,
-  MinLength,
+  minLength,
   NotContains,
+  ValidateBy,
   ValidateIf,
   ValidateNested,
   type ValidationOptions,
@@ -79,6 +80,11 @@ interface TextOptions {
   tidy?: 'none' | 'lowerCase';
 }
 
+function textRule(name: string, holds: (text: string) => boolean, fault: Wording): PropertyDecorator {
+  const validate = (value: unknown): boolean => typeof value === 'string' && holds(value);
+  return ValidateBy({ name, validator: { validate, defaultMessage: () => fault.en } }, saying(fault));
+}
+
 export function Text({ max, min = 1, tidy }: TextOptions): PropertyDecorator {
   return field(
     {
@@ -86,18 +92,16 @@ export function Text({ max, min = 1, tidy }: TextOptions): PropertyDecorator {
       tidy: tidy === 'none' ? undefined : tidy === 'lowerCase' ? readLowerCase : fromText(),
     },
     IsString(saying(NOT_TEXT)),
-    MinLength(
-      min,
-      saying(
-        min === 1
-          ? REQUIRED
-          : { es: `Usa al menos ${min} caracteres.`, en: `Use at least ${min} characters.` },
-      ),
+    // Counting characters is slow, and one takes at most 3 units of `length`.
+    textRule(
+      'minLength',
+      (text) => text.length >= 3 * min || minLength(text, min),
+      min === 1 ? REQUIRED : { es: `Usa al menos ${min} caracteres.`, en: `Use at least ${min} characters.` },
     ),
-    MaxLength(
-      max,
-      saying({ es: `Usa como máximo ${max} caracteres.`, en: `Use at most ${max} characters.` }),
-    ),
+    textRule('maxLength', (text) => text.length <= max || maxLength(text, max), {
+      es: `Usa como máximo ${max} caracteres.`,
+      en: `Use at most ${max} characters.`,
+    }),
     // PostgreSQL cannot store NUL, and UTF-8 cannot hold half of a surrogate pair.
     NotContains('\0', saying(UNSTORABLE)),
     Matches(/^\P{Cs}*$/u, saying(UNSTORABLE)),

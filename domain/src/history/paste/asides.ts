@@ -30,11 +30,13 @@ export const isFootnote = (text: string, above: Line[]): boolean =>
   above.slice(-20).some((line) => /^[^*]+\)\*$/.test(line.text)) &&
   !isDated([text]);
 
-/** A caption, a footnote, an address, or a personal detail with its label. */
+const PICTURE = /\.(?:svg|png|jpe?g|gif)$/i;
+
+/** A caption, a picture's file name, a footnote, an address, or a personal detail with its label. */
 export function isRemark(cells: string[]): boolean {
   const [first = ''] = cells;
   const label = cells.length > 1 ? first : /^([^:]{2,30}):/.exec(first)?.[1];
   const detail = label && detailNamed(label);
   if (detail) return detail === 'detail' || !isDated(cells);
-  return Boolean(remarkNamed(first)) || /^(?:\w\. )?\^|@\w+\.\w/.test(first);
+  return Boolean(remarkNamed(first)) || /^(?:\w\. )?\^|@\w+\.\w/.test(first) || (cells.length === 1 && PICTURE.test(first));
 }

@@ -24,7 +24,7 @@ export function withoutFlag(cell: string): string {
   const [, first, rest = ''] = DOUBLED.exec(text) ?? [];
   if (first && nationNamed(first)) return first + rest;
   const flag = DESCRIBED.exec(text);
-  const parts = flag && splitPlace(text.slice(flag.index + flag[0].length), isPlace);
+  const parts = flag && splitPlace(text.slice(flag.index + flag[0].length).replace('.svg', ''), isPlace);
   return parts ? text.slice(0, flag.index) + (parts[1] || parts[0]) : text;
 }
 

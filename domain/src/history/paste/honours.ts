@@ -173,5 +173,6 @@ class Honours {
 
 export function readHonours(lines: Line[], clubs: ClubNames<true>): void {
   const honours = new Honours(clubs, clubsLead(lines));
-  lines.forEach((line, index) => honours.read(line, lines[index - 1], lines[index + 1]));
+  const said = lines.filter(({ says }) => says !== 'remark');
+  said.forEach((line, index) => honours.read(line, said[index - 1], said[index + 1]));
 }

@@ -125,7 +125,7 @@ export class Layout {
     // Undated text at the top of a sheet is its title, whatever it says.
     const isTop = this.lines.length <= TITLE_LINES_MAX;
     for (const top of isTop ? this.lines : [])
-      if (undated(top) && !isTeamClue(clueOf(undated(top)?.names[0]))) top.says = 'title';
+      if (undated(top) && (!top.section.kind || top.section === this.section) && !isTeamClue(clueOf(undated(top)?.names[0]))) top.says = 'title';
   }
 
   private opensSection(title: string): boolean {

@@ -55,7 +55,12 @@ function sumOf(lines: PastedStats[], spell: PastedEntry, today: PlainDate): Past
   return Object.keys(faults).length === 0 ? line : undefined;
 }
 
-/** Two rows of one season in one table are two competitions. From two tables, the later is the fuller count. */
+const fallsShortOf = (later: PastedStats, earlier: PastedStats): boolean =>
+  later.values.some(({ metricCode, value }) =>
+    earlier.values.some((other) => other.metricCode === metricCode && other.value > value),
+  );
+
+/** Two rows of one season in one table are two competitions. From two tables, the later should be the fuller count. */
 function addStats(spell: Draft, from: Draft, line: PastedStats, today: PlainDate): boolean {
   const { entry } = spell;
   const stats = entry.stats ?? [];
@@ -63,7 +68,7 @@ function addStats(spell: Draft, from: Draft, line: PastedStats, today: PlainDate
   const isSameTable = same && from.line.table === spell.line.table;
   if (isSameTable && from.line.text === spell.line.text) return false;
   const sum = isSameTable ? sumOf([same, line], entry, today) : line;
-  if (!sum) spell.doubt ??= DOUBTS.figures;
+  if (!sum || (same && fallsShortOf(sum, same))) spell.doubt ??= DOUBTS.figures;
 
   // What a one-season spell gave under another kind of season is its total, and must not count twice.
   const [own] = entry.endSeason || entry.current ? [] : stats;

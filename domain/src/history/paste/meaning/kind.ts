@@ -65,10 +65,12 @@ export function kindOf(statement: Statement, setting: Setting): Verdict {
   if (fields.kind && fields.kind !== 'stats')
     return sure(fields.kind, fields.kind !== 'club' || !namesPrize(clue));
   if (setting.owner.accountType === 'club' || splitResult(lead).result) return sure('trophy');
-  if (clue === 'qualification') return sure('qualification');
+  // In a table of clubs, "Olmo All Stars" may be one too.
+  const isListedAsClub = section.kind === 'club' && setting.line.text.includes('\t') && !saysWon(statement);
+  if (clue === 'qualification') return sure('qualification', !isListedAsClub);
   if (section.kind === 'qualification') return underQualifications(statement, clue);
   if (section.kind === 'trophy') return underHonours(statement, clue);
   if (isTeamClue(clue)) return sure('club', !names.slice(1).map(clueOf).some(namesPrize) || lasts(statement));
-  if (namesPrize(clue)) return sure('trophy');
+  if (namesPrize(clue)) return sure('trophy', !isListedAsClub);
   return clue === 'league' ? namedAsLeague(statement, section) : withNoClue(statement, setting);
 }

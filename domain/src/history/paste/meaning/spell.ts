@@ -24,7 +24,7 @@ export function spellOf(statement: Statement, section: Section): Meaning {
     kind: 'club',
     name,
     spellType: fields.spellType ?? (clueOf(name) === 'selection' ? 'selection' : section.spellType),
-    role: fields.role ?? (words.role ? undefined : section.role),
+    role: fields.role ?? (words.role && !/coach|entrenador/i.test(words.role) ? undefined : section.role),
     categoryCode: fields.categoryCode,
     notes: [words.role ? undefined : section.job, ...notes, ...leftOver],
     doubt: hasRival ? DOUBTS.whichName : undefined,

@@ -13,6 +13,7 @@ import {
   roleNamed,
   spellTypeNamed,
 } from '../words/marks';
+import { isPlace } from '../words/places';
 import { withoutNarration } from './narration';
 
 const PIECES_MAX = 12;
@@ -129,6 +130,15 @@ const piecesOf = (text: string): string[] =>
     .map((piece) => piece.slice(0, PIECE_MAX).replace(EDGES, ''))
     .filter(hasContent);
 
+/** "Olmo / Páramo Hawks" is one club that moved, unless slashes also part the rest of the line. */
+function joinRenamed(statement: Statement, text: string): void {
+  const { names } = statement;
+  if (names.length < 2 || !text.includes(' / ')) return;
+  const whole = names.join(' / ');
+  const isOnlySlash = text.includes(whole) && !text.replace(whole, '').includes('/');
+  if (isOnlySlash && !clueOf(names[0]) && !isPlace(names.at(-1) ?? '')) statement.names = [whole];
+}
+
 function markBracketed(statement: Statement, text: string): void {
   if (statement.names.length < 2 || !text.includes('(')) return;
   const outside = text.slice(0, 3 * PIECE_MAX).replace(/\([^)]*\)?/g, '');
@@ -143,6 +153,7 @@ export function readPieces(text: string, owner: PasteOwner): Statement {
     if (statement.names.length < NAMES_MAX || resultNamed(piece)) takePiece(piece, statement, owner);
     else statement.notes.push(piece);
   }
+  joinRenamed(statement, text);
   markBracketed(statement, text);
   if (pieces.length > PIECES_MAX || text.length > 3 * PIECE_MAX) statement.doubt = DOUBTS.tooLong;
   return statement;

@@ -19,7 +19,7 @@ const INDIVIDUAL_WORDS = [
 const QUALIFICATION_WORDS = [
   '(?:doble )?grado (?:en|medio|superior|universitario)|graduad[oa]|licenciatura|licenciad[oa]|diplomatura|diplomad[oa]|diploma|master (?:en|de|in|of|s|universitario|oficial|profesional)|maestria|doctorado|pos?t?grado|bachillerato|especialidad en|expert[oa] (?:universitari[oa] )?en|ciclo formativo',
   'licencia|licen[cs]e|carnet|carne de|certificado|certificacion|certificate|certification|curso|course|titulo (?:de|nacional de|superior de) (?:entrenador|tecnico|monitor|director)\\w*|tecnic[oa] (?:deportiv[oa]|superior)|entrenadora? (?:nacional|superior)',
-  'uefa (?:[abc]|pro)|nivel (?:[0-3]|i{1,3})|level [1-5]|tafad|tseas|cafyd|inef|endit|degree|bachelor|[bm]sc|phd|mba',
+  'uefa (?:[abc]|pro)|nivel (?:[0-3]|i{1,3})|level [1-5]|tafad|tseas|cafyd|inef|endit|degree|bachelor|[bm]sc (?:in|en|of|hons|sports?|\\w+ science)|phd|mba',
 ].join('|');
 
 const clueNamed = lookUp({

@@ -37,7 +37,7 @@ const titleNamed = lookUp({
   asPlayer: '(?:como|as(?: an?)?) (?:jugadora?|futbolista|player)',
   international: 'internacional(?:es)?|international|country',
   subheading:
-    '(?:wo)?men s .+|club|team|equipo|nacional(?:es)?|national|domestic|colectiv[oa]s?|college|regional(?:es)?',
+    '(?:wo)?men s (?:(?:association|american|beach|indoor|roller|\\w*3) )?\\w+|club|team|equipo|nacional(?:es)?|national|domestic|colectiv[oa]s?|college|regional(?:es)?',
 });
 
 type Title = NonNullable<ReturnType<typeof titleNamed>>;
@@ -109,7 +109,7 @@ export const remarkNamed = lookUp({
   caption:
     '(?:.* )?(?:(?:correct|accurate|statistics|stats) (?:as (?:of|at)|to)|as of|updated|last update|actualizad[oa]s?|ultima actualizacion|datos (?:a|al|hasta)|a fecha de|appearances (?:and )?goals|caps and goals)(?: .*)?',
   source:
-    '(?:(?:\\w+ )?stats at\\w*|(?:\\d ?)?(?:includ(?:es?|ing)|(?:no )?incluye(?:n|ndo)?)|(?:[a-z]+ ){0,3}signature$|(?:informe |report )?(?:generado|generated)|exportado|exported|impreso|printed|(?:pagina|page) \\d+|https?|www|copyright)(?: .*)?',
+    '(?:(?:\\w+ )?stats(?: \\w+){0,4} at\\w*|(?:\\d ?)?(?:includ(?:es?|ing)|(?:no )?incluye(?:n|ndo)?)|(?:[a-z]+ ){0,3}signature$|(?:informe |report )?(?:generado|generated)|exportado|exported|impreso|printed|(?:pagina|page) \\d+|https?|www|copyright)(?: .*)?',
   birth:
     '(?:(?:\\w+ ){0,4}nacimiento|nacid[oa]|naci|nacio|born(?= in| on| \\d)|debuted in|last played in|selected by)(?: .*)?',
 });
