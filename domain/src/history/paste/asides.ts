@@ -24,6 +24,10 @@ export function isLabelledFigure(cells: string[], section: Section): boolean {
   return isRecord || !isDated(cells);
 }
 
+/** The second line of a total's cell: "40–56 (NFL)". */
+export const continuesTotal = ([text = '', ...others]: string[]): boolean =>
+  others.length === 0 && /^\d{1,3}(?:[.,–]\d{1,3})* \(/.test(text) && !/\d{4}/.test(text);
+
 /** An undated line that explains the asterisk of a line above. */
 export const isFootnote = (text: string, above: Line[]): boolean =>
   /^\* ?\p{L}[^*]+$/u.test(text) &&

@@ -33,6 +33,10 @@ const MEDAL = /\bmedal|(?:^|\t)\W*(?:gold|silver|bronze|oro|plata|bronce)\b/i;
 const lostItsMedal = (line: Line): boolean =>
   line.section.kind === 'trophy' && line.table === undefined && /^ *\t/.test(line.text);
 
+/** "Gold medal, 2008 Beijing", with no competition above it. */
+const namesOnlyHost = ({ names }: Statement, { text }: Line): boolean =>
+  /\t\d{4} \p{Lu}/u.test(text) && MEDAL.test(text) && !names.some((name) => isPrizeClue(clueOf(name)));
+
 /** Whether a dated statement leaves its trophy's name to the heading: "Winners: 2011", or "18/19 CD Ribera". */
 function needsHeading(statement: Statement, line: Line, heading: Statement): boolean {
   const { seasons, names, words, fields, count } = statement;
@@ -138,6 +142,7 @@ class Honours {
     if (!heading && inHonours && !nameOf(statement) && !bareName(above)) this.seasonsLead = true;
     const read = heading ? this.underHeading(statement, line, heading) : statement;
     if (lostItsMedal(line) && !read.fields.result) read.doubt ??= DOUBTS.result;
+    if (!heading && namesOnlyHost(statement, line)) read.doubt ??= DOUBTS.whichName;
     if (inHonours && this.club) read.fields.wonWith ??= this.club;
     this.promised = heading ? this.promised - statement.seasons.length : 0;
     return read;

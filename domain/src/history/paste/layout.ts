@@ -1,5 +1,5 @@
 import type { TrophyResult } from '../enums';
-import { isDated, isFootnote, isLabelledFigure, isRemark, isTotal } from './asides';
+import { continuesTotal, isDated, isFootnote, isLabelledFigure, isRemark, isTotal } from './asides';
 import { splitLine } from './cells';
 import { DOUBTS } from './doubts';
 import { withoutFlag } from './flags';
@@ -91,7 +91,7 @@ export class Layout {
 
   private asideIn(filled: string[], line: Line): SkipReason | undefined {
     if (filled.length === 0 || isFootnote(line.text, this.lines)) return 'remark';
-    if (isTotal(filled)) return 'total';
+    if (isTotal(filled) || (this.lines.at(-1)?.says === 'total' && continuesTotal(filled))) return 'total';
     const isFullRow = line.table !== undefined && filled.length > 2;
     return !isFullRow && isRemark(filled) ? 'remark' : undefined;
   }
@@ -123,9 +123,12 @@ export class Layout {
       above.says = 'joined';
     }
     // Undated text at the top of a sheet is its title, whatever it says.
-    const isTop = this.lines.length <= TITLE_LINES_MAX;
-    for (const top of isTop ? this.lines : [])
-      if (undated(top) && (!top.section.kind || top.section === this.section) && !isTeamClue(clueOf(undated(top)?.names[0]))) top.says = 'title';
+    const tops = this.lines.length <= TITLE_LINES_MAX ? this.lines : [];
+    const lastTitle = tops.findLastIndex(({ says }) => says === 'title');
+    tops.forEach((top, index) => {
+      const hasOwnSection = top.section.kind && index < lastTitle;
+      if (undated(top) && !hasOwnSection && !isTeamClue(clueOf(undated(top)?.names[0]))) top.says = 'title';
+    });
   }
 
   private opensSection(title: string): boolean {
@@ -135,6 +138,7 @@ export class Layout {
     const listsTrophies = this.reader?.table.lists === 'trophies';
     if (section.kind !== this.section.kind && section.kind !== (listsTrophies ? 'trophy' : 'club'))
       this.reader = undefined;
+    this.reader?.noteTitle();
     this.section = section;
     return true;
   }
@@ -159,6 +163,8 @@ export class Layout {
       return reader.read(cells);
     if (isSeasonCell(text) && reader.hasRows) return reader.read(cells);
     if (!isUndated || !reader.figures.exist || wordCount(text) > 5) return undefined;
+    // Where rows start with their season, a name alone is a spell that has none.
+    if (table.columns[0] === 'season' && reader.has('club') && !table.groups) return undefined;
     reader.groupUnder(text);
     return 'joined';
   }

@@ -32,6 +32,9 @@ function hasStrayWord(name: string): boolean {
     );
 }
 
+/** "Appeared in the World Series", "Participó en el Mundial" */
+const OPENS_WITH_VERB = /^\p{L}\p{Ll}{2,}(?:ed|ó|é) \p{Ll}/u;
+
 const NOTE_WORDS_MAX = 14;
 
 const DAMAGED = /\ufffd|[ÃÂ][\u0080-\u00bf‘‰“š]/;
@@ -53,6 +56,6 @@ export function doubtAboutName(
   if (inColumn) return undefined;
   // So much text beside a name means a paragraph, in which the name was only mentioned.
   if (notes.length > 0 && notes.join(' ').split(' ').length > NOTE_WORDS_MAX) return DOUBTS.notAName;
-  if (kind !== 'club') return wordCount(name) > 12 || toldNamed(name) ? DOUBTS.notAName : undefined;
+  if (kind !== 'club') return wordCount(name) > 12 || toldNamed(name) || OPENS_WITH_VERB.test(name) ? DOUBTS.notAName : undefined;
   return wordCount(name) > 7 || proseNamed(name) || hasStrayWord(name) ? DOUBTS.notAName : undefined;
 }

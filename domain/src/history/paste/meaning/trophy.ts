@@ -12,7 +12,7 @@ const ALSO_RAN =
 const FELL_SHORT =
   /semi-? ?final|cuartos|octavos|quarter|particip|convocad|clasifica|qualif|descens|relegat|play-?off|\b(?:final|fase|ronda|round|stage)\b|eliminad|subcampe|runners?-? ?up|finalist|(?<!leb |de |de la )\b(?:plata|bronce|silver|bronze)\b/;
 /** A team that someone was picked for: "All-Valley League Team". */
-const PICKED_TEAM = /^all-(?!ireland)|(?<!^(?:first|second|third)) (?:team|xi)$/;
+const PICKED_TEAM = /^all-(?!ireland)|^\w+-team.|(?<!^(?:first|second|third)) (?:team|xi)$/;
 const OF_THE_SEASON = / (?:de la|del|en la|en el|of the) (?:temporada|ano|season|torneo)$/;
 
 /** The text that names what was won. A league is the name if nothing else is, and otherwise the category. */

@@ -48,6 +48,10 @@ export class TableReader {
     this.afterTotal = true;
   }
 
+  noteTitle(): void {
+    this.afterTotal = false;
+  }
+
   /** A name on a line of its own stands for the club of the short rows below it. */
   groupUnder(name: string): void {
     const at = this.table.columns.findIndex((column) => column && CLUB_COLUMNS.includes(column));

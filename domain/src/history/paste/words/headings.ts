@@ -37,7 +37,7 @@ const titleNamed = lookUp({
   asPlayer: '(?:como|as(?: an?)?) (?:jugadora?|futbolista|player)',
   international: 'internacional(?:es)?|international|country',
   subheading:
-    '(?:wo)?men s (?:(?:association|american|beach|indoor|roller|\\w*3) )?\\w+|club|team|equipo|nacional(?:es)?|national|domestic|colectiv[oa]s?|college|regional(?:es)?',
+    '(?:wo)?men s (?:\\w+ )?(?:\\w+ball|soccer|futsal|hockey|athletics)|club|team|equipo|nacional(?:es)?|national|domestic|colectiv[oa]s?|college|regional(?:es)?',
 });
 
 type Title = NonNullable<ReturnType<typeof titleNamed>>;
@@ -109,7 +109,7 @@ export const remarkNamed = lookUp({
   caption:
     '(?:.* )?(?:(?:correct|accurate|statistics|stats) (?:as (?:of|at)|to)|as of|updated|last update|actualizad[oa]s?|ultima actualizacion|datos (?:a|al|hasta)|a fecha de|appearances (?:and )?goals|caps and goals)(?: .*)?',
   source:
-    '(?:(?:\\w+ )?stats(?: \\w+){0,4} at\\w*|(?:\\d ?)?(?:includ(?:es?|ing)|(?:no )?incluye(?:n|ndo)?)|(?:[a-z]+ ){0,3}signature$|(?:informe |report )?(?:generado|generated)|exportado|exported|impreso|printed|(?:pagina|page) \\d+|https?|www|copyright)(?: .*)?',
+    '(?:(?:\\w+ )?(?:stats|profile)(?: \\w+){0,4} at\\w*|(?:\\d ?)?(?:includ(?:es?|ing)|(?:no )?incluye(?:n|ndo)?)|(?:[a-z]+ ){0,3}signature$|(?:informe |report )?(?:generado|generated)|exportado|exported|impreso|printed|(?:pagina|page) \\d+|https?|www|copyright)(?: .*)?',
   birth:
     '(?:(?:\\w+ ){0,4}nacimiento|nacid[oa]|naci|nacio|born(?= in| on| \\d)|debuted in|last played in|selected by)(?: .*)?',
 });
@@ -117,7 +117,7 @@ export const remarkNamed = lookUp({
 /** The label of a personal detail, as in "Fecha de nacimiento: 3 de mayo de 1998". */
 export const detailNamed = lookUp({
   detail:
-    'fuentes?|sources?|nombre(?: completo| y apellidos)?|apellidos|apodo|(?:full )?name|(?:(?:fecha|lugar|ano) de )?nacimiento|(?:date|place) of birth|edad|age|altura|estatura|height|peso|weight|nacionalidad|nationality|telefono|tel|movil|celular|phone|e ?mail|correo(?: electronico)?|direccion|address|dni|curp|dorsal|number|numero|pie|pierna \\w+|(?:\\w+ )?draft|(?:\\w+ ){0,3}debut(?: \\w+){0,2}|retirada(?: deportiva)?|(?:pro )?playing career|pro career|anos en activo|roster status|high school|contrato(?: hasta)?|overall',
+    'fuentes?|sources?|nombre(?: completo| y apellidos)?|apellidos|apodo|(?:full )?name|(?:(?:fecha|lugar|ano) de )?nacimiento|(?:date|place) of birth|edad|age|altura|estatura|height|peso|weight|nacionalidad|nationality|telefono|tel|movil|celular|phone|e ?mail|correo(?: electronico)?|direccion|address|dni|curp|dorsal|number|numero|pie|pierna \\w+|(?:\\w+ )?draft|(?:\\w+ ){0,3}debut(?: \\w+){0,2}|retirada(?: deportiva)?|(?:pro )?playing career|pro career|anos en activo|\\w+ status|high school|contrato(?: hasta)?|overall',
   // With a year, the line is more likely an entry.
   undatedDetail:
     'posicion|demarcacion|(?:playing )?position|liga|league|(?:club|equipo) actual|current (?:club|team)|college|categoria',
