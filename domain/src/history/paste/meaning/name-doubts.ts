@@ -52,7 +52,7 @@ export function doubtAboutName(
     const hasFigure = kind === 'club' && !inColumn ? /\d/.test(folded.replace(NUMBER_OF_NAME, '')) : false;
     if (hasFigure || STRAY_FIGURE.test(folded)) return DOUBTS.figureInName;
   }
-  if (/^(?:Bandera del?|Flag of) /.test(name)) return DOUBTS.notAName;
+  if (/^(?:Bandera del?|Flag of|[-–—]) /.test(name)) return DOUBTS.notAName;
   if (inColumn) return undefined;
   // So much text beside a name means a paragraph, in which the name was only mentioned.
   if (notes.length > 0 && notes.join(' ').split(' ').length > NOTE_WORDS_MAX) return DOUBTS.notAName;

@@ -1,15 +1,16 @@
 import { DOUBTS } from '../doubts';
 import type { Meaning, Section, Statement } from '../statement';
+import { wordCount } from '../text';
 import { clueOf, isTeamClue } from '../words/clues';
 import { isPlace, nationNamed } from '../words/places';
 
-/** The club among several texts: not a country or a league, and by preference one that sounds like a club. */
+/** The club among several texts: not a country or a league, and by preference one that sounds like a club. "(CA)" does not. */
 function pickName({ names, bracketed, fields }: Statement): { name?: string; hasRival: boolean } {
   if (names.length < 2) return { name: names[0] ?? fields.wonWith, hasRival: false };
   const candidates = names.filter((name) => !nationNamed(name) && clueOf(name) !== 'league');
   const name = fields.kind
     ? names[0]
-    : (candidates.find((each) => clueOf(each) === 'club') ?? candidates[0] ?? names[0]);
+    : (candidates.find((each) => clueOf(each) === 'club' && wordCount(each) > Number(bracketed.includes(each))) ?? candidates[0] ?? names[0]);
   const rivals = candidates.filter(
     (other) => other !== name && !bracketed.includes(other) && !isPlace(other),
   );

@@ -6,7 +6,7 @@ import { isReach } from '../words/places';
 const RESULT_AFFIXES = (['runner_up', 'third', 'champion'] as const).map((result) => ({
   result,
   pattern: new RegExp(
-    `^(?:${RESULT_WORDS[result]}) (?!de campeones|de goleo|de bateo)(?:(?:del?|en|of|in|at) )?(?:(?:la|el|los|las|the) )?|(?<! de| of) (?:${RESULT_WORDS[result]})$`,
+    `^(?!champions (?!of |in |at ))(?:${RESULT_WORDS[result]}) (?!de campeones|de goleo|de bateo)(?:(?:del?|en|of|in|at) )?(?:(?:la|el|los|las|the) )?|(?<! de| of) (?:${RESULT_WORDS[result]})$`,
   ),
 }));
 /** "Plata en el Europeo", "Bronce olímpico", but not "Oro de Jalisco" or "Gold Cup". */

@@ -99,6 +99,8 @@ function withSubjectOf(before: Statement, statement: Statement): Statement[] {
     fields: { ...lasting, ...statement.fields },
     words: { ...before.words, ...statement.words },
   };
+  // A loan may be to that club or from it.
+  if (statement.fields.spellType === 'loan') shared.doubt ??= DOUBTS.nameFromAbove;
   if (names.length === 0) return [shared];
   const first = { ...shared, seasons: seasons.slice(0, 1), notes: [...names, ...notes] };
   return seasons.length > 1 ? [first, { ...shared, seasons: seasons.slice(1) }] : [first];

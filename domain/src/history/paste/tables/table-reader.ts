@@ -1,5 +1,6 @@
 import { readSeasons } from '../../season-reader';
 import { DOUBTS, type Doubt } from '../doubts';
+import { lasts } from '../meaning/kind';
 import { readLooseCells } from '../prose/loose-cells';
 import { readCells } from '../prose/pieces';
 import { readProse } from '../prose/read-prose';
@@ -48,8 +49,10 @@ export class TableReader {
     this.afterTotal = true;
   }
 
+  /** No total and no merged season reaches past a title. */
   noteTitle(): void {
     this.afterTotal = false;
+    this.above = this.above.map((cell) => (isSeasonCell(cell) ? '' : cell));
   }
 
   /** A name on a line of its own stands for the club of the short rows below it. */
@@ -104,7 +107,7 @@ export class TableReader {
       if (statement.seasons.length === 0) this.takeSeasons(statement, seasonCell, cell('to'));
       if (statement.fields.kind !== 'trophy') statement.figures = figures;
       const isSure =
-        statement.fields.kind === 'trophy' ? isPrizeClue(clueOf(statement.names[0])) : figures.length > 0;
+        statement.fields.kind === 'trophy' ? isPrizeClue(clueOf(statement.names[0])) : figures.length > 0 && !lasts(statement);
       if (merged.seasonFromAbove && !isSure) statement.doubt ??= DOUBTS.seasonFromAbove;
       if (this.doubtfulGroup && statement.names[0] === this.doubtfulGroup)
         statement.doubt ??= DOUBTS.nameFromAbove;

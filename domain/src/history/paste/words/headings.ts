@@ -87,7 +87,8 @@ function jobSection(text: string): Section | undefined {
 
 /** The section that a title opens, or undefined for text that is no known title. */
 export function sectionNamed(text: string, current: Section): Section | undefined {
-  const title = titleNamed(text);
+  // A footnote's number is copied right after the last letter.
+  const title = titleNamed(text.replace(/(?<=\p{Ll})\d$/u, ''));
   const job = title ? undefined : jobSection(text);
   if (
     current.kind === 'trophy' &&

@@ -29,10 +29,14 @@ export const RESULT_WORDS: Record<Exclude<TrophyResult, 'individual'>, string> =
   promotion: 'ascensos?(?! mx)|promotion|promoted',
 };
 
+/** A medal's picture is copied as "Gold medal – first place". */
+const saidOnceOrTwice = (result: keyof typeof RESULT_WORDS): string =>
+  `(?:${RESULT_WORDS[result]})(?: (?:${RESULT_WORDS[result]}))?`;
+
 export const resultNamed = lookUp<TrophyResult>({
-  runner_up: `${RESULT_WORDS.runner_up}|segund[oa]|plata|silver|2 ?o|2nd`,
-  third: `${RESULT_WORDS.third}|tercer[oa]|third|bronce|bronze|3 ?o|3rd`,
-  champion: `${RESULT_WORDS.champion}|primer[oa]|oro|gold|1 ?o|1st|won`,
+  runner_up: `${saidOnceOrTwice('runner_up')}|segund[oa]|plata|silver|2 ?o|2nd`,
+  third: `${saidOnceOrTwice('third')}|tercer[oa]|third|bronce|bronze|3 ?o|3rd`,
+  champion: `${saidOnceOrTwice('champion')}|primer[oa]|oro|gold|1 ?o|1st|won`,
   promotion: RESULT_WORDS.promotion,
   individual: '(?:premio |distincion )?individual(?: award)?',
 });
@@ -65,7 +69,7 @@ export const jobNamed = lookUp({
   player:
     '(?:como |as )?(?:jugadora?|futbolista|capitana?|player|captain|defensa|delanter[oa]|medio(?:centro)?|lateral|extrem[oa]|central|interior|volante|arquer[oa]|guardameta|lanzadora?|pitcher|defender|midfielder|forward|winger|guard)(?: (?:profesional|semiprofesional|amateur|titular|de (?:futbol|baloncesto|voleibol|balonmano)))?',
   staff:
-    '(?:como |as )?(?:(?:segund[oa]|primera?) )?(?:entrenadora?|preparadora?|coordinadora?|directora?|delegad[oa]|monitora?|ojeadora?|visora?|readaptadora?|recuperadora?|utiller[oa]|utiler[oa]|responsable|jef[ea]|secretari[oa]|medic[oa]|masajista|profesora?|auxiliar|ayudante|asistente|fisioterapeuta|analista|psicolog[oa]|nutricionista|becari[oa]|directiv[oa]|president[ea])(?: [a-z0-9]+){0,5}|(?:[a-z]+ ){0,7}(?:coach|assistant|consultant|advis[eo]r|scout|manager|director|coordinator|trainer|intern|owner|president|executive|administrator)|head of \\w+(?: \\w+)?',
+    '(?:como |as )?(?:(?:segund[oa]|primera?) )?(?:entrenadora?|preparadora?|coordinadora?|directora?|delegad[oa]|monitora?|ojeadora?|visora?|readaptadora?|recuperadora?|utiller[oa]|utiler[oa]|responsable|jef[ea]|secretari[oa]|medic[oa]|masajista|profesora?|auxiliar|ayudante|asistente|fisioterapeuta|analista|psicolog[oa]|nutricionista|becari[oa]|directiv[oa]|president[ea])(?: [a-z0-9]+){0,5}|(?:[a-z]+ ){0,7}(?:coach|assistant|consultant|advis[eo]r|scout|manager|director|coordinator|trainer|intern|owner|president|executive|administrator)|(?:[a-z]+ )?(?:head|director) of \\w+(?: \\w+){0,2}',
 });
 
 /** What a job site prints beside a job, and a table beside a figure. None of it belongs in a career. */
