@@ -28,6 +28,7 @@ import { hasContent, plain, withoutBullet, withoutChatStamp, wordCount } from '.
 import { ClubNames } from './words/club-names';
 import { clueOf, isTeamClue } from './words/clues';
 import { sectionNamed } from './words/headings';
+import { kindNamed } from './words/marks';
 
 const LABELLED = /^(?:([^:\d]{3,40}):|(trayectoria(?: deportiva)?|palmar[eé]s|historial)\.? )(.*\d.*)$/is;
 const MEDALS = { '🏆': undefined, '🥇': 'champion', '🥈': 'runner_up', '🥉': 'third' } as const;
@@ -69,7 +70,10 @@ export class Layout {
     const { delimiter, cells: raw, isProse } = splitLine(text, table?.delimiter);
     if (!raw) return [statementOf({ names: [plain(text.slice(0, 100))], doubt: DOUBTS.tooLong })];
     if (table && delimiter === table.delimiter) line.table = table.line;
-    if (table && this.inExport(line) && /\d/.test(text)) return [readExportRow(table, raw, this.owner)];
+    if (table && this.inExport(line) && /\d/.test(text)) {
+      const isSum = !kindNamed(raw[table.columns.indexOf('kind')] ?? '') && isTotal(raw.filter(hasContent));
+      return isSum ? 'total' : [readExportRow(table, raw, this.owner)];
+    }
 
     const cells = raw.map((cell) => withoutFlag(plain(cell)));
     if (this.takeHeader(line, cells, delimiter)) return 'header';
