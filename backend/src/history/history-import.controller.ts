@@ -27,7 +27,8 @@ export class HistoryImportController {
     @Body() { entries }: ImportInput,
     @Keyed() once: Once,
   ): Promise<ImportResult> {
-    const addAll = (): Promise<number> => this.imports.addAll(viewer, entries);
+    const readings = await this.imports.read(viewer, entries);
+    const addAll = (): Promise<number> => this.imports.addAll(viewer, readings);
     return { added: await once(addAll, async (count) => Number(count), String) };
   }
 

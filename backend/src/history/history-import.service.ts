@@ -15,7 +15,7 @@ import type { Viewer } from '../common/viewer';
 import { StatsService } from '../stats/stats.service';
 import { HistoryAlerts } from './history-alerts';
 import { HistoryStore } from './history-store';
-import { byKey, planImport, readImported } from './import-plan';
+import { byKey, planImport, readImported, type ImportReading } from './import-plan';
 import { historyFull, linkFaults, refuseIfFull } from './refusals';
 
 const FAULTS_TOLD = 500;
@@ -94,31 +94,39 @@ export class HistoryImportService implements OnModuleInit {
     };
   }
 
-  /** All or nothing. Gives the number of entries that were not there yet. */
-  async addAll(viewer: Viewer, inputs: ImportedEntry[]): Promise<number> {
+  /** The work that needs no transaction, which on SQLite would keep every other request waiting. */
+  async read(viewer: Viewer, inputs: ImportedEntry[]): Promise<ImportReading[]> {
     if (inputs.filter(({ kind }) => kind !== 'stats').length > ENTRIES_MAX) throw historyFull();
     if (inputs.flatMap(({ stats }) => stats ?? []).length > STAT_LINES_MAX)
       throw invalid({ entries: TOO_MANY_STATS });
-    const readings = await paced(eachInSteps(inputs, (input) => readImported(input, viewer)));
+    return paced(eachInSteps(inputs, (input) => readImported(input, viewer)));
+  }
+
+  /** All or nothing. Gives the number of entries that were not there yet. The event loop turns between its parts. */
+  addAll(viewer: Viewer, readings: ImportReading[]): Promise<number> {
     return this.store.write(viewer.id, async (rows) => {
       const clubs = await this.store.linkableClubs(
         viewer.id,
-        readings.map(({ facts }) => facts?.clubId ?? null),
+        readings.map(({ row }) => row?.clubId ?? null),
       );
       const faults = readings.flatMap((reading, index) =>
-        Object.entries({ ...reading.faults, ...linkFaults(reading.facts ?? {}, clubs, rows) }).map(
+        Object.entries({ ...reading.faults, ...linkFaults(reading.row ?? {}, clubs, rows) }).map(
           ([field, fault]) => [`entries.${index}.${field}`, fault] as const,
         ),
       );
       refuseFaults(Object.fromEntries(faults.slice(0, FAULTS_TOLD)));
 
-      const { added, stats } = planImport(readings, rows, viewer);
+      const { added, stats } = planImport(readings, rows);
       refuseIfFull(rows, added.length);
       await this.store.insert(added, rows);
+      await setImmediate();
       if (stats.length > 0) await this.stats.addLines(viewer.id, stats);
+      await setImmediate();
       await this.alerts.note(
         viewer,
-        added.map((row) => ({ entryId: row.id, before: null, after: factsOf(row) })),
+        added
+          .filter(({ federated }) => federated)
+          .map((row) => ({ entryId: row.id, before: null, after: factsOf(row) })),
       );
       return added.length;
     });

@@ -14,8 +14,8 @@ import { isLive, newEntryRow, nextPosition, shownName } from './stored-rows';
 
 /** An imported entry, read by the rules of a typed one. */
 export interface ImportReading extends Pick<ImportedEntry, 'wonWith' | 'ref' | 'spellRef'> {
-  /** Null for figures that belong to no spell. */
-  facts: EntryFacts | null;
+  /** What is stored if the entry is new, but for its position. Null for figures that belong to no spell. */
+  row: StoredEntry | null;
   sport: EntryFacts['sport'];
   key: string;
   stats: PastedStats[];
@@ -42,7 +42,9 @@ export function readImported(input: ImportedEntry, viewer: Viewer): ImportReadin
       faults[`stats.${index}.${path}`] = fault;
     return reading.line;
   });
-  return { facts, sport, key: facts ? sameEntryKey(facts) : '', stats, faults, wonWith, ref, spellRef };
+  const row =
+    facts && newEntryRow(facts, { id: newId(), userId: viewer.id, position: 0, savedAt: viewer.now });
+  return { row, sport, key: facts ? sameEntryKey(facts) : '', stats, faults, wonWith, ref, spellRef };
 }
 
 /** A confirmed spell is known both by its typed name and by the club's own. */
@@ -68,23 +70,21 @@ function spellsByName(rows: StoredEntry[]): Map<string, StoredEntry[]> {
 export function planImport(
   readings: ImportReading[],
   rows: StoredEntry[],
-  viewer: Viewer,
 ): { added: StoredEntry[]; stats: StatLine[] } {
   const known = byKey(rows);
   const added: StoredEntry[] = [];
   const referred = new Map<number, StoredEntry>();
   const trophies: [StoredEntry, ImportReading][] = [];
   for (const reading of readings) {
-    const { facts, key, ref } = reading;
-    if (facts && !known.has(key)) {
-      const position = nextPosition(rows) + added.length;
-      const row = newEntryRow(facts, { id: newId(), userId: viewer.id, position, savedAt: viewer.now });
+    const { row, key, ref } = reading;
+    if (row && !known.has(key)) {
+      row.position = nextPosition(rows) + added.length;
       known.set(key, row);
       added.push(row);
       if (row.kind === 'trophy' && !row.spellId) trophies.push([row, reading]);
     }
-    const row = known.get(key);
-    if (ref && row?.kind === 'club') referred.set(ref, row);
+    const kept = known.get(key);
+    if (ref && kept?.kind === 'club') referred.set(ref, kept);
   }
   const stats = readings.flatMap(({ key, spellRef, sport, stats: lines }) => {
     const spell = known.get(key) ?? referred.get(spellRef ?? 0);

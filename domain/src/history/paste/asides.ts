@@ -42,5 +42,9 @@ export function isRemark(cells: string[]): boolean {
   const label = cells.length > 1 ? first : /^([^:]{2,30}):/.exec(first)?.[1];
   const detail = label && detailNamed(label);
   if (detail) return detail === 'detail' || !isDated(cells);
-  return Boolean(remarkNamed(first)) || /^(?:\w\. )?\^|@\w+\.\w/.test(first) || (cells.length === 1 && PICTURE.test(first));
+  return (
+    Boolean(remarkNamed(first)) ||
+    /^(?:\w\. )?\^|@\w+\.\w/.test(first) ||
+    (cells.length === 1 && PICTURE.test(first))
+  );
 }

@@ -45,7 +45,9 @@ function isAside({ statement: { names, seasons }, slots, line }: Part): boolean 
   if (wordCount(names[0] ?? '') > LONGEST_NAME_WORDS) return true;
   if (
     slots.length === 0 ||
-    (line.section.kind !== 'trophy' && wordCount(line.text) >= DESCRIPTION_WORDS + 2 * Math.max(0, names.length - 1) && !clueOf(names[0]))
+    (line.section.kind !== 'trophy' &&
+      wordCount(line.text) >= DESCRIPTION_WORDS + 2 * Math.max(0, names.length - 1) &&
+      !clueOf(names[0]))
   )
     return true;
   return isAddress(names) && !clueOf(names[0]);

@@ -51,7 +51,8 @@ export class Layout {
     const line: Line = { line: number, text, afterGap, section: this.section, says: 'title' };
     const saying = this.sayingOf(line);
     const statements: Statement[] = [];
-    for (const statement of typeof saying === 'string' ? [] : saying) if (statements.push(statement) > 1) yield;
+    for (const statement of typeof saying === 'string' ? [] : saying)
+      if (statements.push(statement) > 1) yield;
     line.says = typeof saying === 'string' ? saying : statements;
     const listsClubs = (line.section.kind ?? 'club') === 'club';
     for (const { names, fields } of listsClubs ? statementsOf(line) : [])

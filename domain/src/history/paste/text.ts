@@ -97,11 +97,11 @@ const FOOTNOTE =
   /\[(?:(?:not[ae]|nb|n\.?) ?)?(?:\d{1,3}|[a-z]|editar|edit|cita requerida|citation needed)\]/gi;
 const DECORATION =
   /[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}\p{Co}\p{Cs}*†‡_~\0]|\ufe0f|\u20e3/gu;
-const ALREADY_PLAIN = /^(?:[!-)+-Za-z\u00bf-\u017f–]+(?: (?!$)|$))*$/;
+const NOT_PLAIN = /[^ -)+-Za-z\u00bf-\u017f–·]| {2}/;
 
 /** Without footnotes, emoji, WhatsApp's bold marks, invisible characters and odd spaces. */
 export function plain(text: string): string {
-  if (text.length <= TERM_MAX && ALREADY_PLAIN.test(text)) return text;
+  if (!NOT_PLAIN.test(text)) return text.trim();
   return text
     .normalize('NFC')
     .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))

@@ -56,6 +56,9 @@ export function doubtAboutName(
   if (inColumn) return undefined;
   // So much text beside a name means a paragraph, in which the name was only mentioned.
   if (notes.length > 0 && notes.join(' ').split(' ').length > NOTE_WORDS_MAX) return DOUBTS.notAName;
-  if (kind !== 'club') return wordCount(name) > 12 || toldNamed(name) || OPENS_WITH_VERB.test(name) ? DOUBTS.notAName : undefined;
+  if (kind !== 'club')
+    return wordCount(name) > 12 || toldNamed(name) || OPENS_WITH_VERB.test(name)
+      ? DOUBTS.notAName
+      : undefined;
   return wordCount(name) > 7 || proseNamed(name) || hasStrayWord(name) ? DOUBTS.notAName : undefined;
 }

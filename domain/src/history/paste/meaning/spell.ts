@@ -10,7 +10,11 @@ function pickName({ names, bracketed, fields }: Statement): { name?: string; has
   const candidates = names.filter((name) => !nationNamed(name) && clueOf(name) !== 'league');
   const name = fields.kind
     ? names[0]
-    : (candidates.find((each) => clueOf(each) === 'club' && wordCount(each) > Number(bracketed.includes(each))) ?? candidates[0] ?? names[0]);
+    : (candidates.find(
+        (each) => clueOf(each) === 'club' && wordCount(each) > Number(bracketed.includes(each)),
+      ) ??
+      candidates[0] ??
+      names[0]);
   const rivals = candidates.filter(
     (other) => other !== name && !bracketed.includes(other) && !isPlace(other),
   );

@@ -70,7 +70,11 @@ function cutIn(
 }
 
 /** Parts a line into one clause for each list of seasons. A clause's name may come before its seasons, or after. */
-export function* clausesOf(text: string, lists: SeasonList[], hasName: (text: string) => boolean): Generator<Clause> {
+export function* clausesOf(
+  text: string,
+  lists: SeasonList[],
+  hasName: (text: string) => boolean,
+): Generator<Clause> {
   let clause: Clause = { start: 0, end: text.length, list: lists[0] };
   if (lists.length < 2) return yield clause;
   let { depth } = outsideBrackets(text.slice(0, lists[0]?.start), 0);
@@ -93,5 +97,10 @@ export function* clausesOf(text: string, lists: SeasonList[], hasName: (text: st
   const more = AND_MORE.exec(text.slice(from, from + 12));
   const end = more ? from + more[0].length : text.length;
   // A list may end with a name that has no season: "… (2018-2021) y ahora juega en el Olmo".
-  yield* more && hasName(text.slice(end)) ? [{ ...clause, end }, { start: end, end: text.length }] : [clause];
+  yield* more && hasName(text.slice(end))
+    ? [
+        { ...clause, end },
+        { start: end, end: text.length },
+      ]
+    : [clause];
 }

@@ -1,6 +1,6 @@
 import { DOUBTS } from '../doubts';
 import { statementOf, type PasteOwner, type Statement } from '../statement';
-import { foldInPlace, hasContent, without, wordCount } from '../text';
+import { foldInPlace, hasContent, matchesOf, without, wordCount } from '../text';
 import { categoryNamed } from '../words/catalog-words';
 import { clueOf, isPrizeClue, isTeamClue } from '../words/clues';
 import {
@@ -56,6 +56,7 @@ export function takeMark(piece: string, statement: Statement, owner: PasteOwner)
   return true;
 }
 
+const LINKS_TRIED = 4;
 const JOB_LINKS = [
   / (?:en|at|for|with|con|para) (?:(?:el|la|los|las|the) )?/g,
   / (?:del?|of) (?:(?:la|los|las|the) )?/g,
@@ -74,16 +75,19 @@ function splitJob(piece: string, owner: PasteOwner): [string, string] | undefine
   if (!firstWords.some((_word, index) => isJob(firstWords.slice(0, index + 1).join(' ')))) return undefined;
   if (/^(?:qualification|individual|trophy)$/.test(clueOf(piece) ?? '')) return undefined;
   for (const [rank, link] of JOB_LINKS.entries()) {
-    for (const { 0: words, index } of [...folded.matchAll(link)].slice(0, 4)) {
+    let tries = 0;
+    for (const { 0: words, index } of matchesOf(link, folded)) {
+      if (++tries > LINKS_TRIED) break;
       const [job, place] = [piece.slice(0, index), piece.slice(index + words.length)];
-      const isPlace =
+      if (!isJob(job)) continue;
+      const isWorkplace =
         rank === 0 ||
         (words === ' del ' && /^\p{Lu}/u.test(place)) ||
         Boolean(categoryNamed(place, owner)) ||
         (isTeamClue(clueOf(place)) &&
           wordCount(place) > 1 &&
           !/ del? /.test(folded.slice(index + words.length, -place.length / 2)));
-      if (isPlace && isJob(job) && (rank < 2 || roleNamed(job, owner.sport) || index === folded.indexOf(' ')))
+      if (isWorkplace && (rank < 2 || roleNamed(job, owner.sport) || index === folded.indexOf(' ')))
         return [job, place];
     }
   }

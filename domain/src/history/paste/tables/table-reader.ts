@@ -107,7 +107,9 @@ export class TableReader {
       if (statement.seasons.length === 0) this.takeSeasons(statement, seasonCell, cell('to'));
       if (statement.fields.kind !== 'trophy') statement.figures = figures;
       const isSure =
-        statement.fields.kind === 'trophy' ? isPrizeClue(clueOf(statement.names[0])) : figures.length > 0 && !lasts(statement);
+        statement.fields.kind === 'trophy'
+          ? isPrizeClue(clueOf(statement.names[0]))
+          : figures.length > 0 && !lasts(statement);
       if (merged.seasonFromAbove && !isSure) statement.doubt ??= DOUBTS.seasonFromAbove;
       if (this.doubtfulGroup && statement.names[0] === this.doubtfulGroup)
         statement.doubt ??= DOUBTS.nameFromAbove;

@@ -20,7 +20,8 @@ const NATIONS = new Map(
 export const nationNamed = (text: string): Nation | undefined =>
   /^cañada$/i.test(text) ? undefined : NATIONS.get(termKey(text));
 
-const AGE_GROUP = /(?: (?:(?:y |and )?(?:sub|u|under) ?\d\d|absoluta|olimpica|olympic|amateurs?|juvenil|youth|junior|schoolboys|universiade|futsal|[abc]|xi|femenin[oa]|femenil|women))+$/;
+const AGE_GROUP =
+  /(?: (?:(?:y |and )?(?:sub|u|under) ?\d\d|absoluta|olimpica|olympic|amateurs?|juvenil|youth|junior|schoolboys|universiade|futsal|[abc]|xi|femenin[oa]|femenil|women))+$/;
 
 const WIDE_AREA =
   /^(?:mundo|mundial|world|europa|europe(?:an|[oa])?|america|nacional|national|regional|estatal|state|olimpic[oa]|olympic)$/;
