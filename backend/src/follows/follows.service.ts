@@ -55,11 +55,15 @@ export class FollowsService {
     });
   }
 
-  async unfollow(viewer: Viewer, accountId: string): Promise<void> {
-    await this.cards.oneOrRestricted(viewer, accountId);
-    await this.db.run(
-      sql`DELETE FROM follows WHERE "followerId" = ${viewer.id} AND "followeeId" = ${accountId}`,
-    );
+  unfollow(viewer: Viewer, accountId: string): Promise<void> {
+    return this.db.transaction(async () => {
+      // Or a suspension could shelve the follow meanwhile, and bring it back later.
+      await this.db.lockAccounts(viewer.id, accountId);
+      await this.cards.oneOrRestricted(viewer, accountId);
+      await this.db.run(
+        sql`DELETE FROM follows WHERE "followerId" = ${viewer.id} AND "followeeId" = ${accountId}`,
+      );
+    });
   }
 
   /** The latest follow comes first. */
