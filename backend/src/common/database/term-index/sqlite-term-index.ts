@@ -8,7 +8,7 @@ const OPERATORS = { and: 'AND', or: 'OR', andNot: 'NOT' };
 /** Room for 134 million accounts. */
 const SERIAL_BITS = 27;
 const SERIALS = 2 ** SERIAL_BITS;
-const PAGES_MERGED_AT_ONCE = 1000;
+const PAGES_MERGED_AT_ONCE = 250;
 const KEYS_DROPPED_AT_ONCE = 500;
 /** FTS5 skips whole pages, and reads through the one that it lands on. A tenth of its default was quickest. */
 const PAGE_BYTES = 400;
