@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { toPage } from './paging';
 
 /** Asked for beyond what the page needs, since `load` may drop a few. */
-const SPARE = 3;
+const SPARE = 1;
 const LARGEST_BATCH = 1000;
 
 export interface Candidate {

@@ -42,6 +42,8 @@ export interface NearbySearch<Item> {
   area: Area;
   cursor?: string | null;
   readRing: ReadRing;
+  /** A guess at the share of all rows that the search keeps. The fewer, the wider its first ring. */
+  share?: number;
   load: LoadItems<Item>;
 }
 
@@ -98,7 +100,9 @@ export class Nearby {
   async page<Item>(search: NearbySearch<Item>): Promise<Page<Item & { distanceKm: number }>> {
     const { lat, lng } = search.area.centre;
     const scope = `${search.list} near ${lat},${lng}`;
-    const start: Place = search.cursor ? this.cursors.open(scope, search.cursor) : [0, NIL, FIRST_RING_KM];
+    const start: Place = search.cursor
+      ? this.cursors.open(scope, search.cursor)
+      : [0, NIL, FIRST_RING_KM / Math.sqrt(search.share ?? 1)];
     const { items, nextCursor } = await fillPage(neighbours(search, start), search.load, ({ gap, id }) => {
       // The next page probably needs about as wide a ring as this one took.
       const ringKm = Math.max(THINNEST_RING_KM, 1.5 * (kmAt(gap) - kmAt(start[0])));

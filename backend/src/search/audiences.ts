@@ -30,7 +30,7 @@ export class Audiences {
     club: Onlooker,
     offer: OfferCriteria & Pick<OfferSummary, 'region' | 'lat' | 'lng'>,
   ): Promise<string[]> {
-    await this.index.catchUp(club.now);
+    await this.index.releaseNewAdults(club.now);
     const anyAge = both(...peopleFor(offer, club.today).map(meeting));
     const suited = seesEveryMinor(club) ? anyAge : except(anyAge, MINOR);
     const next = this.orders.best([

@@ -26,6 +26,14 @@ describe('a suggestion', () => {
     expect([spelt.items.length, spelt.suggestion]).toEqual([1, undefined]);
   });
 
+  test('mends no slip in a word that is the name of someone in sight, and ignores those out of sight', async () => {
+    const [stranger, query] = [await server.club(), { q: 'oiarzabal', sport: 'futsal' }];
+    await server.player({ displayName: 'Noa Oiartzabal', sport: 'futsal' });
+    await server.player({ displayName: 'Eva Oiarzabal', ...MINOR });
+    expect((await search(stranger, query)).suggestion).toBe('Oiartzabal');
+    expect((await search(scout, query)).suggestion).toBeUndefined();
+  });
+
   test.each([{ q: 'gimenez', sport: 'handball' }, { q: 'gimenez pepa' }, { q: 'zzzzzz' }])(
     'is not made for %j, where no spelling would find anyone',
     async (query) => expect(await search(scout, query)).toEqual({ items: [], nextCursor: null }),

@@ -18,7 +18,7 @@ import { INDEX_SHAPE } from './index-rows';
 import { SearchIndex } from './search-index';
 
 /** Raise it when `indexRowOf` or the tables change in a way that the rest of `LAYOUT` does not show. */
-const LAYOUT_VERSION = 2;
+const LAYOUT_VERSION = 3;
 const leagues = [...LEAGUES.values()].map(({ code, band, branch }) => [code, band, branch]);
 const LAYOUT = createHash('sha256')
   .update(
@@ -36,6 +36,7 @@ const LAYOUT = createHash('sha256')
 const ROWS_BUILT_AT_ONCE = 5000;
 const ROWS_RENEWED_AT_ONCE = 50;
 const TIDY_EVERY_MS = 1000;
+const SURVEY_EVERY_MS = 60_000;
 const REPORT_EVERY = 20_000;
 
 export type Progress = (done: number, total: number) => void;
@@ -44,6 +45,7 @@ export type Progress = (done: number, total: number) => void;
 @Injectable()
 export class IndexBuilder implements OnModuleInit, BeforeApplicationShutdown {
   private readonly tidying = new Rounds(() => this.index.terms.tidy());
+  private readonly surveying = new Rounds(() => this.index.terms.survey());
   private compactedAt = -Infinity;
 
   constructor(
@@ -66,15 +68,16 @@ export class IndexBuilder implements OnModuleInit, BeforeApplicationShutdown {
     const isCurrent = async (lock: Sql): Promise<boolean> =>
       (await this.db.one<{ layout: string }>(sql`SELECT layout FROM search_layout ${lock}`))?.layout ===
       LAYOUT;
-    if (await isCurrent(empty)) return;
-    await this.db.transaction(async () => {
-      await this.db.run(sql`INSERT INTO search_layout VALUES (1, '') ON CONFLICT DO NOTHING`);
-      if (await isCurrent(forUpdate(this.db))) return;
-      await this.rebuild((done, total) =>
-        new Logger(IndexBuilder.name).warn(`Rebuilding the search index: ${done} of ${total} accounts`),
-      );
-      await this.db.run(sql`UPDATE search_layout SET layout = ${LAYOUT}`);
-    });
+    if (!(await isCurrent(empty)))
+      await this.db.transaction(async () => {
+        await this.db.run(sql`INSERT INTO search_layout VALUES (1, '') ON CONFLICT DO NOTHING`);
+        if (await isCurrent(forUpdate(this.db))) return;
+        await this.rebuild((done, total) =>
+          new Logger(IndexBuilder.name).warn(`Rebuilding the search index: ${done} of ${total} accounts`),
+        );
+        await this.db.run(sql`UPDATE search_layout SET layout = ${LAYOUT}`);
+      });
+    await this.index.terms.survey();
   }
 
   /** The quick way, for when no one is being served. */
@@ -106,8 +109,13 @@ export class IndexBuilder implements OnModuleInit, BeforeApplicationShutdown {
     return this.tidying.run();
   }
 
-  beforeApplicationShutdown(): Promise<void> {
-    return this.tidying.stop();
+  @Interval(SURVEY_EVERY_MS)
+  survey(): Promise<void> {
+    return this.surveying.run();
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await Promise.all([this.tidying.stop(), this.surveying.stop()]);
   }
 
   @Cron(CronExpression.EVERY_DAY_AT_3AM)

@@ -81,6 +81,7 @@ export function indexRowOf(
   addNames(terms, profile);
   addSpecialty(terms, profile);
   addClubs(terms, career);
+  term.addPairsOfInitials(terms);
   return {
     id,
     rank: rankOf(profile, marks),

@@ -18,6 +18,7 @@ import { inTiles } from './tiles';
 const WIDE_RING_KM = 10;
 const CROWD = 600;
 const WINDOW_GROWTH = 6;
+const LEAST_SHARE = 1e-6;
 
 export interface TieredPlace extends Ranked {
   tier: number;
@@ -50,9 +51,12 @@ export class Orders {
   newest(match: Match, start?: Candidate): NextCandidates<Candidate> {
     let before = start?.id ?? MAX;
     let span: { oldest: number; until: number } | undefined;
-    let window = millisecondsInDay;
+    let window: number | undefined;
     return async (count) => {
       span ??= await this.signUpsBefore(before);
+      // As long as it takes, on average, for twice the count to sign up.
+      const matches = Math.max(1, this.index.terms.census.rows * this.shareOf(match));
+      window ??= Math.max(millisecondsInDay, Math.ceil(((span.until - span.oldest) * 2 * count) / matches));
       const found: Candidate[] = [];
       while (found.length < count && span.until >= span.oldest) {
         const from = Math.max(span.oldest, span.until - window);
@@ -69,8 +73,8 @@ export class Orders {
     };
   }
 
-  ringsOf(match: Match, centre: Point): ReadRing {
-    return async (ring, limit) => {
+  ringsOf(match: Match, centre: Point): { readRing: ReadRing; share: number } {
+    const readRing: ReadRing = async (ring, limit) => {
       const cells = cellsAround(centre, ring.innerKm, ring.outerKm, 'on the grid');
       if (cells.length === 0) return [];
       const inRing = both(match, having(inTiles(cells)));
@@ -85,6 +89,11 @@ export class Orders {
         UNION ALL SELECT NULL, 0 WHERE (SELECT COUNT(*) FROM near) = ${CROWD} ORDER BY gap, id`);
       return rows.some(({ id }) => !id) ? 'crowded' : rows;
     };
+    return { readRing, share: this.shareOf(match) };
+  }
+
+  private shareOf({ terms }: Match): number {
+    return Math.max(LEAST_SHARE, this.index.terms.census.shareOf(terms));
   }
 
   private async signUpsBefore(id: string): Promise<{ oldest: number; until: number }> {

@@ -92,8 +92,8 @@ export class PeopleSearch {
       return cards;
     };
     if (area && sort === 'nearest') {
-      const readRing = this.orders.ringsOf(withName(match, filters), area.centre);
-      return this.nearby.page({ list: 'people', area, cursor, readRing, load });
+      const rings = this.orders.ringsOf(withName(match, filters), area.centre);
+      return this.nearby.page({ list: 'people', area, cursor, ...rings, load });
     }
     const reached = withinReach(match, filters);
     return sort === 'newest'

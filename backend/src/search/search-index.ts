@@ -1,6 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { millisecondsInMinute } from 'date-fns/constants';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { forUpdate } from '../common/database/dialect';
@@ -24,7 +24,7 @@ export class SearchIndex {
     private readonly clock: Clock,
     profileEvents: ProfileEvents,
   ) {
-    this.terms = openTermIndex(db, INDEX_SHAPE);
+    this.terms = openTermIndex(db, INDEX_SHAPE, (ids) => this.rowsOf(ids, empty));
     profileEvents.on((accountId) => this.refresh(accountId));
   }
 
@@ -60,7 +60,7 @@ export class SearchIndex {
   }
 
   /** Called before searching, so that the shield ends on a birthday whether or not any job has run. */
-  async catchUp(now: number): Promise<void> {
+  async releaseNewAdults(now: number): Promise<void> {
     const minute = Math.floor(now / millisecondsInMinute);
     if (minute === this.minuteChecked) return;
     const grown = await this.db.all<{ id: string }>(
@@ -73,6 +73,5 @@ export class SearchIndex {
       new Logger(SearchIndex.name).error(error);
     }
     this.minuteChecked = minute;
-    await this.terms.survey();
   }
 }

@@ -94,6 +94,14 @@ describe('names', () => {
     async (q) => expect(await find({ q, role: 'player' })).toEqual(['inigo_77']),
   );
 
+  test('initials find a name that has them all, in any order', async () => {
+    await server.player({ username: 'kq_one', displayName: 'Wenceslao Xirau Yerga' });
+    await server.player({ username: 'kq_two', displayName: 'Wenceslao Xirau Zubiri' });
+    expect(await find({ q: 'x w' })).toEqual(['kq_one', 'kq_two']);
+    for (const q of ['y.w.x', 'w x y k', 'k xir y']) expect(await find({ q })).toEqual(['kq_one']);
+    expect(await find({ q: 'w y z' })).toEqual([]);
+  });
+
   test.each(['cd ecija', 'Écija C.D.'])('%s finds the club however it is punctuated', async (q) =>
     expect(await find({ q })).toEqual(['dotted', 'undotted']),
   );

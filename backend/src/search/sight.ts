@@ -24,7 +24,7 @@ export class Sight {
 
   /** Gives a function that leaves out the minors with no tie to the viewer, so that no search wades through them. */
   async of(viewer: Onlooker): Promise<(match: Match) => Match> {
-    await this.index.catchUp(viewer.now);
+    await this.index.releaseNewAdults(viewer.now);
     if (seesEveryMinor(viewer)) return (match) => match;
     return (match) => except(match, { keep: MINOR, without: tieTerm(viewer.id) });
   }

@@ -45,7 +45,8 @@ export class Suggestions {
     const sameSound = await attempt(alike);
     if (sameSound) return sameSound;
     for (const slipped of alike.filter(({ sounds }) => sounds.length > 0)) {
-      // Slips are dear, and of no use if the rest of the search finds no one.
+      // Slips are dear. They are of no use in a word that is someone's name, or if the rest finds no one.
+      if (await this.namesAnyone(viewer, slipped.typed)) continue;
       if ((await find(alike.filter((guess) => guess !== slipped))).length === 0) continue;
       const sounds = slipped.sounds.flatMap(slipsOf);
       const spelling = await attempt(
@@ -54,6 +55,12 @@ export class Suggestions {
       if (spelling) return spelling;
     }
     return undefined;
+  }
+
+  private async namesAnyone(viewer: Onlooker, word: string): Promise<boolean> {
+    const inSight = await this.sight.of(viewer);
+    const wanted = { columns: sql`p."userId"`, limit: 1 };
+    return (await this.sight.some(viewer, {}, inSight(having(namedLike(word))), wanted)).length > 0;
   }
 }
 

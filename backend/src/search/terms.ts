@@ -42,9 +42,32 @@ export function addWordTerms(terms: Set<string>, kind: WordKind, { words, runs }
   for (const run of runs) terms.add(kind + short(run));
 }
 
-export const wordQuery = (kind: WordKind, readings: Reading[]): TermQuery =>
-  any(
-    ...readings.map((parts) =>
-      all(...parts.map((spellings) => any(...spellings.map((spelling) => kind + short(spelling))))),
-    ),
+const INITIALS = [...'abcdefghijklmnopqrstuvwxyz'];
+const PAIRED_KINDS: WordKind[] = ['n', ...CLUB_KINDS];
+const pairTerm = (kind: WordKind, initials: string[]): string => `i${kind}${initials.sort().join('')}`;
+
+/** A fifth of all people may share an initial, so a search of several asks for them two by two. Call it last. */
+export function addPairsOfInitials(terms: Set<string>): void {
+  for (const kind of PAIRED_KINDS) {
+    const initials = INITIALS.filter((letter) => terms.has(kind + letter));
+    for (const [at, first] of initials.entries())
+      for (const second of initials.slice(at + 1)) terms.add(pairTerm(kind, [first, second]));
+  }
+}
+
+function readingQuery(kind: WordKind, parts: Reading): TermQuery {
+  const isInitial = (spellings: string[]): boolean => INITIALS.includes(spellings.join());
+  const initials = parts.filter(isInitial).flat();
+  const isPaired = initials.length > 1 && PAIRED_KINDS.includes(kind);
+  const pairs = initials.flatMap((_, at) =>
+    isPaired && at % 2 === 0 ? pairTerm(kind, initials.slice(0, at + 2).slice(-2)) : [],
   );
+  const words = parts.filter((spellings) => !(isPaired && isInitial(spellings)));
+  return all(
+    ...pairs,
+    ...words.map((spellings) => any(...spellings.map((spelling) => kind + short(spelling)))),
+  );
+}
+
+export const wordQuery = (kind: WordKind, readings: Reading[]): TermQuery =>
+  any(...readings.map((parts) => readingQuery(kind, parts)));

@@ -4,6 +4,7 @@ import { isForMe } from '@cantera/domain/offers/fit';
 import type { OfferFilters, SearchFilters } from '@cantera/domain/search/filters';
 import { millisecondsInDay as DAY } from 'date-fns/constants';
 import { Block } from '../../src/blocks/entities/block.entity';
+import { TermCensus } from '../../src/common/database/term-index/term-census';
 import { Follow } from '../../src/follows/entities/follow.entity';
 import type { OfferRecord } from '../../src/offers/entities/offer.entity';
 import { OfferSearch } from '../../src/offers/offer-search';
@@ -11,6 +12,7 @@ import { Profile } from '../../src/profiles/entities/profile.entity';
 import { Audiences } from '../../src/search/audiences';
 import { IndexBuilder } from '../../src/search/index-builder';
 import { PeopleSearch } from '../../src/search/people-search';
+import { SearchIndex } from '../../src/search/search-index';
 import { Dice } from '../../src/seed/dice';
 import { AccessTokens } from '../../src/testing';
 import { everyPage, useServer, type Actor } from '../harness';
@@ -99,9 +101,20 @@ const offersFound = (searcher: Searcher, reader: Profile, filters: OfferFilters)
       plain.offerMatches(offer, filters, reader, TODAY),
   );
 
+/** True, or as wrong as a stale one could be, so that every plan is tried on this small crowd. */
+function anyCensus({ samples }: TermCensus): TermCensus {
+  const growth = dice.pick([1, 1, 0, 1000]);
+  const guesses = dice.chance(0.25) && { shares: new Map(), rareShare: dice.pick([0, 0.9]) };
+  return new TermCensus(samples.map((sample) => ({ ...sample, rows: sample.rows * growth, ...guesses })));
+}
+
 test('people come in the stated order through every page, for any mix of filters', async () => {
   const sizes: number[] = [];
+  const { terms } = server.app.get(SearchIndex);
+  const { census } = terms;
+  expect(census.rows).toBeGreaterThanOrEqual(1200);
   for (let run = 0; run < 70; run++) {
+    terms.census = anyCensus(census);
     const [searcher, filters] = [dice.pick(searchers), anyPeopleFilters(dice)];
     const centre = filters.lat === undefined ? undefined : { lat: filters.lat, lng: filters.lng! };
     const expected = plain
@@ -113,6 +126,7 @@ test('people come in the stated order through every page, for any mix of filters
     expect({ filters, found }).toEqual({ filters, found: expected });
     sizes.push(found.length);
   }
+  terms.census = census;
   expect(sizes.filter((size) => size > 40).length).toBeGreaterThan(10);
   expect(sizes.filter((size) => size > 0 && size <= 20).length).toBeGreaterThan(5);
 });

@@ -1,7 +1,8 @@
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { NIL } from 'uuid';
 import { isOneOf, opaque } from '../lists';
-import { TermCensus, type Sample } from './term-census';
+import { ginLookupOf } from './gin-lookup';
+import { TermCensus } from './term-census';
 import { packRow, RANKS, TermIndex, type IndexRow, type Match, type Ranked } from './term-index';
 import { writeQuery, type TermQuery } from './term-query';
 
@@ -19,8 +20,6 @@ const hasTerms = (terms: TermQuery): Sql => sql`e.terms @@ CAST(${writeQuery(ter
  * and a page sorts the matches of as few stages as should fill it. A broad search just walks the rows in order.
  */
 export class PostgresTermIndex extends TermIndex {
-  private samples: Sample[] = [];
-
   async rebuild(fill: () => Promise<void>): Promise<void> {
     await this.run(
       'DROP TABLE IF EXISTS search_entries',
@@ -44,19 +43,21 @@ export class PostgresTermIndex extends TermIndex {
     await this.survey();
   }
 
-  override async survey(): Promise<void> {
+  async survey(): Promise<void> {
     const tables = await this.db.all<{ rows: number; terms: string[] | null; shares: number[] | null }>(sql`
       SELECT GREATEST(c.reltuples, 0) AS rows, array_to_json(CAST(CAST(s.most_common_elems AS text) AS text[])) AS terms,
         array_to_json(s.most_common_elem_freqs) AS shares
       FROM pg_class c LEFT JOIN pg_stats s ON s.schemaname = current_schema() AND s.tablename = c.relname AND s.attname = 'terms'
       WHERE c.oid IN (SELECT inhrelid FROM pg_inherits WHERE inhparent = CAST('search_entries' AS regclass))
       ORDER BY c.relname`);
-    this.samples = tables.map(({ rows, terms, shares }) => ({
-      rows,
-      shares: new Map(terms?.map((term, at) => [term, shares?.[at] ?? 0])),
-      // The least of the shares follows them.
-      rareShare: (shares?.[terms?.length ?? 0] ?? 0) / 4,
-    }));
+    this.census = new TermCensus(
+      tables.map(({ rows, terms, shares }) => ({
+        rows,
+        shares: new Map(terms?.map((term, at) => [term, shares?.[at] ?? 0])),
+        // The least of the shares follows them.
+        rareShare: (shares?.[terms?.length ?? 0] ?? 0) / 4,
+      })),
+    );
   }
 
   protected async store(rows: IndexRow[], force: boolean): Promise<void> {
@@ -88,7 +89,7 @@ export class PostgresTermIndex extends TermIndex {
       const wanted = limit - found.length;
       const end = this.endOfStagesFor(match, first, wanted);
       const census = this.censusOf(first, end);
-      const { cost } = census.lookupOf(match.terms);
+      const { cost } = ginLookupOf(match.terms, census);
       if (!match.few && cost * census.shareOf(match.terms) > MARGIN * wanted) {
         // It gives up once it has cost as much as sorting would.
         const walked = await this.walk(match, first, after, Math.ceil(cost), wanted);
@@ -125,7 +126,7 @@ export class PostgresTermIndex extends TermIndex {
   }
 
   private censusOf(first: number, end: number): TermCensus {
-    return new TermCensus(this.samples.slice(first, end));
+    return new TermCensus(this.census.samples.slice(first, end));
   }
 
   private endOfStagesFor({ terms, few }: Match, first: number, wanted: number): number {
@@ -138,7 +139,7 @@ export class PostgresTermIndex extends TermIndex {
   }
 
   private rowsIn({ terms, checks }: Match, first: number, end: number): Sql {
-    const { indexed, rest } = this.censusOf(first, end).lookupOf(terms);
+    const { indexed, rest } = ginLookupOf(terms, this.censusOf(first, end));
     return sql`(SELECT * FROM search_entries e WHERE stage >= ${first} AND stage < ${end}
       AND ${hasTerms(indexed)} AND ${opaque(sql`${checks} AND ${hasTerms(rest)}`)})`;
   }

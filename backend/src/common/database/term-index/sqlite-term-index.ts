@@ -1,14 +1,16 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { inTurns } from '../../in-turns';
 import { isOneOf } from '../lists';
+import { TermCensus } from './term-census';
 import { packRow, TermIndex, type IndexRow, type Match, type Ranked } from './term-index';
-import { writeQuery, type TermQuery } from './term-query';
+import { EVERY_ROW, NO_ROW, sidesOf, writeQuery, type TermQuery } from './term-query';
 
 const OPERATORS = { and: 'AND', or: 'OR', andNot: 'NOT' };
 /** Room for 134 million accounts. */
 const SERIAL_BITS = 27;
 const SERIALS = 2 ** SERIAL_BITS;
 const PAGES_MERGED_AT_ONCE = 250;
+const SAMPLE = { rows: 1000, atOnce: 50, lastsUntilGrowth: 1.25 };
 const KEYS_DROPPED_AT_ONCE = 500;
 /** FTS5 skips whole pages, and reads through the one that it lands on. A tenth of its default was quickest. */
 const PAGE_BYTES = 400;
@@ -16,8 +18,6 @@ const PAGE_BYTES = 400;
 const KEY = raw(`(e.rank * ${SERIALS} + e.serial)`);
 const JOINED = raw(`search_terms t CROSS JOIN search_entries e
   ON e.serial = t.rowid & ${SERIALS - 1} AND e.rank = t.rowid >> ${SERIAL_BITS}`);
-
-const hasTerms = (terms: TermQuery): Sql => sql`search_terms MATCH ${writeQuery(terms, OPERATORS)}`;
 
 /**
  * FTS5 lists matches by rowid, so the rowid is the rank followed by a serial number, and a ranked page is one short
@@ -41,6 +41,11 @@ export class SqliteTermIndex extends TermIndex {
     await fill();
     await this.indexNumbers();
     await this.run(`INSERT INTO search_terms (search_terms) VALUES ('optimize')`);
+    await this.takeSample();
+  }
+
+  async survey(): Promise<void> {
+    if ((await this.lastSerial()) > this.census.rows * SAMPLE.lastsUntilGrowth) await this.takeSample();
   }
 
   protected async store(rows: IndexRow[], force: boolean): Promise<void> {
@@ -79,7 +84,7 @@ export class SqliteTermIndex extends TermIndex {
   }
 
   rows({ terms, checks }: Match): Sql {
-    return sql`(SELECT e.* FROM ${JOINED} WHERE ${hasTerms(terms)} AND ${checks})`;
+    return sql`(SELECT e.* FROM ${JOINED} WHERE ${this.hasTerms(terms)} AND ${checks})`;
   }
 
   some(match: Match, select: Sql, limit: number): Sql {
@@ -90,7 +95,7 @@ export class SqliteTermIndex extends TermIndex {
     const afterKey = after ? after.rank * SERIALS + after.serial : -1;
     return this.db.all(sql`
       SELECT e.id, e.rank, e.serial FROM ${JOINED}
-      WHERE ${hasTerms(terms)} AND t.rowid > CAST(${afterKey} AS integer) AND ${checks}
+      WHERE ${this.hasTerms(terms)} AND t.rowid > CAST(${afterKey} AS integer) AND ${checks}
       ORDER BY t.rowid LIMIT CAST(${limit} AS integer)`);
   }
 
@@ -98,11 +103,52 @@ export class SqliteTermIndex extends TermIndex {
     await inTurns(() => this.dropFormerKeys());
     // A negative count starts a merge of every segment into one.
     if (await this.merge(-PAGES_MERGED_AT_ONCE)) await inTurns(() => this.merge(PAGES_MERGED_AT_ONCE));
+    await this.takeSample();
   }
 
   /** Each write adds a segment, and a search looks every term up in each. */
   protected absorbWrites(): Promise<boolean> {
     return this.merge(PAGES_MERGED_AT_ONCE);
+  }
+
+  /**
+   * FTS5 moves every part of an AND along at each step. A NOT keeps it from joining two ANDs into one,
+   * so each further part is asked only about what the rarer ones found.
+   */
+  private hasTerms(terms: TermQuery): Sql {
+    const [kept, dropped] = sidesOf(terms);
+    const [rarest = EVERY_ROW, ...others] = this.census
+      .inOrder(kept)
+      .map(({ part }) => writeQuery(part, OPERATORS));
+    const nested = others.reduce(
+      (inner, part, at) => `(${at === 0 ? inner : `(${inner} NOT ${NO_ROW})`} AND ${part})`,
+      rarest,
+    );
+    return sql`search_terms MATCH ${[nested, ...dropped.map((part) => writeQuery(part, OPERATORS))].join(' NOT ')}`;
+  }
+
+  private async lastSerial(): Promise<number> {
+    return (
+      (await this.db.one<{ last: number | null }>(sql`SELECT MAX(serial) AS last FROM search_entries`))
+        ?.last ?? 0
+    );
+  }
+
+  /** FTS5 cannot give a row's terms back, and counting each term's rows would read the whole index. */
+  private async takeSample(): Promise<void> {
+    const rows = await this.lastSerial();
+    const size = Math.min(rows, SAMPLE.rows);
+    const serials = Array.from({ length: size }, (_, at) => String(Math.ceil(((at + 1) * rows) / size)));
+    const shares = new Map<string, number>();
+    await inTurns(async () => {
+      const some = await this.db.all<{ id: string }>(
+        sql`SELECT id FROM search_entries WHERE ${isOneOf(this.db, 'serial', serials.splice(0, SAMPLE.atOnce))}`,
+      );
+      for (const { terms } of await this.rowsOf(some.map(({ id }) => id)))
+        for (const term of terms) shares.set(term, (shares.get(term) ?? 0) + 1 / size);
+      return serials.length > 0;
+    });
+    this.census = new TermCensus([{ rows, shares, rareShare: 1 / SAMPLE.rows / 4 }]);
   }
 
   /** Gives whether there may be more. A key that is in use again has had its terms replaced. */

@@ -1,6 +1,7 @@
 import { crc32 } from 'node:zlib';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Database } from '../database';
+import { TermCensus } from './term-census';
 import type { TermQuery } from './term-query';
 
 export interface IndexRow {
@@ -11,6 +12,9 @@ export interface IndexRow {
   /** One for each of the index's columns. */
   numbers: (number | null)[];
 }
+
+/** Works out the rows that some accounts should have. */
+export type RowsOf = (ids: string[]) => Promise<IndexRow[]>;
 
 export const RANKS = 2 ** 15;
 
@@ -42,11 +46,13 @@ export interface IndexShape {
  * Its tables are derived data, which `rebuild` makes, and no migration.
  */
 export abstract class TermIndex {
+  census = new TermCensus([]);
   private hasLooseWrites = true;
 
   constructor(
     protected readonly db: Database,
     protected readonly shape: IndexShape,
+    protected readonly rowsOf: RowsOf,
   ) {}
 
   /** Replaces the tables with empty ones, lets `fill` write every row in the order of their ids, and indexes them. */
@@ -65,8 +71,8 @@ export abstract class TermIndex {
     if (await this.absorbWrites()) this.hasLooseWrites = true;
   }
 
-  /** Learns what the engine knows of the terms, where that helps to plan a search. */
-  async survey(): Promise<void> {}
+  /** Brings the census up to date. */
+  abstract survey(): Promise<void>;
 
   /** A subquery of the rows that match, in no order, with their id as `id`. */
   abstract rows(match: Match): Sql;

@@ -4,7 +4,7 @@ export type TermQuery =
 
 /** The term of every row that can be found, and one that no row has. */
 export const EVERY_ROW = 'e';
-const NO_ROW = '0';
+export const NO_ROW = '0';
 
 export const all = (...queries: TermQuery[]): TermQuery => ({ all: queries });
 export const any = (...queries: TermQuery[]): TermQuery => ({ any: queries });
