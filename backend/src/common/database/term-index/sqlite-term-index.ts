@@ -11,7 +11,8 @@ const SERIAL_BITS = 27;
 const SERIALS = 2 ** SERIAL_BITS;
 const PAGES_MERGED_AT_ONCE = 250;
 const SAMPLE = { rows: 1000, atOnce: 50, lastsUntilGrowth: 1.25 };
-const KEYS_DROPPED_AT_ONCE = 500;
+/** Their commit sets off merging in proportion. */
+const KEYS_DROPPED_AT_ONCE = 50;
 /** FTS5 skips whole pages, and reads through the one that it lands on. A tenth of its default was quickest. */
 const PAGE_BYTES = 400;
 
