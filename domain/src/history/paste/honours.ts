@@ -6,7 +6,7 @@ import { soleStatement, statementsOf, type Line, type Statement } from './statem
 import { plain, termKey, wordCount } from './text';
 import type { ClubNames } from './words/club-names';
 import { clueOf, isPrizeClue, isTeamClue } from './words/clues';
-import { nationNamed } from './words/places';
+import { isNationalSide, nationNamed } from './words/places';
 
 const nameOf = ({ names, words }: Statement): string => names[0] ?? words.category ?? '';
 
@@ -33,9 +33,12 @@ const MEDAL = /\bmedal|(?:^|\t)\W*(?:gold|silver|bronze|oro|plata|bronce)\b/i;
 const lostItsMedal = (line: Line): boolean =>
   line.section.kind === 'trophy' && line.table === undefined && /^ *\t/.test(line.text);
 
+const isMedalRow = ({ text, table, section }: Line): boolean =>
+  section.kind === 'trophy' && table === undefined && text.includes('\t') && (MEDAL.test(text) || /^\d{4} \p{Lu}/u.test(text));
+
 /** "Gold medal, 2008 Beijing", with no competition above it. */
-const namesOnlyHost = ({ names }: Statement, { text }: Line): boolean =>
-  /\t\d{4} \p{Lu}/u.test(text) && MEDAL.test(text) && !names.some((name) => isPrizeClue(clueOf(name)));
+const namesOnlyHost = ({ names, words }: Statement, line: Line): boolean =>
+  isMedalRow(line) && !words.category && !names.some((name) => isPrizeClue(clueOf(name)));
 
 /** Whether a dated statement leaves its trophy's name to the heading: "Winners: 2011", or "18/19 CD Ribera". */
 function needsHeading(statement: Statement, line: Line, heading: Statement): boolean {
@@ -143,7 +146,9 @@ class Honours {
     const read = heading ? this.underHeading(statement, line, heading) : statement;
     if (lostItsMedal(line) && !read.fields.result) read.doubt ??= DOUBTS.result;
     if (!heading && namesOnlyHost(statement, line)) read.doubt ??= DOUBTS.whichName;
-    if (inHonours && this.club) read.fields.wonWith ??= this.club;
+    // Above a list of medals, a name that is not known as a team is its discipline.
+    const isDiscipline = this.club && isMedalRow(line) && !this.isTeam(this.club) && !isNationalSide(this.club);
+    if (inHonours && this.club && !isDiscipline) read.fields.wonWith ??= this.club;
     this.promised = heading ? this.promised - statement.seasons.length : 0;
     return read;
   }

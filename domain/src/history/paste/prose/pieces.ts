@@ -48,7 +48,8 @@ export function takeMark(piece: string, statement: Statement, owner: PasteOwner)
   const result = resultNamed(piece);
   const spellType = spellTypeNamed(piece);
   const answer = piece.length > 1 && answerNamed(piece);
-  if (result) [fields.result, words.result] = [result, piece];
+  if (result === 'individual' && fields.result) notes.push(piece);
+  else if (result) [fields.result, words.result] = [result, piece];
   else if (spellType) fields.spellType = spellType;
   else if (answer) fields.federated = answer === 'yes';
   else if (presentNamed(piece)) fields.current = true;

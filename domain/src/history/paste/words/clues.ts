@@ -8,7 +8,7 @@ export const INITIALS =
 const CLUB_WORDS =
   'club|clube|deportiv[oa]|atletico?|athletic|real|racing|sporting|union|united|city|town|rovers|wanderers|balompie|basquet|basket|voley|volei|balonmano|handbol|escuela de futbol|academia|academy|agrupacion|sociedad|pena|gimnastica?|juventud';
 const CUP_WORDS =
-  'copas?|supercopas?|recopa|trofeos?|campeonatos?|torneos?|eurocopa|eurobasket|euroliga|mundial|mundialito|olimpiadas?|juegos|universiada|medallas?|campeon de campeones|coupe|coppa|supercoppa|taca|champions league';
+  'copas?|supercopas?|recopa|trofeos?|campeonatos?|torneos?|eurocopa|europeo|eurobasket|euroliga|mundial|mundialito|olimpiadas?|juegos|universiada|medallas?|campeon de campeones|coupe|coppa|supercoppa|taca|champions league';
 const INDIVIDUAL_WORDS = [
   'mvp|mip|pichichi|zamora de .+|trofeo zamora|premios?|galardon|distincion|insignia|awards?|(?:hall|ring) of (?:fame|honou?r)|salon de la fama|contest|concurso de \\w+|home run derby',
   'maxim[oa] \\w+|mejor(?:es)? \\w+|lider (?:de|en) \\w+|campeona? (?:de )?(?:goleo|bateo|goleador)|menos golead[oa]|mas valios[oa]',

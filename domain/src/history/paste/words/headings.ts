@@ -49,7 +49,7 @@ const SECTIONS: Partial<Record<Title, Section>> = {
   trophies: { kind: 'trophy' },
   runnersUp: { kind: 'trophy', result: 'runner_up' },
   appearances: { kind: 'trophy', tookPart: true },
-  records: { kind: 'trophy', result: 'individual', records: true },
+  records: { kind: 'trophy', mixed: true, records: true },
   selections: { kind: 'club', spellType: 'selection' },
   loans: { kind: 'club', spellType: 'loan' },
   coaching: { kind: 'club', role: 'coach' },
