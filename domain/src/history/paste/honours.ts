@@ -1,5 +1,6 @@
 import { DOUBTS, type Doubt } from './doubts';
 import { lasts } from './meaning/kind';
+import { doubtAboutName } from './meaning/name-doubts';
 import { splitClub, splitResult } from './meaning/trophy-name';
 import { soundsWon } from './prose/pieces';
 import { soleStatement, statementsOf, type Line, type Statement } from './statement';
@@ -127,7 +128,11 @@ class Honours {
     const name = nameOf(bare);
     const { kind, mixed, result } = line.section;
     if (kind !== 'trophy' || isPrize(bare)) return false;
-    if (this.isTeam(name) || clueOf(name) === 'selection') return true;
+    // "Olmo City No. 8 retired" has a club's word, and is an honour with no season.
+    const isOnlyName = !doubtAboutName({ kind: 'club', name, notes: [] }, { inColumn: false });
+    if (this.clubs.find(name).length > 0 || clueOf(name) === 'selection') return true;
+    if (!isOnlyName) return false;
+    if (clueOf(name) === 'club') return true;
     const standsAsOne = line.afterGap || above?.says === 'title' || this.club !== undefined;
     return (
       standsAsOne && !mixed && !result && wordCount(name) <= 5 && (next.seasons.length > 0 || isPrize(next))

@@ -29,7 +29,7 @@ export function splitResult(text: string): { name: string; result?: TrophyResult
 }
 
 const PLURAL =
-  /^((?:super|re|euro)?copa|(?:euro)?liga|campeonato|trofeo|torneo|premio|medalla|bota|ascenso|mundial|bal[oó]n|bot[ií]n)e?s\b((?: (?!de\b|con\b|en\b)\p{Ll}+s\b)*)/iu;
+  /^((?:super|re|euro)?copa|(?:euro)?liga|campeonato|trofeo|torneo|premio|medalla|bota|guante|ascenso|mundial|bal[oó]n|bot[ií]n)e?s\b((?: (?!de\b|con\b|en\b)\p{Ll}+s\b)*)/iu;
 
 /** "4 Ligas españolas" are four entries, each a "Liga española". */
 export const inSingular = (name: string): string =>

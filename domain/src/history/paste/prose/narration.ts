@@ -45,7 +45,8 @@ export function withoutNarration(piece: string): { text: string; verb?: Verb } {
     return match;
   };
 
-  const verbMatch = cut(VERB, true);
+  // "Juego de Estrellas" is a noun.
+  const verbMatch = /^juego de /i.test(piece) ? undefined : cut(VERB, true);
   const verb = verbMatch && (Object.keys(VERBS) as Verb[]).find((_verb, index) => verbMatch[index + 1]);
   while (cut(LINK, true));
   // "Me formé jugando en…"

@@ -14,16 +14,19 @@ const CAREER =
 const PRIZES = 'premios|reconocimientos|galardones|distinciones|awards|accolades|highlights|recognitions?';
 const TITLES =
   'palmares|titulos|trofeos|logros|exitos|meritos|campeonatos|copas|torneos|medallas|medallero|honou?rs|trophies|titles|championships|achievements|accomplishments|medals|medal record';
+/** These may list anything that someone is proud of. */
+const FEATS = 'logros|exitos|meritos|achievements|accomplishments';
 const COACH = '(?:entrenadora?|director tecnico|tecnico|dt|(?:head )?coach|manager)';
 
 const titleNamed = lookUp({
   qualifications: `${MINE}(?:formacion|educacion|estudios|titulacion(?:es)?|titulos academicos|licencias|certificaciones|certificados|cursos|education|qualifications|licen[cs]es|certifications|courses|coaching (?:licen[cs]es|qualifications|badges))(?: (?:academica|complementaria|deportivas?|federativas?|reglada|y \\w+|and \\w+|certifications))*`,
   individual: `${MINE}(?:(?:${PRIZES}|${TITLES}|consideraciones) (?:individuales|personales)|distinciones|(?:individual|personal) (?:${PRIZES}|${TITLES})(?: and \\w+)?|individual(?:es)?)`,
   mixed: `${MINE}(?:career )?(?:(?:${PRIZES})${SCOPE}${OF_SOMEONE}|(?:${TITLES}) (?:y |e |and )?(?:${PRIZES})|(?:${PRIZES}) (?:${TITLES}))`,
+  feats: `${MINE}(?:career )?(?:${FEATS})${SCOPE}${OF_SOMEONE}`,
   trophies: `${MINE}(?:(?:career|team|club|international|national|domestic|playing|managerial) )?(?:${TITLES})${SCOPE}${OF_SOMEONE}|competitor for .*|competidora? por .*|representing.*|representando .*`,
   runnersUp: 'subcampeonatos',
   appearances: 'participaciones(?: \\D*)?',
-  records: '(?:[a-z]+ ){0,2}records|records (?:y|and) [a-z]+',
+  records: '(?:[a-z]+ ){0,2}records|(?!(?:medal|coaching|managerial) )[a-z]+ record|records (?:y|and) [a-z]+',
   selections: `${MINE}(?:seleccion(?: nacional)?|selecciones(?: nacionales)?|(?:carrera|trayectoria) internacional|(?:international|national team)(?: career)?(?: statistics)?(?<!^international)|national teams|representative)`,
   loans: `${MINE}(?:cesiones|prestamos|loans)`,
   coaching: `(?:teams|clubs) (?:managed|coached)|(?:career )?(?:managerial|(?:head )?coaching) (?:career|history|experience|statistics|record)(?: \\D*)?|(?:${CAREER})${SCOPE} (?:como|as|de) ${COACH}|(?:equipos|clubes) (?:dirigidos|entrenados)`,
@@ -46,6 +49,7 @@ const SECTIONS: Partial<Record<Title, Section>> = {
   qualifications: { kind: 'qualification' },
   individual: { kind: 'trophy', result: 'individual' },
   mixed: { kind: 'trophy', mixed: true },
+  feats: { kind: 'trophy', mixed: true },
   trophies: { kind: 'trophy' },
   runnersUp: { kind: 'trophy', result: 'runner_up' },
   appearances: { kind: 'trophy', tookPart: true },

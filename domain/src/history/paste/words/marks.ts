@@ -69,7 +69,7 @@ export const jobNamed = lookUp({
   player:
     '(?:como |as )?(?:jugadora?|futbolista|capitana?|player|captain|defensa|delanter[oa]|medio(?:centro)?|lateral|extrem[oa]|central|interior|volante|arquer[oa]|guardameta|lanzadora?|pitcher|defender|midfielder|forward|winger|guard)(?: (?:profesional|semiprofesional|amateur|titular|de (?:futbol|baloncesto|voleibol|balonmano)))?',
   staff:
-    '(?:como |as )?(?:(?:segund[oa]|primera?) )?(?:entrenadora?|preparadora?|coordinadora?|directora?|delegad[oa]|monitora?|ojeadora?|visora?|readaptadora?|recuperadora?|utiller[oa]|utiler[oa]|responsable|jef[ea]|secretari[oa]|medic[oa]|masajista|profesora?|auxiliar|ayudante|asistente|fisioterapeuta|analista|psicolog[oa]|nutricionista|becari[oa]|directiv[oa]|president[ea])(?: [a-z0-9]+){0,5}|(?:[a-z]+ ){0,7}(?:coach|assistant|consultant|advis[eo]r|scout|manager|director|coordinator|trainer|intern|owner|president|executive|administrator)|(?:[a-z]+ )?(?:head|director) of \\w+(?: \\w+){0,2}',
+    '(?:como |as )?(?:(?:segund[oa]|primera?) )?(?:entrenadora?|preparadora?|coordinadora?|directora?|delegad[oa]|monitora?|ojeadora?|visora?|readaptadora?|recuperadora?|utiller[oa]|utiler[oa]|responsable|jef[ea]|secretari[oa]|medic[oa]|masajista|profesora?|auxiliar|ayudante|asistente|fisioterapeuta|analista|psicolog[oa]|nutricionista|becari[oa]|directiv[oa]|president[ea])(?: [a-z0-9]+){0,5}|(?:[a-z]+ ){0,7}(?:coach|assistant|consultant|advis[eo]r|scout|manager|director|coordinator|trainer|intern|owner|president|executive|administrator)|(?:[a-z]+ ){0,2}(?:head|director|coordinator|president) of \\w+(?: \\w+){0,2}',
 });
 
 /** What a job site prints beside a job, and a table beside a figure. None of it belongs in a career. */
