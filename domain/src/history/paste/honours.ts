@@ -35,7 +35,10 @@ const lostItsMedal = (line: Line): boolean =>
   line.section.kind === 'trophy' && line.table === undefined && /^ *\t/.test(line.text);
 
 const isMedalRow = ({ text, table, section }: Line): boolean =>
-  section.kind === 'trophy' && table === undefined && text.includes('\t') && (MEDAL.test(text) || /^\d{4} \p{Lu}/u.test(text));
+  section.kind === 'trophy' &&
+  table === undefined &&
+  text.includes('\t') &&
+  (MEDAL.test(text) || /^\d{4} \p{Lu}/u.test(text));
 
 /** "Gold medal, 2008 Beijing", with no competition above it. */
 const namesOnlyHost = ({ names, words }: Statement, line: Line): boolean =>
@@ -152,7 +155,8 @@ class Honours {
     if (lostItsMedal(line) && !read.fields.result) read.doubt ??= DOUBTS.result;
     if (!heading && namesOnlyHost(statement, line)) read.doubt ??= DOUBTS.whichName;
     // Above a list of medals, a name that is not known as a team is its discipline.
-    const isDiscipline = this.club && isMedalRow(line) && !this.isTeam(this.club) && !isNationalSide(this.club);
+    const isDiscipline =
+      this.club && isMedalRow(line) && !this.isTeam(this.club) && !isNationalSide(this.club);
     if (inHonours && this.club && !isDiscipline) read.fields.wonWith ??= this.club;
     this.promised = heading ? this.promised - statement.seasons.length : 0;
     return read;

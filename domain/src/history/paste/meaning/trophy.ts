@@ -46,7 +46,10 @@ function resultOf(
     [title, ...rest].some((text) => clueOf(text) === 'individual')
   ) {
     const isPlacing = said !== undefined && said !== 'champion' && said !== 'individual';
-    return { result: isPlacing ? said : 'individual', isSure: !isPlacing && !ALSO_RAN.test(words.replace(/\w+ anniversary/, '')) };
+    return {
+      result: isPlacing ? said : 'individual',
+      isSure: !isPlacing && !ALSO_RAN.test(words.replace(/\w+ anniversary/, '')),
+    };
   }
   const result = said ?? section.result ?? 'champion';
   if (!said && section.mixed && !namesCompetition(title)) return { result: 'individual', isSure: false };

@@ -25,7 +25,9 @@ const PIECE_MAX = 200;
 /** "Director deportivo" and "Athletic director" are jobs, although they have a club's word. */
 function isJobAlone(piece: string): boolean {
   if (!jobNamed(piece)) return false;
-  return !clueOf(piece.replace(/^athletic | deportiv[oa]$| de(?:l| la)? (?:club|academia|escuela)$|^college /i, ''));
+  return !clueOf(
+    piece.replace(/^athletic | deportiv[oa]$| de(?:l| la)? (?:club|academia|escuela)$|^college /i, ''),
+  );
 }
 
 /** Takes a piece that is a mark and not a name: a category, a role, "cedido", "Subcampeón". */

@@ -43,10 +43,17 @@ export class TableFigures {
     if (afterTotal !== undefined && (last.length > 0 || !isWhole)) return { figures: last };
     if (!isWhole) return { figures: this.under(cells), doubt: DOUBTS.figures };
 
-    const others = summed(starts.slice(0, -1).flatMap((_start, index) => group(index)));
+    const all = starts.map((_start, index) => group(index));
+    // Where the total's own cells are empty, it may have slipped into those of another group.
+    const lacksTotal = afterTotal !== undefined;
+    const counted = lacksTotal ? all.filter((figures) => figures.length > 0) : all;
+    const [others, final = []] = [summed(counted.slice(0, -1).flat()), counted.at(-1)];
     const isTotal =
-      starts.length > 2 && last.length > 0 && last.every(({ text }, index) => text === others[index]?.text);
-    return { figures: isTotal ? last : summed([...others, ...last]) };
+      starts.length > 2 && final.length > 0 && final.every(({ text }, index) => text === others[index]?.text);
+    return {
+      figures: isTotal ? final : summed([...others, ...final]),
+      doubt: isTotal && lacksTotal ? DOUBTS.figures : undefined,
+    };
   }
 
   private under(cells: string[]): Figure[] {
