@@ -50,6 +50,8 @@ export interface NearbySearch<Item> {
 type Place = [gap: number, id: string, firstRingKm: number];
 
 const FIRST_RING_KM = 1.5;
+/** A half would keep the first ring's matches the same. It is more, since each ring of a rare search is dear. */
+const WIDENING = 0.7;
 const THINNEST_RING_KM = 0.01;
 const ROUNDING_KM = 0.001;
 const MOST_GROWTH = 4;
@@ -102,7 +104,7 @@ export class Nearby {
     const scope = `${search.list} near ${lat},${lng}`;
     const start: Place = search.cursor
       ? this.cursors.open(scope, search.cursor)
-      : [0, NIL, FIRST_RING_KM / Math.sqrt(search.share ?? 1)];
+      : [0, NIL, FIRST_RING_KM / (search.share ?? 1) ** WIDENING];
     const { items, nextCursor } = await fillPage(neighbours(search, start), search.load, ({ gap, id }) => {
       // The next page probably needs about as wide a ring as this one took.
       const ringKm = Math.max(THINNEST_RING_KM, 1.5 * (kmAt(gap) - kmAt(start[0])));

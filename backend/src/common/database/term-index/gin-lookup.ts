@@ -2,10 +2,10 @@ import type { TermCensus } from './term-census';
 import { all, sidesOf, type TermQuery } from './term-query';
 
 // Costs are in rows fetched and tested.
-const READING_AN_ENTRY = 1 / 300;
-const FINDING_A_TERM = 2;
+const READING_AN_ENTRY = 1 / 700;
+const FINDING_A_TERM = 1;
 /** For each row of the rarest part, GIN weighs every term that it was given. */
-const WEIGHING_A_TERM = 1 / 100;
+const WEIGHING_A_TERM = 1 / 300;
 
 /** A query in two: what the index is asked, and what is tested on each row that it gives. */
 export interface GinLookup {
@@ -32,8 +32,10 @@ export function ginLookupOf(query: TermQuery, census: TermCensus): GinLookup {
     );
     if (indexed.length > 0 && partCost > fetched * (1 - share)) rest.push(part);
     else {
+      // As in the census, only the rarest counts in full.
+      fetched *= indexed.length === 0 ? share : Math.sqrt(share);
+      cost += partCost;
       indexed.push(part);
-      [fetched, cost] = [fetched * share, cost + partCost];
     }
   }
   return { indexed: all(...indexed), rest: all(...rest), cost: cost + fetched };

@@ -10,8 +10,8 @@ const OPERATORS = { and: '&', or: '|', andNot: '& !' };
 const START: Ranked = { rank: -1, id: NIL, serial: 0 };
 /** PostgreSQL keeps the shares of ten times this many terms. */
 const STATISTICS = 300;
-/** A plan should expect this many times the matches that it needs. */
-const MARGIN = 1.5;
+/** A plan should expect this many times the matches that it needs. A walk that falls short is all wasted. */
+const MARGIN = { sorting: 1.5, walking: 6 };
 
 const hasTerms = (terms: TermQuery): Sql => sql`e.terms @@ CAST(${writeQuery(terms, OPERATORS)} AS tsquery)`;
 
@@ -90,7 +90,7 @@ export class PostgresTermIndex extends TermIndex {
       const end = this.endOfStagesFor(match, first, wanted);
       const census = this.censusOf(first, end);
       const { cost } = ginLookupOf(match.terms, census);
-      if (!match.few && cost * census.shareOf(match.terms) > MARGIN * wanted) {
+      if (!match.few && cost * census.shareOf(match.terms) > MARGIN.walking * wanted) {
         // It gives up once it has cost as much as sorting would.
         const walked = await this.walk(match, first, after, Math.ceil(cost), wanted);
         if (walked.length === wanted) return [...found, ...walked];
@@ -131,7 +131,7 @@ export class PostgresTermIndex extends TermIndex {
 
   private endOfStagesFor({ terms, few }: Match, first: number, wanted: number): number {
     let [end, expected] = [first, 0];
-    while (end < this.partitions.length && (few || expected < MARGIN * wanted)) {
+    while (end < this.partitions.length && (few || expected < MARGIN.sorting * wanted)) {
       const census = this.censusOf(end, ++end);
       expected += census.rows * census.shareOf(terms);
     }
