@@ -21,7 +21,7 @@ import { MatchSender } from './match-sender';
 
 const LOOK_EVERY_MS = 1000;
 /** Few enough that no other request waits long for a batch. */
-const BATCH = 250;
+const BATCH = 100;
 
 const CANDIDATE_COLUMNS = columnsOf('p', [
   'accountType',
