@@ -47,6 +47,7 @@ test('a new search starts at the top, and offline shows no results of the last',
   for (let n = 0; n < 14; n++) await server.player({ displayName: `Ana Inventada ${n}` });
   const page = await openApp(await server.club(), '/search?q=ana');
   const rows = shown(page, /^Ana Inventada \d+$/);
+  await expect(rows.nth(11)).toBeAttached();
   await rows.first().hover();
   await page.mouse.wheel(0, 600);
   await expect(rows.first()).not.toBeInViewport();

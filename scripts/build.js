@@ -5,7 +5,6 @@ const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 const { compressFolder } = require('./compress');
-const { speedUpFirstLoad } = require('./first-load');
 
 process.chdir(path.join(__dirname, '..'));
 
@@ -28,8 +27,8 @@ function compile(workspace) {
 
 function exportWeb() {
   run('npx expo export --platform web', { cwd: 'mobile' });
-  speedUpFirstLoad('mobile/dist');
-  // It needs installed packages.
+  // These need installed packages.
+  require('./first-load').speedUpFirstLoad('mobile/dist');
   require('./service-worker').writeServiceWorker('mobile/dist');
   compressFolder('mobile/dist');
 }

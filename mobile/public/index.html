@@ -9,7 +9,6 @@
     <meta name="theme-color" content="#0a0a0f" />
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icons/192.png" />
-    <script src="/warm-up.js" async></script>
     <title>Cantera</title>
     <style id="expo-reset">
       html,
@@ -24,6 +23,7 @@
       body {
         margin: 0;
         overflow: hidden;
+        background: inherit;
       }
       #root {
         display: flex;

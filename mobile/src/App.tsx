@@ -1,17 +1,17 @@
 import { focusManager } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
-import { AppState, Platform, StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FaultBoundary } from './components/layout/FaultBoundary';
 import { GestureRoot } from './components/layout/GestureRoot';
 import { Overlays } from './components/layout/Overlays';
 import { TapShield } from './components/ui/TapShield';
+import { useFontsReady } from './hooks/useFontsReady';
 import { Root } from './navigation/Root';
 import { watchConnectivity } from './services/connectivity';
 import { useAccounts } from './store/accounts';
-import { FONT_FILES, palette } from './theme';
+import { palette } from './theme';
 
 function watchForeground(): () => void {
   const subscription = AppState.addEventListener('change', (state) =>
@@ -21,14 +21,14 @@ function watchForeground(): () => void {
 }
 
 export function App(): ReactElement {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const fontsReady = useFontsReady();
   const accountsLoaded = useSyncExternalStore(
     useAccounts.persist.onFinishHydration,
     useAccounts.persist.hasHydrated,
   );
   useEffect(() => watchConnectivity(), []);
   useEffect(() => watchForeground(), []);
-  const ready = accountsLoaded && (fontsLoaded || fontError !== null || Platform.OS === 'web');
+  const ready = accountsLoaded && fontsReady;
 
   return (
     <GestureRoot style={styles.page}>

@@ -2,19 +2,26 @@ import { roughPoint, type Point } from '@cantera/domain/geography/distance';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMapTexts } from '../i18n/map';
 import { findDevice } from '../services/location';
+import { KEPT_OFFLINE } from '../services/query-cache';
 import { queryKeys } from '../services/query-keys';
 import { flashMessage } from '../store/overlays';
 
 const positionQuery = queryOptions({
   queryKey: queryKeys.devicePosition,
-  queryFn: () => findDevice('ifGranted'),
+  // Rounded, so that neither the server nor the device's storage learns of a home, and a few steps start no new search.
+  queryFn: () => findDevice('ifGranted').then((point) => point && roughPoint(point)),
   networkMode: 'always',
-  // Rounded, so that the server is not told of a home, and a few steps do not start a new search.
-  select: (point) => point && roughPoint(point),
+  ...KEPT_OFFLINE,
 });
 
 /** Undefined while it is looked for, and null without permission. It never shows the system's prompt. */
-export const useDevicePosition = (): Point | null | undefined => useQuery(positionQuery).data;
+export function useDevicePosition(): Point | null | undefined {
+  const { data, isFetching, isFetchedAfterMount } = useQuery(positionQuery);
+  return isFetching && !isFetchedAfterMount ? undefined : data;
+}
+
+/** As `useDevicePosition`, but until the device answers it is the last position found. */
+export const useLastPosition = (): Point | null | undefined => useQuery(positionQuery).data;
 
 /** For a button that asks for the permission, and says so if no position comes. */
 export function useLocating(onFound?: (point: Point) => void): { locate: () => void; locating: boolean } {
@@ -24,7 +31,7 @@ export function useLocating(onFound?: (point: Point) => void): { locate: () => v
     mutationFn: () => findDevice('ask'),
     onSuccess: (point) => {
       if (!point) return flashMessage({ message: t('noPosition'), tone: 'error' });
-      queries.setQueryData(positionQuery.queryKey, point);
+      queries.setQueryData(positionQuery.queryKey, roughPoint(point));
       onFound?.(point);
     },
   });

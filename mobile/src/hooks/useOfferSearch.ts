@@ -13,7 +13,7 @@ import { fetchOfferSections, type ListedOffer } from '../services/offer-sections
 import { KEPT_OFFLINE } from '../services/query-cache';
 import { queryKeys } from '../services/query-keys';
 import { useDebounced } from './useDebounced';
-import { useDevicePosition } from './useDevicePosition';
+import { useDevicePosition, useLastPosition } from './useDevicePosition';
 import { useFilters } from './useFilters';
 import { useMe } from './useMe';
 import { usePages, type Pages } from './usePages';
@@ -30,11 +30,14 @@ export function useOfferSearch(): OfferSearch {
   const me = useMe();
   const { params } = useRoute();
   const { filters: chosen, setFilters } = useFilters('offers', startingOffers(me));
-  const device = useDevicePosition();
+  const ownCentre = params && chosen && pointOf(chosen);
+  // Until the device answers, the list last read around it shows, and nothing is asked of the server.
+  const device = useLastPosition();
+  const awaitsDevice = useDevicePosition() === undefined && Boolean(chosen?.radiusKm) && !ownCentre;
 
   function placed(): Filters | undefined {
     if (!chosen?.radiusKm) return chosen;
-    const centre = (params && pointOf(chosen)) ?? device;
+    const centre = ownCentre ?? device;
     if (centre === undefined) return undefined;
     return changeFilters(chosen, centre ?? { ...removing('radius'), region: homeRegion(me).code });
   }
@@ -47,7 +50,7 @@ export function useOfferSearch(): OfferSearch {
     (cursor) => fetchOfferSections(searched ?? {}, cursor),
     {
       ...KEPT_OFFLINE,
-      enabled: searched !== undefined,
+      enabled: searched !== undefined && !awaitsDevice,
       placeholderData: keepPreviousData,
     },
   );

@@ -21,6 +21,8 @@ export interface PeopleSearch {
   results: Pages<Card, SearchPage>;
   /** Those that are searched, whose name trails the typing. */
   filters: Filters;
+  /** False for the moment that the last filters take to be read from the device. */
+  hasFilters: boolean;
   typedName: string;
   onChange: (changes: FilterChanges) => void;
 }
@@ -36,6 +38,7 @@ export function usePeopleSearch(): PeopleSearch {
   return {
     results,
     filters,
+    hasFilters: typed !== undefined,
     typedName: typed?.q ?? '',
     onChange: (changes) => typed && setFilters(changeFilters(typed, changes)),
   };

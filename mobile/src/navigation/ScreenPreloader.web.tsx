@@ -9,9 +9,10 @@ import { STAGES } from './stages';
 const HEAD_START_MS = 2000;
 
 const { member, visitor } = STAGES;
-const OFFLINE_SCREENS = [
-  member.Thread,
+const FIRST_WANTED = [
   member.Profile,
+  member.OfferDetail,
+  member.Thread,
   member.PostDetail,
   member.Search,
   member.Notifications,
@@ -21,18 +22,24 @@ const OFFLINE_SCREENS = [
 
 async function loadInTurn(routes: (Route | undefined)[]): Promise<void> {
   for (const route of routes) await route?.load?.();
-  await import('./form-code');
 }
 
-/** Downloads the tabs and the screens that work offline, so that they open at once, and after the connection is lost. */
+async function preload(tabs: Route[]): Promise<void> {
+  await loadInTurn([...tabs, ...FIRST_WANTED]);
+  await import('./kit-code');
+  await import('./form-code');
+  await loadInTurn(Object.values(member));
+}
+
+/** Downloads the screens, the tabs and those that work offline first, so that they open at once, and after the connection is lost. */
 export function ScreenPreloader(): null {
   const { accountType } = useMe();
   const online = useOnline();
   useEffect(() => {
     if (!online || accountType === 'moderator') return undefined;
-    const screens = [...TABS_BY_ACCOUNT[accountType].map((name) => TABS[name]), ...OFFLINE_SCREENS];
+    const tabs = TABS_BY_ACCOUNT[accountType].map((name) => TABS[name]);
     // What fails now is tried again on reconnecting.
-    const timer = setTimeout(() => void loadInTurn(screens).catch(() => undefined), HEAD_START_MS);
+    const timer = setTimeout(() => void preload(tabs).catch(() => undefined), HEAD_START_MS);
     return () => clearTimeout(timer);
   }, [online, accountType]);
   return null;

@@ -1,9 +1,10 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
+import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
+import { BelowTheFold } from '../components/ui/BelowTheFold';
 import { useOverlays } from '../store/overlays';
 import { palette } from '../theme';
 import { useLanding } from './landing';
+import { createStackNavigator } from './navigators';
 import { ScreenPreloader } from './ScreenPreloader';
 import { screenLayout } from './screen-layout';
 import { stackOverSameScreen } from './stack-router';
@@ -11,7 +12,7 @@ import { linkingFor, STAGES, type Stage } from './stages';
 
 const LiveConnection = lazy(() => import('../components/chat/LiveConnection'));
 
-const Stack = createNativeStackNavigator();
+const Stack = createStackNavigator();
 
 const THEME: Theme = {
   ...DarkTheme,
@@ -23,13 +24,12 @@ const DROPPING_QUESTIONS = { focus: () => useOverlays.getState().question?.answe
 
 /** Give it a new key for each stage. */
 export function StageNavigator({ stage }: { stage: Stage }): ReactElement {
-  const linking = useMemo(() => linkingFor(stage), [stage]);
   const landing = useLanding(stage);
   return (
     <NavigationContainer
       initialState={landing}
       theme={THEME}
-      linking={linking}
+      linking={linkingFor(stage)}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
@@ -43,10 +43,12 @@ export function StageNavigator({ stage }: { stage: Stage }): ReactElement {
         ))}
       </Stack.Navigator>
       {stage === 'member' && (
-        <Suspense>
-          <LiveConnection />
-          <ScreenPreloader />
-        </Suspense>
+        <BelowTheFold>
+          <Suspense>
+            <LiveConnection />
+            <ScreenPreloader />
+          </Suspense>
+        </BelowTheFold>
       )}
     </NavigationContainer>
   );

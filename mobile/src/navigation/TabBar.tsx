@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge } from '../components/ui/CountBadge';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
@@ -26,8 +27,9 @@ function useFreshBadges(tab: number): void {
   }, [queries, inView, tab]);
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactElement {
   const t = useCommonTexts();
+  const insets = useSafeAreaInsets();
   useFreshBadges(state.index);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>

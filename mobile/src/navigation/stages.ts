@@ -40,7 +40,7 @@ export const STAGES: Record<Stage, Record<string, Route>> = {
 const pathsOf = (routes: Record<string, Route>): Record<string, string> =>
   Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path]));
 
-export function linkingFor(stage: Stage): LinkingOptions<RootParams> {
+function linkingOf(stage: Stage): LinkingOptions<RootParams> {
   const screens = {
     ...pathsOf(STAGES[stage]),
     ...(stage === 'member' && { Tabs: { screens: pathsOf(TABS) } }),
@@ -49,3 +49,9 @@ export function linkingFor(stage: Stage): LinkingOptions<RootParams> {
   const initialRouteName = Object.keys(screens)[0] as keyof RootParams;
   return { prefixes: ['cantera://', SERVER_ORIGIN], config: { initialRouteName, screens } };
 }
+
+const linkings: Partial<Record<Stage, LinkingOptions<RootParams>>> = {};
+
+/** Always the same object, since React Navigation compiles the paths of each new one. */
+export const linkingFor = (stage: Stage): LinkingOptions<RootParams> =>
+  (linkings[stage] ??= linkingOf(stage));

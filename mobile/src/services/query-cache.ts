@@ -9,7 +9,7 @@ import { accountKey } from './account-storage';
 import { packCache } from './pack-cache';
 import { isRefusal } from './refusal';
 
-const KEPT_FOR_MS = 7 * millisecondsInDay;
+export const KEPT_FOR_MS = 7 * millisecondsInDay;
 const FRESH_FOR_MS = 30_000;
 
 /** Spread into a query's options to keep its data on the device, for showing offline. */

@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CanceledError } from 'axios';
 import { isFull, useAccounts, type SavedAccount } from '../store/accounts';
 import { flashMessage, useOverlays } from '../store/overlays';
+import { LAST_SCREEN_KEY } from '../store/storage-keys';
 import { AccountClient, refreshTokenKey } from './account-client';
 import { eraseAccountStorage } from './account-storage';
 import { visitorHttp } from './http';
@@ -53,7 +54,7 @@ export function switchAccount(userId: string | null, accessToken?: string): void
   client = activeId ? clientFor(activeId, accessToken) : undefined;
   useAccounts.setState({ activeId, returningId });
   if (!previousId || previousId === activeId) return;
-  void AsyncStorage.removeItem(queryCacheKey(previousId));
+  void AsyncStorage.multiRemove([queryCacheKey(previousId), LAST_SCREEN_KEY]);
   withdrawPrompts();
 }
 

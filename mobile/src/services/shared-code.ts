@@ -9,8 +9,6 @@ export function loadSharedCodeOnDemand(): void {
   const sharedPath = document.querySelector<HTMLMetaElement>('meta[name="shared-code"]')?.content;
   if (!sharedPath) return;
   const load = metro.__loadBundleAsync;
-  metro.__loadBundleAsync = (path) => Promise.all([load(sharedPath), load(path)]);
-  // Only the feed does without it. A failure shows when a screen asks for it again.
-  if (navigator.serviceWorker?.controller && location.pathname !== '/')
-    load(sharedPath).catch(() => undefined);
+  // In turn: once a screen's own piece is there, importing that screen no longer waits for anything.
+  metro.__loadBundleAsync = (path) => load(sharedPath).then(() => load(path));
 }

@@ -2,6 +2,7 @@ import type { OwnProfile } from '@cantera/domain/profiles/replies';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { ACCOUNTS_KEY } from './storage-keys';
 
 export const MAX_SAVED_ACCOUNTS = 5;
 
@@ -26,7 +27,7 @@ interface Accounts {
 /** Change it through `services/session`, which keeps tokens and caches in step. */
 export const useAccounts = create<Accounts>()(
   persist((): Accounts => ({ saved: [], activeId: null }), {
-    name: 'cantera.accounts',
+    name: ACCOUNTS_KEY,
     storage: createJSONStorage(() => AsyncStorage),
     partialize: ({ saved, activeId }) => ({ saved, activeId }),
   }),

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 
 const WEB_BUILD = join(__dirname, '../../../../mobile/dist');
 const HASHED_FILE = /^\/(_expo|assets)\//;
-const NAMED_FILE = /^\/(favicon\.ico|manifest\.json|service-worker\.js|warm-up\.js|icons\/\w+\.png)$/;
+const NAMED_FILE = /^\/(favicon\.ico|manifest\.json|service-worker\.js|icons\/\w+\.png)$/;
 const SERVER_PATH = /^\/(api|socket\.io)(\/|$)/;
 
 /** Serves the app's web build on every path that is not the API's, the socket's or a public page's. */

@@ -47,6 +47,7 @@ export function PeopleList({
     <PagedList
       {...list}
       header={header}
+      underHeader={5}
       keyboardDismissMode="on-drag"
       renderItem={(card) => <ResultRow card={card} showSport={showSport} showBranch={showBranch} />}
     />

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +5,7 @@ import { centredColumn, palette, space, TABLE_WIDTH } from '../../theme';
 import { Column } from '../ui/Layout';
 import { Scroller } from '../ui/Scroller';
 import { Header, type HeaderProps } from './Header';
+import { InTabContext } from './in-tab';
 import { OfflineBanner } from './OfflineBanner';
 
 interface Props extends Omit<HeaderProps, 'isTab'> {
@@ -20,7 +20,7 @@ interface Props extends Omit<HeaderProps, 'isTab'> {
 
 /** The frame of every screen: header, offline banner, safe areas and room for the keyboard. */
 export function Screen({ children, scroll, footer, wide, ...header }: Props): ReactElement {
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isTab = use(InTabContext);
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, wide && styles.wide, !isTab && { paddingBottom: bottom }]}>

@@ -55,6 +55,7 @@ export function ProfilePosts({
   return (
     <PagedList
       spaced
+      underHeader={1}
       query={useAccountPosts(profile.id, 'posts')}
       header={
         <>

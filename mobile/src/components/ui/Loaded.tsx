@@ -38,8 +38,8 @@ export function Loaded<Data>({
   );
 }
 
-export function NotLoaded({ query }: { query: Query<unknown> }): ReactNode {
+export function NotLoaded({ query, rows }: { query: Query<unknown>; rows?: number }): ReactNode {
   if (query.error || query.isPaused)
     return <LoadFailure error={query.error} onRetry={() => void query.refetch()} />;
-  return <Skeleton />;
+  return <Skeleton rows={rows} />;
 }

@@ -24,6 +24,8 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
   spaced?: boolean;
   /** Each row downloads something large, so few are drawn ahead. */
   costly?: boolean;
+  /** How many rows a tall header leaves in view. The web draws those first. */
+  underHeader?: number;
 }
 
 interface RowProps<Item> extends Pick<Props<Item>, 'renderItem' | 'spaced'> {
@@ -60,6 +62,7 @@ export function PagedList<Item extends { id: string }>({
   footer,
   spaced,
   costly,
+  underHeader,
   contentContainerStyle,
   ...props
 }: Props<Item>): ReactElement {
@@ -67,12 +70,18 @@ export function PagedList<Item extends { id: string }>({
   const [pulled, setPulled] = useState(false);
   const data = showableData(query);
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
-  const { rows, stateOf, hold, release } = useHeldRows(items, `${query.listKey} ${useIsFocused()}`);
-  const drawnAhead = useListWindow(rows, spaced ? SCREENFUL.panels : SCREENFUL.rows);
+  const isFocused = useIsFocused();
+  const { rows, stateOf, hold, release } = useHeldRows(items, `${query.listKey} ${isFocused}`);
+  const drawnAhead = useListWindow(rows, spaced ? SCREENFUL.panels : SCREENFUL.rows, underHeader);
   const drawn = costly ? { data: rows, initialNumToRender: SCREENFUL.costly, windowSize: 5 } : drawnAhead;
   const isAtEnd = rows.length > 0 && drawn.data.length === rows.length;
   const list = useRef<FlatList<Item>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query.listKey]);
+  const shownKey = useRef(query.listKey);
+  useEffect(() => {
+    // Not when the list opens, since scrolling makes a browser lay the page out there and then.
+    if (shownKey.current !== query.listKey) list.current?.scrollToOffset({ offset: 0, animated: false });
+    shownKey.current = query.listKey;
+  }, [query.listKey]);
 
   const refresh = (): void => {
     release();
@@ -82,6 +91,8 @@ export function PagedList<Item extends { id: string }>({
   const fetchMore = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   };
+  // Asking for a page would cancel a refetch. A covered list has no height on the web, and so seems to be at its end.
+  const mayFetchMore = isFocused && isAtEnd && !query.isFetching && !query.isFetchNextPageError;
   const more = query.isFetchNextPageError ? (
     <Button variant="ghost" label={t('retry')} onPress={fetchMore} />
   ) : (
@@ -99,10 +110,9 @@ export function PagedList<Item extends { id: string }>({
           <PagedRow {...{ item, index, hold, spaced, renderItem }} state={stateOf(item)} />
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={<>{data ? empty : <NotLoaded query={query} />}</>}
+        ListEmptyComponent={<>{data ? empty : <NotLoaded query={query} rows={underHeader} />}</>}
         ListFooterComponent={<>{isAtEnd && (query.hasNextPage ? more : footer)}</>}
-        // Asking for a page would cancel a refetch.
-        onEndReached={!isAtEnd || query.isFetching || query.isFetchNextPageError ? undefined : fetchMore}
+        onEndReached={mayFetchMore ? fetchMore : undefined}
         refreshControl={
           <RefreshControl
             refreshing={pulled && !query.isPaused}

@@ -8,7 +8,7 @@ import { Pulse } from './Pulse';
 export function Skeleton({ rows = 6 }: { rows?: number }): ReactElement {
   const t = useCommonTexts();
   return (
-    <Pulse accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
+    <Pulse accessible role="progressbar" aria-busy aria-label={t('loading')} style={styles.list}>
       {Array.from({ length: rows }, (_, row) => (
         <Row key={row} gap="md">
           <View style={[styles.block, styles.avatar]} />

@@ -6,6 +6,10 @@ export type ListWindow<Item> = { data: Item[] } & Pick<
 >;
 
 /** A `FlatList`'s props for which rows to draw, and when. A phone scrolls on its own thread, whatever is being drawn. */
-export function useListWindow<Item>(rows: Item[], screenful: number): ListWindow<Item> {
+export function useListWindow<Item>(
+  rows: Item[],
+  screenful: number,
+  _underHeader?: number,
+): ListWindow<Item> {
   return { data: rows, initialNumToRender: screenful, windowSize: 9 };
 }

@@ -45,7 +45,8 @@ export default function OffersScreen(): ReactElement {
   const common = useCommonTexts();
   const me = useMe();
   const isTab = useRoute().name !== 'OfferSearch';
-  const { offers, filters = {}, onChange } = useOfferSearch();
+  const { offers, filters: known, onChange } = useOfferSearch();
+  const filters = known ?? {};
   const [onMap, setOnMap] = useState(false);
   const editing = { target: 'offers', filters, onChange } as const;
   const isAnywhere = !filters.region && !filters.radiusKm;
@@ -61,7 +62,7 @@ export default function OffersScreen(): ReactElement {
       )}
     </View>
   );
-  const header = (
+  const header = known && (
     <>
       {inForce}
       <ListTools {...editing} />
@@ -84,6 +85,7 @@ export default function OffersScreen(): ReactElement {
       ) : (
         <PagedList
           spaced
+          underHeader={2}
           query={offers}
           header={header}
           renderItem={(offer) => (

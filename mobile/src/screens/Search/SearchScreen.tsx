@@ -30,7 +30,7 @@ export default function SearchScreen(): ReactElement {
   const isTab = useRoute().name === 'SearchTab';
   const isWide = useIsWide();
   const [section, setSection] = useState<FilterSection>();
-  const { results, filters, typedName, onChange } = usePeopleSearch();
+  const { results, filters, hasFilters, typedName, onChange } = usePeopleSearch();
   const editing = { target: 'people', filters, onChange } as const;
 
   const actions = (
@@ -59,7 +59,7 @@ export default function SearchScreen(): ReactElement {
       />
     </Row>
   );
-  const header = <SearchHeader {...editing} onOpen={setSection} />;
+  const header = hasFilters ? <SearchHeader {...editing} onOpen={setSection} /> : undefined;
   const list = (
     <>
       {nameBar}
