@@ -5,11 +5,14 @@ import { all, sidesOf, type TermQuery } from './term-query';
 const READING_AN_ENTRY = 1 / 700;
 const FINDING_A_TERM = 1;
 /** For each row of the rarest part, GIN weighs every term that it was given. */
-const WEIGHING_A_TERM = 1 / 300;
+const WEIGHING_A_TERM = 1 / 600;
+
+export const MOST_KEYS = 5;
 
 /** A query in two: what the index is asked, and what is tested on each row that it gives. */
 export interface GinLookup {
-  indexed: TermQuery;
+  /** At most `MOST_KEYS`, the rarest first. GIN asks each only about what those before it found. */
+  keys: TermQuery[];
   rest: TermQuery;
   cost: number;
 }
@@ -38,5 +41,11 @@ export function ginLookupOf(query: TermQuery, census: TermCensus): GinLookup {
       indexed.push(part);
     }
   }
-  return { indexed: all(...indexed), rest: all(...rest), cost: cost + fetched };
+  // An exclusion cannot stand alone.
+  const alone = Math.max(0, Math.min(MOST_KEYS, indexed.filter((part) => kept.includes(part)).length) - 1);
+  return {
+    keys: [...indexed.slice(0, alone), all(...indexed.slice(alone))],
+    rest: all(...rest),
+    cost: cost + fetched,
+  };
 }

@@ -1,10 +1,10 @@
-import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import { NIL } from 'uuid';
 import { isOneOf, opaque } from '../lists';
-import { ginLookupOf } from './gin-lookup';
+import { ginLookupOf, MOST_KEYS } from './gin-lookup';
 import { TermCensus } from './term-census';
 import { packRow, RANKS, TermIndex, type IndexRow, type Match, type Ranked } from './term-index';
-import { writeQuery, type TermQuery } from './term-query';
+import { NO_ROW, writeQuery, type TermQuery } from './term-query';
 
 const OPERATORS = { and: '&', or: '|', andNot: '& !' };
 const START: Ranked = { rank: -1, id: NIL, serial: 0 };
@@ -14,6 +14,13 @@ const STATISTICS = 300;
 const MARGIN = { sorting: 1.5, walking: 6 };
 
 const hasTerms = (terms: TermQuery): Sql => sql`e.terms @@ CAST(${writeQuery(terms, OPERATORS)} AS tsquery)`;
+
+/** Filled up with a test that every row passes, so that one prepared statement serves any number of keys. */
+const hasEach = (keys: TermQuery[]): Sql =>
+  join(
+    Array.from({ length: MOST_KEYS }, (_, at) => hasTerms(keys[at] ?? `!${NO_ROW}`)),
+    ' AND ',
+  );
 
 /**
  * GIN finds matches in no order, and sorting many is slow. So the table has a partition for each stage of the order,
@@ -139,9 +146,9 @@ export class PostgresTermIndex extends TermIndex {
   }
 
   private rowsIn({ terms, checks }: Match, first: number, end: number): Sql {
-    const { indexed, rest } = ginLookupOf(terms, this.censusOf(first, end));
+    const { keys, rest } = ginLookupOf(terms, this.censusOf(first, end));
     return sql`(SELECT * FROM search_entries e WHERE stage >= ${first} AND stage < ${end}
-      AND ${hasTerms(indexed)} AND ${opaque(sql`${checks} AND ${hasTerms(rest)}`)})`;
+      AND ${hasEach(keys)} AND ${opaque(sql`${checks} AND ${hasTerms(rest)}`)})`;
   }
 
   private walk(match: Match, stage: number, after: Ranked, rows: number, limit: number): Promise<Ranked[]> {
