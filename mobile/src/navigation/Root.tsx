@@ -1,5 +1,5 @@
 import type { Country } from '@cantera/domain/catalog/enums';
-import { QueryClientProvider, useIsRestoring, useQuery } from '@tanstack/react-query';
+import { QueryClientProvider, useIsRestoring, useQuery, useQueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -34,11 +34,22 @@ function Visitor(): ReactElement {
   );
 }
 
-function Member(): ReactElement | null {
+/** Asks for the feed beside the account, instead of after it. */
+function useEarlyFeed(userId: string): void {
+  const queries = useQueryClient();
+  const isRestoring = useIsRestoring();
+  useEffect(() => {
+    if (!isRestoring && savedAccount(userId)?.details?.accountType !== 'moderator')
+      void queries.prefetchInfiniteQuery(feedQuery);
+  }, [queries, isRestoring, userId]);
+}
+
+function Member({ userId }: { userId: string }): ReactElement | null {
   const t = useSwitcherTexts();
   const query = useQuery(meQuery);
   const me = query.data;
   const isRestoring = useIsRestoring();
+  useEarlyFeed(userId);
   useWordingOf(me?.country);
   useEffect(() => me && describeAccount(me), [me]);
   if (isRestoring) return null;
@@ -65,17 +76,14 @@ function Account({ userId }: { userId: string }): ReactElement {
   const [queries] = useState(createQueryClient);
   const [persistence] = useState(() => persistenceFor(userId));
   useEffect(() => () => queries.clear(), [queries]);
-  const onRestored = (): void => {
-    // What was restored from the device is shown at once, but never taken as fresh.
-    void queries.invalidateQueries({ refetchType: 'none' });
-    // Both travel while the first screen is drawn.
-    void queries.prefetchQuery(meQuery);
-    if (savedAccount(userId)?.details?.accountType !== 'moderator')
-      void queries.prefetchInfiniteQuery(feedQuery);
-  };
   return (
-    <PersistQueryClientProvider client={queries} persistOptions={persistence} onSuccess={onRestored}>
-      <Member />
+    // What was restored from the device is shown at once, but never taken as fresh.
+    <PersistQueryClientProvider
+      client={queries}
+      persistOptions={persistence}
+      onSuccess={() => void queries.invalidateQueries({ refetchType: 'none' })}
+    >
+      <Member userId={userId} />
     </PersistQueryClientProvider>
   );
 }
