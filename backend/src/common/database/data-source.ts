@@ -8,6 +8,8 @@ export const sqliteFile = (dataDir: string): string => join(dataDir, 'cantera.sq
 
 function prepareSqlite(sqlite: SqliteConnection): void {
   sqlite.pragma('journal_mode = WAL');
+  // The first read makes the log's index. If the disk has no room for it, only `run` says so.
+  sqlite.prepare('SELECT 1 FROM sqlite_master').run();
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('cache_size = -16000');
   // Erased text is overwritten, instead of lingering in free pages.
