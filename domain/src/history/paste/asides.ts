@@ -1,6 +1,9 @@
 import { findSeasons } from './prose/season-finder';
 import type { Line, Section } from './statement';
+import { columnNamed } from './tables/header';
 import { detailNamed, remarkNamed, totalNamed } from './words/headings';
+import { namesFigure } from './words/metric-words';
+import { nationNamed } from './words/places';
 
 export const isDated = (cells: string[]): boolean => cells.some((cell) => findSeasons(cell).length > 0);
 
@@ -33,6 +36,15 @@ export const isFootnote = (text: string, above: Line[]): boolean =>
   /^\* ?\p{L}[^*]+$/u.test(text) &&
   above.slice(-20).some((line) => /^[^*]+\)\*$/.test(line.text)) &&
   !isDated([text]);
+
+/** "Croatia, League, Cup", which parts a table by country, or a key's "GP, Games played". */
+export function isTableAid(cells: string[]): boolean {
+  const [first = '', second = ''] = cells;
+  if (!second || cells.some((cell) => /\d\d|^\d$/.test(cell))) return false;
+  const partsTable =
+    columnNamed(second) === 'category' && (nationNamed(first) ?? / performance$/.test(first));
+  return Boolean(partsTable) || (first.length <= 4 && namesFigure(first));
+}
 
 const PICTURE = /\.(?:svg|png|jpe?g|gif)$/i;
 

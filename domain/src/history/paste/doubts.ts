@@ -103,6 +103,11 @@ export const DOUBTS = {
     'No queda claro el resultado: campeón, subcampeón, tercer puesto, ascenso o premio individual.',
     'The result is unclear: champion, runner-up, third place, promotion or an individual award.',
   ),
+  wonWith: doubt(
+    'wonWith',
+    'No queda claro con qué equipo se ganó.',
+    'It is unclear which team this was won with.',
+  ),
   figures: doubt(
     'stats',
     'No queda claro qué es cada cifra. Comprueba las que se guardarán.',

@@ -1,5 +1,7 @@
+import { DOUBTS } from './doubts';
 import { soleStatement, type Line } from './statement';
-import { isNationalSide, isPlace, nationNamed } from './words/places';
+import { clueOf } from './words/clues';
+import { isPlace, nationNamed } from './words/places';
 
 // A browser copies a flag as its description: "Bandera de Italia" in Spanish, and "Italy" in English.
 const DESCRIBED = /(?:Bandera del?|Flag of) (?:(?:la|las|los|the) )?(?=\p{Lu})/u;
@@ -28,20 +30,24 @@ export function withoutFlag(cell: string): string {
   return parts ? text.slice(0, flag.index) + (parts[1] || parts[0]) : text;
 }
 
-/** One club may be called "México FC". Where most of a list's clubs start with a country, those were flags. */
+/**
+ * One club may be called "México FC". Where most of a list's clubs start with a country, those were flags.
+ * A lone country before a whole name may be either.
+ */
 export function dropListedFlags(lines: Line[]): void {
   const clubs = lines.flatMap((line) => {
     const statement = line.section.kind !== 'trophy' && line.text.includes('\t') && soleStatement(line);
     const [name] = statement ? statement.names : [];
     return statement && name && line.section.spellType !== 'selection' ? { statement, name } : [];
   });
-  const flagged = [];
-  for (const [index, { statement, name }] of clubs.entries()) {
-    if (index - flagged.length >= clubs.length / 2) return;
-    const club = !isNationalSide(name) && splitPlace(name, nationNamed)?.[1];
-    if (club) flagged.push({ statement, club });
-  }
+  const flagged = clubs.flatMap(({ statement, name }) => {
+    const club = name.includes(' ') && splitPlace(name, nationNamed)?.[1];
+    return club && !/^[A-Z. ]{1,4}$/.test(club) && clueOf(name) !== 'selection' ? { statement, club } : [];
+  });
   const firstWords = new Set(flagged.map(({ club }) => club.split(' ', 1)[0]));
-  if (firstWords.size < 2 || flagged.length <= clubs.length / 2) return;
-  for (const { statement, club } of flagged) statement.names[0] = club;
+  const areFlags = firstWords.size > 1 && flagged.length > clubs.length / 2;
+  for (const { statement, club } of flagged) {
+    if (areFlags) statement.names[0] = club;
+    else if (club.includes(' ')) statement.doubt ??= DOUBTS.whichName;
+  }
 }

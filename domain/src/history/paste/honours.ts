@@ -89,6 +89,8 @@ function clubOfTitle(line: Line): string | undefined {
 /** In a list of honours, a club or a competition on a line of its own speaks for the lines below. */
 class Honours {
   private club?: string;
+  /** The club's line had more words, so it may name a country's leagues and not its side. */
+  private clubHadMore = false;
   private heading?: Statement;
   /** How many more seasons the heading's count promises. */
   private promised = 0;
@@ -113,6 +115,7 @@ class Honours {
       [this.heading, this.promised, line.says] = [bare, bare.count ?? this.promised, 'joined'];
     } else if (bare && next && !isFollowed && this.isClub(bare, line, above, next)) {
       [this.club, this.heading, line.says] = [nameOf(bare), undefined, 'title'];
+      this.clubHadMore = bare.names.length > 1;
     } else if (bare?.count && next && termKey(nameOf(next)) === termKey(nameOf(bare))) {
       // "2x Cup winner", above a table whose caption says it again.
       [this.promised, line.says] = [bare.count, 'title'];
@@ -146,6 +149,13 @@ class Honours {
     return clueOf(name) === 'club' || this.clubs.find(name).length > 0;
   }
 
+  /** Whether a text that only its place made a team is none of the paste's, and does not sound like one. */
+  private isStranger(team: string | undefined, { text }: Line): boolean {
+    if (!team || this.isTeam(team)) return false;
+    if (clueOf(team) === 'selection') return team === this.club && this.clubHadMore;
+    return !splitClub(text).club && this.clubs.ruleOut(team);
+  }
+
   private placed(statement: Statement, line: Line, above: Line | undefined): Statement {
     const inHonours = line.section.kind === 'trophy';
     if (this.heading && !needsHeading(statement, line, this.heading)) this.heading = undefined;
@@ -158,6 +168,7 @@ class Honours {
     const isDiscipline =
       this.club && isMedalRow(line) && !this.isTeam(this.club) && !isNationalSide(this.club);
     if (inHonours && this.club && !isDiscipline) read.fields.wonWith ??= this.club;
+    if (this.isStranger(read.fields.wonWith, line)) read.doubt ??= DOUBTS.wonWith;
     this.promised = heading ? this.promised - statement.seasons.length : 0;
     return read;
   }

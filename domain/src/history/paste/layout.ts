@@ -1,5 +1,13 @@
 import type { TrophyResult } from '../enums';
-import { continuesTotal, isDated, isFootnote, isLabelledFigure, isRemark, isTotal } from './asides';
+import {
+  continuesTotal,
+  isDated,
+  isFootnote,
+  isLabelledFigure,
+  isRemark,
+  isTableAid,
+  isTotal,
+} from './asides';
 import { splitLine } from './cells';
 import { DOUBTS } from './doubts';
 import { withoutFlag } from './flags';
@@ -95,7 +103,7 @@ export class Layout {
   }
 
   private asideIn(filled: string[], line: Line): SkipReason | undefined {
-    if (filled.length === 0 || isFootnote(line.text, this.lines)) return 'remark';
+    if (filled.length === 0 || isFootnote(line.text, this.lines) || isTableAid(filled)) return 'remark';
     if (isTotal(filled) || (this.lines.at(-1)?.says === 'total' && continuesTotal(filled))) return 'total';
     const isFullRow = line.table !== undefined && filled.length > 2;
     return !isFullRow && isRemark(filled) ? 'remark' : undefined;
@@ -117,12 +125,13 @@ export class Layout {
 
   private open(table: Table): void {
     const subject = this.reader?.table.line === table.line ? this.reader.subject : undefined;
+    const caption = this.reader?.caption;
     const reader = new TableReader(table, this.owner, (name) => this.clubs.find(name).length > 0);
     reader.subject = subject;
     this.reader = reader;
     if (table.lists === 'export') this.exports.add(table.line);
     const above = this.lines.at(-1);
-    const [name] = undated(above)?.names ?? [];
+    const name = above?.says === 'joined' ? caption : undated(above)?.names[0];
     if (above && name && table.lists === 'spells' && !reader.has(...CLUB_COLUMNS)) {
       reader.groupUnder(name);
       above.says = 'joined';
@@ -139,7 +148,8 @@ export class Layout {
   private opensSection(title: string): boolean {
     // "Palmarés: Copa 2019" is a label and an entry.
     const section = /:.*[\p{L}\d]/u.test(title) ? undefined : sectionNamed(title, this.section);
-    if (!section) return false;
+    // A club may be called Internacional or Nacional.
+    if (!section || (this.section.kind === 'trophy' && this.clubs.find(title).length > 0)) return false;
     const listsTrophies = this.reader?.table.lists === 'trophies';
     if (section.kind !== this.section.kind && section.kind !== (listsTrophies ? 'trophy' : 'club'))
       this.reader = undefined;

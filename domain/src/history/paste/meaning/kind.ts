@@ -3,7 +3,7 @@ import { readSeasons } from '../../season-reader';
 import { DOUBTS } from '../doubts';
 import type { Section, Setting, Statement } from '../statement';
 import { isLeague } from '../words/catalog-words';
-import { clueOf, isTeamClue, type Clue } from '../words/clues';
+import { clueOf, isPrizeClue, isTeamClue, type Clue } from '../words/clues';
 import { splitClub, splitResult } from './trophy-name';
 
 export interface Verdict {
@@ -63,7 +63,7 @@ export function kindOf(statement: Statement, setting: Setting): Verdict {
   const lead = splitClub(names[0] ?? '').name;
   const clue = clueOf(lead);
   if (fields.kind && fields.kind !== 'stats')
-    return sure(fields.kind, fields.kind !== 'club' || !namesPrize(clue));
+    return sure(fields.kind, fields.kind !== 'club' || !isPrizeClue(clue));
   if (setting.owner.accountType === 'club' || splitResult(lead).result) return sure('trophy');
   // In a table of clubs, "Olmo All Stars" may be one too.
   const isListedAsClub = section.kind === 'club' && setting.line.text.includes('\t') && !saysWon(statement);

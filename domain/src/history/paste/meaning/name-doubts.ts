@@ -32,10 +32,14 @@ function hasStrayWord(name: string): boolean {
     );
 }
 
+/** "Valley Open", but not "births" or "Club life member". */
+export const isWrittenAsName = (name: string): boolean => !/^\p{Ll}/u.test(name) && !hasStrayWord(name);
+
 /** "Appeared in the World Series", "Participó en el Mundial" */
 const OPENS_WITH_VERB = /^\p{L}\p{Ll}{2,}(?:ed|ó|é) \p{Ll}/u;
 
 const NOTE_WORDS_MAX = 14;
+const SEASON_IN_NOTE = /\b(?:19|20)\d\d[-–/]\d\d/;
 
 const DAMAGED = /\ufffd|[ÃÂ][\u0080-\u00bf‘‰“š]/;
 
@@ -54,6 +58,8 @@ export function doubtAboutName(
   }
   if (/^(?:Bandera del?|Flag of|[-–—]) /.test(name)) return DOUBTS.notAName;
   if (inColumn) return undefined;
+  // A season left beside the name may be another entry's.
+  if (notes.some((note) => note && SEASON_IN_NOTE.test(note))) return DOUBTS.tangled;
   // So much text beside a name means a paragraph, in which the name was only mentioned.
   if (notes.length > 0 && notes.join(' ').split(' ').length > NOTE_WORDS_MAX) return DOUBTS.notAName;
   if (kind !== 'club')

@@ -4,6 +4,7 @@ import type { Meaning, Section, Statement } from '../statement';
 import { foldInPlace, without } from '../text';
 import { isLeague } from '../words/catalog-words';
 import { clueOf, isPrizeClue, isTeamClue } from '../words/clues';
+import { isWrittenAsName } from './name-doubts';
 import { splitClub, splitResult } from './trophy-name';
 
 /** Words of a placing or a nomination, and words of a round or of only taking part. */
@@ -13,6 +14,7 @@ const FELL_SHORT =
   /semi-? ?final|cuartos|octavos|quarter|particip|convocad|clasifica|qualif|descens|relegat|play-?off|\b(?:final|fase|ronda|round|stage)\b|eliminad|subcampe|runners?-? ?up|finalist|(?<!leb |de |de la )\b(?:plata|bronce|silver|bronze)\b/;
 /** A team that someone was picked for: "All-Valley League Team". */
 const PICKED_TEAM = /^all-(?!ireland)|^\w+-team.|(?<!^(?:first|second|third)) (?:team|xi)$/;
+const TEAM_CUP = /^(?:super)?copa |^(?:liga|campeonato) | (?:cup|league|championship)$/;
 const OF_THE_SEASON = / (?:de la|del|en la|en el|of the) (?:temporada|ano|season|torneo)$/;
 
 /** The text that names what was won. A league is the name if nothing else is, and otherwise the category. */
@@ -40,22 +42,23 @@ function resultOf(
 ): { result: TrophyResult; isSure: boolean } {
   const words = foldInPlace([title, ...rest].join(' '));
   const isPicked = !said && PICKED_TEAM.test(foldInPlace(title));
-  if (
-    section.result === 'individual' ||
-    isPicked ||
-    [title, ...rest].some((text) => clueOf(text) === 'individual')
-  ) {
+  const isAward = [title, ...rest].some((text) => clueOf(text) === 'individual');
+  if (section.result === 'individual' || said === 'individual' || isPicked || isAward) {
     const isPlacing = said !== undefined && said !== 'champion' && said !== 'individual';
+    // A list of awards may hold a team's cup too.
+    const isCup = !isPicked && !isAward && TEAM_CUP.test(foldInPlace(title));
     return {
       result: isPlacing ? said : 'individual',
-      isSure: !isPlacing && !ALSO_RAN.test(words.replace(/\w+ anniversary/, '')),
+      isSure: !isPlacing && !isCup && !ALSO_RAN.test(words.replace(/\w+ anniversary/, '')),
     };
   }
   const result = said ?? section.result ?? 'champion';
   if (!said && section.mixed && !namesCompetition(title)) return { result: 'individual', isSure: false };
   const isGainsaid = rest.some((text) => (splitResult(text).result ?? result) !== result);
   const fellShort = !said && (section.tookPart || FELL_SHORT.test(words) || ALSO_RAN.test(words));
-  return { result, isSure: !isGainsaid && !fellShort };
+  // Where no word says so, only what is written as a competition's name was won.
+  const isNamed = Boolean(said) || namesCompetition(title) || isWrittenAsName(title);
+  return { result, isSure: isNamed && !isGainsaid && !fellShort };
 }
 
 export function trophyOf(statement: Statement, section: Section): Meaning {

@@ -41,7 +41,7 @@ const END = [
   '-(?= ?[\\p{L}→])',
 ].join('|');
 /** A start that is unknown is found with its end, so that the end is not taken for the whole spell. */
-const UNKNOWN_START = '(?:\\d{0,3}[?¿]+ ?- ?|^-|(?:hasta|until|till) (?:el |la )?)?';
+const UNKNOWN_START = '(?:(?:\\d{0,3}[?¿]+|0000) ?- ?|^-|(?:hasta|until|till) (?:el |la )?)?';
 const BETWEEN = `(?:entre|between) ${YEAR} (?:y|and) ${YEAR}`;
 const SEASON = new RegExp(
   `(?<![\\p{L}\\p{N}])(?:${BETWEEN}|${UNKNOWN_START}${LEAD}(?:${ONE})(?:${END})?)(?:(?<=-)|(?![\\p{L}\\p{N}]))`,

@@ -1,7 +1,7 @@
 import type { Section } from '../statement';
 import { lookUp, termKey } from '../text';
 import { resultNamed } from '../words/marks';
-import { namesFigure } from '../words/metric-words';
+import { namesFigure, namesGames } from '../words/metric-words';
 
 export const columnNamed = lookUp({
   season:
@@ -9,7 +9,7 @@ export const columnNamed = lookUp({
   from: 'desde|de|inicio|alta|llegada|from|start|since|(?:ano|fecha|temporada) (?:de )?(?:inicio|inicial|alta)|(?:start|first) (?:year|season|date)|appointed',
   to: 'hasta|fin|final|baja|salida|to|end|until|(?:ano|fecha|temporada) (?:de )?(?:fin|final|baja)|(?:end|last) (?:year|season|date)|ultima temporada|in charge until',
   date: 'fecha|date',
-  club: 'club(?:es|s)?|equipos?|teams?|tm|entidad|institucion|club equipo|equipo club|nombre del (?:club|equipo)|(?:club|team) name|squad|franquicia',
+  club: 'club(?:es|s)?|equipos?|teams?|tm|entidad|institucion|club (?:equipo|team)|equipo club|nombre del (?:club|equipo)|(?:club|team) name|squad|franquicia',
   joined: 'nuevo club|(?:club|equipo) (?:de )?destino|destino|joined|to club|moving to|new club',
   left: 'ultimo club|(?:club|equipo) (?:anterior|de origen|origen)|origen|procedencia|left|from club|moving from|old club',
   fee: 'fee|transfer fee|mv|market value|coste|costo|precio|valor(?: de)? mercado|vm|importe',
@@ -149,17 +149,29 @@ export function readHeader(
   );
 }
 
+/** How many columns of a header's first row come before its groups. "Games" above "GP, GS" is a group. */
+function ownColumnsOf({ columns, labels }: Table, [below = '']: string[]): number {
+  const placed = columns.findLastIndex((column) => column && column !== 'figure') + 1;
+  const isOwn = (index: number): boolean =>
+    columns[index] === 'figure' && !(namesGames(labels[index] ?? '') && namesGames(below));
+  let count = placed;
+  while (isOwn(count)) count++;
+  return count;
+}
+
 /** A header's second row, which gives the figures under the groups of its first. */
 export function readSubheader(cells: string[], top: Table): Table | undefined {
   const labels = cells.slice(cells.findIndex(Boolean));
   const columns = labels.map(columnOf);
   if (!mayBeHeader(labels) || !columns.includes('figure') || top.groups) return undefined;
   const afterTotal = cellsAfterTotal(top.labels);
-  const sub = withGroups({ ...top, columns, labels }, afterTotal);
-  const lastKnown = top.columns.findLastIndex(Boolean) + 1;
+  const own = ownColumnsOf(top, labels);
+  // With games counted once for the whole row, the groups are kinds of play and not competitions.
+  const flat = { ...top, columns, labels };
+  const sub = top.columns.slice(0, own).includes('figure') ? flat : withGroups(flat, afterTotal);
   const lead = sub.groups
     ? top.labels.filter(Boolean).length - sub.groups.starts.length - (afterTotal ?? 0)
-    : lastKnown;
+    : own;
   const kept = Math.max(
     lead,
     top.columns.findLastIndex((column) => column === 'season' || column === 'club') + 1,

@@ -27,6 +27,9 @@ export interface Surroundings {
   above: string[];
   /** The cells are only those before a row's figures. */
   figuresFollow: boolean;
+  labels: string[];
+  /** The last column whose figures are kept. */
+  lastFigure: number;
   isKnownClub: (name: string) => boolean;
 }
 
@@ -56,18 +59,24 @@ export function withMergedCells(
   function fits(index: number): boolean {
     const [cell = '', column] = [cells[at], wanted[index]];
     if (spare <= 0 || cell === '') return true;
+    // A column with no label is a rule that runs down the table.
+    if (around.labels[index] === '' && index > 0) return false;
     const later = wanted.slice(index + 1);
     const held = holds(cell, column === 'season' || later.includes('season'), around);
     if (held === column) return true;
     if (column === 'season' || column === 'country') return false;
     if (held === 'season') return false;
-    if (held === 'figure') return column === undefined;
+    if (held === 'figure') {
+      if (column === undefined && index < around.lastFigure) doubt ??= DOUBTS.figures;
+      return column === undefined;
+    }
     if (held !== 'text') return !later.includes(held);
     // A name that says nothing of itself takes the first free column, which is a guess if a later one stays free.
     const rival = column === 'club' ? 'competition' : 'club';
     const next = cells[at + 1];
-    const isAlone = next === undefined ? around.figuresFollow : isFigureCell(next) || isSeasonCell(next);
-    if (!isAlone || !later.includes(rival)) return true;
+    const seasonAt = next !== undefined && isSeasonCell(next) ? later.indexOf('season') : -1;
+    const isAlone = next === undefined ? around.figuresFollow : isFigureCell(next) || seasonAt >= 0;
+    if (!isAlone || !(seasonAt < 0 ? later : later.slice(0, seasonAt)).includes(rival)) return true;
     doubt = DOUBTS.whichName;
     return column === 'club' || columns[index] !== 'category';
   }

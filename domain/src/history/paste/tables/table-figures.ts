@@ -4,7 +4,7 @@ import { addsUp } from '../../stat-rules';
 import { DOUBTS, type Doubt } from '../doubts';
 import type { Figure } from '../statement';
 import { metricsNamed, type MetricColumn } from '../words/metric-words';
-import type { Table } from './header';
+import type { FigureGroups, Table } from './header';
 
 /** Which of a table's cells are figures, and of what. */
 export class TableFigures {
@@ -28,19 +28,24 @@ export class TableFigures {
     this.exist = Boolean(groups) || columns.includes('figure') || this.metrics.some(Boolean);
   }
 
+  get lastColumn(): number {
+    return this.metrics.findLastIndex(Boolean);
+  }
+
   /** Of a whole row or, where figures come in groups, of its cells after the names. */
   in(cells: string[]): { figures: Figure[]; doubt?: Doubt } {
     const { groups } = this.table;
     if (!this.exist) return { figures: [] };
     if (!groups) return { figures: this.under(cells) };
     const { starts, afterTotal } = groups;
-    const end = cells.length - (afterTotal ?? 0);
+    const end = this.endOfGroups(cells, groups);
     const group = (index: number): Figure[] =>
       this.under(cells.slice(Math.max(0, end - (starts[index] ?? 0)), end - (starts[index + 1] ?? 0)));
     // Groups with nothing to show are often merged, so the total is counted from the right.
     const last = group(starts.length - 1);
     const isWhole = end >= (starts[0] ?? 0);
-    if (afterTotal !== undefined && (last.length > 0 || !isWhole)) return { figures: last };
+    if (afterTotal !== undefined && (last.length > 0 || !isWhole))
+      return { figures: last, doubt: this.holdsFirstGroup(last, cells) ? undefined : DOUBTS.figures };
     if (!isWhole) return { figures: this.under(cells), doubt: DOUBTS.figures };
 
     const all = starts.map((_start, index) => group(index));
@@ -54,6 +59,22 @@ export class TableFigures {
       figures: isTotal ? final : summed([...others, ...final]),
       doubt: isTotal && lacksTotal ? DOUBTS.figures : undefined,
     };
+  }
+
+  /** The cells after the total, such as a source's, may span from above. */
+  private endOfGroups(cells: string[], { labels, afterTotal = 0 }: FigureGroups): number {
+    const usual = cells.length - afterTotal;
+    const endsTotal = (end: number): boolean =>
+      this.holdsFirstGroup(this.under(cells.slice(Math.max(0, end - labels.length), end)), cells);
+    return afterTotal === 0 || endsTotal(usual) || !endsTotal(cells.length) ? usual : cells.length;
+  }
+
+  /** A total that counts less than the league alone was taken from the wrong cells. */
+  private holdsFirstGroup(total: Figure[], cells: string[]): boolean {
+    const first = cells.find((cell) => !/\p{L}/u.test(cell)) ?? '';
+    const metric = this.metrics[0]?.metric;
+    if (!metric || !addsUp(metric) || !/^\d+$/.test(first)) return true;
+    return total[0]?.metric === metric && parseInt(total[0].text) >= Number(first);
   }
 
   private under(cells: string[]): Figure[] {

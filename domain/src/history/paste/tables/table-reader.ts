@@ -24,8 +24,8 @@ export class TableReader {
   private above: string[] = [];
   private afterTotal = false;
   private hasRead = false;
-  /** A line of its own that may be a caption and no club. */
-  private doubtfulGroup?: string;
+  /** A text that was only guessed to be a club. It stays a guess in the rows that take it from above. */
+  private guessedClub?: string;
   /** The name on the line right above, and the country that its cell may go on with. */
   private group: { name?: string; country?: string } = {};
 
@@ -39,6 +39,11 @@ export class TableReader {
 
   get hasRows(): boolean {
     return this.hasRead;
+  }
+
+  /** The name on the line right above, which a new header shows to be the caption of its own table. */
+  get caption(): string | undefined {
+    return this.group.name;
   }
 
   has(...columns: Column[]): boolean {
@@ -62,7 +67,7 @@ export class TableReader {
     else this.subject = name;
     this.group = { name };
     const isSure = !this.hasRead || this.afterTotal || this.isKnownClub(name) || isTeamClue(clueOf(name));
-    this.doubtfulGroup = isSure ? undefined : name;
+    this.guessedClub = isSure ? undefined : name;
   }
 
   read(cells: string[]): Saying {
@@ -74,12 +79,14 @@ export class TableReader {
     }
     this.afterTotal = false;
     const lead = groups ? cells.slice(0, this.leadOf(cells)) : cells;
-    if (lead.slice(columns.length).some(hasContent)) return readLooseCells(cells, this.owner);
+    if (lead.slice(columns.length).some(hasContent)) return this.misfit(cells);
     const merged =
       delimiter === '\t' && lead.length < columns.length
         ? withMergedCells(lead, columns, {
             owner: this.owner,
             above: this.above,
+            labels: this.table.labels,
+            lastFigure: groups ? -1 : this.figures.lastColumn,
             figuresFollow: Boolean(groups),
             isKnownClub: this.isKnownClub,
           })
@@ -95,8 +102,8 @@ export class TableReader {
     };
     const seasonCell =
       cell(...SEASON_COLUMNS) || (seasonsFilling(cell('competition')) ? cell('competition') : '');
-    if (hasSeason && !/\d/.test(seasonCell) && !seasonsFilling(cell('to')))
-      return readLooseCells(cells, this.owner);
+    if (hasSeason && !/\d/.test(seasonCell) && !seasonsFilling(cell('to'))) return this.misfit(cells);
+    if (merged.doubt === DOUBTS.whichName) this.guessedClub = cell(...CLUB_COLUMNS);
 
     const { figures, doubt: figureDoubt } = this.figures.in(groups ? cells.slice(lead.length) : row);
     const doubts = [merged.doubt, this.fillBlankClub(row, seasonCell, figures.length > 0), figureDoubt];
@@ -111,10 +118,18 @@ export class TableReader {
           ? isPrizeClue(clueOf(statement.names[0]))
           : figures.length > 0 && !lasts(statement);
       if (merged.seasonFromAbove && !isSure) statement.doubt ??= DOUBTS.seasonFromAbove;
-      if (this.doubtfulGroup && statement.names[0] === this.doubtfulGroup)
-        statement.doubt ??= DOUBTS.nameFromAbove;
       statement.doubt ??= doubts.find(Boolean);
+      if (this.guessedClub && statement.names[0] === this.guessedClub && !cells.includes(this.guessedClub))
+        statement.doubt ??= DOUBTS.nameFromAbove;
     }
+    return statements;
+  }
+
+  /** A row that does not fit its header is read by its cells alone, which leaves its figures out. */
+  private misfit(cells: string[]): Statement[] {
+    const statements = [...readLooseCells(cells, this.owner)];
+    const hasFigures = this.figures.exist && cells.some((cell) => /^\d{1,3}$/.test(cell));
+    for (const statement of hasFigures ? statements : []) statement.doubt ??= DOUBTS.figures;
     return statements;
   }
 

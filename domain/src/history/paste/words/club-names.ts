@@ -7,6 +7,7 @@ const AFFIX = new RegExp(`\\b(?:${INITIALS}|club|\\d+|national (?:\\w+ )?team|se
 export class ClubNames<Value> {
   private readonly whole = new Map<string, Value[]>();
   private readonly cores = new Map<string, Value[]>();
+  private readonly words = new Set<string>();
   /** Most pastes never look a name up, so names are filed only when one is. */
   private readonly unfiled: [string, Value][] = [];
 
@@ -16,20 +17,35 @@ export class ClubNames<Value> {
 
   /** "CD Ribera" is "Ribera", but not "UD Ribera". */
   find(name: string): Value[] {
-    for (const [added, value] of this.unfiled.splice(0)) {
-      const { whole, core } = keysOf(added);
-      listIn(this.whole, whole).push(value);
-      listIn(this.cores, core).push(value);
-    }
+    this.file();
     const { whole, core } = keysOf(name);
     const alike = core ? (whole === core ? this.cores : this.whole).get(core) : undefined;
     return this.whole.get(whole) ?? alike ?? [];
+  }
+
+  /** Whether there are clubs, and none shares a word with the name, as "Olmo City" would with "Olmo". */
+  ruleOut(name: string): boolean {
+    this.file();
+    return this.words.size > 0 && !keysOf(name).words.some((word) => this.words.has(word));
+  }
+
+  private file(): void {
+    for (const [added, value] of this.unfiled.splice(0)) {
+      const { whole, core, words } = keysOf(added);
+      listIn(this.whole, whole).push(value);
+      listIn(this.cores, core).push(value);
+      for (const word of words) this.words.add(word);
+    }
   }
 }
 
 const keysOf = remembering((name) => {
   const key = joinedInitials(name);
-  return { whole: key.replaceAll(' ', '') || name, core: key.replace(AFFIX, '') };
+  return {
+    whole: key.replaceAll(' ', '') || name,
+    core: key.replace(AFFIX, ''),
+    words: key.match(/\S{3,}/g) ?? [],
+  };
 });
 
 function listIn<Value>(lists: Map<string, Value[]>, key: string): Value[] {

@@ -14,7 +14,7 @@ const INDIVIDUAL_WORDS = [
   'maxim[oa] \\w+|mejor(?:es)? \\w+|lider (?:de|en) \\w+|campeona? (?:de )?(?:goleo|bateo|goleador)|menos golead[oa]|mas valios[oa]',
   '(?:bota|botin|balon|guante) de (?:oro|plata|bronce)|(?:golden|gold|silver|bronze) (?:boot|shoe|ball|glove|slugger|boy)|ballon d or',
   '(?:once|quinteto|equipo|siete|sexteto) (?:ideal|de (?:oro|plata))|del (?:ano|mes|partido)|(?:jugadora?|entrenadora?|novat[oa]|gol) (?:revelacion|de la \\w+|del torneo)|revelacion|juego de estrellas',
-  '(?:top|leading) (?:goal ?)?scorer|best \\w+|most \\w+ player|of the (?:year|season|month|week|tournament|match)|all (?:stars?|pro|american?|rookie|defensive)|all \\w+ (?:first|second|third) team|(?:first|second|third|1st|2nd) team all|(?<![a-z]{4} )pro bowl|(?:scoring|rushing|batting|rebounding|assists|steals|blocks) (?:champ(?:ion)?|title)|leader',
+  '(?:top|leading) (?:goal ?)?scorer|best \\w+|most \\w+ player|of the (?:year|season|month|week|tournament|match)|all (?:stars?|pro|american?|rookie|defensive)|all \\w+ (?:first|second|third) team|(?:first|second|third|1st|2nd) team all|(?<![a-z]{4} )pro bowls?|(?:scoring|rushing|batting|rebounding|assists|steals|blocks) (?:champ(?:ion)?|title)|leader',
 ].join('|');
 const QUALIFICATION_WORDS = [
   '(?:doble )?grado (?:en|medio|superior|universitario)|graduad[oa]|licenciatura|licenciad[oa]|diplomatura|diplomad[oa]|diploma|master (?:en|de|in|of|s|universitario|oficial|profesional)|maestria|doctorado|pos?t?grado|bachillerato|especialidad en|expert[oa] (?:universitari[oa] )?en|ciclo formativo',
@@ -30,7 +30,7 @@ const clueNamed = lookUp({
   trophy: `${containing(CUP_WORDS)}|.+ (?:(?:super)?cups?|trophy|championships?|tournament|shield|medal|bowl|games|olympics|pokal|series|title)(?: .*)?|ascensos? .+|promotion .+`,
   selection: 'seleccion .+|seleccio .+|combinado .+|.+ national (?:\\w+ )?team(?: .+)?',
   league: containing(
-    '\\w*liga(?:s|en)?|lliga|\\w*league|ligue|\\w*divisi(?:on|e|ao)|serie [a-d]|conference|premiership|playoffs?',
+    '\\w*liga(?:s|en)?|lliga|\\w*league|ligue|\\w*divis(?:ion|jon|ie|ao)|serie [a-d]|\\w+(?:serien|deild|svenskan|ettan|klasa)|conference|premiership|playoffs?',
   ),
   school: containing(
     'universi(?:dad|ty|tat)|facultad|instituto|institute|college|colegio|school|ies|escuela(?! de futbol| deportiva)|federacion?|federation|rfef|fmf|cenafe',

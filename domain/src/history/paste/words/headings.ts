@@ -32,7 +32,7 @@ const titleNamed = lookUp({
   coaching: `(?:teams|clubs) (?:managed|coached)|(?:career )?(?:managerial|(?:head )?coaching) (?:career|history|experience|statistics|record)(?: \\D*)?|(?:${CAREER})${SCOPE} (?:como|as|de) ${COACH}|(?:equipos|clubes) (?:dirigidos|entrenados)`,
   clubs: `${MINE}(?:(?:youth|senior|club|college|playing|professional|work|amateur|sports?|transfer|former|previous) )*(?:${CAREER})(?: history| information)?${SCOPE}${OF_SOMEONE}|categorias inferiores|fuerzas basicas|futbol base|cantera|(?:club|equipo) actual|current (?:club|team)|fichajes|traspasos|transfers|(?:club|playing) information`,
   statistics:
-    '(?:(?:club|career|\\w+ career|career(?: \\w+){1,3}) )?(?:statistics|stats)|estadisticas(?: \\D*)?|rendimiento',
+    '(?:(?:club|career|(?:\\w+ )?league|\\w+ career|career(?: \\w+){1,3}) )?(?:statistics|stats)|estadisticas(?: \\D*)?|rendimiento',
   aside:
     'datos personales|informacion personal|personal (?:information|details)|contacto|contact|perfil|profile|sobre mi|about(?: me)?|idiomas|languages|aptitudes|habilidades|skills|referencias|references|notas|notes',
   document: `${MINE}(?:cv(?: deportivo| de .*)?|(?:curriculum|curriculo|resume|ficha|informe|report)(?: \\D*)?)|sep|hola|hello|regular season|temporada regular`,
@@ -91,8 +91,8 @@ function jobSection(text: string): Section | undefined {
 
 /** The section that a title opens, or undefined for text that is no known title. */
 export function sectionNamed(text: string, current: Section): Section | undefined {
-  // A footnote's number is copied right after the last letter.
-  const title = titleNamed(text.replace(/(?<=\p{Ll})\d$/u, ''));
+  // A footnote's number is copied right after the last letter, as is the "(s)" of "National team(s)".
+  const title = titleNamed(text.replace(/(?<=\p{Ll})(?:\d|\(e?s\))$/u, ''));
   const job = title ? undefined : jobSection(text);
   if (
     current.kind === 'trophy' &&
@@ -115,6 +115,7 @@ export const remarkNamed = lookUp({
     '(?:.* )?(?:(?:correct|accurate|statistics|stats) (?:as (?:of|at)|to)|as of|updated|last update|actualizad[oa]s?|ultima actualizacion|datos (?:a|al|hasta)|a fecha de|appearances (?:and )?goals|caps and goals)(?: .*)?',
   source:
     '(?:(?:\\w+ )?(?:stats|profile)(?: \\w+){0,4} at\\w*|(?:\\d ?)?(?:includ(?:es?|ing)|(?:no )?incluye(?:n|ndo)?)|(?:[a-z]+ ){0,3}signature$|(?:informe |report )?(?:generado|generated)|exportado|exported|impreso|printed|(?:pagina|page) \\d+|https?|www|copyright)(?: .*)?',
+  key: 'legend|leyenda|sources?|fuentes?|reference',
   birth:
     '(?:(?:\\w+ ){0,4}nacimiento|nacid[oa]|naci|nacio|born(?= in| on| \\d)|debuted in|last played in|selected by)(?: .*)?',
 });

@@ -55,6 +55,8 @@ const spelled = (label: string): string => label.replace('%', ' pct ');
 /** Whether a column's label is a figure's in some sport. */
 export const namesFigure = (label: string): boolean => codeNamed(spelled(label)) !== undefined;
 
+export const namesGames = (label: string): boolean => codeNamed(label) === 'played' || label === 'G';
+
 const labelsBySport = new Map<Sport, Map<string, Metric>>();
 
 function labelledMetric(label: string, sport: Sport): Metric | undefined {
@@ -86,9 +88,9 @@ export function metricsNamed(labels: string[], sport: Sport): (MetricColumn | un
   const has = (...codes: string[]): boolean =>
     named.some((column) => column && codes.includes(column.metric.code));
   const letters = labels.map(termKey);
-  // Won, drawn and lost are a team's record, not a player's figures.
+  // Won, drawn and lost are a team's record, not a player's figures, unless his starts are counted too.
   const isRecord = ['w', 'e', 'pg'].some((letter) => letters.includes(letter));
-  if (isRecord && sport !== 'baseball') return [];
+  if (isRecord && sport !== 'baseball' && !letters.includes('gs')) return [];
   const scoresGoals = Boolean(metricNamed('goles', sport));
   const meaningOf: Record<string, string | undefined> = {
     j: 'pj',
