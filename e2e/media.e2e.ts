@@ -57,13 +57,13 @@ test('VP9 with AAC plays with its sound, and a clip whose timestamps start late 
   ] as const) {
     await page.goto(`/posts/${(await postClip(ana, clip(name))).id}`);
     await expect(videoOf(page)).toHaveJSProperty('readyState', 4);
-    const played = await videoOf(page).evaluate(
-      (video: HTMLVideoElement & { webkitAudioDecodedByteCount: number }) => ({
+    const played = () =>
+      videoOf(page).evaluate((video: HTMLVideoElement & { webkitAudioDecodedByteCount: number }) => ({
         seconds: Math.round(video.duration),
         heard: video.webkitAudioDecodedByteCount > 0,
-      }),
-    );
-    expect(played).toEqual({ seconds, heard: true });
+      }));
+    // The count of decoded bytes lags behind the decoder.
+    await expect.poll(played).toEqual({ seconds, heard: true });
   }
 });
 
