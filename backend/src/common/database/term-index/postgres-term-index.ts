@@ -1,7 +1,7 @@
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import { NIL } from 'uuid';
 import { isOneOf, opaque } from '../lists';
-import { ginLookupOf, MOST_KEYS } from './gin-lookup';
+import { ginLookupOf, MOST_KEYS, type GinLookup } from './gin-lookup';
 import { TermCensus } from './term-census';
 import { packRow, RANKS, TermIndex, type IndexRow, type Match, type Ranked } from './term-index';
 import { NO_ROW, writeQuery, type TermQuery } from './term-query';
@@ -82,7 +82,7 @@ export class PostgresTermIndex extends TermIndex {
   }
 
   rows(match: Match): Sql {
-    return this.rowsIn(match, 0, this.partitions.length);
+    return this.rowsIn(match, ginLookupOf(match.terms, this.census), 0, this.partitions.length);
   }
 
   /** Seeing the limit, the planner could choose to read the table from its start. */
@@ -96,13 +96,13 @@ export class PostgresTermIndex extends TermIndex {
       const wanted = limit - found.length;
       const end = this.endOfStagesFor(match, first, wanted);
       const census = this.censusOf(first, end);
-      const { cost } = ginLookupOf(match.terms, census);
-      if (!match.few && cost * census.shareOf(match.terms) > MARGIN.walking * wanted) {
+      const lookup = ginLookupOf(match.terms, census);
+      if (!match.few && lookup.cost * census.shareOf(match.terms) > MARGIN.walking * wanted) {
         // It gives up once it has cost as much as sorting would.
-        const walked = await this.walk(match, first, after, Math.ceil(cost), wanted);
+        const walked = await this.walk(match, first, after, Math.ceil(lookup.cost), wanted);
         if (walked.length === wanted) return [...found, ...walked];
       }
-      found.push(...(await this.sorted(this.rowsIn(match, first, end), after, wanted)));
+      found.push(...(await this.sorted(this.rowsIn(match, lookup, first, end), after, wanted)));
       first = end;
     }
     return found;
@@ -145,8 +145,7 @@ export class PostgresTermIndex extends TermIndex {
     return end;
   }
 
-  private rowsIn({ terms, checks }: Match, first: number, end: number): Sql {
-    const { keys, rest } = ginLookupOf(terms, this.censusOf(first, end));
+  private rowsIn({ checks }: Match, { keys, rest }: GinLookup, first: number, end: number): Sql {
     return sql`(SELECT * FROM search_entries e WHERE stage >= ${first} AND stage < ${end}
       AND ${hasEach(keys)} AND ${opaque(sql`${checks} AND ${hasTerms(rest)}`)})`;
   }

@@ -10,7 +10,7 @@ export interface Sample {
 
 const sum = (numbers: number[]): number => numbers.reduce((total, number) => total + number, 0);
 
-export function termsOf(query: TermQuery): string[] {
+function termsOf(query: TermQuery): string[] {
   if (typeof query === 'string') return [query];
   return ('all' in query ? query.all : 'any' in query ? query.any : [query.keep, query.without]).flatMap(
     termsOf,
